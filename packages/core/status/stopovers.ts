@@ -1,0 +1,53 @@
+import type { Stopover } from '../model/run.ts';
+
+export type PlannedStop = Pick<
+  Stopover,
+  'seq' | 'eva' | 'name' | 'lat' | 'lon' | 'plannedArr' | 'plannedDep' | 'plannedPlatform'
+>;
+
+/** The stop as the timetable has it, with no live data. */
+export function asPlanned(stop: PlannedStop): Stopover {
+  return {
+    seq: stop.seq,
+    eva: stop.eva,
+    name: stop.name,
+    lat: stop.lat,
+    lon: stop.lon,
+    plannedArr: stop.plannedArr,
+    arr: null,
+    plannedDep: stop.plannedDep,
+    dep: null,
+    delayMin: null,
+    plannedPlatform: stop.plannedPlatform,
+    platform: stop.plannedPlatform,
+    cancelled: false,
+    arrCancelled: false,
+    depCancelled: false,
+    remarks: [],
+  };
+}
+
+/** A stop that the live source added to the timetable's. */
+export function isExtraStop(stop: Stopover): boolean {
+  return stop.plannedArr === null && stop.plannedDep === null;
+}
+
+export function hasLiveData(stopovers: readonly Stopover[]): boolean {
+  return stopovers.some(stop => stop.arr !== null || stop.dep !== null || stop.cancelled);
+}
+
+/** A train that serves fewer than two stops carries nobody. */
+export function isRunCancelled(stopovers: readonly Stopover[]): boolean {
+  return stopovers.length > 0 && stopovers.filter(stop => !stop.cancelled).length < 2;
+}
+
+/**
+ * The stops that a run's shape joins. A stop skipped on the way is left out, since the train may be diverted round it.
+ * Cancelled stops at either end stay, so that a shortened or cancelled run still shows its planned route.
+ */
+export function routeStops(stopovers: readonly Stopover[]): Stopover[] {
+  const served = stopovers.map(stop => !stop.cancelled);
+  const first = served.indexOf(true);
+  const last = served.lastIndexOf(true);
+  return stopovers.filter((_, index) => served[index] || index < first || index > last);
+}
