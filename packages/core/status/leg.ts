@@ -1,0 +1,100 @@
+import type { TripPlan } from '../model/journey.ts';
+import type { Run, Stopover } from '../model/run.ts';
+import { placeKey } from '../stations/names.ts';
+import { berlinDate } from '../time/berlin.ts';
+import { HOUR, parseInstant } from '../time/instant.ts';
+
+/** Where the traveller gets on and off, as positions in a run's stopovers. */
+export interface Leg {
+  from: number;
+  to: number;
+}
+
+export interface RunLeg extends Leg {
+  run: Run;
+}
+
+/** How far a new timetable may move a departure over midnight while it stays the same ride. */
+const RETIMING_TOLERANCE = 2 * HOUR;
+
+/** An extra stop has no planned time, so its live one identifies it. */
+export function departureOf(stop: Stopover): string | null {
+  return stop.plannedDep ?? stop.dep;
+}
+
+export function arrivalOf(stop: Stopover): string | null {
+  return stop.plannedArr ?? stop.arr;
+}
+
+function callsAt(stopovers: readonly Stopover[], eva: string | null, name: string): number[] {
+  const indexes = stopovers.map((_, index) => index);
+  const byEva = indexes.filter(index => stopovers[index].eva === eva);
+  if (byEva.length > 0) return byEva;
+  const place = placeKey(name);
+  return indexes.filter(index => placeKey(stopovers[index].name) === place);
+}
+
+/** 0 where the wanted time is unknown, since then any time fits. */
+function timeGap(time: string | null, wanted: string | null): number {
+  return time === null || wanted === null ? 0 : Math.abs(Date.parse(time) - Date.parse(wanted));
+}
+
+function closest<Item>(items: Item[], gapOf: (item: Item) => number): Item[] {
+  const least = Math.min(...items.map(gapOf));
+  return items.filter(item => gapOf(item) === least);
+}
+
+function boardsAsPlanned(stop: Stopover, plan: TripPlan): boolean {
+  const departure = parseInstant(departureOf(stop));
+  if (departure === null) return false;
+  if (berlinDate(departure) === plan.boardingDate) return true;
+  return plan.plannedDeparture !== null && timeGap(departureOf(stop), plan.plannedDeparture) <= RETIMING_TOLERANCE;
+}
+
+function possibleLegs(stopovers: readonly Stopover[], plan: TripPlan): Leg[] {
+  const destinations = callsAt(stopovers, plan.destEva, plan.destName);
+  return callsAt(stopovers, plan.originEva, plan.originName)
+    .filter(from => boardsAsPlanned(stopovers[from], plan))
+    .flatMap(from => {
+      const later = destinations.filter(to => to > from);
+      const best = closest(later, to => timeGap(arrivalOf(stopovers[to]), plan.plannedArrival));
+      return best.slice(0, 1).map(to => ({ from, to }));
+    });
+}
+
+/** The traveller's leg in a run. Planned times decide between two calls at one station. */
+export function findLeg(stopovers: readonly Stopover[], plan: TripPlan): Leg | null {
+  const legs = possibleLegs(stopovers, plan);
+  return closest(legs, ({ from }) => timeGap(departureOf(stopovers[from]), plan.plannedDeparture))[0] ?? null;
+}
+
+/** The rides that fit a plan equally well. One is a match; with several, the traveller has to choose. */
+export function matchRuns(runs: readonly Run[], plan: TripPlan): RunLeg[] {
+  const legs = runs.flatMap(run => possibleLegs(run.stopovers, plan).map(leg => ({ run, ...leg })));
+  const byDeparture = closest(legs, ({ run, from }) =>
+    timeGap(departureOf(run.stopovers[from]), plan.plannedDeparture)
+  );
+  const best = closest(byDeparture, ({ run, to }) => timeGap(arrivalOf(run.stopovers[to]), plan.plannedArrival));
+  // Portions that run coupled over the whole leg are one ride to the traveller.
+  const timesOf = ({ run, from, to }: RunLeg): string =>
+    `${departureOf(run.stopovers[from])} ${arrivalOf(run.stopovers[to])}`;
+  return best.filter((leg, index) => best.findIndex(other => timesOf(other) === timesOf(leg)) === index);
+}
+
+/** The plan of a ride, in the run's own stations and times. */
+export function planOf({ run, from, to }: RunLeg): TripPlan {
+  const origin = run.stopovers[from];
+  const destination = run.stopovers[to];
+  const departure = departureOf(origin);
+  return {
+    trainType: run.trainType,
+    trainNumber: run.trainNumber,
+    boardingDate: departure === null ? run.serviceDate : berlinDate(Date.parse(departure)),
+    originEva: origin.eva,
+    originName: origin.name,
+    destEva: destination.eva,
+    destName: destination.name,
+    plannedDeparture: departure,
+    plannedArrival: arrivalOf(destination),
+  };
+}

@@ -1,0 +1,95 @@
+import type { Journey } from '../model/journey.ts';
+import type { Run, Stopover } from '../model/run.ts';
+import { stopDelay } from '../status/delay.ts';
+import { planOf } from '../status/leg.ts';
+import { asPlanned } from '../status/stopovers.ts';
+import { berlinInstant } from '../time/berlin.ts';
+import { MINUTE, toIso } from '../time/instant.ts';
+
+export const DATE = '2027-03-10';
+
+/** A Berlin time on the test date. Hours past 24 reach into the next day. */
+export const at = (time: string, date = DATE) => berlinInstant(date, time);
+
+export const STATIONS = {
+  stuttgart: { eva: '8000096', name: 'Stuttgart Hbf', lat: 48.784, lon: 9.182 },
+  mannheim: { eva: '8000244', name: 'Mannheim Hbf', lat: 49.479, lon: 8.469 },
+  frankfurt: { eva: '8000105', name: 'Frankfurt(Main)Hbf', lat: 50.107, lon: 8.663 },
+  fulda: { eva: '8000115', name: 'Fulda', lat: 50.555, lon: 9.684 },
+  hannover: { eva: '8000152', name: 'Hannover Hbf', lat: 52.377, lon: 9.741 },
+};
+
+type Row = [station: keyof typeof STATIONS, arr: string | null, dep: string | null];
+
+const DAY_TRAIN: Row[] = [
+  ['stuttgart', null, '12:00'],
+  ['mannheim', '12:40', '12:44'],
+  ['frankfurt', '13:20', '13:26'],
+  ['fulda', '14:20', '14:22'],
+  ['hannover', '15:50', null],
+];
+
+export const NIGHT_TRAIN: Row[] = [
+  ['stuttgart', null, '22:00'],
+  ['mannheim', '23:10', '23:15'],
+  ['frankfurt', '24:30', '24:40'],
+  ['fulda', '25:46', '25:48'],
+  ['hannover', '29:00', null],
+];
+
+export function plannedStops(rows: Row[] = DAY_TRAIN, date = DATE): Stopover[] {
+  const iso = (time: string | null) => time && toIso(at(time, date));
+  return rows.map(([station, arr, dep], seq) =>
+    asPlanned({ seq, ...STATIONS[station], plannedArr: iso(arr), plannedDep: iso(dep), plannedPlatform: `${seq + 1}` })
+  );
+}
+
+/** Live times: one delay in minutes for all stops, or one for each, with null for no data. */
+export function delayed(stopovers: Stopover[], minutes: number | (number | null)[]): Stopover[] {
+  return stopovers.map((stop, index) => {
+    const delay = Array.isArray(minutes) ? (minutes[index] ?? null) : minutes;
+    if (delay === null) return stop;
+    const shift = (time: string | null) => time && toIso(Date.parse(time) + delay * MINUTE);
+    const live = { ...stop, arr: shift(stop.plannedArr), dep: shift(stop.plannedDep) };
+    return { ...live, delayMin: stopDelay(live) };
+  });
+}
+
+export function cancelled(stopovers: Stopover[], indexes: number[]): Stopover[] {
+  const dropped = { cancelled: true, arrCancelled: true, depCancelled: true, arr: null, dep: null, delayMin: null };
+  return stopovers.map((stop, index) => (indexes.includes(index) ? { ...stop, ...dropped } : stop));
+}
+
+export function runOf(stopovers = plannedStops(), overrides: Partial<Run> = {}): Run {
+  return { id: 'run', trainType: 'ICE', trainNumber: '70', serviceDate: DATE, demo: false, stopovers, ...overrides };
+}
+
+interface JourneyOptions extends Partial<Omit<Journey, 'trip'>> {
+  id?: string;
+  from?: number;
+  to?: number;
+}
+
+/** By default Mannheim 12:44 to Fulda 14:20, as planned, with no shape and no reading. */
+export function journeyOf({ id = 'trip', from = 1, to = 3, ...rest }: JourneyOptions = {}): Journey {
+  const run = runOf(rest.stopovers);
+  return {
+    trip: {
+      ...planOf({ run, from, to }),
+      id,
+      serviceDate: run.serviceDate,
+      remoteTripId: run.id,
+      note: '',
+      notify: false,
+      source: 'manual',
+      createdAt: toIso(at('00:00')),
+    },
+    match: 'found',
+    stopovers: run.stopovers,
+    segments: [],
+    fetchedAt: null,
+    syncedAt: null,
+    demo: false,
+    ...rest,
+  };
+}
