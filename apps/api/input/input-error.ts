@@ -1,0 +1,27 @@
+/** A fault in what the operator gave us. The command line shows its message as one line, without a stack. */
+export class InputError extends Error {
+  constructor(file: string, cause: string) {
+    super(`${file}: ${cause}`);
+    this.name = 'InputError';
+  }
+}
+
+const SYSTEM_CAUSES: Record<string, string> = {
+  ENOENT: 'there is no such file or folder',
+  ENOTDIR: 'a part of this path is a file, not a folder',
+  EEXIST: 'this is a file, not a folder',
+  EACCES: 'permission denied',
+  EPERM: 'permission denied',
+  EROFS: 'the file system is read-only',
+  ENOSPC: 'the disk is full',
+  ECONNREFUSED: 'the connection was refused',
+  ENOTFOUND: 'the host was not found',
+  ERR_ENCODING_INVALID_ENCODED_DATA: 'the text is not UTF-8; save it as UTF-8',
+};
+
+/** Names the file in an error from the system or a library. */
+export function asInputError(file: string, error: unknown): InputError {
+  if (error instanceof InputError) return error;
+  const { code, message } = error as NodeJS.ErrnoException;
+  return new InputError(file, SYSTEM_CAUSES[code ?? ''] ?? message);
+}

@@ -1,0 +1,29 @@
+import { rmSync } from 'node:fs';
+import { mkdtemp } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { download, isUrl } from './download.ts';
+import { INPUT_LIMITS } from './limits.ts';
+import type { Log } from './progress.ts';
+
+/** Gives `use` the local path of a file, folder or address. A download lasts only as long as `use` runs. */
+export async function withLocalPath<Result>(
+  source: string,
+  log: Log,
+  use: (localPath: string) => Promise<Result>,
+  limits = INPUT_LIMITS
+): Promise<Result> {
+  if (!isUrl(source)) return use(source);
+
+  const folder = await mkdtemp(path.join(tmpdir(), 'tjt-download-'));
+  const cleanUp = (): void => rmSync(folder, { recursive: true, force: true });
+  process.once('exit', cleanUp);
+  try {
+    const file = path.join(folder, path.posix.basename(URL.parse(source)?.pathname ?? '') || 'download');
+    await download(source, file, log, limits);
+    return await use(file);
+  } finally {
+    process.off('exit', cleanUp);
+    cleanUp();
+  }
+}

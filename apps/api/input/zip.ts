@@ -1,0 +1,62 @@
+import { open } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import { InputError } from './input-error.ts';
+import { inputFile, type InputFile } from './input-file.ts';
+import type { InputLimits } from './limits.ts';
+import { formatCount, formatSize, type Log } from './progress.ts';
+
+const openZipFile = promisify<string, Options, ZipFile>(yauzl.open);
+
+/** By content, because a download's address need not end in ".zip". */
+export async function isZip(file: string): Promise<boolean> {
+  await using handle = await open(file);
+  const { buffer } = await handle.read({ buffer: Buffer.alloc(4) });
+  return ['PK\x03\x04', 'PK\x05\x06'].includes(buffer.toString('latin1'));
+}
+
+function listEntries(zip: ZipFile): Promise<Entry[]> {
+  return new Promise((resolve, reject) => {
+    const entries: Entry[] = [];
+    zip.on('error', reject).on('end', () => resolve(entries));
+    zip.on('entry', (entry: Entry) => {
+      entries.push(entry);
+      zip.readEntry();
+    });
+    zip.readEntry();
+  });
+}
+
+/** Gives `use` the files of a zip. Each is unpacked as it is read; nothing is written to disk. */
+export async function withZipFiles<Result>(
+  { localPath, label, log, limits }: { localPath: string; label: string; log: Log; limits: InputLimits },
+  use: (files: InputFile[]) => Promise<Result>
+): Promise<Result> {
+  const damaged = (error: Error): never => {
+    throw new InputError(label, `the zip is damaged or incomplete (${error.message})`);
+  };
+  const zip = await openZipFile(localPath, { lazyEntries: true, autoClose: false }).catch(damaged);
+  try {
+    if (zip.entryCount > limits.zipEntries) {
+      throw new InputError(label, `the zip has more than ${formatCount(limits.zipEntries)} entries`);
+    }
+    const entries = (await listEntries(zip).catch(damaged)).filter(entry => !entry.fileName.endsWith('/'));
+    // The stated sizes can be trusted: yauzl fails an entry as soon as it outgrows its own.
+    if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > limits.unpackedBytes) {
+      throw new InputError(label, `the zip unpacks to more than ${formatSize(limits.unpackedBytes)}`);
+    }
+    const files = entries.map(entry =>
+      inputFile(
+        { name: entry.fileName, label: `${label}/${entry.fileName}`, size: entry.uncompressedSize },
+        () =>
+          new Promise((resolve, reject) => {
+            zip.openReadStream(entry, (error, stream) => (error ? reject(error) : resolve(stream)));
+          }),
+        log
+      )
+    );
+    return await use(files);
+  } finally {
+    zip.close();
+  }
+}
