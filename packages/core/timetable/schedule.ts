@@ -1,0 +1,39 @@
+import type { Stopover } from '../model/run.ts';
+import type { Station } from '../stations/catalog.ts';
+import { asPlanned } from '../status/stopovers.ts';
+import { addDays, berlinInstant, serviceDayStart } from '../time/berlin.ts';
+import { SECOND, toIso } from '../time/instant.ts';
+
+/** A stop in a timetable, on no day in particular. Times are seconds from the start of the service day. */
+export interface ScheduledCall {
+  station: Station;
+  arr: number;
+  dep: number;
+  platform: string | null;
+}
+
+/** The calls as the stopovers of one service date, with no live data. */
+export function plannedStopovers(calls: readonly ScheduledCall[], serviceDate: string): Stopover[] {
+  const start = serviceDayStart(serviceDate);
+  return calls.map(({ station, arr, dep, platform }, seq) =>
+    asPlanned({
+      seq,
+      eva: station.eva,
+      name: station.name,
+      lat: station.lat,
+      lon: station.lon,
+      plannedArr: seq === 0 ? null : toIso(start + arr * SECOND),
+      plannedDep: seq === calls.length - 1 ? null : toIso(start + dep * SECOND),
+      plannedPlatform: platform,
+    })
+  );
+}
+
+/** Whether the run of that service date is planned to arrive or depart anywhere on a Berlin date. */
+export function callsOnDate(calls: readonly ScheduledCall[], serviceDate: string, date: string): boolean {
+  const start = serviceDayStart(serviceDate);
+  const from = (berlinInstant(date) - start) / SECOND;
+  const until = (berlinInstant(addDays(date, 1)) - start) / SECOND;
+  const isOnDate = (time: number): boolean => time >= from && time < until;
+  return calls.some((call, i) => (i > 0 && isOnDate(call.arr)) || (i < calls.length - 1 && isOnDate(call.dep)));
+}
