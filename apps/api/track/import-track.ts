@@ -1,0 +1,39 @@
+import { prepareDataDir } from '../db/replace.ts';
+import { sourceLabel } from '../input/download.ts';
+import { InputError } from '../input/input-error.ts';
+import { formatCount, type Log } from '../input/progress.ts';
+import { buildNetwork } from './network/build-network.ts';
+import { writeNetworkFile } from './network/network-file.ts';
+import type { Network } from './network/network.ts';
+import { LineCollector } from './read/line-collector.ts';
+import { readSource } from './read/read-source.ts';
+
+function describeDropped({ dropped }: LineCollector): string {
+  return [...dropped].map(([reason, count]) => `${formatCount(count)} ${reason}`).join(', ') || 'nothing';
+}
+
+function describeSize({ edgeMetres, edgeIsland }: Network): string {
+  const islands = Map.groupBy(edgeMetres, (_, edge) => edgeIsland[edge]);
+  const lengths = [...islands.values()].map(edges => edges.reduce((sum, metres) => sum + metres));
+  const total = lengths.reduce((sum, metres) => sum + metres);
+  const largest = lengths.reduce((a, b) => Math.max(a, b));
+  return `${formatCount(Math.round(total / 1000))} km, ${((100 * largest) / total).toFixed(1)} % of it in one piece`;
+}
+
+/** Makes one network of all the sources. It replaces the earlier one only when everything has been read. */
+export async function importTrack(sources: string[], dataDir: string, log: Log): Promise<void> {
+  prepareDataDir(dataDir);
+  const collector = new LineCollector();
+  const credits = new Set<string>();
+  for (const source of sources) for (const credit of await readSource(source, collector, log)) credits.add(credit);
+  if (collector.lines.length === 0) {
+    const cause = `no line is usable; dropped ${describeDropped(collector)}`;
+    throw new InputError(sources.map(sourceLabel).join(', '), cause);
+  }
+
+  log('Joining the lines…');
+  const network = buildNetwork(collector.lines);
+  await writeNetworkFile(dataDir, { network, credits: [...credits] });
+  log(`Kept ${formatCount(collector.lines.length)} lines: ${describeSize(network)}.`);
+  log(`Dropped ${describeDropped(collector)}.`);
+}

@@ -1,0 +1,144 @@
+import { metresBetween, type Point, turnDegrees } from '../geometry/plane.ts';
+import type { Line } from './line.ts';
+import { findLinks, type Link, type Place } from './links.ts';
+import { arcOf, edgeOf, type Network } from './network.ts';
+
+/** Junctions closer together than this are one. */
+const SHORTEST_EDGE_METRES = 2;
+
+/** An arc at one of its ends. */
+interface ArcEnd {
+  arc: number;
+  heading: number;
+}
+
+/** A place where a line is cut into edges. */
+interface Junction {
+  along: number;
+  point: Point;
+  arriving: ArcEnd[];
+  leaving: ArcEnd[];
+  linked: Junction[];
+}
+
+type Edges = Pick<Network, 'x' | 'y' | 'edgeFirstPoint' | 'edgeMetres' | 'edgeKmh' | 'edgeTraits'>;
+type Turns = Pick<Network, 'arcFirstTurn' | 'turnArc' | 'turnDegrees' | 'turnGapMetres'>;
+
+/** For each line, its junctions in order, from one end to the other. */
+function placeJunctions(lines: readonly Line[], links: readonly Link[]): Junction[][] {
+  const cuts = lines.map((): number[] => []);
+  for (const [, place] of links) cuts[place.line].push(place.along);
+  return lines.map(({ path }, line) => {
+    const kept = [0];
+    for (const along of cuts[line].sort((a, b) => a - b)) {
+      if (Math.min(along - kept[kept.length - 1], path.metres - along) >= SHORTEST_EDGE_METRES) kept.push(along);
+    }
+    kept.push(path.metres);
+    return kept.map(along => ({ along, point: path.pointAt(along), arriving: [], leaving: [], linked: [] }));
+  });
+}
+
+function linkJunctions(junctions: Junction[][], links: readonly Link[]): void {
+  const junctionAt = ({ line, along }: Place): Junction =>
+    junctions[line].reduce((a, b) => (Math.abs(b.along - along) < Math.abs(a.along - along) ? b : a));
+  for (const link of links) {
+    const [a, b] = link.map(junctionAt);
+    if (a === b || a.linked.includes(b)) continue;
+    a.linked.push(b);
+    b.linked.push(a);
+  }
+}
+
+/** Also notes at each junction the arcs that arrive and leave there. */
+function cutEdges(lines: readonly Line[], junctions: Junction[][]): Edges {
+  const x: number[] = [];
+  const y: number[] = [];
+  const count = junctions.reduce((sum, ofLine) => sum + ofLine.length - 1, 0);
+  const edgeFirstPoint = new Uint32Array(count + 1);
+  const edgeMetres = new Float32Array(count);
+  const edgeKmh = new Uint16Array(count);
+  const edgeTraits = new Uint8Array(count);
+
+  let edge = 0;
+  lines.forEach(({ path, kmh, traits }, line) => {
+    const headings = junctions[line].map(({ along }) => path.headingAt(along));
+    for (let i = 1; i < headings.length; i++, edge++) {
+      const from = junctions[line][i - 1];
+      const to = junctions[line][i];
+      from.leaving.push({ arc: arcOf(edge, false), heading: headings[i - 1] });
+      to.arriving.push({ arc: arcOf(edge, false), heading: headings[i] });
+      to.leaving.push({ arc: arcOf(edge, true), heading: headings[i] + 180 });
+      from.arriving.push({ arc: arcOf(edge, true), heading: headings[i - 1] + 180 });
+
+      for (const point of path.slice(from.along, to.along)) {
+        x.push(point.x);
+        y.push(point.y);
+      }
+      edgeFirstPoint[edge + 1] = x.length;
+      edgeMetres[edge] = to.along - from.along;
+      edgeKmh[edge] = kmh;
+      edgeTraits[edge] = traits;
+    }
+  });
+  return { x: new Float32Array(x), y: new Float32Array(y), edgeFirstPoint, edgeMetres, edgeKmh, edgeTraits };
+}
+
+function listTurns(junctions: Junction[][], arcCount: number): Turns {
+  const ends = new Array<{ junction: Junction; heading: number }>(arcCount);
+  for (const junction of junctions.flat()) {
+    for (const { arc, heading } of junction.arriving) ends[arc] = { junction, heading };
+  }
+
+  const arcFirstTurn = new Uint32Array(arcCount + 1);
+  const arcs: number[] = [];
+  const degrees: number[] = [];
+  const gaps: number[] = [];
+  ends.forEach(({ junction, heading }, arc) => {
+    for (const next of [junction, ...junction.linked]) {
+      const gap = Math.round(metresBetween(junction.point, next.point));
+      for (const leaving of next.leaving) {
+        if (edgeOf(leaving.arc) === edgeOf(arc)) continue;
+        arcs.push(leaving.arc);
+        degrees.push(Math.round(turnDegrees(heading, leaving.heading)));
+        gaps.push(gap);
+      }
+    }
+    arcFirstTurn[arc + 1] = arcs.length;
+  });
+  return {
+    arcFirstTurn,
+    turnArc: new Uint32Array(arcs),
+    turnDegrees: new Uint8Array(degrees),
+    turnGapMetres: new Uint16Array(gaps),
+  };
+}
+
+/** Numbers the connected parts from 1. */
+function labelIslands({ arcFirstTurn, turnArc }: Turns, edgeCount: number): Uint32Array {
+  const edgeIsland = new Uint32Array(edgeCount);
+  let island = 0;
+  for (let seed = 0; seed < edgeCount; seed++) {
+    if (edgeIsland[seed] !== 0) continue;
+    edgeIsland[seed] = ++island;
+    const waiting = [seed];
+    for (let edge = waiting.pop(); edge !== undefined; edge = waiting.pop()) {
+      for (let turn = arcFirstTurn[arcOf(edge, false)]; turn < arcFirstTurn[arcOf(edge + 1, false)]; turn++) {
+        const next = edgeOf(turnArc[turn]);
+        if (edgeIsland[next] !== 0) continue;
+        edgeIsland[next] = island;
+        waiting.push(next);
+      }
+    }
+  }
+  return edgeIsland;
+}
+
+/** Joins one or more lines into a network. */
+export function buildNetwork(lines: readonly Line[]): Network {
+  const links = findLinks(lines);
+  const junctions = placeJunctions(lines, links);
+  linkJunctions(junctions, links);
+  const edges = cutEdges(lines, junctions);
+  const turns = listTurns(junctions, 2 * edges.edgeMetres.length);
+  return { ...edges, ...turns, edgeIsland: labelIslands(turns, edges.edgeMetres.length) };
+}

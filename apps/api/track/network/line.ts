@@ -1,0 +1,55 @@
+import { heading, toPoint, turnDegrees } from '../geometry/plane.ts';
+import { Polyline, simplified } from '../geometry/polyline.ts';
+
+/** What a source says of a line, as bits. They are stored, so their values never change. */
+export const TRAIT = { unelectrified: 1, branch: 2, freight: 4, suburban: 8, siding: 16, highSpeed: 32 } as const;
+
+export interface LineAttributes {
+  /** Null where the source does not say. */
+  kmh: number | null;
+  traits: number;
+}
+
+/** One line of a source, ready to be joined with the others. */
+export interface Line {
+  path: Polyline;
+  kmh: number;
+  traits: number;
+}
+
+/** Shapes are simplified once more when drawn; the two tolerances and the rounding add up to less than 10 m. */
+const TOLERANCE_METRES = 3;
+const SHORTEST_METRES = 2;
+const HIGH_SPEED_KMH = 250;
+const CONVENTIONAL_KMH = 160;
+const SLOWEST_GUESS_KMH = 70;
+/** A curve of radius r metres allows about this many km/h times the root of r. */
+const KMH_PER_ROOT_RADIUS = 3.2;
+const CURVE_SAMPLE_METRES = 400;
+/** A shorter line may be straight by chance. */
+const TELLING_LENGTH_METRES = 20_000;
+const TOO_SHORT_TO_TELL_KMH = 130;
+
+/** Lines are built as straight as their speed needs, so the mean radius tells the speed where the source does not. */
+function guessKmh(path: Polyline): number {
+  const samples = Math.floor(path.metres / CURVE_SAMPLE_METRES);
+  if (samples < 4) return TOO_SHORT_TO_TELL_KMH;
+  const spacing = path.metres / samples;
+  const headings = Array.from({ length: samples }, (_, i) =>
+    heading(path.pointAt(i * spacing), path.pointAt((i + 1) * spacing))
+  );
+  const degrees = headings.slice(1).reduce((sum, next, i) => sum + turnDegrees(headings[i], next), 0);
+  const radius = (path.metres - spacing) / ((degrees * Math.PI) / 180);
+  const fastest = path.metres >= TELLING_LENGTH_METRES ? HIGH_SPEED_KMH : CONVENTIONAL_KMH;
+  return Math.round(Math.min(fastest, Math.max(SLOWEST_GUESS_KMH, KMH_PER_ROOT_RADIUS * Math.sqrt(radius))));
+}
+
+/** Positions are GeoJSON's, longitude first. Null for a line that has next to no length. */
+export function toLine(positions: readonly (readonly number[])[], attributes: LineAttributes): Line | null {
+  if (positions.length < 2) return null;
+  const points = positions.map(position => toPoint(position[1], position[0]));
+  const path = new Polyline(simplified(points, TOLERANCE_METRES));
+  if (path.metres < SHORTEST_METRES) return null;
+  const kmh = attributes.kmh ?? guessKmh(path);
+  return { path, kmh, traits: attributes.traits | (kmh >= HIGH_SPEED_KMH ? TRAIT.highSpeed : 0) };
+}
