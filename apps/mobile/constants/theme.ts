@@ -13,6 +13,7 @@ export const colors = {
   faint: 'rgba(255, 255, 255, 0.2)',
   /** Text on white, green, amber or red. */
   inverse: '#000000',
+  scrim: 'rgba(0, 0, 0, 0.6)',
   green: '#10B981',
   amber: '#F59E0B',
   red: '#EF4444',

@@ -1,0 +1,27 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { colors } from './constants/theme';
+import { ServicesProvider } from './context/ServicesProvider';
+import { Home } from './screens/Home';
+import { openAppServices } from './services/app-services';
+import type { Services } from './services/services';
+
+export function App({ openServices = openAppServices }: { openServices?: () => Promise<Services> }): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesProvider open={openServices}>
+          <Home />
+        </ServicesProvider>
+        <StatusBar style="light" />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.map },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Calendar, type CalendarProps } from 'react-native-calendars';
+import { colors } from '../../constants/theme';
+import { Icon } from '../ui/Icon';
+
+const MONDAY = 1;
+
+const theme: CalendarProps['theme'] = {
+  calendarBackground: colors.sheet,
+  monthTextColor: colors.text,
+  textMonthFontWeight: '700',
+  textSectionTitleColor: colors.secondary,
+  dayTextColor: colors.text,
+  todayTextColor: colors.text,
+  todayBackgroundColor: colors.field,
+  selectedDayBackgroundColor: colors.text,
+  selectedDayTextColor: colors.inverse,
+  weekVerticalMargin: 0,
+  'stylesheet.day.basic': { base: { width: 44, height: 44, alignItems: 'center', paddingTop: 6 } },
+} as CalendarProps['theme'];
+
+export function MonthCalendar({ selected, onPick }: { selected: string; onPick(date: string): void }): ReactElement {
+  return (
+    <Calendar
+      initialDate={selected}
+      markedDates={{ [selected]: { selected: true } }}
+      firstDay={MONDAY}
+      hideExtraDays
+      theme={theme}
+      renderArrow={direction => <Icon name={direction === 'left' ? 'chevron-back' : 'chevron-forward'} />}
+      onDayPress={day => onPick(day.dateString)}
+    />
+  );
+}

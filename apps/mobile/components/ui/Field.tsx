@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { colors, fontSize, radius, space } from '../../constants/theme';
+import { ErrorText } from './ErrorText';
+import { Hint } from './Hint';
+
+interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  error?: string;
+  /** For a field too narrow for its error, which then stands below its row. */
+  isInvalid?: boolean;
+  /** A button at the field's right end. */
+  accessory?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Field({
+  label,
+  error,
+  isInvalid = error !== undefined,
+  accessory,
+  style,
+  ...input
+}: FieldProps): ReactElement {
+  return (
+    <View style={[styles.field, style]}>
+      <Hint aria-hidden>{label}</Hint>
+      <View style={[styles.box, isInvalid && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.grey}
+          keyboardAppearance="dark"
+          autoCorrect={false}
+          autoComplete="off"
+          maxFontSizeMultiplier={2}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {accessory}
+      </View>
+      <ErrorText text={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+  },
+  invalid: { borderColor: colors.red },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    padding: space.md,
+    borderRadius: radius.md,
+    fontSize: fontSize.body,
+    color: colors.text,
+  },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radius, space } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Hint } from './Hint';
+import { Touchable } from './Touchable';
+
+interface OptionProps {
+  caption: string;
+  text: string;
+  isChosen: boolean;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One of a few choices that need two lines to tell apart. */
+export function Option({ caption, text, isChosen, onPress, style }: OptionProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${caption}: ${text}`}
+      aria-checked={isChosen}
+      onPress={onPress}
+      style={[styles.option, isChosen && styles.chosen, style]}
+    >
+      <Hint>{caption}</Hint>
+      <AppText bold={isChosen}>{text}</AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.raised,
+  },
+  chosen: { borderColor: colors.text },
+});

@@ -1,0 +1,72 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { colors, space } from '../../constants/theme';
+import { haptics } from '../../services/haptics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface SwipeToDeleteProps {
+  label: string;
+  deleteLabel: string;
+  testID?: string;
+  onPress(): void;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+/** A row that can be tapped, or swiped left to uncover Delete. Screen readers get Delete as an action. */
+export function SwipeToDelete({
+  label,
+  deleteLabel,
+  testID,
+  onPress,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  const renderDelete = (): ReactElement => (
+    <Touchable aria-label={deleteLabel} aria-hidden={!isSwiped} onPress={onDelete} style={styles.delete}>
+      <Icon name="trash-outline" color={colors.inverse} />
+      <AppText size="small" bold color={colors.inverse}>
+        Delete
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <Swipeable
+      renderRightActions={renderDelete}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillOpen={haptics.tap}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
+      <View style={styles.cover}>
+        <Touchable
+          testID={testID}
+          aria-label={label}
+          accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+          onAccessibilityAction={onDelete}
+          // A browser also reports the end of a swipe as a click.
+          onPress={isSwiped ? undefined : onPress}
+        >
+          {children}
+        </Touchable>
+      </View>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { backgroundColor: colors.sheet },
+  delete: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xxl,
+    backgroundColor: colors.red,
+  },
+});

@@ -1,0 +1,31 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StorageProblem } from '../screens/StorageProblem';
+import type { Services } from '../services/services';
+import { ServicesContext } from './ServicesContext';
+
+interface ServicesProviderProps {
+  open(): Promise<Services>;
+  children: ReactNode;
+}
+
+// Offline is an answer that the screens show at once, so nothing waits for a connection or tries again.
+const askOnce = { retry: false, networkMode: 'always' } as const;
+
+export function ServicesProvider({ open, children }: ServicesProviderProps): ReactElement | null {
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions: { queries: askOnce, mutations: askOnce } }));
+  const [services, setServices] = useState<Services | null>(null);
+  const [problem, setProblem] = useState<Error | null>(null);
+
+  useEffect(() => {
+    if (!problem) open().then(setServices, setProblem);
+  }, [open, problem]);
+
+  if (problem) return <StorageProblem problem={problem} onRetry={() => setProblem(null)} />;
+  if (!services) return null;
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,61 @@
+import { create } from 'zustand';
+
+export type OpenSheet = { kind: 'add' } | { kind: 'about' } | { kind: 'edit'; tripId: string };
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+interface Overlays {
+  sheet: OpenSheet | null;
+  /** Counts the openings, so that each starts afresh. */
+  sheetKey: number;
+  /** The sheet is sliding out. */
+  isClosing: boolean;
+  /** An object, so that the same text shown twice starts its time again. */
+  toast: { text: string } | null;
+  question: (Question & { answer(isConfirmed: boolean): void }) | null;
+}
+
+/** What lies over the two tabs. It is global, since things outside the screens open sheets too. */
+export const useOverlays = create<Overlays>(() => ({
+  sheet: null,
+  sheetKey: 0,
+  isClosing: false,
+  toast: null,
+  question: null,
+}));
+
+export function useIsSheetOpen(): boolean {
+  return useOverlays(({ sheet, isClosing }) => sheet !== null && !isClosing);
+}
+
+export function openSheet(sheet: OpenSheet): void {
+  useOverlays.setState(({ sheetKey }) => ({ sheet, sheetKey: sheetKey + 1, isClosing: false }));
+}
+
+export function closeSheet(): void {
+  useOverlays.setState(({ sheet }) => ({ isClosing: sheet !== null }));
+}
+
+/** Takes the sheet away once it is out of sight. */
+export function removeSheet(): void {
+  useOverlays.setState({ sheet: null, isClosing: false });
+}
+
+export function showToast(text: string): void {
+  useOverlays.setState({ toast: { text } });
+}
+
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise(resolve => {
+    const answer = (isConfirmed: boolean): void => {
+      useOverlays.setState({ question: null });
+      resolve(isConfirmed);
+    };
+    useOverlays.setState({ question: { ...question, answer } });
+  });
+}

@@ -1,0 +1,25 @@
+import type { TripChoice } from '@tjt/core/journey/create';
+import { draftOf } from '@tjt/core/journey/draft';
+import { useState, type ReactElement } from 'react';
+import { TripForm } from '../components/form/TripForm';
+import { Sheet } from '../components/sheet/Sheet';
+import { closeSheet } from '../context/overlays';
+import { useJourney } from '../hooks/useJourneys';
+import { useTripActions } from '../hooks/useTripActions';
+
+export function EditSheet({ tripId }: { tripId: string }): ReactElement {
+  const journey = useJourney(tripId);
+  const trips = useTripActions();
+  const [hasInput, setHasInput] = useState(false);
+
+  const save = async (choice: TripChoice): Promise<void> => {
+    await trips.edit(tripId, choice);
+    closeSheet();
+  };
+
+  return (
+    <Sheet title="Edit trip" hasUnsavedInput={hasInput}>
+      {journey && <TripForm initial={draftOf(journey.trip)} onInput={() => setHasInput(true)} onSave={save} />}
+    </Sheet>
+  );
+}

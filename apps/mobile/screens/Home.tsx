@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notices } from '../components/ui/Notices';
+import { QuestionDialog } from '../components/ui/QuestionDialog';
+import { useIsSheetOpen } from '../context/overlays';
+import { useAutoRefresh } from '../hooks/useAutoRefresh';
+import { SheetHost } from './SheetHost';
+import { Tabs } from './Tabs';
+
+/** The two tabs, and everything that can lie over them. */
+export function Home(): ReactElement {
+  const isCovered = useIsSheetOpen();
+  useAutoRefresh();
+  return (
+    <>
+      <View style={styles.tabs} aria-hidden={isCovered}>
+        <Tabs />
+      </View>
+      <SheetHost />
+      <Notices />
+      <QuestionDialog />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tabs: { flex: 1 } });

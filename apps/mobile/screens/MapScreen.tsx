@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { JourneyMap } from '../components/map/JourneyMap';
+import { HomeSheet, USUAL_SHEET_HEIGHT } from '../components/sheet/HomeSheet';
+import { NextTrip } from '../components/trip/NextTrip';
+import { useTopInset } from '../components/ui/Notices';
+import { openSheet, useIsSheetOpen } from '../context/overlays';
+import { useIsForeground } from '../hooks/useIsForeground';
+import { useLocateMe } from '../hooks/useLocateMe';
+import { useNow } from '../hooks/useNow';
+import { useShownJourney } from '../hooks/useShownJourney';
+
+export function MapScreen(): ReactElement {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isCovered = useIsSheetOpen();
+  const isVisible = isFocused && isForeground && !isCovered;
+  const now = useNow(isVisible);
+  const shown = useShownJourney(now);
+  const { location, locate } = useLocateMe();
+  const top = useTopInset();
+  const [sheetHeight, setSheetHeight] = useState(USUAL_SHEET_HEIGHT);
+
+  return (
+    <View style={styles.screen}>
+      <JourneyMap
+        journey={shown.isRouteRead ? shown.journey : null}
+        insets={{ top, bottom: sheetHeight }}
+        userLocation={location}
+        active={isVisible}
+        onOpenAbout={() => openSheet({ kind: 'about' })}
+      />
+      <HomeSheet onHeightChange={setSheetHeight}>
+        <NextTrip journey={shown.journey} isNext={shown.isNext} now={now} onLocate={locate} />
+      </HomeSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

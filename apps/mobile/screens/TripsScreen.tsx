@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { Journey } from '@tjt/core/model/journey';
+import { agendaAt } from '@tjt/core/status/agenda';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TripRow } from '../components/trip/TripRow';
+import { AppText } from '../components/ui/AppText';
+import { Button } from '../components/ui/Button';
+import { EmptyState } from '../components/ui/EmptyState';
+import { IconButton } from '../components/ui/IconButton';
+import { useTopInset } from '../components/ui/Notices';
+import { colors, space } from '../constants/theme';
+import { openSheet } from '../context/overlays';
+import { useJourneys } from '../hooks/useJourneys';
+import { useNow } from '../hooks/useNow';
+
+type Item = Journey | string;
+
+const section = (title: string, journeys: Journey[]): Item[] => (journeys.length > 0 ? [title, ...journeys] : []);
+const addTrip = (): void => openSheet({ kind: 'add' });
+
+export function TripsScreen(): ReactElement {
+  const now = useNow(useIsFocused());
+  const { upcoming, past } = agendaAt(useJourneys(), now);
+  const items = [...section('Upcoming', upcoming), ...section('Past', past)];
+  const top = useTopInset();
+
+  const renderItem = ({ item }: { item: Item }): ReactElement =>
+    typeof item === 'string' ? (
+      <AppText role="heading" size="small" bold color={colors.secondary} style={styles.section}>
+        {item}
+      </AppText>
+    ) : (
+      <TripRow journey={item} now={now} />
+    );
+
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <View style={styles.header}>
+        <AppText role="heading" size="title" bold>
+          Trips
+        </AppText>
+        <IconButton icon="add" label="Add trip" onPress={addTrip} />
+      </View>
+      {items.length === 0 ? (
+        <EmptyState icon="train-outline" title="No trips yet" message="Trips that you add are listed here.">
+          <Button label="Add" onPress={addTrip} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={item => (typeof item === 'string' ? item : item.trip.id)}
+          getItemType={item => typeof item}
+          // A trip added above the others should come into view, not be scrolled past.
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+  },
+  section: { paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom: space.xs },
+});

@@ -1,0 +1,18 @@
+import { systemClock } from '@tjt/core/time/clock';
+import { API_URL } from '../constants/server';
+import { createHttpTrainData } from './http-train-data';
+import { createServices, type Services } from './services';
+import { openDatabase } from './storage/open-database';
+
+let opening: Promise<Services> | undefined;
+
+/** The real services, opened once for the screens and for work in the background. A failure can be tried again. */
+export function openAppServices(): Promise<Services> {
+  if (!opening) {
+    opening = openDatabase().then(database =>
+      createServices({ clock: systemClock, api: createHttpTrainData(API_URL), database })
+    );
+    opening.catch(() => (opening = undefined));
+  }
+  return opening;
+}

@@ -1,0 +1,2 @@
+/** On a phone the app is the database's only user. */
+export async function claimDatabase(): Promise<void> {}

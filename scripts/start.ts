@@ -1,0 +1,9 @@
+import { pathToFileURL } from 'node:url';
+import { buildPreview } from './build-preview.ts';
+import { TJT } from './paths.ts';
+
+await buildPreview();
+
+// The server runs in this process, with any options that were given to `npm start`.
+process.argv.splice(1, 1, TJT, 'serve');
+await import(pathToFileURL(TJT).href);
