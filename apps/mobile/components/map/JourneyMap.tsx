@@ -1,0 +1,98 @@
+import type { LatLon } from '@tjt/core/geo/distance';
+import type { Viewport } from '@tjt/core/map/camera';
+import type { Size } from '@tjt/core/map/geometry';
+import type { Journey } from '@tjt/core/model/journey';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { colors } from '../../constants/theme';
+import { haptics } from '../../services/haptics';
+import type { CanvasHandle } from './canvas';
+import { createDotStore } from './dot';
+import { useCamera } from './hooks/useCamera';
+import { useMovingDot } from './hooks/useMovingDot';
+import { useScene } from './hooks/useScene';
+import { useStable } from './hooks/useStable';
+import { useStopLayout } from './hooks/useStopLayout';
+import { MapCanvas } from './MapCanvas';
+import { controlsBox, MapControls } from './MapControls';
+
+export interface JourneyMapProps {
+  journey: Journey | null;
+  /** What the status bar and notices, and the sheet, cover. */
+  insets: { top: number; bottom: number };
+  /** Each new array moves the camera there. */
+  userLocation: LatLon | null;
+  /** False while nobody can see the map; then it runs no timers and asks for no frames. */
+  active: boolean;
+  onOpenAbout(): void;
+}
+
+/** The map of one journey, with its controls. It fills its parent. */
+export function JourneyMap(props: JourneyMapProps): ReactElement {
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      testID="journey-map"
+      style={styles.map}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden tab is laid out with no size, and the camera should survive that.
+        if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      {size && <SizedMap {...props} size={size} />}
+    </View>
+  );
+}
+
+function SizedMap({
+  journey,
+  insets,
+  userLocation,
+  active,
+  onOpenAbout,
+  size,
+}: JourneyMapProps & { size: Size }): ReactElement {
+  const canvas = useRef<CanvasHandle>(null);
+  const viewport = useStable<Viewport>({ ...size, ...insets, controls: controlsBox(size.width, insets.top) });
+  const { scene, course } = useScene(journey);
+  const [dot] = useState(createDotStore);
+  const hasDot = useStore(dot, state => state !== null);
+  const camera = useCamera({ canvas, tripId: journey?.trip.id, scene, viewport, dot, userLocation, active });
+  const stops = useStopLayout(scene, camera.seen, viewport);
+  useMovingDot(dot, course, camera.seen.zoom, active);
+
+  return (
+    <>
+      <MapCanvas
+        ref={canvas}
+        description={scene?.description ?? 'Map of Germany'}
+        lines={scene?.lines}
+        stops={stops}
+        dot={dot}
+        userLocation={userLocation}
+        viewport={viewport}
+        camera={camera.seen}
+        onCameraChange={camera.report}
+        onGesture={camera.release}
+        onPressDot={() => {
+          haptics.tap();
+          camera.follow();
+        }}
+      />
+      <MapControls
+        box={viewport.controls}
+        hasRoute={scene !== null}
+        hasDot={hasDot}
+        following={camera.following}
+        onFit={camera.fit}
+        onToggleFollow={camera.following ? camera.release : camera.follow}
+        onOpenAbout={onOpenAbout}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { ...StyleSheet.absoluteFill, backgroundColor: colors.map, overflow: 'hidden' },
+});

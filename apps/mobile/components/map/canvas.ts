@@ -1,0 +1,30 @@
+import type { LatLon } from '@tjt/core/geo/distance';
+import type { Camera, Viewport } from '@tjt/core/map/camera';
+import type { SceneLine } from '@tjt/core/map/scene';
+import type { PlacedStop } from '@tjt/core/map/stop-layout';
+import type { Ref } from 'react';
+import type { DotStore } from './dot';
+
+export const FLIGHT_DURATION = 700;
+
+export interface CanvasHandle {
+  moveTo(camera: Camera, animated: boolean): void;
+  /** A step of following the train: cheap enough for every frame. */
+  keepCentred(point: LatLon): void;
+}
+
+/** What each platform's map is given. It draws, and reports the user's hand; every decision is made above it. */
+export interface CanvasProps {
+  ref: Ref<CanvasHandle>;
+  description: string;
+  lines: SceneLine[] | undefined;
+  stops: PlacedStop[];
+  dot: DotStore;
+  userLocation: LatLon | null;
+  viewport: Viewport;
+  /** The camera as last reported. The map starts there, and afterwards moves only through its handle. */
+  camera: Camera;
+  onCameraChange(camera: Camera, atRest: boolean): void;
+  onGesture(): void;
+  onPressDot(): void;
+}

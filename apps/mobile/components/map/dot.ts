@@ -1,0 +1,96 @@
+import type { LatLon } from '@tjt/core/geo/distance';
+import { metresPerPoint } from '@tjt/core/map/camera';
+import { isShownAt, positionAt, timeToNextChange, type Course } from '@tjt/core/position/course';
+import { describePosition } from '@tjt/core/position/describe';
+import { carryOver, glideRemainder } from '@tjt/core/position/glide';
+import { headingAt, pointAt } from '@tjt/core/position/path';
+import type { DelayLevel } from '@tjt/core/status/delay';
+import type { Clock } from '@tjt/core/time/clock';
+import { SECOND } from '@tjt/core/time/instant';
+import { createStore, type StoreApi } from 'zustand';
+
+export interface Dot {
+  course: Course;
+  distance: number;
+  point: LatLon;
+  /** Degrees clockwise from north; null while the train stands. */
+  heading: number | null;
+  level: DelayLevel;
+  description: string;
+}
+
+/** The dot lives outside React's state, so that a move reaches only its marker and a camera that follows it. */
+export type DotStore = StoreApi<Dot | null>;
+
+export function createDotStore(): DotStore {
+  return createStore<Dot | null>(() => null);
+}
+
+/** The smallest move worth drawing, in points: about half a pixel of a phone's screen. */
+const STEP = 0.15;
+const HEADING_REACH = 8;
+const FRAME = 17;
+/** Bounds how long the dot is wrong after the phone's clock was changed. */
+const LONGEST_WAIT = 5 * SECOND;
+
+function dotAt(course: Course, now: number, zoom: number, lag = 0): Dot | null {
+  if (!isShownAt(course, now)) return null;
+  const position = positionAt(course, now);
+  const distance = position.distance + lag;
+  const point = pointAt(course.path, distance);
+  const reach = HEADING_REACH * metresPerPoint({ center: point, zoom });
+  return {
+    course,
+    distance,
+    point,
+    heading: position.speed > 0 ? headingAt(course.path, distance, reach) : null,
+    level: position.level,
+    description: describePosition(position),
+  };
+}
+
+export function placeDot(store: DotStore, course: Course | null, now: number, zoom: number): void {
+  store.setState(course && dotAt(course, now, zoom), true);
+}
+
+/** Metres along the course from where it puts the train to where the dot is now drawn. */
+function lagBehind(shown: Dot | null, course: Course, now: number): number {
+  if (shown?.course.tripId !== course.tripId) return 0;
+  const distance = carryOver(shown.distance, shown.course.path, course.path);
+  return distance === null ? 0 : distance - positionAt(course, now).distance;
+}
+
+interface Drive {
+  course: Course;
+  clock: Clock;
+  zoom: number;
+  /** Whether to glide from the dot now shown, where this course puts the train elsewhere. */
+  glide: boolean;
+}
+
+/** Moves the dot whenever that can be seen at this zoom, until the returned function is called. */
+export function driveDot(store: DotStore, { course, clock, zoom, glide }: Drive): () => void {
+  const pointMetres = metresPerPoint({ center: pointAt(course.path, 0), zoom });
+  const lag = glide ? lagBehind(store.getState(), course, clock()) : 0;
+  const gap = Math.abs(lag) > pointMetres ? lag : 0;
+  const start = performance.now();
+  let cancel = (): void => {};
+
+  const move = (): void => {
+    const now = clock();
+    const remaining = gap * glideRemainder(performance.now() - start);
+    const wait = remaining === 0 ? timeToNextChange(course, now, STEP * pointMetres) : 0;
+    // Scheduled first, as a subscriber may stop the drive.
+    if (wait <= FRAME) {
+      const frame = requestAnimationFrame(move);
+      cancel = () => cancelAnimationFrame(frame);
+    } else if (wait < Infinity) {
+      const timer = setTimeout(move, Math.min(Math.ceil(wait), LONGEST_WAIT));
+      cancel = () => clearTimeout(timer);
+    }
+    store.setState(dotAt(course, now, zoom, remaining), true);
+  };
+
+  move();
+  return () => cancel();
+}

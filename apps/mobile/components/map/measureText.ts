@@ -1,0 +1,1 @@
+export { estimateTextWidth as measureText } from '@tjt/core/map/label-text';

@@ -1,0 +1,122 @@
+import type { LatLon } from '@tjt/core/geo/distance';
+import { freeArea, MAX_ZOOM, MIN_ZOOM, type Camera, type Viewport } from '@tjt/core/map/camera';
+import { centreOf } from '@tjt/core/map/geometry';
+import { SECOND } from '@tjt/core/time/instant';
+import { DomUtil, map as createMap, point, svg, type LatLng, type Map, type Point } from 'leaflet';
+import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas';
+
+/** Lines are drawn this share of the screen beyond each edge, since Leaflet redraws them only when a move ends. */
+const OVERDRAW = 0.6;
+/** How far, in points, following may shift the picture before Leaflet is told. */
+const DRIFT = 40;
+/** While zooming Leaflet scales the picture. After this many levels it is drawn afresh, so lines keep their width. */
+const STRETCH = 0.5;
+const GESTURES = ['dragstart', 'dblclick', 'boxzoomstart'];
+const CAMERA_KEYS = /^(Arrow|[-+=_]$)/;
+
+type Listeners = Pick<CanvasProps, 'onCameraChange' | 'onGesture'>;
+
+/** A Leaflet map whose camera, like Google's with padding, is centred in the free area. */
+export class LeafletView implements CanvasHandle {
+  readonly map: Map;
+  private viewport: Viewport;
+  private drawnZoom: number;
+  private drift = 0;
+  private readonly disposal = new AbortController();
+
+  constructor(element: HTMLElement, viewport: Viewport, camera: Camera, listeners: Listeners) {
+    this.viewport = viewport;
+    this.drawnZoom = camera.zoom;
+    this.map = createMap(element, {
+      renderer: svg({ padding: OVERDRAW }),
+      zoomControl: false,
+      attributionControl: false,
+      trackResize: false,
+      zoomSnap: 0,
+      wheelPxPerZoomLevel: 40,
+      minZoom: MIN_ZOOM,
+      maxZoom: MAX_ZOOM,
+      bounceAtZoomLimits: false,
+    });
+    this.map.setView(this.leafletCentre(camera), camera.zoom);
+    this.watchCamera(listeners);
+    this.watchHand(element, listeners);
+  }
+
+  setViewport(viewport: Viewport): void {
+    const isResized = viewport.width !== this.viewport.width || viewport.height !== this.viewport.height;
+    this.viewport = viewport;
+    if (isResized) this.map.invalidateSize();
+  }
+
+  moveTo(camera: Camera, animated: boolean): void {
+    const centre = this.leafletCentre(camera);
+    const isThere = this.offsetOf(camera.center).distanceTo([0, 0]) < 1.5 && this.map.getZoom() === camera.zoom;
+    if (isThere) this.map.stop();
+    else if (animated) this.map.flyTo(centre, camera.zoom, { duration: FLIGHT_DURATION / SECOND });
+    else this.map.setView(centre, camera.zoom, { animate: false });
+  }
+
+  /** Leaflet's own pans round to whole pixels and redraw every line. This only shifts the finished picture. */
+  keepCentred(place: LatLon): void {
+    const pane = this.map.getPane('mapPane')!;
+    const offset = this.offsetOf(place);
+    DomUtil.setPosition(pane, DomUtil.getPosition(pane).subtract(offset));
+    this.drift += offset.distanceTo([0, 0]);
+    if (this.drift > DRIFT) this.map.fire('moveend');
+  }
+
+  /** Where a place lies in the map's panes, not rounded. */
+  layerPoint(place: LatLon): Point {
+    return this.map.project(place).subtract(this.map.getPixelOrigin());
+  }
+
+  dispose(): void {
+    this.disposal.abort();
+    this.map.remove();
+  }
+
+  private middle(): Point {
+    const { x, y } = centreOf(freeArea(this.viewport));
+    return point(x, y);
+  }
+
+  private offsetOf(place: LatLon): Point {
+    return this.map.layerPointToContainerPoint(this.layerPoint(place)).subtract(this.middle());
+  }
+
+  private leafletCentre({ center, zoom }: Camera): LatLng {
+    const shift = point(this.viewport.width / 2, this.viewport.height / 2).subtract(this.middle());
+    return this.map.unproject(this.map.project(center, zoom).add(shift), zoom);
+  }
+
+  private camera(): Camera {
+    const { lat, lng } = this.map.containerPointToLatLng(this.middle());
+    return { center: [lat, lng], zoom: this.map.getZoom() };
+  }
+
+  private watchCamera({ onCameraChange }: Listeners): void {
+    this.map.on('zoom', event => {
+      const isContinuous = 'flyTo' in event || 'pinch' in event;
+      if (!isContinuous) return;
+      onCameraChange(this.camera(), false);
+      if (Math.abs(this.map.getZoom() - this.drawnZoom) < STRETCH) return;
+      this.drawnZoom = this.map.getZoom();
+      this.map.fire('viewreset');
+    });
+    this.map.on('moveend', () => {
+      this.drift = 0;
+      this.drawnZoom = this.map.getZoom();
+      onCameraChange(this.camera(), true);
+    });
+  }
+
+  /** Leaflet's move events do not say who caused them, so the hand is recognised by its input. */
+  private watchHand(element: HTMLElement, { onGesture }: Listeners): void {
+    const options = { signal: this.disposal.signal, passive: true, capture: true };
+    for (const gesture of GESTURES) this.map.on(gesture, () => onGesture());
+    element.addEventListener('wheel', () => onGesture(), options);
+    element.addEventListener('touchstart', event => event.touches.length > 1 && onGesture(), options);
+    element.addEventListener('keydown', event => CAMERA_KEYS.test(event.key) && onGesture(), options);
+  }
+}
