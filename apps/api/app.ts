@@ -1,0 +1,45 @@
+import underPressure from '@fastify/under-pressure';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Log } from './input/progress.ts';
+import { errorHandler } from './routes/errors.ts';
+import { healthRoute } from './routes/health.ts';
+import { previewRoutes } from './routes/preview.ts';
+import { runRoutes } from './routes/runs.ts';
+import type { TrainService } from './service/train-service.ts';
+
+/** Requests that queue for longer than this on average are turned away until the queue has drained. */
+const MAX_EVENT_LOOP_DELAY_MS = 1000;
+
+export interface AppOptions {
+  service: TrainService;
+  previewDir: string;
+  log: Log;
+}
+
+export async function buildApp({ service, previewDir, log }: AppOptions): Promise<FastifyInstance> {
+  const handleError = errorHandler(log);
+  const app = Fastify({
+    // No request log: an address or a look-up says where someone is travelling.
+    logger: false,
+    bodyLimit: 16_384,
+    requestTimeout: 30_000,
+    forceCloseConnections: true,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: 'There is nothing at this address' }));
+
+  await app.register(healthRoute, { service });
+  await app.register(
+    async v1 => {
+      await v1.register(underPressure, { maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS });
+      await v1.register(runRoutes, { service });
+    },
+    { prefix: '/v1' }
+  );
+  await app.register(previewRoutes, { folder: previewDir });
+  return app;
+}

@@ -1,0 +1,69 @@
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import { clockStartingAt, systemClock } from '@tjt/core/time/clock';
+import { buildApp } from '../app.ts';
+import { followDataFile } from '../db/follow.ts';
+import { DEMO_TIMETABLE } from '../demo/stand-in.ts';
+import { asInputError, InputError } from '../input/input-error.ts';
+import type { Log } from '../input/progress.ts';
+import { createTrainService } from '../service/train-service.ts';
+import { openTimetable } from '../timetable/open-timetable.ts';
+import { TIMETABLE_FILE } from '../timetable/timetable-file.ts';
+import type { Timetable } from '../timetable/timetable.ts';
+import { IMPORT_GERMANY_COMMAND, openTrack, TRACK_FILE } from '../track/track.ts';
+
+const PREVIEW_DIR = process.env.TJT_PREVIEW_DIR || path.resolve(import.meta.dirname, '../../mobile/dist/web');
+
+const LISTEN_CAUSES: Record<string, string> = {
+  EADDRINUSE: 'the port is in use; choose another with --port',
+  EADDRNOTAVAIL: 'this machine has no such address',
+};
+
+export interface ServeOptions {
+  data: string;
+  host: string;
+  port: number;
+  now?: number;
+}
+
+function origin({ address, family, port }: AddressInfo): string {
+  return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
+}
+
+export async function serve({ data: dataDir, host, port, now }: ServeOptions, log: Log): Promise<void> {
+  const timetable = await followDataFile<Timetable>({
+    dataDir,
+    fileName: TIMETABLE_FILE.name,
+    open: () => openTimetable(dataDir) ?? DEMO_TIMETABLE,
+    close: earlier => earlier.close(),
+    log,
+  });
+  const track = await followDataFile({ dataDir, fileName: TRACK_FILE, open: () => openTrack(dataDir), log });
+  const clock = now === undefined ? systemClock : clockStartingAt(now);
+  const app = await buildApp({
+    service: createTrainService({ clock, timetable, track }),
+    previewDir: PREVIEW_DIR,
+    log,
+  });
+  app.addHook('onClose', async () => {
+    timetable.close();
+    track.close();
+  });
+
+  await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    const subject = `Cannot listen on ${host} port ${port}`;
+    const cause = LISTEN_CAUSES[error.code ?? ''];
+    throw cause ? new InputError(subject, cause) : asInputError(subject, error);
+  });
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void app.close());
+
+  if (timetable.current.demo) {
+    log('Serving demo data: the trains and their delays are invented. For a real timetable:');
+    log('  npm run -s tjt -- import timetable <GTFS folder, zip or URL>');
+  }
+  if (track.current.builtIn) {
+    log('Using the built-in track, which lacks the north and east (Hamburg, Berlin, München). For all of Germany:');
+    log(`  ${IMPORT_GERMANY_COMMAND}`);
+  }
+  log(`Listening on ${origin(app.server.address() as AddressInfo)}`);
+}

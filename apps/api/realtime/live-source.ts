@@ -1,0 +1,16 @@
+import type { DataNotice } from '@tjt/core/model/api';
+import type { Reading, Run } from '@tjt/core/model/run';
+import { toIso } from '@tjt/core/time/instant';
+
+/** Where delays, platforms and cancellations come from. */
+export interface LiveSource {
+  notices: DataNotice[];
+  /** The latest reading of a planned run, from memory. Throwing makes the API answer 503. */
+  read(run: Run, now: number): Reading;
+}
+
+/** Every train follows its timetable, as far as anyone knows. */
+export const NO_LIVE_SOURCE: LiveSource = {
+  notices: [],
+  read: (run, now) => ({ fetchedAt: toIso(now), demo: run.demo, stopovers: run.stopovers }),
+};

@@ -1,0 +1,61 @@
+import { gunzipSync } from 'node:zlib';
+import { errorReplySchema, runParamsSchema, runQuerySchema, runsReplySchema } from '@tjt/core/model/api';
+import { readingSchema, shapeSchema } from '@tjt/core/model/run';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { PackedShape } from '../service/shape-cache.ts';
+import type { TrainService } from '../service/train-service.ts';
+
+const errors = { 400: errorReplySchema, 404: errorReplySchema, 503: errorReplySchema };
+const NO_SUCH_RUN = { error: 'There is no run with this id; look the train up again' };
+
+function sendShape({ headers }: FastifyRequest, reply: FastifyReply, { gzip, etag }: PackedShape): FastifyReply {
+  reply.headers({ etag, vary: 'accept-encoding', 'cache-control': 'no-cache' });
+  if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+
+  reply.type('application/json; charset=utf-8');
+  const acceptsGzip = /\bgzip\b(?!\s*;\s*q=0(?!\.\d*[1-9]))/i.test(headers['accept-encoding'] ?? '');
+  return acceptsGzip ? reply.header('content-encoding', 'gzip').send(gzip) : reply.send(gunzipSync(gzip));
+}
+
+export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService }> = async (app, { service }) => {
+  // A cache on a phone would keep a record of trains that outlives their trips.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  app.get(
+    '/runs',
+    { schema: { querystring: runQuerySchema, response: { 200: runsReplySchema, ...errors } } },
+    async ({ query }, reply) => {
+      const runs = service.lookup({ trainType: query.type, trainNumber: query.number }, query.date);
+      if (runs.length === 0) return reply.code(404).send({ error: 'This train does not run on that date' });
+      return reply.send({ demo: runs[0].demo, runs });
+    }
+  );
+
+  app.get(
+    '/runs/:id/live',
+    { schema: { params: runParamsSchema, response: { 200: readingSchema, ...errors } } },
+    async ({ params }, reply) => {
+      const reading = service.reading(params.id);
+      return reading ? reply.send(reading) : reply.code(404).send(NO_SUCH_RUN);
+    }
+  );
+
+  app.get(
+    '/runs/:id/shape',
+    { schema: { params: runParamsSchema, response: { 200: shapeSchema, ...errors } } },
+    async (request, reply) => {
+      const shape = service.shape(request.params.id);
+      return shape ? sendShape(request, reply, shape) : reply.code(404).send(NO_SUCH_RUN);
+    }
+  );
+
+  app.get('/demo/runs', { schema: { response: { 200: runsReplySchema, ...errors } } }, async (_request, reply) => {
+    const runs = service.demoRuns();
+    if (!runs) return reply.code(404).send({ error: 'This server has an imported timetable, and no demo trains' });
+    return reply.send({ demo: true, runs });
+  });
+};

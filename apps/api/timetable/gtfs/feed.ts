@@ -1,0 +1,49 @@
+import type { TrainType } from '@tjt/core/model/train';
+import type { Station } from '@tjt/core/stations/catalog';
+import type { ScheduledCall } from '@tjt/core/timetable/schedule';
+import type { Calendar } from '../calendar.ts';
+
+/** A stop of the feed: a station, or one of its platforms. */
+export interface FeedStop {
+  station: Station;
+  platform: string | null;
+  isBorderPoint: boolean;
+  /** False where the station is in no list, and its `eva` is an id of our own. */
+  hasEva: boolean;
+}
+
+export interface FeedCall extends ScheduledCall {
+  /** The feed's own stop_id and stop_sequence, by which live data names this call. */
+  stopId: string;
+  sequence: number;
+}
+
+export interface TrainIdentity {
+  /** One type, or those that the train may be where the feed gives only its class. */
+  types: readonly TrainType[];
+  /** Null where the feed names only a line. */
+  number: string | null;
+}
+
+export interface FeedTrip extends TrainIdentity {
+  tripId: string;
+  calendar: Calendar;
+  calls: FeedCall[];
+}
+
+/** The long-distance trains of one GTFS feed. */
+export interface Feed {
+  label: string;
+  credit: string;
+  trips: FeedTrip[];
+  /** By stop_id: the stops that the trips use, and the other platforms of their stations. */
+  stops: Map<string, FeedStop>;
+  /** What was left out or repaired, and how often. */
+  tally: Tally;
+}
+
+export class Tally extends Map<string, number> {
+  count(what: string): void {
+    this.set(what, (this.get(what) ?? 0) + 1);
+  }
+}

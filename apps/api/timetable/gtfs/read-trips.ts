@@ -1,0 +1,96 @@
+import { readCsv } from '../../input/csv.ts';
+import type { FeedFiles } from './feed-files.ts';
+import type { Tally, TrainIdentity } from './feed.ts';
+import { identifyTrain, isRailRoute, type RouteNames } from './train-identity.ts';
+import { integerIn, textIn, timeIn } from './values.ts';
+
+export interface StopTime {
+  stopId: string;
+  sequence: number;
+  arr: number | null;
+  dep: number | null;
+}
+
+/** A trip as the feed lists it, before its stops and days are known. */
+export interface ListedTrip extends TrainIdentity {
+  tripId: string;
+  serviceId: string;
+  stopTimes: StopTime[];
+}
+
+/** The value of pickup_type and drop_off_type where nobody gets on or off. */
+const NOT_AVAILABLE = 1;
+
+async function readRailRoutes(files: FeedFiles): Promise<Map<string, RouteNames>> {
+  const routes = new Map<string, RouteNames>();
+  await readCsv(
+    files.required('routes'),
+    { required: ['route_id'], optional: ['route_short_name', 'route_long_name', 'route_type'] },
+    row => {
+      const routeType = integerIn(row, 'route_type');
+      if (!isRailRoute(routeType)) return;
+      const names = { shortName: textIn(row, 'route_short_name'), longName: textIn(row, 'route_long_name') };
+      routes.set(textIn(row, 'route_id'), { ...names, routeType });
+    }
+  );
+  return routes;
+}
+
+/** The feed's long-distance trips by trip_id, still without stop times. */
+export async function readTrips(
+  files: FeedFiles,
+  keepUnnumbered: boolean,
+  tally: Tally
+): Promise<Map<string, ListedTrip>> {
+  const routes = await readRailRoutes(files);
+  const trips = new Map<string, ListedTrip>();
+  await readCsv(
+    files.required('trips'),
+    { required: ['route_id', 'service_id', 'trip_id'], optional: ['trip_short_name'] },
+    row => {
+      const route = routes.get(row.get('route_id'));
+      const train = route && identifyTrain(route, row.get('trip_short_name'));
+      if (!train) return tally.count('trips left out: not a supported train type');
+      if (train.number === null && !keepUnnumbered) return tally.count('trips left out: a line but no train number');
+
+      const trip = { ...train, tripId: textIn(row, 'trip_id'), serviceId: textIn(row, 'service_id'), stopTimes: [] };
+      const earlier = trips.get(trip.tripId);
+      if (earlier && JSON.stringify(earlier) !== JSON.stringify(trip)) {
+        throw row.error(`trip_id ${JSON.stringify(trip.tripId)} is used for two different trips`);
+      }
+      trips.set(trip.tripId, trip);
+    }
+  );
+  return trips;
+}
+
+/** Adds each trip's stop times, in the file's order, and returns the stop_ids that they use. */
+export async function readStopTimes(
+  files: FeedFiles,
+  trips: Map<string, ListedTrip>,
+  tally: Tally
+): Promise<Set<string>> {
+  // One copy of each id, however many rows repeat it.
+  const stopIds = new Map<string, string>();
+  await readCsv(
+    files.required('stop_times'),
+    {
+      required: ['trip_id', 'arrival_time', 'departure_time', 'stop_id', 'stop_sequence'],
+      optional: ['pickup_type', 'drop_off_type'],
+    },
+    row => {
+      const trip = trips.get(row.get('trip_id'));
+      if (!trip) return;
+      if (integerIn(row, 'pickup_type') === NOT_AVAILABLE && integerIn(row, 'drop_off_type') === NOT_AVAILABLE) {
+        return tally.count('calls left out: nobody gets on or off');
+      }
+      const sequence = integerIn(row, 'stop_sequence');
+      if (sequence === null) throw row.error('stop_sequence is empty');
+
+      let stopId = stopIds.get(row.get('stop_id'));
+      if (stopId === undefined) stopIds.set((stopId = textIn(row, 'stop_id')), stopId);
+      trip.stopTimes.push({ stopId, sequence, arr: timeIn(row, 'arrival_time'), dep: timeIn(row, 'departure_time') });
+    }
+  );
+  return new Set(stopIds.keys());
+}

@@ -1,0 +1,47 @@
+import { parseTrainNumber, parseTrainType, type TrainType } from '@tjt/core/model/train';
+import type { TrainIdentity } from './feed.ts';
+
+export interface RouteNames {
+  shortName: string;
+  longName: string;
+  routeType: number | null;
+}
+
+/** What a train may be when the feed gives only an extended route type, as DELFI often does. */
+const TYPES_BY_ROUTE_TYPE: Record<number, TrainType[]> = {
+  101: ['ICE', 'ECE', 'RJ'],
+  102: ['IC', 'EC', 'ECE', 'RJ', 'NJ', 'FLX'],
+  105: ['NJ'],
+};
+
+/** "ICE 598", "FLX10", "IC", "000598", or the line "ICE 42.1". */
+const NAME = /^([A-Za-z]{1,4})?[\s-]*(?:0*(\d+)(\.\d+|[a-z]|N)?)?$/;
+
+export function isRailRoute(routeType: number | null): boolean {
+  return routeType === null || routeType === 2 || (routeType >= 100 && routeType <= 117);
+}
+
+function splitName(name: string): { prefix: string | null; number: string | null } {
+  const [, prefix, digits, lineSuffix] = NAME.exec(name) ?? [];
+  const number = digits && digits !== '0' && !lineSuffix ? parseTrainNumber(digits) : null;
+  return { prefix: prefix ?? null, number };
+}
+
+/** Which supported train a trip is, by the conventions of DB, DELFI, ÖBB and gtfs.de; null for any other. */
+export function identifyTrain(route: RouteNames, tripShortName: string): TrainIdentity | null {
+  if (!isRailRoute(route.routeType)) return null;
+  const trip = splitName(tripShortName);
+  const line = splitName(route.shortName);
+  const long = splitName(route.longName);
+
+  // A long name of letters alone is more likely a place than a type.
+  const longPrefix = long.number !== null || parseTrainType(route.longName) ? long.prefix : null;
+  const prefix = trip.prefix ?? line.prefix ?? longPrefix;
+  const types = prefix ? [parseTrainType(prefix) ?? []].flat() : TYPES_BY_ROUTE_TYPE[route.routeType ?? 0];
+  if (!types?.length) return null;
+
+  // A route's short name is its line, and the other names may only repeat it. FlixTrain's short numbers are all lines.
+  const isLine = (number: string): boolean => number.length <= 2 && (number === line.number || types[0] === 'FLX');
+  const routeNumber = long.prefix !== null && !/\d/.test(route.shortName) ? long.number : null;
+  return { types, number: [trip.number, routeNumber].find(number => number !== null && !isLine(number)) ?? null };
+}

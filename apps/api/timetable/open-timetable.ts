@@ -1,0 +1,124 @@
+import path from 'node:path';
+import type { Run } from '@tjt/core/model/run';
+import { type Train, trainKey } from '@tjt/core/model/train';
+import type { Station } from '@tjt/core/stations/catalog';
+import { addDays } from '@tjt/core/time/berlin';
+import { callsOnDate, plannedStopovers, type ScheduledCall } from '@tjt/core/timetable/schedule';
+import type { Database } from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
+import { openDataFile } from '../db/data-file.ts';
+import { asInputError } from '../input/input-error.ts';
+import { type Calendar, dayNumber, runsOnDay } from './calendar.ts';
+import { mergeRuns } from './merge-runs.ts';
+import { formatRunId, parseRunId } from './run-id.ts';
+import { type StoredCall, TIMETABLE_FILE } from './timetable-file.ts';
+import type { ImportedTimetable } from './timetable.ts';
+
+// Germany has about 1,500 long-distance runs a day, so these hold every train that is being followed.
+const CACHED_TRAINS = 3000;
+const CACHED_RUNS = 5000;
+const DAY_SECONDS = 86_400;
+
+interface Trip {
+  fingerprint: string;
+  calendar: Calendar;
+  calls: ScheduledCall[];
+}
+
+interface TripRow {
+  types: string;
+  fingerprint: string;
+  calendar: string;
+  calls: string;
+}
+
+function platformCount({ calls }: Trip): number {
+  return calls.filter(call => call.platform !== null).length;
+}
+
+/** Gives a train's trips; of two copies of one trip, that with more platforms comes first. */
+function tripReader(db: Database, stations: Station[]): (train: Train) => Trip[] {
+  const select = db.prepare<[string], TripRow>(
+    'SELECT types, fingerprint, calendar, calls FROM trips WHERE number = ?'
+  );
+  const toTrip = ({ fingerprint, calendar, calls }: TripRow): Trip => ({
+    fingerprint,
+    calendar: JSON.parse(calendar) as Calendar,
+    calls: (JSON.parse(calls) as StoredCall[]).map(([id, arr, dep, platform]) => {
+      return { station: stations[id], arr, dep, platform };
+    }),
+  });
+  const cache = new LRUCache<string, Trip[], Train>({
+    max: CACHED_TRAINS,
+    memoMethod: (_key, _stale, { context: { trainType, trainNumber } }) =>
+      select
+        .all(trainNumber)
+        .filter(row => row.types.split(',').includes(trainType))
+        .map(toTrip)
+        .sort((a, b) => platformCount(b) - platformCount(a)),
+  });
+  return train => cache.memo(trainKey(train), { context: train });
+}
+
+/** The service dates on which a trip may have set out to call on that date. */
+function serviceDatesFor({ calendar, calls }: Trip, date: string): string[] {
+  const day = dayNumber(date);
+  // One day more at each end, because a service day starts an hour off midnight when the clocks change.
+  const mostDaysBack = Math.floor(calls[calls.length - 1].arr / DAY_SECONDS) + 1;
+  const dates: string[] = [];
+  for (let back = mostDaysBack; back >= -1; back--) {
+    if (runsOnDay(calendar, day - back)) dates.push(addDays(date, -back));
+  }
+  return dates.filter(serviceDate => callsOnDate(calls, serviceDate, date));
+}
+
+function readTimetable(db: Database): ImportedTimetable {
+  const stations = db.prepare<[], Station>('SELECT eva, name, lat, lon FROM stations ORDER BY id').all();
+  const credits = db.prepare<[], string>('SELECT DISTINCT credit FROM feeds').pluck().all();
+  const tripsOf = tripReader(db, stations);
+  const runs = new LRUCache<string, Run>({ max: CACHED_RUNS });
+
+  function runOf({ trainType, trainNumber }: Train, { fingerprint, calls }: Trip, serviceDate: string): Run {
+    const id = formatRunId({ trainType, trainNumber, serviceDate, fingerprint });
+    let run = runs.get(id);
+    if (!run) {
+      run = { id, trainType, trainNumber, serviceDate, demo: false, stopovers: plannedStopovers(calls, serviceDate) };
+      runs.set(id, run);
+    }
+    return run;
+  }
+
+  return {
+    demo: false,
+    notices: credits.map(credit => ({ subject: 'Timetable', credit })),
+    runsOn: (train, date) =>
+      mergeRuns(tripsOf(train).flatMap(trip => serviceDatesFor(trip, date).map(day => runOf(train, trip, day)))),
+    runById(id) {
+      const cached = runs.get(id);
+      if (cached) return cached;
+      const key = parseRunId(id);
+      if (!key) return null;
+      const day = dayNumber(key.serviceDate);
+      const trip = tripsOf(key).find(each => each.fingerprint === key.fingerprint && runsOnDay(each.calendar, day));
+      return trip ? runOf(key, trip, key.serviceDate) : null;
+    },
+    stopPairs: () =>
+      db
+        .prepare<[], [number, number, number]>('SELECT from_station, to_station, minutes FROM stop_pairs')
+        .raw()
+        .all()
+        .map(([from, to, minutes]) => ({ from: stations[from], to: stations[to], minutes })),
+    close: () => db.close(),
+  };
+}
+
+/** Null if no timetable was imported. */
+export function openTimetable(dataDir: string): ImportedTimetable | null {
+  const db = openDataFile(dataDir, TIMETABLE_FILE);
+  try {
+    return db && readTimetable(db);
+  } catch (error) {
+    db?.close();
+    throw asInputError(path.join(dataDir, TIMETABLE_FILE.name), error);
+  }
+}
