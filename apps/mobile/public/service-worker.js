@@ -1,5 +1,3 @@
-/* global self, caches */
-
 // The build fills this in. Each name holds a hash of its content, so a cached copy is never stale.
 const BUILT_FILES = [];
 const PAGE = '/';
