@@ -88,7 +88,7 @@ test('boarding a night train after midnight takes the run of the day before, in 
   await addTrip(page, NIGHT_TRAIN, { from: 'Bonn', to: 'Basel' });
   await visibleText(page.getByTestId('next-trip'), /NJ 403 · Thu 11 Mar/);
   await page.getByTestId('train-dot').waitFor();
-  assert.ok(requests.some(({ url }) => /20270310.*\/live$/.test(url)));
+  assert.ok(requests.some(({ url }) => /2027-03-10\/live$/.test(url)));
   assert.ok(!requests.some(({ url }) => /Bonn|8000044/.test(url)), 'the leg stays on the device');
 });
 

@@ -13,12 +13,11 @@ export function useAutoRefresh(): void {
     if (!isForeground) return;
     const refresh = (): void => void sync.refreshDue();
     const onNetwork = ({ isConnected }: NetworkState): void => {
-      if (isConnected === false) sync.setOffline(true);
-      else refresh();
+      if (isConnected === false) sync.noteDisconnect();
+      refresh();
     };
 
-    refresh();
-    void getNetworkStateAsync().then(({ isConnected }) => isConnected === false && sync.setOffline(true));
+    void getNetworkStateAsync().then(onNetwork, refresh);
     const timer = setInterval(refresh, MINUTE);
     const subscription = addNetworkStateListener(onNetwork);
     return () => {

@@ -1,8 +1,12 @@
 import type { Journey } from '@tjt/core/model/journey';
 import { justEndedJourney, nextJourney } from '@tjt/core/status/agenda';
+import { MINUTE } from '@tjt/core/time/instant';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { useIsForeground } from './useIsForeground';
+
+const PICK_LIFETIME = 30 * MINUTE;
 
 interface Choice {
   journey: Journey | null;
@@ -24,7 +28,8 @@ export interface ShownJourney extends Choice {
 
 /** The trip on the map. It is refreshed when it comes up, which reads its route first. */
 export function useShownJourney(now: number): ShownJourney {
-  const { store, sync } = useServices();
+  const { store, sync, clock } = useServices();
+  const isForeground = useIsForeground();
   const { journeys, selectedId, routesRead } = useStore(store.state);
   const choice = pickShownJourney(journeys, selectedId, now);
   const id = choice.journey?.trip.id;
@@ -32,6 +37,15 @@ export function useShownJourney(now: number): ShownJourney {
   useEffect(() => {
     if (id) void sync.refresh(id);
   }, [id, sync]);
+
+  // A trip picked yesterday must not hide today's.
+  useEffect(() => {
+    if (isForeground) return;
+    const leftAt = clock();
+    return () => {
+      if (clock() - leftAt >= PICK_LIFETIME) store.select(null);
+    };
+  }, [isForeground, clock, store]);
 
   return { ...choice, isRouteRead: id !== undefined && routesRead.has(id) };
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { colors, fontSize } from '../constants/theme';
 import { MapScreen } from './MapScreen';
@@ -22,7 +23,10 @@ const theme: Theme = {
   },
 };
 
+const TAB_BAR_HEIGHT = 56;
+
 export function Tabs(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Tab.Navigator
@@ -30,6 +34,8 @@ export function Tabs(): ReactElement {
           headerShown: false,
           tabBarAccessibilityLabel: route.name,
           tabBarInactiveTintColor: colors.secondary,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+          tabBarAllowFontScaling: false,
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: { fontSize: fontSize.caption, lineHeight: 14 },
           tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} />,

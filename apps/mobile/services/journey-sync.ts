@@ -16,6 +16,7 @@ export class JourneySync {
   private readonly running = new Map<string, Promise<void>>();
   private readonly renewedRoutes = new Set<string>();
   private readonly limit = pLimit(PARALLEL_REFRESHES);
+  private disconnects = 0;
   private readonly store: JourneyStore;
   private readonly api: TrainDataApi;
   private readonly clock: Clock;
@@ -26,8 +27,10 @@ export class JourneySync {
     this.clock = clock;
   }
 
-  setOffline(isOffline: boolean): void {
-    this.state.setState({ isOffline });
+  /** The phone says that it has no network. The next answer from the server overrules that. */
+  noteDisconnect(): void {
+    this.disconnects++;
+    this.state.setState({ isOffline: true });
   }
 
   /** Refreshes what is due, the soonest trip first. Never rejects. */
@@ -56,11 +59,13 @@ export class JourneySync {
   }
 
   private async noteOutcome(work: Promise<unknown>): Promise<void> {
+    const disconnectsBefore = this.disconnects;
     const hasFailed = await work.then(
       () => false,
       () => true
     );
-    this.setOffline(hasFailed);
+    // An answer that was asked for before a change of network says nothing of the present.
+    if (this.disconnects === disconnectsBefore) this.state.setState({ isOffline: hasFailed });
   }
 
   private async fetchAndSave(id: string): Promise<void> {

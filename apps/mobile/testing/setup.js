@@ -2,3 +2,14 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   getUIRuntimeHolder: () => ({}),
 }));
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The sheet library passes dependency lists that only the web needs, and Reanimated warns of each.
+const warn = console.warn;
+console.warn = (...args) => String(args[0]).includes('Dependencies should only be used on the web') || warn(...args);

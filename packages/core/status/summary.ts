@@ -75,9 +75,10 @@ export function phaseAt({ departure, arrival }: RideTimes, travelDayEnd: number,
 /** Derived afresh from the latest reading, so that a withdrawn cancellation or a later arrival is undone. */
 function statusOf({ trip, match, stopovers, fetchedAt }: Journey, phase: Phase, hasDayBegun: boolean): TripStatus {
   if (match === 'missing' || match === 'ambiguous') return 'unavailable';
-  if (fetchedAt === null || !hasDayBegun) return 'scheduled';
+  if (!hasDayBegun) return 'scheduled';
   const leg = findLeg(stopovers, trip);
   if (isRunCancelled(stopovers) || (leg && arrivalAt(stopovers[leg.to]).cancelled)) return 'cancelled';
+  if (fetchedAt === null) return 'scheduled';
   return phase === 'over' ? 'arrived' : 'live';
 }
 

@@ -24,7 +24,7 @@ interface NextTripProps {
 function titleOf(summary: JourneySummary | null, isNext: boolean, hasTrips: boolean): string {
   if (!summary) return hasTrips ? 'No trip ahead' : 'No trips yet';
   if (summary.phase === 'over') return 'Past trip';
-  return isNext ? 'Next trip' : 'Later trip';
+  return isNext ? 'Next trip' : 'Other trip';
 }
 
 /** What the map's sheet holds. */

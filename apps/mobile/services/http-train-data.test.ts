@@ -1,0 +1,46 @@
+import { runOf } from '@tjt/core/testing/journeys';
+import { createHttpTrainData } from './http-train-data';
+
+const api = createHttpTrainData('http://127.0.0.1:1/');
+
+function answer(status: number, body: unknown = {}) {
+  return (globalThis.fetch = jest.fn(async () => ({ status, ok: status < 300, json: async () => body })) as jest.Mock);
+}
+
+test('a look-up names the train and the date, and nothing else', async () => {
+  const fetch = answer(200, { demo: false, runs: [runOf()] });
+  expect(await api.lookupRun('ICE', '70', '2027-03-10')).toEqual([runOf()]);
+  expect(fetch).toHaveBeenCalledWith('http://127.0.0.1:1/v1/runs?type=ICE&number=70&date=2027-03-10', {
+    credentials: 'omit',
+    signal: expect.anything(),
+  });
+});
+
+test.each([400, 404, 429])('%i is not found, and is not tried again', async status => {
+  const fetch = answer(status);
+  expect(await api.getLive('a/b')).toBeNull();
+  expect(fetch.mock.calls.map(([url]) => url)).toEqual(['http://127.0.0.1:1/v1/runs/a%2Fb/live']);
+});
+
+test('a 503 or a reply of the wrong shape is a failure', async () => {
+  answer(503);
+  await expect(api.getShape('run')).rejects.toThrow('503');
+  answer(200, { segments: 'none' });
+  await expect(api.getShape('run')).rejects.toThrow('segments');
+});
+
+test('a reply that stalls is given up after 10 s', async () => {
+  jest.useFakeTimers();
+  globalThis.fetch = jest.fn(async (_, { signal }) => ({
+    status: 200,
+    ok: true,
+    json: () => new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('aborted')))),
+  })) as jest.Mock;
+  const failed = jest.fn();
+  api.getLive('run').catch(failed);
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(failed).toHaveBeenCalled();
+  jest.useRealTimers();
+});

@@ -1,0 +1,80 @@
+import { DELAYED_TRAIN, ON_TIME_TRAIN } from '@tjt/core/demo/fixtures';
+import { editJourney } from '@tjt/core/journey/create';
+import { addDemoTrip, demoChoice, testServices } from '../testing/services';
+import { NewerDatabaseError } from './storage/database';
+
+test('trips, stops and routes are whole after a restart', async () => {
+  const before = await testServices();
+  const id = await addDemoTrip(before, DELAYED_TRAIN);
+  await before.store.update(id, journey => ({ ...journey, trip: { ...journey.trip, note: `'); DROP TABLE trips;` } }));
+
+  const after = await testServices({ database: before.database });
+  await after.store.readRoute(id);
+  expect(after.store.all).toEqual(before.store.all);
+  expect(after.store.find(id)!.segments.length).toBeGreaterThan(5);
+});
+
+test('a database from a newer version is refused and left alone', async () => {
+  const services = await testServices();
+  await addDemoTrip(services, DELAYED_TRAIN);
+  await services.database.execAsync('PRAGMA user_version = 99');
+  await expect(testServices({ database: services.database })).rejects.toBeInstanceOf(NewerDatabaseError);
+  expect(await services.database.getAllAsync('SELECT id FROM trips')).toHaveLength(1);
+});
+
+test('two quick saves of one trip keep one', async () => {
+  const { store } = await testServices();
+  const choice = await demoChoice(DELAYED_TRAIN);
+  const saved = await Promise.all([store.add(choice, 'manual'), store.add(choice, 'paste')]);
+  expect(saved.map(({ isNew }) => isNew)).toEqual([true, false]);
+  expect(store.all).toHaveLength(1);
+});
+
+test('a save that fails is not shown as saved', async () => {
+  const { store, database } = await testServices();
+  await database.execAsync('PRAGMA query_only = ON');
+  await expect(store.add(await demoChoice(DELAYED_TRAIN), 'manual')).rejects.toMatchObject({ code: 'SQLITE_READONLY' });
+  expect(store.all).toEqual([]);
+});
+
+describe('while the server is being asked', () => {
+  async function during(change: (services, id: string) => Promise<void>) {
+    const services = await testServices();
+    const id = await addDemoTrip(services, DELAYED_TRAIN);
+    const { getLive } = services.api;
+    jest.spyOn(services.api, 'getLive').mockImplementationOnce(async runId => {
+      await change(services, id);
+      return getLive(runId);
+    });
+    await services.sync.refresh(id);
+    return { ...services, journey: services.store.find(id)! };
+  }
+
+  test('a new note is kept', async () => {
+    const { journey } = await during(({ store }, id) =>
+      store.update(id, j => ({ ...j, trip: { ...j.trip, note: 'Coach 9' } }))
+    );
+    expect(journey.trip.note).toBe('Coach 9');
+  });
+
+  test('an edit wins, and gets its own reading', async () => {
+    const choice = await demoChoice(ON_TIME_TRAIN);
+    const { journey } = await during(({ store }, id) => store.update(id, j => editJourney(j, choice)));
+    expect(journey.trip.trainNumber).toBe(ON_TIME_TRAIN.trainNumber);
+    expect(journey.segments[0].fromEva).toBe(journey.trip.originEva);
+    expect(journey.fetchedAt).not.toBeNull();
+  });
+
+  test('a deleted trip stays deleted, with its route', async () => {
+    const { store, database } = await during(({ store }, id) => store.remove(id));
+    expect(store.all).toEqual([]);
+    expect(await database.getAllAsync('SELECT id FROM trips UNION SELECT trip_id FROM routes')).toEqual([]);
+  });
+
+  test('a lost network is not forgotten when the answer comes', async () => {
+    const { sync } = await during(async ({ sync }) => sync.noteDisconnect());
+    expect(sync.state.getState().isOffline).toBe(true);
+    await sync.refreshDue();
+    expect(sync.state.getState().isOffline).toBe(false);
+  });
+});
