@@ -3,6 +3,7 @@ import { sourceLabel } from '../input/download.ts';
 import { InputError } from '../input/input-error.ts';
 import { formatCount, type Log } from '../input/progress.ts';
 import { buildNetwork } from './network/build-network.ts';
+import { TooDenseError } from './network/links.ts';
 import { writeNetworkFile } from './network/network-file.ts';
 import type { Network } from './network/network.ts';
 import { LineCollector } from './read/line-collector.ts';
@@ -20,19 +21,25 @@ function describeSize({ edgeMetres, edgeIsland }: Network): string {
   return `${formatCount(Math.round(total / 1000))} km, ${((100 * largest) / total).toFixed(1)} % of it in one piece`;
 }
 
+function joinLines(collector: LineCollector, label: string): Network {
+  if (collector.lines.length === 0)
+    throw new InputError(label, `no line is usable; dropped ${describeDropped(collector)}`);
+  try {
+    return buildNetwork(collector.lines);
+  } catch (error) {
+    throw error instanceof TooDenseError ? new InputError(label, error.message) : error;
+  }
+}
+
 /** Makes one network of all the sources. It replaces the earlier one only when everything has been read. */
 export async function importTrack(sources: string[], dataDir: string, log: Log): Promise<void> {
   prepareDataDir(dataDir);
   const collector = new LineCollector();
   const credits = new Set<string>();
   for (const source of sources) for (const credit of await readSource(source, collector, log)) credits.add(credit);
-  if (collector.lines.length === 0) {
-    const cause = `no line is usable; dropped ${describeDropped(collector)}`;
-    throw new InputError(sources.map(sourceLabel).join(', '), cause);
-  }
 
   log('Joining the lines…');
-  const network = buildNetwork(collector.lines);
+  const network = joinLines(collector, sources.map(sourceLabel).join(', '));
   await writeNetworkFile(dataDir, { network, credits: [...credits] });
   log(`Kept ${formatCount(collector.lines.length)} lines: ${describeSize(network)}.`);
   log(`Dropped ${describeDropped(collector)}.`);

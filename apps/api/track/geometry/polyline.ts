@@ -10,6 +10,18 @@ export function simplified(points: Point[], metres: number): Point[] {
   return simplify(points, metres * unitsPerMetre(nearestToEquator), true);
 }
 
+/** Among ascending bounds, the index at which the interval holding `value` starts. The outer two are open-ended. */
+export function intervalAt(bounds: readonly number[], value: number): number {
+  let low = 0;
+  let high = bounds.length - 2;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (bounds[middle] <= value) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
 /** A place on a polyline, `along` metres from its start and `offset` metres from the point that was asked for. */
 export interface Projection {
   along: number;
@@ -35,7 +47,7 @@ export class Polyline {
   pointAt(along: number): Point {
     if (along <= 0) return this.points[0];
     if (along >= this.metres) return this.points[this.points.length - 1];
-    const step = this.stepAt(along);
+    const step = intervalAt(this.distances, along);
     const fraction = (along - this.distances[step]) / (this.distances[step + 1] - this.distances[step]);
     return pointBetween(this.points[step], this.points[step + 1], fraction);
   }
@@ -46,7 +58,7 @@ export class Polyline {
 
   slice(from: number, to: number): Point[] {
     const points = [this.pointAt(from)];
-    for (let i = this.stepAt(from) + 1; i < this.points.length - 1 && this.distances[i] < to; i++) {
+    for (let i = intervalAt(this.distances, from) + 1; i < this.points.length - 1 && this.distances[i] < to; i++) {
       points.push(this.points[i]);
     }
     points.push(this.pointAt(to));
@@ -69,16 +81,5 @@ export class Polyline {
       if (projection.offset < nearest.offset) nearest = projection;
     }
     return nearest;
-  }
-
-  private stepAt(along: number): number {
-    let low = 0;
-    let high = this.points.length - 2;
-    while (low < high) {
-      const middle = (low + high + 1) >> 1;
-      if (this.distances[middle] <= along) low = middle;
-      else high = middle - 1;
-    }
-    return low;
   }
 }

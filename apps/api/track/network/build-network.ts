@@ -1,4 +1,5 @@
 import { metresBetween, type Point, turnDegrees } from '../geometry/plane.ts';
+import { intervalAt } from '../geometry/polyline.ts';
 import type { Line } from './line.ts';
 import { findLinks, type Link, type Place } from './links.ts';
 import { arcOf, edgeOf, type Network } from './network.ts';
@@ -24,7 +25,7 @@ interface Junction {
 type Edges = Pick<Network, 'x' | 'y' | 'edgeFirstPoint' | 'edgeMetres' | 'edgeKmh' | 'edgeTraits'>;
 type Turns = Pick<Network, 'arcFirstTurn' | 'turnArc' | 'turnDegrees' | 'turnGapMetres'>;
 
-/** For each line, its junctions in order, from one end to the other. */
+/** For each line, its junctions in order from one end to the other. */
 function placeJunctions(lines: readonly Line[], links: readonly Link[]): Junction[][] {
   const cuts = lines.map((): number[] => []);
   for (const [, place] of links) cuts[place.line].push(place.along);
@@ -39,10 +40,17 @@ function placeJunctions(lines: readonly Line[], links: readonly Link[]): Junctio
 }
 
 function linkJunctions(junctions: Junction[][], links: readonly Link[]): void {
-  const junctionAt = ({ line, along }: Place): Junction =>
-    junctions[line].reduce((a, b) => (Math.abs(b.along - along) < Math.abs(a.along - along) ? b : a));
+  const distances = junctions.map(ofLine => ofLine.map(({ along }) => along));
+  function junctionAt({ line, along }: Place): Junction {
+    const step = intervalAt(distances[line], along);
+    const before = junctions[line][step];
+    const after = junctions[line][step + 1];
+    return along - before.along <= after.along - along ? before : after;
+  }
+
   for (const link of links) {
-    const [a, b] = link.map(junctionAt);
+    const a = junctionAt(link[0]);
+    const b = junctionAt(link[1]);
     if (a === b || a.linked.includes(b)) continue;
     a.linked.push(b);
     b.linked.push(a);

@@ -2,7 +2,15 @@ import { heading, toPoint, turnDegrees } from '../geometry/plane.ts';
 import { Polyline, simplified } from '../geometry/polyline.ts';
 
 /** What a source says of a line, as bits. They are stored, so their values never change. */
-export const TRAIT = { unelectrified: 1, branch: 2, freight: 4, suburban: 8, siding: 16, highSpeed: 32 } as const;
+export const TRAIT = {
+  unelectrified: 1,
+  branch: 2,
+  freight: 4,
+  suburban: 8,
+  siding: 16,
+  highSpeed: 32,
+  speedGuessed: 64,
+} as const;
 
 export interface LineAttributes {
   /** Null where the source does not say. */
@@ -21,10 +29,12 @@ export interface Line {
 const TOLERANCE_METRES = 3;
 const SHORTEST_METRES = 2;
 const HIGH_SPEED_KMH = 250;
-const CONVENTIONAL_KMH = 160;
+/** Old lines are upgraded to this at most. */
+const FASTEST_UPGRADE_KMH = 200;
+export const CONVENTIONAL_KMH = 160;
 const SLOWEST_GUESS_KMH = 70;
 /** A curve of radius r metres allows about this many km/h times the root of r. */
-const KMH_PER_ROOT_RADIUS = 3.2;
+const KMH_PER_ROOT_RADIUS = 2.8;
 const CURVE_SAMPLE_METRES = 400;
 /** A shorter line may be straight by chance. */
 const TELLING_LENGTH_METRES = 20_000;
@@ -51,5 +61,7 @@ export function toLine(positions: readonly (readonly number[])[], attributes: Li
   const path = new Polyline(simplified(points, TOLERANCE_METRES));
   if (path.metres < SHORTEST_METRES) return null;
   const kmh = attributes.kmh ?? guessKmh(path);
-  return { path, kmh, traits: attributes.traits | (kmh >= HIGH_SPEED_KMH ? TRAIT.highSpeed : 0) };
+  const isHighSpeed = kmh > FASTEST_UPGRADE_KMH;
+  const traits = attributes.traits | (isHighSpeed ? TRAIT.highSpeed : 0) | (attributes.kmh ? 0 : TRAIT.speedGuessed);
+  return { path, kmh, traits };
 }

@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { boxAround, heading, type Point, turnDegrees } from '../geometry/plane.ts';
+import { boxAround, heading, type Point, toRoundedLatLon, turnDegrees } from '../geometry/plane.ts';
 import type { Projection } from '../geometry/polyline.ts';
 import type { Line } from './line.ts';
 
@@ -9,9 +9,16 @@ export const JUNCTION_METRES = 30;
 const GAP_METRES = 400;
 const TOUCHING_METRES = 3;
 const PARALLEL_DEGREES = 20;
-const ONWARD_DEGREES = 45;
+export const ONWARD_DEGREES = 45;
 /** A line can end on itself, as a loop does, but not this close to that end. */
 const SHORTEST_LOOP_METRES = 1000;
+
+/** The widest real yard has a few dozen tracks within reach of an end. Work and memory grow with the square. */
+const MAX_STEPS_IN_REACH = 5000;
+const MAX_LINKS_PER_END = 16;
+
+/** More lines lie in one place than any railway has. */
+export class TooDenseError extends Error {}
 
 /** A place on the line with this index. */
 export interface Place {
@@ -49,7 +56,12 @@ function neighbourFinder(lines: readonly Line[]): (end: LineEnd, metres: number)
 
   return (end, metres) => {
     const nearest = new Map<number, Neighbour>();
-    for (const step of index.search(...boxAround(end.point, metres))) {
+    const steps = index.search(...boxAround(end.point, metres));
+    if (steps.length > MAX_STEPS_IN_REACH) {
+      const place = toRoundedLatLon(end.point).join(', ');
+      throw new TooDenseError(`more than ${MAX_STEPS_IN_REACH} pieces of line lie within ${metres} m of ${place}`);
+    }
+    for (const step of steps) {
       const line = lineOf[step];
       const { along, offset } = lines[line].path.projectOnStep(step - firstStepOf[line], end.point);
       if (line === end.line && Math.abs(along - end.along) < SHORTEST_LOOP_METRES) continue;
@@ -98,5 +110,10 @@ export function findLinks(lines: readonly Line[]): Link[] {
     );
   }
 
-  return lines.flatMap(endsOf).flatMap(end => partnersOf(end).map((other): Link => [end, other]));
+  return lines.flatMap(endsOf).flatMap(end =>
+    partnersOf(end)
+      .sort((a, b) => a.offset - b.offset)
+      .slice(0, MAX_LINKS_PER_END)
+      .map((other): Link => [end, other])
+  );
 }

@@ -1,6 +1,6 @@
+import { createHash } from 'node:crypto';
 import path from 'node:path';
 import type { DataNotice } from '@tjt/core/model/api';
-import { createHash } from 'node:crypto';
 import { type DataFile, openDataFile } from '../../db/data-file.ts';
 import { replaceDataFile } from '../../db/replace.ts';
 import { InputError } from '../../input/input-error.ts';

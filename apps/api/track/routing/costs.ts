@@ -8,7 +8,7 @@ const RELUCTANCE: [trait: number, factor: number][] = [
   [TRAIT.unelectrified, 1.3],
   [TRAIT.branch, 1.3],
   [TRAIT.freight, 1.4],
-  [TRAIT.suburban, 1.8],
+  [TRAIT.suburban, 4],
   [TRAIT.siding, 2],
 ];
 
@@ -27,22 +27,30 @@ function reluctanceTable(factors: typeof RELUCTANCE): Float64Array {
 
 export const ANY_LINE = reluctanceTable(RELUCTANCE);
 export const CONVENTIONAL_LINES = reluctanceTable([...RELUCTANCE, [TRAIT.highSpeed, 3]]);
+export const FULL_SPEED: Pace = { topKmh: 300, reluctance: ANY_LINE };
 
 export function secondsPerMetre(kmh: number): number {
   return 3.6 / kmh;
 }
 
-export const SHARP_TURN_DEGREES = 60;
 const GENTLE_TURN_DEGREES = 25;
+const SECONDS_PER_DEGREE = 3;
+/** Points are never this sharp, but on a coarsely drawn network a tight curve can look it. */
+const SHARP_TURN_DEGREES = 60;
+const SHARP_TURN_SECONDS = 120;
 /** Trains hardly ever reverse between stops. */
-const SHARP_TURN_SECONDS = 3600;
+const REVERSAL_DEGREES = 90;
+const REVERSAL_SECONDS = 3600;
+const SECONDS_PER_METRE_AT_JUNCTION = 0.7;
+const SECONDS_PER_METRE_OF_GAP = 2;
 
-export function turnSeconds(degrees: number, gapMetres: number): number {
-  const turning = degrees > SHARP_TURN_DEGREES ? SHARP_TURN_SECONDS : 3 * Math.max(0, degrees - GENTLE_TURN_DEGREES);
-  return turning + gapMetres * (gapMetres > JUNCTION_METRES ? 2 : 0.7);
+function turningSeconds(degrees: number): number {
+  if (degrees > REVERSAL_DEGREES) return REVERSAL_SECONDS;
+  const steering = SECONDS_PER_DEGREE * Math.max(0, degrees - GENTLE_TURN_DEGREES);
+  return degrees > SHARP_TURN_DEGREES ? steering + SHARP_TURN_SECONDS : steering;
 }
 
-/** For stopping this far from the station. It outweighs the running time saved, or trains would stop short. */
-export function offsetSeconds(metres: number): number {
-  return metres / 4;
+export function turnSeconds(degrees: number, gapMetres: number): number {
+  const perMetre = gapMetres > JUNCTION_METRES ? SECONDS_PER_METRE_OF_GAP : SECONDS_PER_METRE_AT_JUNCTION;
+  return turningSeconds(degrees) + gapMetres * perMetre;
 }

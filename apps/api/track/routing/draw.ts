@@ -9,6 +9,9 @@ const SEAMLESS_METRES = 2;
 const CROSSOVER_DEGREES = 15;
 /** A crossover leaves the track at most this many times the width of its gap before the gap. */
 const CROSSOVER_GAPS = 5;
+/** Corners that no track has: sharper than these degrees, with a side shorter than these metres. */
+const SPUR = { degrees: 110, metres: 500 };
+const JOG = { degrees: 60, metres: 40 };
 
 /**
  * Makes a path end at a place beside or behind its end. It leaves its track early enough to get there at a shallow
@@ -59,6 +62,23 @@ function stretchesOf(network: Network, { arcs, departure, arrival }: Way): Point
   return stretches;
 }
 
+function isSpur(before: Point, tip: Point, after: Point): boolean {
+  const turn = turnDegrees(heading(before, tip), heading(tip, after));
+  if (turn <= JOG.degrees) return false;
+  const shorterSide = Math.min(metresBetween(before, tip), metresBetween(tip, after));
+  return shorterSide <= (turn > SPUR.degrees ? SPUR.metres : JOG.metres);
+}
+
+/** Traced lines sometimes overshoot a junction or a platform and double back. */
+function withoutSpurs(points: readonly Point[]): Point[] {
+  const kept: Point[] = [];
+  for (const point of points) {
+    while (kept.length > 1 && isSpur(kept[kept.length - 2], kept[kept.length - 1], point)) kept.pop();
+    kept.push(point);
+  }
+  return kept;
+}
+
 export function drawWay(network: Network, way: Way): Point[] {
   const [path, ...rest] = stretchesOf(network, way);
   for (const stretch of rest) {
@@ -67,5 +87,5 @@ export function drawWay(network: Network, way: Way): Point[] {
     if (hasRoom) steerTo(path, stretch[0]);
     for (const point of (hasRoom ? stretch : startingAt(stretch, end)).slice(1)) path.push(point);
   }
-  return simplified(path, TOLERANCE_METRES);
+  return withoutSpurs(simplified(path, TOLERANCE_METRES));
 }

@@ -1,5 +1,5 @@
 import { metresBetween, turnDegrees } from '../geometry/plane.ts';
-import type { Berth } from './berths.ts';
+import type { Berth } from './station.ts';
 
 const PARALLEL_DEGREES = 35;
 /** A driver needs about this long to change ends. */

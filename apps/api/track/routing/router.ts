@@ -1,31 +1,19 @@
 import { LRUCache } from 'lru-cache';
 import { metresBetween, type Point } from '../geometry/plane.ts';
-import { TRAIT } from '../network/line.ts';
 import { edgeOf, type Network } from '../network/network.ts';
-import { type Berth, berthFinder } from './berths.ts';
-import { ANY_LINE, CONVENTIONAL_LINES, offsetSeconds, type Pace, secondsPerMetre } from './costs.ts';
+import { ANY_LINE, CONVENTIONAL_LINES, FULL_SPEED } from './costs.ts';
 import { drawWay } from './draw.ts';
 import { type Joint, jointSeconds } from './joint.ts';
 import { longestPlausibleMetres } from './plausible.ts';
-import { type Option, type Query, Search, type Way } from './search.ts';
+import { confirmsOldLine, type Hop, isTooSlow, latenessSeconds, suggestsOldLine, timeWay, topKmh } from './schedule.ts';
+import { type Query, Search, type Way } from './search.ts';
+import { type Berth, type Option, type Station, stationFinder } from './station.ts';
 
-/** A station's platforms lie within this distance of the nearest track. Only if none leads anywhere are others tried. */
-const STATION_WIDTH_METRES = 350;
-/** A train's top speed, from its average in a straight line. */
-const TOP_SPEED_FACTOR = 1.6;
-const SLOWEST_TOP_KMH = 120;
-const FASTEST_TOP_KMH = 300;
-const UNSCHEDULED_TOP_KMH = 200;
+/** About 50 MB, and several times what a national timetable needs. */
 const CACHED_POINTS = 1_000_000;
+/** What a cached route takes besides its points, in points. */
+const ROUTE_OVERHEAD = 20;
 const CACHED_STATIONS = 2000;
-
-/** The stretch from one stop to the next. */
-export interface Hop {
-  from: Point;
-  to: Point;
-  /** By the timetable; null where it does not say. */
-  minutes: number | null;
-}
 
 /** How a route has to fit the ones before and after it. */
 export interface Joints {
@@ -38,14 +26,7 @@ export interface Route {
   arrival: Berth;
   /** Its cost, without that of its joints. */
   seconds: number;
-  pace: Pace;
   points: readonly Point[];
-}
-
-function topKmh({ from, to, minutes }: Hop): number {
-  if (minutes === null) return UNSCHEDULED_TOP_KMH;
-  const average = metresBetween(from, to) / 1000 / (minutes / 60);
-  return Math.min(FASTEST_TOP_KMH, Math.max(SLOWEST_TOP_KMH, TOP_SPEED_FACTOR * average));
 }
 
 function jointKey(joint: Joint | undefined): string {
@@ -56,17 +37,17 @@ function jointKey(joint: Joint | undefined): string {
 export class Router {
   private readonly network: Network;
   private readonly search: Search;
-  private readonly findBerths: (station: Point) => Berth[];
-  private readonly berths = new LRUCache<string, Berth[]>({ max: CACHED_STATIONS });
+  private readonly findStation: (point: Point) => Station;
+  private readonly stations = new LRUCache<string, Station>({ max: CACHED_STATIONS });
   private readonly routes = new LRUCache<string, { route: Route | null }>({
     maxSize: CACHED_POINTS,
-    sizeCalculation: ({ route }) => 20 + (route?.points.length ?? 0),
+    sizeCalculation: ({ route }) => ROUTE_OVERHEAD + (route?.points.length ?? 0),
   });
 
   constructor(network: Network) {
     this.network = network;
     this.search = new Search(network);
-    this.findBerths = berthFinder(network);
+    this.findStation = stationFinder(network);
   }
 
   /** Null where the network has no plausible route. */
@@ -75,75 +56,43 @@ export class Router {
     const key = [from.x, from.y, to.x, to.y, minutes, jointKey(joints.start), jointKey(joints.end)].join();
     let cached = this.routes.get(key);
     if (!cached) {
-      cached = { route: joints.start || joints.end ? this.refit(hop, joints) : this.choose(hop) };
+      const way = this.choose(hop, joints);
+      cached = { route: way && this.toRoute(way, hop, joints) };
       this.routes.set(key, cached);
     }
     return cached.route;
   }
 
-  private choose(hop: Hop): Route | null {
-    const pace = { topKmh: topKmh(hop), reluctance: ANY_LINE };
-    const fastest = this.cheapest(hop, pace, {});
-    if (!fastest) return null;
-    if (this.isTooFast(fastest, hop)) {
-      const slowPace = { ...pace, reluctance: CONVENTIONAL_LINES };
-      const slower = this.cheapest(hop, slowPace, {});
-      if (slower && this.fitsBetter(slower, fastest, hop)) return this.toRoute(slower, slowPace, {});
-    }
-    return this.toRoute(fastest, pace, {});
+  private choose(hop: Hop, joints: Joints): Way | null {
+    const query: Query = {
+      departures: withJoint(this.stationAt(hop.from).departures, joints.start),
+      arrivals: withJoint(this.stationAt(hop.to).arrivals, joints.end),
+      destination: hop.to,
+      pace: { topKmh: topKmh(hop), reluctance: ANY_LINE },
+      maxMetres: longestPlausibleMetres(metresBetween(hop.from, hop.to), hop.minutes),
+    };
+    const natural = this.sharesAnIsland(query) ? this.search.cheapest(query) : null;
+    const scheduled = natural && this.alternativeByTimetable(natural, query, hop);
+    if (!scheduled) return natural;
+    // Costs at different paces cannot be compared, and being the timetable's choice must not count against a way.
+    const seconds = natural.seconds + jointsSeconds(scheduled, joints) - jointsSeconds(natural, joints);
+    return { ...scheduled, seconds };
   }
 
-  /** Keeps the pace that the timetable chose, so that the costs of the two routes can be compared. */
-  private refit(hop: Hop, joints: Joints): Route | null {
-    const pace = this.route(hop)?.pace;
-    const way = pace && this.cheapest(hop, pace, joints);
-    return way ? this.toRoute(way, pace, joints) : null;
+  /** Another way, where the scheduled minutes are too few or too many for this one. */
+  private alternativeByTimetable(way: Way, query: Query, hop: Hop): Way | null {
+    const timing = timeWay(this.network, way);
+    if (isTooSlow(timing, hop)) return this.search.cheapest({ ...query, pace: FULL_SPEED });
+    if (!suggestsOldLine(timing, hop)) return null;
+    const old = this.search.cheapest({ ...query, pace: { ...query.pace, reluctance: CONVENTIONAL_LINES } });
+    return old && confirmsOldLine(timeWay(this.network, old), timing, hop) ? old : null;
   }
 
-  minutesOn({ arcs, metres }: Way): number {
-    const { edgeMetres, edgeKmh } = this.network;
-    let s = 0,
-      m = 0;
-    for (const arc of arcs) {
-      s += edgeMetres[edgeOf(arc)] * secondsPerMetre(edgeKmh[edgeOf(arc)]);
-      m += edgeMetres[edgeOf(arc)];
-    }
-    return (s / 60) * (metres / m) * 1.1 + 3;
-  }
-
-  private isTooFast(way: Way, { minutes }: Hop): boolean {
-    const { edgeMetres, edgeTraits } = this.network;
-    const fast = way.arcs.reduce(
-      (sum, arc) => sum + (edgeTraits[edgeOf(arc)] & TRAIT.highSpeed ? edgeMetres[edgeOf(arc)] : 0),
-      0
-    );
-    return minutes !== null && fast > 15_000 && minutes > 1.25 * this.minutesOn(way);
-  }
-
-  private fitsBetter(slower: Way, fastest: Way, { minutes }: Hop): boolean {
-    const misfit = (way: Way): number => Math.abs(this.minutesOn(way) - minutes!);
-    return misfit(slower) < misfit(fastest) && this.minutesOn(slower) < minutes! * 1.05;
-  }
-
-  private cheapest(hop: Hop, pace: Pace, joints: Joints): Way | null {
-    const maxMetres = longestPlausibleMetres(metresBetween(hop.from, hop.to), hop.minutes);
-    for (const width of [STATION_WIDTH_METRES, Infinity]) {
-      const departures = this.optionsAt(hop.from, width, joints.start);
-      const arrivals = this.optionsAt(hop.to, width, joints.end);
-      const query: Query = { departures, arrivals, destination: hop.to, pace, maxMetres };
-      const way = this.sharesAnIsland(query) ? this.search.cheapest(query) : null;
-      if (way) return way;
-    }
-    return null;
-  }
-
-  private optionsAt(station: Point, width: number, joint: Joint | undefined): Option[] {
-    const key = `${station.x},${station.y}`;
-    const berths = this.berths.get(key) ?? this.findBerths(station);
-    this.berths.set(key, berths);
-    return berths
-      .filter(berth => berth.offset <= berths[0].offset + width)
-      .map(berth => ({ berth, seconds: offsetSeconds(berth.offset) + jointSeconds(joint, berth) }));
+  private stationAt(point: Point): Station {
+    const key = `${point.x},${point.y}`;
+    const station = this.stations.get(key) ?? this.findStation(point);
+    this.stations.set(key, station);
+    return station;
   }
 
   private sharesAnIsland({ departures, arrivals }: Query): boolean {
@@ -152,9 +101,19 @@ export class Router {
     return arrivals.some(option => islands.has(islandOf(option)));
   }
 
-  private toRoute(way: Way, pace: Pace, { start, end }: Joints): Route {
+  private toRoute(way: Way, hop: Hop, joints: Joints): Route {
     const { departure, arrival } = way;
-    const seconds = way.seconds - jointSeconds(start, departure) - jointSeconds(end, arrival);
-    return { departure, arrival, seconds, pace, points: drawWay(this.network, way) };
+    const seconds = way.seconds - jointsSeconds(way, joints) + latenessSeconds(timeWay(this.network, way), hop);
+    return { departure, arrival, seconds, points: drawWay(this.network, way) };
   }
+}
+
+function withJoint(options: Option[], joint: Joint | undefined): Option[] {
+  return joint
+    ? options.map(({ berth, seconds }) => ({ berth, seconds: seconds + jointSeconds(joint, berth) }))
+    : options;
+}
+
+function jointsSeconds({ departure, arrival }: Way, { start, end }: Joints): number {
+  return jointSeconds(start, departure) + jointSeconds(end, arrival);
 }

@@ -1,14 +1,8 @@
 import FlatQueue from 'flatqueue';
 import { type Point, unitsPerMetre } from '../geometry/plane.ts';
 import { arcStart, edgeOf, type Network } from '../network/network.ts';
-import type { Berth } from './berths.ts';
 import { type Pace, secondsPerMetre, turnSeconds } from './costs.ts';
-
-/** A berth that a route may start or end at, and what that costs. */
-export interface Option {
-  berth: Berth;
-  seconds: number;
-}
+import type { Berth, Option } from './station.ts';
 
 export interface Query {
   departures: Option[];

@@ -5,7 +5,8 @@ import { MINUTE } from '@tjt/core/time/instant';
 import { type Point, toPoint, toRoundedLatLon } from '../geometry/plane.ts';
 import { endingAt, startingAt } from './draw.ts';
 import { type Joint, jointSeconds, leavesTimeToReverse } from './joint.ts';
-import type { Hop, Route, Router } from './router.ts';
+import type { Route, Router } from './router.ts';
+import type { Hop } from './schedule.ts';
 
 /** Routes that meet as well as this are left as they are. */
 const SEAMLESS_SECONDS = 5;
@@ -42,9 +43,14 @@ function routeRun(router: Router, stops: readonly Stopover[], hops: readonly Hop
       router.route(hops[stop - 1], { start, end: jointAt(stop, b.departure) }) ?? inbound;
     const fromFit = (a: Route): Route => router.route(hops[stop], { start: jointAt(stop, a.arrival) }) ?? outbound;
     const cost = ([a, b]: Route[]): number => jointSeconds(start, a.departure) + a.seconds + meeting(a, b) + b.seconds;
+    const newInbound = toFit(outbound);
+    const newOutbound = fromFit(inbound);
     const candidates = [
-      [inbound, fromFit(inbound)],
-      [toFit(outbound), outbound],
+      [inbound, outbound],
+      [inbound, newOutbound],
+      [newInbound, outbound],
+      [newInbound, fromFit(newInbound)],
+      [toFit(newOutbound), newOutbound],
     ];
     [routes[stop - 1], routes[stop]] = candidates.reduce((a, b) => (cost(b) < cost(a) ? b : a));
   }
