@@ -58,20 +58,31 @@ function nearest([lat, lon]: LatLon): Station | undefined {
   return closest && near.find(station => placeKey(station.name) === placeKey(closest.name));
 }
 
+function confirmed(candidates: Station[], position: LatLon | null): Station | undefined {
+  return candidates.find(({ lat, lon }) => !position || distanceMetres(...position, lat, lon) <= SAME_TOWN_METRES);
+}
+
+/** Whether a feed's stop ids are plain EVA numbers, as in the operator's own data. */
+export function isKeyedByEva(stops: StopPlace[]): boolean {
+  return stops.filter(stop => confirmed(withId(stop), stop.position)?.eva === stop.id).length > stops.length / 2;
+}
+
 /** Finds a stop's station by id, then by name, then by distance. Null if it is unknown and has no coordinates. */
-export function matchStation(stop: StopPlace, parent?: StopPlace): StationMatch | null {
+export function matchStation(stop: StopPlace, parent: StopPlace | undefined, keyedByEva: boolean): StationMatch | null {
   const places = parent ? [stop, parent] : [stop];
   const name = parent?.name || stop.name;
   const position = parent?.position ?? stop.position;
-  const confirmed = (candidates: Station[]): Station | undefined =>
-    candidates.find(({ lat, lon }) => !position || distanceMetres(...position, lat, lon) <= SAME_TOWN_METRES);
   const asInFeed = (eva: string, [lat, lon]: LatLon): Station => ({ eva, name, lat, lon });
 
-  const identified = confirmed(places.flatMap(withId));
-  // A feed keyed by plain EVA numbers is the operator's own, and its names are those on the tickets.
-  if (identified?.eva === stop.id && position && name) return { station: asInFeed(stop.id, position), hasEva: true };
+  // Such a feed knows stations that our list lacks, and its names are those on the tickets.
+  if (keyedByEva && evaIn(stop.id) === stop.id && position && name) {
+    return { station: asInFeed(stop.id, position), hasEva: true };
+  }
 
-  const listed = identified ?? confirmed(places.flatMap(withName)) ?? (position && nearest(position));
+  const listed =
+    confirmed(places.flatMap(withId), position) ??
+    confirmed(places.flatMap(withName), position) ??
+    (position && nearest(position));
   if (listed) return { station: listed, hasEva: true };
   if (!position) return null;
 

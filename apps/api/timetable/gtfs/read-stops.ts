@@ -1,6 +1,6 @@
 import { type CsvRow, readCsv } from '../../input/csv.ts';
 import { InputError } from '../../input/input-error.ts';
-import { matchStation, type StopPlace } from '../match-station.ts';
+import { isKeyedByEva, matchStation, type StopPlace } from '../match-station.ts';
 import type { FeedFiles } from './feed-files.ts';
 import type { FeedStop } from './feed.ts';
 import { degreesIn, textIn } from './values.ts';
@@ -54,9 +54,10 @@ export async function readStops(files: FeedFiles, usedIds: Set<string>): Promise
     });
   }
 
+  const keyedByEva = isKeyedByEva([...rows.values()]);
   const stops = new Map<string, FeedStop>();
   for (const stop of rows.values()) {
-    const match = matchStation(stop, rows.get(stop.parentId));
+    const match = matchStation(stop, rows.get(stop.parentId), keyedByEva);
     if (match) {
       stops.set(stop.id, { ...match, platform: stop.platform, isBorderPoint: BORDER_POINT.test(stop.name) });
     } else if (usedIds.has(stop.id)) {
