@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import { asInputError } from './input-error.ts';
 import { type Log, withProgress } from './progress.ts';
 
@@ -14,16 +13,12 @@ export interface InputFile {
   read(): AsyncIterable<Buffer>;
 }
 
-export function inputFile(
-  file: Omit<InputFile, 'read'>,
-  open: () => Readable | Promise<Readable>,
-  log: Log
-): InputFile {
+export function inputFile(file: Omit<InputFile, 'read'>, open: () => AsyncIterable<Buffer>, log: Log): InputFile {
   return {
     ...file,
     async *read() {
       try {
-        yield* withProgress<Buffer>(await open(), { label: file.name, size: file.size, log });
+        yield* withProgress(open(), { label: file.name, size: file.size, log });
       } catch (error) {
         throw asInputError(file.label, error);
       }

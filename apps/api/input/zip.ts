@@ -1,12 +1,10 @@
 import { open } from 'node:fs/promises';
-import { promisify } from 'node:util';
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
+import { crc32 } from 'node:zlib';
+import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { InputError } from './input-error.ts';
 import { inputFile, type InputFile } from './input-file.ts';
 import type { InputLimits } from './limits.ts';
 import { formatCount, formatSize, type Log } from './progress.ts';
-
-const openZipFile = promisify<string, Options, ZipFile>(yauzl.open);
 
 /** By content, because a download's address need not end in ".zip". */
 export async function isZip(file: string): Promise<boolean> {
@@ -15,16 +13,14 @@ export async function isZip(file: string): Promise<boolean> {
   return ['PK\x03\x04', 'PK\x05\x06'].includes(buffer.toString('latin1'));
 }
 
-function listEntries(zip: ZipFile): Promise<Entry[]> {
-  return new Promise((resolve, reject) => {
-    const entries: Entry[] = [];
-    zip.on('error', reject).on('end', () => resolve(entries));
-    zip.on('entry', (entry: Entry) => {
-      entries.push(entry);
-      zip.readEntry();
-    });
-    zip.readEntry();
-  });
+/** yauzl checks an entry's size but not its checksum, and a flipped bit could be a wrong departure time. */
+async function* checkedContent(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
+  let checksum = 0;
+  for await (const chunk of await zip.openReadStreamPromise(entry)) {
+    checksum = crc32(chunk, checksum);
+    yield chunk;
+  }
+  if (checksum !== entry.crc32) throw new Error('the zip is damaged: the checksum does not match');
 }
 
 /** Gives `use` the files of a zip. Each is unpacked as it is read; nothing is written to disk. */
@@ -35,12 +31,14 @@ export async function withZipFiles<Result>(
   const damaged = (error: Error): never => {
     throw new InputError(label, `the zip is damaged or incomplete (${error.message})`);
   };
-  const zip = await openZipFile(localPath, { lazyEntries: true, autoClose: false }).catch(damaged);
+  const zip = await yauzl.openPromise(localPath, { autoClose: false }).catch(damaged);
   try {
     if (zip.entryCount > limits.zipEntries) {
       throw new InputError(label, `the zip has more than ${formatCount(limits.zipEntries)} entries`);
     }
-    const entries = (await listEntries(zip).catch(damaged)).filter(entry => !entry.fileName.endsWith('/'));
+    const entries = (await Array.fromAsync(zip.eachEntry()).catch(damaged)).filter(
+      entry => !entry.fileName.endsWith('/')
+    );
     // The stated sizes can be trusted: yauzl fails an entry as soon as it outgrows its own.
     if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > limits.unpackedBytes) {
       throw new InputError(label, `the zip unpacks to more than ${formatSize(limits.unpackedBytes)}`);
@@ -48,10 +46,7 @@ export async function withZipFiles<Result>(
     const files = entries.map(entry =>
       inputFile(
         { name: entry.fileName, label: `${label}/${entry.fileName}`, size: entry.uncompressedSize },
-        () =>
-          new Promise((resolve, reject) => {
-            zip.openReadStream(entry, (error, stream) => (error ? reject(error) : resolve(stream)));
-          }),
+        () => checkedContent(zip, entry),
         log
       )
     );

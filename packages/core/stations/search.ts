@@ -38,12 +38,13 @@ export function searchStations(query: string, limit = 10): Station[] {
   const hasAll = wordTest(words);
   const hasSpecific = wordTest(specific.length > 0 ? specific : words);
   const wholeWords = `${key} `;
+  const mainStation = `${key} hbf`;
   const firstWord = words[0];
   const joined = words.join('');
 
   const rankOf = (entry: Entry): number | null => {
     if (!hasSpecific(entry)) return entry.joined.startsWith(joined) ? 3 : null;
-    if (entry.key === key) return 0;
+    if (entry.key === key || entry.key === mainStation) return 0;
     if (entry.key.startsWith(wholeWords)) return 1;
     if (!hasAll(entry)) return entry.key.startsWith(firstWord) ? 4 : 6;
     return entry.key.startsWith(firstWord) ? 2 : 5;

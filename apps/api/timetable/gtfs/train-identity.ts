@@ -15,7 +15,7 @@ const TYPES_BY_ROUTE_TYPE: Record<number, TrainType[]> = {
 };
 
 /** "ICE 598", "FLX10", "IC", "000598", or the line "ICE 42.1". */
-const NAME = /^([A-Za-z]{1,4})?[\s-]*(?:0*(\d+)(\.\d+|[a-z]|N)?)?$/;
+const NAME = /^([A-Za-z]+)?[\s-]*(?:0*(\d+)(\.\d+|[a-z]|N)?)?$/;
 
 export function isRailRoute(routeType: number | null): boolean {
   return routeType === null || routeType === 2 || (routeType >= 100 && routeType <= 117);

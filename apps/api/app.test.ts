@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { test, type TestContext } from 'node:test';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { DEMO_SERVICES } from '@tjt/core/demo/services';
+import { demoRun } from '@tjt/core/demo/timetable';
+import { runsReplySchema, serverInfoSchema } from '@tjt/core/model/api';
+import { readingSchema, shapeSchema } from '@tjt/core/model/run';
+import { UNSUPPORTED_TYPE_MESSAGE } from '@tjt/core/model/train';
+import { berlinInstant } from '@tjt/core/time/berlin';
+import { buildApp } from './app.ts';
+import { DEMO_TIMETABLE } from './demo/stand-in.ts';
+import { createTrainService, type TrainSources } from './service/train-service.ts';
+import { scratchDir } from './testing/cli.ts';
+import { writeFolder } from './testing/feeds.ts';
+import { openTrack } from './track/track.ts';
+
+const DATE = '2030-03-14';
+const NOW = berlinInstant(DATE, '15:00');
+const track = await openTrack(scratchDir());
+
+async function open(t: TestContext, changes: Partial<TrainSources> = {}, previewDir = '/no/such/preview') {
+  const log: string[] = [];
+  const sources = { clock: () => NOW, timetable: { current: DEMO_TIMETABLE }, track: { current: track }, ...changes };
+  const app = await buildApp({ service: createTrainService(sources), previewDir, log: line => log.push(line) });
+  t.after(() => app.close());
+  return { log, get: (url: string, headers = {}) => app.inject({ url, headers }) };
+}
+
+test('health labels the demo and credits what is loaded', async t => {
+  const { get } = await open(t);
+  const info = serverInfoSchema.parse((await get('/health')).json());
+  assert.deepEqual([info.demo, info.now], [true, '2030-03-14T14:00:00.000Z']);
+  assert.deepEqual(
+    info.notices.map(notice => notice.subject),
+    ['Timetable and live data', 'Track', 'Stations']
+  );
+});
+
+test('a look-up forgives case and padding, and its id gives the same live data', async t => {
+  const { get } = await open(t);
+  const { runs } = runsReplySchema.parse((await get(`/v1/runs?type=ice&number=0105&date=${DATE}`)).json());
+  const reading = readingSchema.parse((await get(`/v1/runs/${runs[0].id}/live`)).json());
+  assert.deepEqual(reading.stopovers, runs[0].stopovers);
+  assert.equal(reading.stopovers.at(-1)?.delayMin, 12);
+});
+
+test('a refusal says why', async t => {
+  const { get } = await open(t);
+  const refusals: [string, number, RegExp][] = [
+    [`/v1/runs?type=RE&number=1&date=${DATE}`, 400, new RegExp(`^${UNSUPPORTED_TYPE_MESSAGE}$`)],
+    [`/v1/runs?type=ICE&number=123456&date=${DATE}`, 400, /1 to 5 digits/],
+    ['/v1/runs?type=ICE&number=105&date=2030-02-30', 400, /^date: /],
+    [`/v1/runs?type=ICE&number=9999&date=${DATE}`, 404, /does not run/],
+    ['/v1/runs/demo-ICE-105-2030-02-30/live', 404, /no run with this id/],
+    ['/v1/runs/nothing/shape', 404, /no run with this id/],
+    ['/v1/runs/%zz/live', 400, /malformed/],
+    ['/elsewhere', 404, /nothing at this address/],
+  ];
+  for (const [url, status, message] of refusals) {
+    const reply = await get(url);
+    assert.equal(reply.statusCode, status, url);
+    assert.match(reply.json().error, message);
+  }
+});
+
+test('a shape travels compressed, and not at all if the client has it', async t => {
+  const { get } = await open(t);
+  const url = `/v1/runs/demo-ICE-105-${DATE}/shape`;
+  const plain = await get(url, { 'accept-encoding': 'gzip;q=0' });
+  const packed = await get(url, { 'accept-encoding': 'br, gzip' });
+  assert.equal(shapeSchema.parse(plain.json()).segments.length, 12);
+  assert.equal(packed.headers['content-encoding'], 'gzip');
+  assert.equal(gunzipSync(packed.rawPayload).toString(), plain.body);
+  assert.equal((await get(url, { 'if-none-match': packed.headers.etag })).statusCode, 304);
+});
+
+test('a shape follows the stops that are served', async t => {
+  const { get } = await open(t);
+  const callsAtBingen = async (date: string) =>
+    (await get(`/v1/runs/demo-IC-2013-${date}/shape`)).body.includes('8000039');
+  assert.equal(await callsAtBingen(DATE), false);
+  assert.equal(await callsAtBingen('2030-03-15'), true);
+});
+
+test('every demo train runs on the built-in track', () => {
+  for (const service of DEMO_SERVICES) {
+    const gaps = track.shapeOf(demoRun(service, DATE)!.stopovers).filter(segment => segment.straight);
+    assert.deepEqual(gaps, [], `${service.trainType} ${service.trainNumber}`);
+  }
+});
+
+test('a failed source is a 503, and the log does not name the train', async t => {
+  const read = (run: { id: string }) => {
+    throw new Error(`No reading for ${run.id}`);
+  };
+  const timetable = { current: { ...DEMO_TIMETABLE, demo: false } };
+  const { get, log } = await open(t, { timetable, live: { notices: [], read } });
+  const reply = await get(`/v1/runs/demo-ICE-105-${DATE}/live`);
+  assert.equal(reply.statusCode, 503);
+  assert.match(log.join(), /\/v1\/runs\/:id\/live failed/);
+  assert.doesNotMatch(log.join() + reply.body, /ICE-105/);
+});
+
+test('the preview is served with the right caching and types', async t => {
+  const bundle = 'index-0123456789abcdef0123456789abcdef.js';
+  const folder = writeFolder({ 'index.html': '<p>app', 'service-worker.js': '', 'sql.wasm': '', [bundle]: 'code' });
+  writeFileSync(path.join(folder, `${bundle}.gz`), gzipSync('code'));
+  const { get } = await open(t, {}, folder);
+
+  const page = await get('/?from=home', { 'accept-encoding': 'br, gzip' });
+  assert.deepEqual([page.body, page.headers['cache-control']], ['<p>app', 'no-cache']);
+  assert.equal((await get('/service-worker.js')).headers['cache-control'], 'no-cache');
+  assert.equal((await get('/sql.wasm')).headers['content-type'], 'application/wasm');
+  const { headers } = await get(`/${bundle}`, { 'accept-encoding': 'br, gzip' });
+  assert.equal(headers['content-encoding'], 'gzip');
+  assert.match(`${headers['cache-control']} ${headers['content-type']}`, /immutable .*javascript/);
+});
+
+test('without a preview, the front page says how to build it', async t => {
+  const { get } = await open(t);
+  assert.match((await get('/')).body, /npm start/);
+});
