@@ -1,7 +1,8 @@
 import { pointAt, type MeasuredPath } from '../position/path.ts';
 import { freeArea, metresPerPoint, screenProjection, type Camera, type Viewport } from './camera.ts';
-import { contains, distanceToBox, encloses, grow, overlaps, squareAround, type Box, type Point } from './geometry.ts';
-import { spotsAround, type Align, type Spot } from './label-spots.ts';
+import { contains, distanceToBox, grow, type Box, type Point } from './geometry.ts';
+import { chooseSpot, LINE_STEP, type LabelChoice, type Marker } from './label-choice.ts';
+import type { Align } from './label-spots.ts';
 import { setLabel, type LabelText, type MeasureText } from './label-text.ts';
 import type { Scene, SceneStop, StopRole } from './scene.ts';
 
@@ -25,84 +26,67 @@ export interface LayoutOptions {
   previous?: readonly PlacedStop[];
 }
 
+interface StopMarker extends Marker {
+  stop: SceneStop;
+}
+
 const MARKER_RADIUS: Record<StopRole, number> = { legEnd: 8, onLeg: 5.5, runEnd: 4.5, offLeg: 4 };
-const CANCELLED_RADIUS = 8;
+const CANCELLED_RADIUS: Record<StopRole, number> = { legEnd: 9, onLeg: 8, runEnd: 7, offLeg: 7 };
 const NAMED_FROM_ZOOM: Record<StopRole, number> = { legEnd: 0, onLeg: 4.5, runEnd: 4.5, offLeg: 7 };
 const FULL_NAMES_FROM_ZOOM = 9;
 const MAX_FONT_SCALE = 1.6;
-const MAX_WIDTH_SHARE = 0.55;
-const EDGE_MARGIN = 6;
+const WIDTH_SHARE = { usual: 0.55, tight: 0.33 };
 const LABEL_MARGIN = 4;
 /** Stops this far off the screen are named too, so that a pan uncovers names that are already there. */
 const OVERSCAN = 250;
-const LINE_STEP = 3;
-
-/** A spot's cost is its rank in `spotsAround`, plus these. */
-const COST = { newSide: 8, onLine: 20, onMarker: 200, hidden: 1000 };
-/** Only the leg's ends are named at any cost. Other names wait for a zoom at which they have a clear spot. */
-const CLEAR = COST.onLine;
 
 /** The markers and names to draw in one view. No two names overlap, and the leg's ends are placed first. */
 export function layOutStops(scene: Scene, options: LayoutOptions): PlacedStop[] {
   const { camera, viewport, previous } = options;
   const toScreen = screenProjection(camera, viewport);
-  const free = freeArea(viewport);
-  const legible = grow(free, -EDGE_MARGIN);
-  const nearby = grow(free, OVERSCAN);
-  const markers = separateMarkers(
-    scene.stops.map(stop => ({ stop, at: toScreen(stop.point), radius: radiusOf(stop) }))
-  );
+  const nearby = grow(freeArea(viewport), OVERSCAN);
   const line = traceLine(scene.route.path, options, grow(nearby, OVERSCAN));
-  const taken: Box[] = [];
+  const markers = separateMarkers(
+    scene.stops.map(stop => {
+      const radius = (stop.cancelled ? CANCELLED_RADIUS : MARKER_RADIUS)[stop.role];
+      return { stop, radius, at: toScreen(stop.point) };
+    })
+  );
 
-  const labelOf = (stop: SceneStop, at: Point): Label | null => {
-    const isVisible = contains(free, at);
-    const lastSide = previous?.find(({ eva }) => eva === stop.eva)?.label?.side;
-    const costOf = ({ box, side }: Spot, rank: number): number => {
-      if (taken.some(other => overlaps(other, box))) return Infinity;
-      const surround = grow(box, LINE_STEP);
-      const crossings = line.filter(point => contains(surround, point)).length;
-      const covered = markers.filter(
-        other => other.stop !== stop && overlaps(box, squareAround(other.at, other.radius))
-      );
-      const isHidden = isVisible && (!encloses(grow(legible, 0.5), box) || overlaps(box, viewport.controls));
-      return (
-        (side === lastSide ? 0 : rank + COST.newSide) +
-        (crossings > 0 ? COST.onLine + crossings : 0) +
-        covered.length * COST.onMarker +
-        (isHidden ? COST.hidden : 0)
-      );
-    };
-
-    const text = textOf(stop, options);
-    const spots = spotsAround(at, text, isVisible ? legible : null);
-    const costs = spots.map(costOf);
-    const least = Math.min(...costs);
-    if (least >= (stop.role === 'legEnd' ? Infinity : CLEAR)) return null;
-    const { box, side, align } = spots[costs.indexOf(least)];
-    taken.push(grow(box, LABEL_MARGIN));
-    return { ...text, side, align, x: Math.round(box.x - at.x), y: Math.round(box.y - at.y) };
+  const chooseAll = (isTight: boolean): (LabelChoice | null)[] => {
+    const names: Box[] = [];
+    return markers.map(marker => {
+      const { stop, at } = marker;
+      if (camera.zoom < NAMED_FROM_ZOOM[stop.role] || !contains(nearby, at)) return null;
+      const settings = settingsOf(stop, options).slice(isTight ? -1 : 0);
+      const lastSide = previous?.find(({ eva }) => eva === stop.eva)?.label?.side;
+      const request = { marker, settings, lastSide, isRequired: stop.role === 'legEnd' };
+      const choice = chooseSpot(request, { viewport, markers, line, names });
+      if (choice) names.push(grow(choice.box, LABEL_MARGIN));
+      return choice;
+    });
   };
 
-  return markers.map(({ stop, at, radius }) => {
-    const isNamed = camera.zoom >= NAMED_FROM_ZOOM[stop.role] && contains(nearby, at);
-    return { ...stop, radius, label: isNamed ? labelOf(stop, at) : null };
-  });
+  // The origin's name may have taken the room that the destination's needs.
+  const roomy = chooseAll(false);
+  const endsLost = (choices: typeof roomy): number =>
+    markers.filter(
+      ({ stop, at }, i) => stop.role === 'legEnd' && contains(nearby, at) && (choices[i]?.isCutOff ?? true)
+    ).length;
+  const tight = endsLost(roomy) > 0 ? chooseAll(true) : roomy;
+  const choices = endsLost(tight) < endsLost(roomy) ? tight : roomy;
+  return markers.map(({ stop, radius, at }, i) => ({ ...stop, radius, label: labelOf(choices[i], at) }));
 }
 
-interface Marker {
-  stop: SceneStop;
-  at: Point;
-  radius: number;
-}
-
-function radiusOf({ role, cancelled }: SceneStop): number {
-  return cancelled && role !== 'offLeg' ? CANCELLED_RADIUS : MARKER_RADIUS[role] + (cancelled ? 2 : 0);
+function labelOf(choice: LabelChoice | null, stop: Point): Label | null {
+  if (!choice) return null;
+  const { text, side, align, box } = choice;
+  return { ...text, side, align, x: Math.round(box.x - stop.x), y: Math.round(box.y - stop.y) };
 }
 
 /** Of markers that would touch, the more important stays. */
-function separateMarkers(markers: Marker[]): Marker[] {
-  const kept: Marker[] = [];
+function separateMarkers(markers: StopMarker[]): StopMarker[] {
+  const kept: StopMarker[] = [];
   for (const marker of markers) {
     const touches = ({ at, radius }: Marker): boolean =>
       Math.hypot(at.x - marker.at.x, at.y - marker.at.y) < radius + marker.radius + 1;
@@ -111,11 +95,14 @@ function separateMarkers(markers: Marker[]): Marker[] {
   return kept;
 }
 
-function textOf(stop: SceneStop, { camera, viewport, fontScale, measure }: LayoutOptions): LabelText {
+/** An end of the leg falls back on its short name, and then on small type. */
+function settingsOf(stop: SceneStop, { camera, viewport, fontScale, measure }: LayoutOptions): LabelText[] {
+  const scale = Math.min(fontScale, MAX_FONT_SCALE);
   const bold = stop.role === 'legEnd';
-  const name = bold || camera.zoom >= FULL_NAMES_FROM_ZOOM ? stop.name : stop.shortName;
-  const size = (bold ? 14 : 12) * Math.min(fontScale, MAX_FONT_SCALE);
-  return setLabel(name, { size, bold }, viewport.width * MAX_WIDTH_SHARE, measure);
+  const set = (name: string, size: number, share = WIDTH_SHARE.usual): LabelText =>
+    setLabel(name, { size, bold }, viewport.width * share, measure);
+  if (!bold) return [set(camera.zoom >= FULL_NAMES_FROM_ZOOM ? stop.name : stop.shortName, 12 * scale)];
+  return [set(stop.name, 14 * scale), set(stop.shortName, 14 * scale), set(stop.shortName, 12, WIDTH_SHARE.tight)];
 }
 
 /** Closely spaced screen points along the line within an area. Outside it the steps grow with the distance to it. */

@@ -1,4 +1,3 @@
-import * as fc from 'fast-check';
 import type { LatLon } from '../geo/distance.ts';
 import type { Segment, Stopover } from '../model/run.ts';
 import { routeStops } from '../status/stopovers.ts';
@@ -20,7 +19,3 @@ export function curvedShape(stopovers: readonly Stopover[], pointsEach = 40): Se
     return { fromEva: from.eva, toEva: to.eva, points, straight: false };
   });
 }
-
-export const placeInGermany = fc
-  .tuple(fc.integer({ min: 47_500, max: 54_800 }), fc.integer({ min: 6000, max: 15_000 }))
-  .map(([lat, lon]): LatLon => [lat / 1000, lon / 1000]);

@@ -50,7 +50,7 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
               </div>
             </Pinned>
           )}
-          <DotMarker view={view} dot={dot} onPressDot={onPressDot} />
+          <DotMarker map={view.map} dot={dot} onPressDot={onPressDot} />
         </>
       )}
       {lines && <Text style={[styles.credit, { bottom: viewport.bottom + space.xs }]}>{CREDIT}</Text>}

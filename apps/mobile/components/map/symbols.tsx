@@ -20,7 +20,10 @@ export function DotSymbol({ level, moving }: { level: DelayLevel; moving: boolea
   const color = delayColors[level];
   return (
     <View style={circle(DOT_SIZE, `${color}38`)}>
-      <View style={[circle(22, color), styles.dotRing]}>{moving && <View style={styles.chevron} />}</View>
+      <View style={[circle(22, color), styles.dotRing]}>
+        {moving && <View style={styles.arrow} />}
+        {moving && <View style={[styles.arrow, styles.notch, { borderBottomColor: color }]} />}
+      </View>
     </View>
   );
 }
@@ -82,14 +85,16 @@ export function StopName({ stop, label }: { stop: PlacedStop; label: Label }): R
 
 const styles = StyleSheet.create({
   dotRing: { borderWidth: 3, borderColor: colors.text },
-  chevron: {
-    width: 7,
-    height: 7,
-    borderTopWidth: 2,
-    borderLeftWidth: 2,
-    borderColor: colors.inverse,
-    transform: [{ translateY: 1.25 }, { rotate: '45deg' }],
+  arrow: {
+    position: 'absolute',
+    top: 2.5,
+    borderLeftWidth: 4,
+    borderRightWidth: 4,
+    borderBottomWidth: 10,
+    borderColor: 'transparent',
+    borderBottomColor: colors.inverse,
   },
+  notch: { top: 10, borderBottomWidth: 3 },
   userRing: { borderWidth: 3, borderColor: mapColors.casing },
   casing: { borderWidth: 2, borderColor: mapColors.casing },
   bar: { position: 'absolute', height: 1.5, backgroundColor: colors.text },

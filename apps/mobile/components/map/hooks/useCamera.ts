@@ -1,7 +1,7 @@
 import type { LatLon } from '@tjt/core/geo/distance';
 import { CLOSE_ZOOM, fitCamera, homeCamera, panDistance, type Camera, type Viewport } from '@tjt/core/map/camera';
 import type { Scene } from '@tjt/core/map/scene';
-import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { FLIGHT_DURATION, type CanvasHandle } from '../canvas';
 import type { DotStore } from '../dot';
@@ -11,6 +11,7 @@ import { useStable } from './useStable';
 type Aim = { at: 'leg' | 'train' | 'hand' } | { at: 'place'; point: LatLon };
 
 const HAND: Aim = { at: 'hand' };
+const STARTING_TIME = 1500;
 
 /** Names are placed again when the view has changed by this much. */
 const NOTICED = { zoomInMotion: 0.3, zoomAtRest: 0.001, pan: 3 };
@@ -44,8 +45,12 @@ export function useCamera({ canvas, tripId, scene, viewport, dot, userLocation, 
   const [aim, setAim] = useAim(tripId, userLocation);
   const target = aim.at === 'leg' ? fitted : null;
 
+  // While the app starts, the route and the sheet's height arrive one by one. The camera should just be there.
+  const mountedAt = useRef<number>(null);
   const flyTo = useEffectEvent((camera: Camera): number => {
-    const animated = active && !reducedMotion;
+    mountedAt.current ??= performance.now();
+    const isStarting = performance.now() - mountedAt.current < STARTING_TIME;
+    const animated = active && !reducedMotion && !isStarting;
     canvas.current?.moveTo(camera, animated);
     return animated ? FLIGHT_DURATION : 0;
   });

@@ -38,6 +38,9 @@ export class LeafletView implements CanvasHandle {
       maxZoom: MAX_ZOOM,
       bounceAtZoomLimits: false,
     });
+    // Leaflet rounds every point of a line to a whole pixel, which makes curves ragged and leaves the dot beside them.
+    this.map.latLngToLayerPoint = place => this.map.project(place).subtract(this.map.getPixelOrigin());
+    this.map.getPane('mapPane')!.style.willChange = 'transform';
     this.map.setView(this.leafletCentre(camera), camera.zoom);
     this.watchCamera(listeners);
     this.watchHand(element, listeners);
@@ -66,11 +69,6 @@ export class LeafletView implements CanvasHandle {
     if (this.drift > DRIFT) this.map.fire('moveend');
   }
 
-  /** Where a place lies in the map's panes, not rounded. */
-  layerPoint(place: LatLon): Point {
-    return this.map.project(place).subtract(this.map.getPixelOrigin());
-  }
-
   dispose(): void {
     this.disposal.abort();
     this.map.remove();
@@ -82,7 +80,7 @@ export class LeafletView implements CanvasHandle {
   }
 
   private offsetOf(place: LatLon): Point {
-    return this.map.layerPointToContainerPoint(this.layerPoint(place)).subtract(this.middle());
+    return this.map.latLngToContainerPoint(place).subtract(this.middle());
   }
 
   private leafletCentre({ center, zoom }: Camera): LatLng {

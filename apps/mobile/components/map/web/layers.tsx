@@ -7,7 +7,6 @@ import { useStore } from 'zustand';
 import type { CanvasProps } from '../canvas';
 import { markerOrder, strokesOf } from '../look';
 import { DOT_SIZE, DotSymbol, StopName, StopSymbol } from '../symbols';
-import type { LeafletView } from './LeafletView';
 
 /** Leaflet stacks markers by their height on the screen, plus an offset. */
 const ORDER_STEP = 1_000_000;
@@ -16,7 +15,7 @@ export function RouteLines({ map, lines }: { map: Map } & Pick<CanvasProps, 'lin
   useLayoutEffect(() => {
     const group = layerGroup().addTo(map);
     for (const { points, color, width, testID } of strokesOf(lines)) {
-      const line = polyline(points, { color, weight: width, interactive: false }).addTo(group);
+      const line = polyline(points, { color, weight: width, smoothFactor: 0.25, interactive: false }).addTo(group);
       if (testID) line.getElement()?.setAttribute('data-testid', testID);
     }
     return () => void group.remove();
@@ -63,10 +62,10 @@ export const StopMarker = memo(function StopMarker({ map, stop }: { map: Map; st
   );
 });
 
-type DotMarkerProps = { view: LeafletView } & Pick<CanvasProps, 'dot' | 'onPressDot'>;
+type DotMarkerProps = { map: Map } & Pick<CanvasProps, 'dot' | 'onPressDot'>;
 
 /** React draws its look. Its place is written straight to the element, in fractions of a pixel, which a marker rounds. */
-export function DotMarker({ view, dot: store, onPressDot }: DotMarkerProps): ReactElement | null {
+export function DotMarker({ map, dot: store, onPressDot }: DotMarkerProps): ReactElement | null {
   const level = useStore(store, dot => dot?.level);
   const moving = useStore(store, dot => typeof dot?.heading === 'number');
   const description = useStore(store, dot => dot?.description);
@@ -74,8 +73,8 @@ export function DotMarker({ view, dot: store, onPressDot }: DotMarkerProps): Rea
   const isShown = level !== undefined;
 
   useLayoutEffect(() => {
-    if (button.current) return trackDot(view, store, button.current);
-  }, [view, store, isShown]);
+    if (button.current) return trackDot(map, store, button.current);
+  }, [map, store, isShown]);
 
   if (!isShown) return null;
   return createPortal(
@@ -92,19 +91,18 @@ export function DotMarker({ view, dot: store, onPressDot }: DotMarkerProps): Rea
         <DotSymbol level={level} moving={moving} />
       </div>
     </button>,
-    view.map.getPane('popupPane')!
+    map.getPane('popupPane')!
   );
 }
 
-function trackDot(view: LeafletView, store: CanvasProps['dot'], element: HTMLElement): () => void {
-  const { map } = view;
+function trackDot(map: Map, store: CanvasProps['dot'], element: HTMLElement): () => void {
   const symbol = element.firstElementChild as HTMLElement;
   let isZooming = false;
 
   const draw = (): void => {
     const dot = store.getState();
     if (!dot || isZooming) return;
-    DomUtil.setPosition(element, view.layerPoint(dot.point));
+    DomUtil.setPosition(element, map.latLngToLayerPoint(dot.point));
     symbol.style.transform = `rotate(${dot.heading ?? 0}deg)`;
     element.dataset.lat = String(dot.point[0]);
     element.dataset.lon = String(dot.point[1]);

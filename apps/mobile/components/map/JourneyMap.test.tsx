@@ -1,0 +1,212 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { distanceMetres, type LatLon } from '@tjt/core/geo/distance';
+import { measurePath, nearestOnPath } from '@tjt/core/position/path';
+import { at, cancelled, delayed, journeyOf, plannedStops, STATIONS } from '@tjt/core/testing/journeys';
+import { curvedShape } from '@tjt/core/testing/tracks';
+import { MINUTE, SECOND, toIso } from '@tjt/core/time/instant';
+import { ServicesContext } from '../../context/ServicesContext';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { JourneyMap, type JourneyMapProps } from './JourneyMap';
+import { nativeMap } from './testing/native-map';
+
+jest.mock('react-native-maps', () => require('./testing/native-map'));
+jest.mock('../../hooks/useReducedMotion', () => ({ useReducedMotion: jest.fn() }));
+jest.mock('../ui/Icon', () => ({ Icon: () => null }));
+
+const segments = curvedShape(plannedStops());
+const track = measurePath(segments.flatMap(segment => segment.points));
+const services = { clock: () => Date.now() } as any;
+const renderSheet = jest.fn(() => null);
+const Sheet = () => renderSheet();
+
+/** Mannheim to Fulda, read just now. */
+const reading = (delay: number, rest = {}) =>
+  journeyOf({ stopovers: delayed(plannedStops(), delay), segments, fetchedAt: toIso(Date.now()), ...rest });
+
+async function showMap(first: Partial<JourneyMapProps> = {}) {
+  let props = { journey: reading(12), insets: { top: 50, bottom: 220 }, userLocation: null, active: true, ...first };
+  const tree = () => (
+    <ServicesContext value={services}>
+      <JourneyMap {...props} onOpenAbout={() => {}} />
+      <Sheet />
+    </ServicesContext>
+  );
+  await render(tree());
+  await fireEvent(screen.getByTestId('journey-map'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 760 } },
+  });
+  await pass(2 * SECOND);
+  jest.clearAllMocks();
+  return (changes: Partial<JourneyMapProps>) => {
+    props = { ...props, ...changes };
+    return screen.rerender(tree());
+  };
+}
+
+const pass = (time: number) => act(() => jest.advanceTimersByTime(time));
+const map = () => screen.getByTestId('native-map');
+const dot = () => screen.queryByTestId('train-dot');
+const dotPoint = (): LatLon => [dot()!.props.coordinate.latitude, dot()!.props.coordinate.longitude];
+const dotDistance = () => nearestOnPath(track, dotPoint()).distance;
+const cameraCommands = () => nativeMap.setCamera.mock.calls.length + nativeMap.animateCamera.mock.calls.length;
+const drag = () =>
+  fireEvent(map(), 'regionChangeStart', { latitude: 50, longitude: 9, longitudeDelta: 2 }, { isGesture: true });
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: at('14:00'), doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
+afterEach(() => jest.useRealTimers());
+
+describe('the native map', () => {
+  test('is Google, dark, and padded by what covers it', async () => {
+    await showMap();
+    expect(map().props).toMatchObject({ provider: 'google', mapPadding: { top: 50, bottom: 220 } });
+    expect(map().props.customMapStyle).toContainEqual({
+      featureType: 'landscape',
+      elementType: 'geometry',
+      stylers: [{ visibility: 'on' }, { color: '#121214' }],
+    });
+  });
+
+  test('gets the leg bright above the dim rest of the run', async () => {
+    await showMap();
+    const leg = screen.getByTestId('route-leg').props;
+    expect(leg).toMatchObject({ strokeColor: '#FFFFFF', strokeWidth: 4 });
+    expect(leg.coordinates[0]).toEqual({ latitude: STATIONS.mannheim.lat, longitude: STATIONS.mannheim.lon });
+    expect(leg.coordinates.at(-1)).toEqual({ latitude: STATIONS.fulda.lat, longitude: STATIONS.fulda.lon });
+    const rest = screen.getAllByTestId('route-rest').map(line => line.props);
+    expect(rest.map(line => [line.strokeWidth, line.zIndex < leg.zIndex])).toEqual([
+      [2.5, true],
+      [2.5, true],
+    ]);
+  });
+
+  test('gets a marker for each stop and for the train, which stop tracking once drawn', async () => {
+    await showMap();
+    expect(screen.getAllByTestId('stop-marker')).toHaveLength(5);
+    expect(screen.getByText('Mannheim Hbf')).toBeTruthy();
+    expect(dot()!.props).toMatchObject({ anchor: { x: 0.5, y: 0.5 }, tracksViewChanges: false, tappable: true });
+    expect(JSON.stringify(dot()!.toJSON())).toContain('#F59E0B');
+    expect(screen.getByLabelText(/Mannheim Hbf to Fulda\. Train between .* and Fulda, 12 minutes late/)).toBeTruthy();
+  });
+
+  test('shows a cancelled run in red, with no dot', async () => {
+    await showMap({ journey: reading(0, { stopovers: cancelled(plannedStops(), [0, 1, 2, 3, 4]) }) });
+    expect(screen.getByTestId('route-cancelled').props.strokeColor).toBe('#EF4444');
+    expect(dot()).toBeNull();
+  });
+});
+
+describe('the dot', () => {
+  test('moves without rendering the map, its polylines or the sheet', async () => {
+    await showMap();
+    const before = dotDistance();
+    await pass(MINUTE);
+    expect(dotDistance() - before).toBeGreaterThan(1400);
+    for (const rendered of [nativeMap.renderMap, nativeMap.renderPolyline, renderSheet]) {
+      expect(rendered).not.toHaveBeenCalled();
+    }
+  });
+
+  test('moves more often the closer the camera is', async () => {
+    await showMap();
+    const countMoves = async () => {
+      const places = new Set<string>();
+      for (let i = 0; i < 100; i++) places.add(`${(await pass(100), dotPoint())}`);
+      return places.size;
+    };
+    expect(await countMoves()).toBeLessThan(10);
+    nativeMap.getCamera.mockResolvedValue({ center: dot()!.props.coordinate, zoom: 14 });
+    await fireEvent(map(), 'regionChangeComplete');
+    expect(await countMoves()).toBe(100);
+  });
+
+  test('vanishes ten minutes after the reading, with no other event', async () => {
+    await showMap();
+    await pass(at('14:10') - Date.now() - 1);
+    expect(dot()).not.toBeNull();
+    await pass(20);
+    expect(dot()).toBeNull();
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('runs no timer while the map is hidden, and is in place at once on return', async () => {
+    const update = await showMap();
+    const before = dotDistance();
+    await update({ active: false });
+    await pass(0);
+    expect(jest.getTimerCount()).toBe(0);
+    await pass(5 * MINUTE);
+    await update({ active: true });
+    expect(dotDistance() - before).toBeGreaterThan(7000);
+  });
+
+  test('glides along the track to where a new reading puts it', async () => {
+    const update = await showMap();
+    const start = dotPoint();
+    await update({ journey: reading(0) });
+    expect(distanceMetres(...start, ...dotPoint())).toBeLessThan(1);
+    const steps = [];
+    for (let i = 0; i < 6; i++) steps.push(nearestOnPath(track, (await pass(200), dotPoint())));
+    expect(steps.every(({ distance }, i) => i === 0 || distance > steps[i - 1].distance + 500)).toBe(true);
+    expect(Math.max(...steps.map(step => step.offset))).toBeLessThan(0.01);
+  });
+
+  test('jumps there with reduced motion', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+    const update = await showMap();
+    const before = dotDistance();
+    await update({ journey: reading(0) });
+    expect(dotDistance() - before).toBeGreaterThan(15_000);
+  });
+});
+
+describe('the camera', () => {
+  test('and the polylines ignore a new reading', async () => {
+    const update = await showMap();
+    await update({ journey: reading(20), insets: { top: 50, bottom: 220 } });
+    await pass(2 * SECOND);
+    expect(cameraCommands()).toBe(0);
+    expect(nativeMap.renderPolyline).not.toHaveBeenCalled();
+  });
+
+  test('fits the route when it arrives', async () => {
+    const update = await showMap({ journey: reading(0, { segments: [] }) });
+    await update({ journey: reading(0) });
+    expect(nativeMap.animateCamera).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays where the hand put it, until "fit" or another trip', async () => {
+    const update = await showMap({ journey: reading(0, { segments: [] }) });
+    await drag();
+    await update({ journey: reading(0), insets: { top: 90, bottom: 80 } });
+    expect(cameraCommands()).toBe(0);
+    await fireEvent.press(screen.getByLabelText('Fit my trip'));
+    expect(cameraCommands()).toBe(1);
+    await drag();
+    await update({ journey: reading(0, { id: 'other', from: 0, to: 1 }) });
+    expect(cameraCommands()).toBe(2);
+  });
+
+  test('follows a tapped train until the user pans', async () => {
+    await showMap();
+    await fireEvent.press(dot()!);
+    await pass(20 * SECOND);
+    expect(nativeMap.setCamera).toHaveBeenLastCalledWith({ center: dot()!.props.coordinate });
+    await drag();
+    jest.clearAllMocks();
+    await pass(20 * SECOND);
+    expect(cameraCommands()).toBe(0);
+  });
+
+  test('goes to the user on every "locate me"', async () => {
+    const update = await showMap();
+    await update({ userLocation: [52.5, 13.4] });
+    await drag();
+    await update({ userLocation: [52.5, 13.4] });
+    const center = { latitude: 52.5, longitude: 13.4 };
+    expect(nativeMap.animateCamera.mock.calls.map(([camera]) => camera.center)).toEqual([center, center]);
+    expect(screen.getByTestId('user-location').props.coordinate).toEqual(center);
+  });
+});
