@@ -30,7 +30,8 @@ export interface Coverage {
   misses: Miss[];
 }
 
-const LISTED_MISSES = 25;
+/** The built-in track misses whole regions, and listing them all would say nothing new. */
+const LISTED_MISSES = { imported: 100, builtIn: 5 };
 
 export function segmentOf(track: Track, { from, to, minutes }: StopPair): Segment {
   return track.shapeOf([
@@ -76,17 +77,16 @@ function describeShare(...parts: Coverage[]): string {
   return `${percent.toFixed(1)} % (${formatCount(onTrack)} of ${formatCount(pairs)})`;
 }
 
-function listMisses(title: string, { misses }: Coverage, log: Log): void {
-  if (misses.length === 0) return;
-  log(title);
-  for (const { pair, reason } of misses.slice(0, LISTED_MISSES))
-    log(`  ${pair.from.name} – ${pair.to.name}: ${reason}`);
-  if (misses.length > LISTED_MISSES) log(`  and ${formatCount(misses.length - LISTED_MISSES)} more`);
+function describeMisses(title: string, { misses }: Coverage, limit: number): string[] {
+  if (misses.length === 0) return [];
+  const listed = misses.slice(0, limit).map(({ pair, reason }) => `  ${pair.from.name} – ${pair.to.name}: ${reason}`);
+  return [title, ...listed, ...(misses.length > limit ? [`  and ${formatCount(misses.length - limit)} more`] : [])];
 }
 
 export function reportCoverage(track: Track, pairs: Iterable<StopPair>, log: Log): void {
   const { domestic, abroad } = measureCoverage(track, pairs);
+  const limit = track.builtIn ? LISTED_MISSES.builtIn : LISTED_MISSES.imported;
   log(`Stop pairs plausibly on track: domestic ${describeShare(domestic)}, all ${describeShare(domestic, abroad)}.`);
-  listMisses('Missed in Germany:', domestic, log);
-  listMisses('Missed abroad or across the border:', abroad, log);
+  for (const line of describeMisses('Missed in Germany:', domestic, limit)) log(line);
+  for (const line of describeMisses('Missed abroad or across the border:', abroad, limit)) log(line);
 }

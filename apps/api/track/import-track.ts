@@ -6,7 +6,7 @@ import { buildNetwork } from './network/build-network.ts';
 import { TooDenseError } from './network/links.ts';
 import { writeNetworkFile } from './network/network-file.ts';
 import type { Network } from './network/network.ts';
-import { LineCollector } from './read/line-collector.ts';
+import { describeLineCount, LineCollector } from './read/line-collector.ts';
 import { readSource } from './read/read-source.ts';
 
 function describeDropped({ dropped }: LineCollector): string {
@@ -41,6 +41,6 @@ export async function importTrack(sources: string[], dataDir: string, log: Log):
   log('Joining the lines…');
   const network = joinLines(collector, sources.map(sourceLabel).join(', '));
   await writeNetworkFile(dataDir, { network, credits: [...credits] });
-  log(`Kept ${formatCount(collector.lines.length)} lines: ${describeSize(network)}.`);
+  log(`Kept ${describeLineCount(collector.lines.length)}: ${describeSize(network)}.`);
   log(`Dropped ${describeDropped(collector)}.`);
 }

@@ -1,3 +1,4 @@
+import { formatCount } from '../../input/progress.ts';
 import { type Line, toLine } from '../network/line.ts';
 import { attributesOf, reasonToDrop, type Tags } from './attributes.ts';
 
@@ -77,4 +78,8 @@ export class LineCollector {
   private drop(reason: string): void {
     this.dropped.set(reason, (this.dropped.get(reason) ?? 0) + 1);
   }
+}
+
+export function describeLineCount(count: number): string {
+  return `${formatCount(count)} ${count === 1 ? 'line' : 'lines'}`;
 }

@@ -3,10 +3,10 @@ import { sourceLabel } from '../../input/download.ts';
 import { InputError } from '../../input/input-error.ts';
 import { type InputFile, readText } from '../../input/input-file.ts';
 import { withInputFiles } from '../../input/input-files.ts';
-import { formatCount, type Log } from '../../input/progress.ts';
+import type { Log } from '../../input/progress.ts';
 import { readGeoJson } from './geojson.ts';
 import { readInfraGo } from './infrago.ts';
-import type { LineCollector } from './line-collector.ts';
+import { describeLineCount, type LineCollector } from './line-collector.ts';
 
 /** DB InfraGO's zip also has tables of bridges and tunnels, with the same geometry column. */
 const TRACK_FILE_NAME = /\.(geo)?json$|streckennetz.*\.csv$/i;
@@ -30,7 +30,7 @@ export function readSource(source: string, collector: LineCollector, log: Log): 
       const linesBefore = collector.lines.length;
       const read = /\.(geo)?json$/i.test(file.name) || (await isJson(file)) ? readGeoJson : readInfraGo;
       credits.push(...(await read(file, collector)));
-      log(`  ${formatCount(collector.lines.length - linesBefore)} lines`);
+      log(`  ${describeLineCount(collector.lines.length - linesBefore)}`);
     }
     return credits;
   });
