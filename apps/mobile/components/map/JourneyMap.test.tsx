@@ -7,9 +7,9 @@ import { MINUTE, SECOND, toIso } from '@tjt/core/time/instant';
 import { ServicesContext } from '../../context/ServicesContext';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { JourneyMap, type JourneyMapProps } from './JourneyMap';
-import { nativeMap } from './testing/native-map';
+import { nativeMap } from '../../testing/native-map';
 
-jest.mock('react-native-maps', () => require('./testing/native-map'));
+jest.mock('react-native-maps', () => jest.requireActual('../../testing/native-map'));
 jest.mock('../../hooks/useReducedMotion', () => ({ useReducedMotion: jest.fn() }));
 jest.mock('../ui/Icon', () => ({ Icon: () => null }));
 
