@@ -54,6 +54,8 @@ test('a refusal says why', async t => {
     ['/v1/runs?type=ICE&number=105&date=2030-02-30', 400, /^date: /],
     [`/v1/runs?type=ICE&number=9999&date=${DATE}`, 404, /does not run/],
     ['/v1/runs/demo-ICE-105-2030-02-30/live', 404, /no run with this id/],
+    ['/v1/runs?type=NJ&number=403&date=9999-12-31', 404, /does not run/],
+    ['/v1/runs?type=NJ&number=403&date=0000-01-01', 404, /does not run/],
     ['/v1/runs/nothing/shape', 404, /no run with this id/],
     ['/v1/runs/%zz/live', 400, /malformed/],
     ['/elsewhere', 404, /nothing at this address/],
@@ -101,6 +103,16 @@ test('a failed source is a 503, and the log does not name the train', async t =>
   assert.equal(reply.statusCode, 503);
   assert.match(log.join(), /\/v1\/runs\/:id\/live failed/);
   assert.doesNotMatch(log.join() + reply.body, /ICE-105/);
+});
+
+test('under overload the answer is 503, until the load passes', async t => {
+  const { get } = await open(t);
+  const status = async () => (await get(`/v1/runs/demo-ICE-105-${DATE}/live`)).statusCode;
+  const stall = setInterval(() => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 1200));
+  t.after(() => clearInterval(stall));
+  await t.waitFor(async () => assert.equal(await status(), 503), { timeout: 30_000, interval: 1 });
+  clearInterval(stall);
+  await t.waitFor(async () => assert.equal(await status(), 200), { timeout: 30_000 });
 });
 
 test('the preview is served with the right caching and types', async t => {

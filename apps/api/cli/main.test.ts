@@ -34,6 +34,7 @@ test('each mistake gets one line and a failing exit code', async t => {
   const mistakes: [string[], RegExp][] = [
     [['serve', '--port', port], /the port is in use/],
     [['serve', '--port', '70000'], /A port is a number/],
+    [['serve', '--data', file], /Cannot write to the data folder/],
     [['serve', '--now', 'teatime'], /Give a date and time/],
     [['import', 'timetable', file], /file\.txt: this is not a GTFS feed/],
     [['import', 'timetable', file, '--data', `${file}/data`], /Cannot write to the data folder/],

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { clockStartingAt, systemClock } from '@tjt/core/time/clock';
 import { buildApp } from '../app.ts';
 import { followDataFile } from '../db/follow.ts';
+import { prepareDataDir } from '../db/replace.ts';
 import { DEMO_TIMETABLE } from '../demo/stand-in.ts';
 import { asInputError, InputError } from '../input/input-error.ts';
 import type { Log } from '../input/progress.ts';
@@ -31,6 +32,8 @@ function origin({ address, family, port }: AddressInfo): string {
 }
 
 export async function serve({ data: dataDir, host, port, now }: ServeOptions, log: Log): Promise<void> {
+  // Otherwise a folder that cannot be used would look like an empty one, and demo data would be served.
+  prepareDataDir(dataDir);
   const timetable = await followDataFile<Timetable>({
     dataDir,
     fileName: TIMETABLE_FILE.name,

@@ -33,13 +33,13 @@ async function filesOnDisk(localPath: string, label: string, log: Log): Promise<
 }
 
 /**
- * Gives `use` the files that a source stands for: a lone file, those of a folder and its direct subfolders, or those of
- * a zip. An address is downloaded first. The files can be read only while `use` runs.
+ * Gives `work` the files that a source stands for: a lone file, those of a folder and its direct subfolders, or those of
+ * a zip. An address is downloaded first. The files can be read only while `work` runs.
  */
 export function withInputFiles<Result>(
   source: string,
   log: Log,
-  use: (files: InputFile[]) => Promise<Result>,
+  work: (files: InputFile[]) => Promise<Result>,
   limits = INPUT_LIMITS
 ): Promise<Result> {
   const label = sourceLabel(source);
@@ -47,8 +47,8 @@ export function withInputFiles<Result>(
     const files = await filesOnDisk(localPath, label, log).catch(error => {
       throw asInputError(label, error);
     });
-    if (files) return use(files);
-    return withZipFiles({ localPath, label, log, limits }, entries => use(entries.filter(file => !isHidden(file))));
+    if (files) return work(files);
+    return withZipFiles({ localPath, label, log, limits }, entries => work(entries.filter(file => !isHidden(file))));
   };
   return withLocalPath(source, log, open, limits);
 }

@@ -6,14 +6,14 @@ import { download, isUrl } from './download.ts';
 import { INPUT_LIMITS } from './limits.ts';
 import type { Log } from './progress.ts';
 
-/** Gives `use` the local path of a file, folder or address. A download lasts only as long as `use` runs. */
+/** Gives `work` the local path of a file, folder or address. A download lasts only as long as `work` runs. */
 export async function withLocalPath<Result>(
   source: string,
   log: Log,
-  use: (localPath: string) => Promise<Result>,
+  work: (localPath: string) => Promise<Result>,
   limits = INPUT_LIMITS
 ): Promise<Result> {
-  if (!isUrl(source)) return use(source);
+  if (!isUrl(source)) return work(source);
 
   const folder = await mkdtemp(path.join(tmpdir(), 'tjt-download-'));
   const cleanUp = (): void => rmSync(folder, { recursive: true, force: true });
@@ -21,7 +21,7 @@ export async function withLocalPath<Result>(
   try {
     const file = path.join(folder, path.posix.basename(URL.parse(source)?.pathname ?? '') || 'download');
     await download(source, file, log, limits);
-    return await use(file);
+    return await work(file);
   } finally {
     process.off('exit', cleanUp);
     cleanUp();

@@ -23,10 +23,10 @@ async function* checkedContent(zip: ZipFile, entry: Entry): AsyncGenerator<Buffe
   if (checksum !== entry.crc32) throw new Error('the zip is damaged: the checksum does not match');
 }
 
-/** Gives `use` the files of a zip. Each is unpacked as it is read; nothing is written to disk. */
+/** Gives `work` the files of a zip. Each is unpacked as it is read; nothing is written to disk. */
 export async function withZipFiles<Result>(
   { localPath, label, log, limits }: { localPath: string; label: string; log: Log; limits: InputLimits },
-  use: (files: InputFile[]) => Promise<Result>
+  work: (files: InputFile[]) => Promise<Result>
 ): Promise<Result> {
   const damaged = (error: Error): never => {
     throw new InputError(label, `the zip is damaged or incomplete (${error.message})`);
@@ -50,7 +50,7 @@ export async function withZipFiles<Result>(
         log
       )
     );
-    return await use(files);
+    return await work(files);
   } finally {
     zip.close();
   }

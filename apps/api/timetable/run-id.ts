@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
-import { dateSchema } from '@tjt/core/model/run';
 import { parseTrainType, type Train, trainKey } from '@tjt/core/model/train';
-import type { ScheduledCall } from '@tjt/core/timetable/schedule';
+import { isServiceDate, type ScheduledCall } from '@tjt/core/timetable/schedule';
 
 /** Everything in a run's id comes from the run itself, so no later import can give the id to another train. */
 export interface RunKey extends Train {
@@ -22,6 +21,6 @@ export function formatRunId(key: RunKey): string {
 export function parseRunId(id: string): RunKey | null {
   const [, type = '', trainNumber, serviceDate, fingerprint] = /^([A-Z]+)-(\d+)-(.{10})-(\w+)$/.exec(id) ?? [];
   const trainType = parseTrainType(type);
-  const isValid = trainType !== null && dateSchema.safeParse(serviceDate).success;
+  const isValid = trainType !== null && isServiceDate(serviceDate);
   return isValid ? { trainType, trainNumber, serviceDate, fingerprint } : null;
 }

@@ -1,4 +1,4 @@
-import type { Stopover } from '../model/run.ts';
+import { dateSchema, type Stopover } from '../model/run.ts';
 import type { Station } from '../stations/catalog.ts';
 import { asPlanned } from '../status/stopovers.ts';
 import { addDays, berlinInstant, serviceDayStart } from '../time/berlin.ts';
@@ -10,6 +10,11 @@ export interface ScheduledCall {
   arr: number;
   dep: number;
   platform: string | null;
+}
+
+/** A real date in the years for which we know Berlin's clock and can write the instants. */
+export function isServiceDate(text: string): boolean {
+  return dateSchema.safeParse(text).success && text >= '1996' && text < '9999';
 }
 
 /** The calls as the stopovers of one service date, with no live data. */
@@ -31,6 +36,7 @@ export function plannedStopovers(calls: readonly ScheduledCall[], serviceDate: s
 
 /** Whether the run of that service date is planned to arrive or depart anywhere on a Berlin date. */
 export function callsOnDate(calls: readonly ScheduledCall[], serviceDate: string, date: string): boolean {
+  if (!isServiceDate(serviceDate)) return false;
   const start = serviceDayStart(serviceDate);
   const from = (berlinInstant(date) - start) / SECOND;
   const until = (berlinInstant(addDays(date, 1)) - start) / SECOND;
