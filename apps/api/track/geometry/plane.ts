@@ -17,14 +17,16 @@ export function toPoint(lat: number, lon: number): Point {
 }
 
 export function toRoundedLatLon({ x, y }: Point): LatLon {
-  const lat = Math.atan(Math.sinh(y / EARTH_RADIUS_METRES)) / RADIANS_PER_DEGREE;
+  const lat = (2 * Math.atan(Math.exp(y / EARTH_RADIUS_METRES))) / RADIANS_PER_DEGREE - 90;
   const lon = x / EARTH_RADIUS_METRES / RADIANS_PER_DEGREE;
   return [Math.round(lat * ROUNDING) / ROUNDING, Math.round(lon * ROUNDING) / ROUNDING];
 }
 
 /** The plane stretches towards the poles: this many of its units make a metre at `y`. */
 export function unitsPerMetre(y: number): number {
-  return Math.cosh(y / EARTH_RADIUS_METRES);
+  // The hyperbolic cosine; Math.cosh is slower.
+  const growth = Math.exp(y / EARTH_RADIUS_METRES);
+  return (growth + 1 / growth) / 2;
 }
 
 export function metresBetween(a: Point, b: Point): number {
@@ -52,6 +54,13 @@ export function heading(from: Point, to: Point): number {
 export function turnDegrees(before: number, after: number): number {
   const turn = Math.abs(after - before) % 360;
   return turn > 180 ? 360 - turn : turn;
+}
+
+/** The turn at `b` on the way from `a` to `c`. */
+export function cornerDegrees(a: Point, b: Point, c: Point): number {
+  const sideways = (b.x - a.x) * (c.y - b.y) - (b.y - a.y) * (c.x - b.x);
+  const onward = (b.x - a.x) * (c.x - b.x) + (b.y - a.y) * (c.y - b.y);
+  return Math.atan2(Math.abs(sideways), onward) / RADIANS_PER_DEGREE;
 }
 
 export type Box = [minX: number, minY: number, maxX: number, maxY: number];

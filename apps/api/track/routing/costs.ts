@@ -44,8 +44,12 @@ const REVERSAL_SECONDS = 3600;
 const SECONDS_PER_METRE_AT_JUNCTION = 0.7;
 const SECONDS_PER_METRE_OF_GAP = 2;
 
+export function isReversal(degrees: number): boolean {
+  return degrees > REVERSAL_DEGREES;
+}
+
 function turningSeconds(degrees: number): number {
-  if (degrees > REVERSAL_DEGREES) return REVERSAL_SECONDS;
+  if (isReversal(degrees)) return REVERSAL_SECONDS;
   const steering = SECONDS_PER_DEGREE * Math.max(0, degrees - GENTLE_TURN_DEGREES);
   return degrees > SHARP_TURN_DEGREES ? steering + SHARP_TURN_SECONDS : steering;
 }

@@ -1,4 +1,4 @@
-import { heading, metresBetween, type Point, pointBetween, turnDegrees } from '../geometry/plane.ts';
+import { cornerDegrees, metresBetween, type Point, pointBetween } from '../geometry/plane.ts';
 import { Polyline, simplified } from '../geometry/polyline.ts';
 import { arcPoints, type Network } from '../network/network.ts';
 import type { Way } from './search.ts';
@@ -25,7 +25,7 @@ function steerTo(path: Point[], target: Point): void {
     const end = path[path.length - 1];
     const before = path[path.length - 2];
     const length = metresBetween(before, end);
-    const isShallow = turnDegrees(heading(before, end), heading(end, target)) <= CROSSOVER_DEGREES;
+    const isShallow = cornerDegrees(before, end, target) <= CROSSOVER_DEGREES;
     if (isShallow && length > SEAMLESS_METRES) break;
     const stride = Math.min(length, gap / 2);
     if (stride === length) path.pop();
@@ -63,7 +63,7 @@ function stretchesOf(network: Network, { arcs, departure, arrival }: Way): Point
 }
 
 function isSpur(before: Point, tip: Point, after: Point): boolean {
-  const turn = turnDegrees(heading(before, tip), heading(tip, after));
+  const turn = cornerDegrees(before, tip, after);
   if (turn <= JOG.degrees) return false;
   const shorterSide = Math.min(metresBetween(before, tip), metresBetween(tip, after));
   return shorterSide <= (turn > SPUR.degrees ? SPUR.metres : JOG.metres);

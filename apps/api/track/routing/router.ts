@@ -5,7 +5,16 @@ import { ANY_LINE, CONVENTIONAL_LINES, FULL_SPEED } from './costs.ts';
 import { drawWay } from './draw.ts';
 import { type Joint, jointSeconds } from './joint.ts';
 import { longestPlausibleMetres } from './plausible.ts';
-import { confirmsOldLine, type Hop, isTooSlow, latenessSeconds, suggestsOldLine, timeWay, topKmh } from './schedule.ts';
+import {
+  confirmsOldLine,
+  type Hop,
+  isTooSlow,
+  latenessSeconds,
+  longestOldLineMetres,
+  suggestsOldLine,
+  timeWay,
+  topKmh,
+} from './schedule.ts';
 import { type Query, Search, type Way } from './search.ts';
 import { type Berth, type Option, type Station, stationFinder } from './station.ts';
 
@@ -84,7 +93,11 @@ export class Router {
     const timing = timeWay(this.network, way);
     if (isTooSlow(timing, hop)) return this.search.cheapest({ ...query, pace: FULL_SPEED });
     if (!suggestsOldLine(timing, hop)) return null;
-    const old = this.search.cheapest({ ...query, pace: { ...query.pace, reluctance: CONVENTIONAL_LINES } });
+    const old = this.search.cheapest({
+      ...query,
+      pace: { ...query.pace, reluctance: CONVENTIONAL_LINES },
+      maxMetres: Math.min(query.maxMetres, longestOldLineMetres(timing, hop)),
+    });
     return old && confirmsOldLine(timeWay(this.network, old), timing, hop) ? old : null;
   }
 

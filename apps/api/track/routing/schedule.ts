@@ -79,11 +79,13 @@ export function suggestsOldLine(fast: Timing, { minutes }: Hop): boolean {
   return minutes !== null && isHighSpeed && minutes >= SLACK_FACTOR * fast.cautiousMinutes;
 }
 
-/**
- * Whether the old line explains the timetable: it is clearly slower, and the train can still keep time on it. A train
- * may also just have time to spare, so the further round the old line goes, the more slack it takes to believe in it.
- */
+/** A train may just have time to spare, so the further round the old line goes, the more slack it takes to believe. */
+export function longestOldLineMetres(fast: Timing, { minutes }: Hop): number {
+  return fast.metres * Math.sqrt((minutes ?? 0) / fast.cautiousMinutes);
+}
+
+/** Whether the old line explains the timetable: it is clearly slower, and the train can still keep time on it. */
 export function confirmsOldLine(old: Timing, fast: Timing, { minutes }: Hop): boolean {
-  if (minutes === null || old.minutes - fast.minutes < TELLING_MINUTES) return false;
-  return minutes >= Math.max(old.cautiousMinutes, fast.cautiousMinutes * (old.metres / fast.metres) ** 2);
+  if (minutes === null || old.highSpeedMetres >= TELLING_HIGH_SPEED_METRES) return false;
+  return old.minutes - fast.minutes >= TELLING_MINUTES && old.cautiousMinutes <= minutes;
 }

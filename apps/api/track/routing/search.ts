@@ -1,7 +1,8 @@
 import FlatQueue from 'flatqueue';
 import { type Point, unitsPerMetre } from '../geometry/plane.ts';
-import { arcStart, edgeOf, type Network } from '../network/network.ts';
-import { type Pace, secondsPerMetre, turnSeconds } from './costs.ts';
+import { edgeOf, type Network } from '../network/network.ts';
+import { type Pace, secondsPerMetre } from './costs.ts';
+import { type Graph, toGraph } from './graph.ts';
 import type { Berth, Option } from './station.ts';
 
 export interface Query {
@@ -22,11 +23,22 @@ export interface Way {
   seconds: number;
 }
 
+/** A query as the innermost loop needs it. */
+interface Goal {
+  x: number;
+  y: number;
+  metresPerUnit: number;
+  /** No line is faster. */
+  secondsPerMetre: number;
+  maxMetres: number;
+  mayReverse: boolean;
+}
+
 /** A* over arcs rather than junctions, so that a turn can have a cost. Its tables are reused by every search. */
 export class Search {
   private readonly network: Network;
-  private readonly turnCosts: Float32Array;
-  private readonly queue = new FlatQueue<number>();
+  private readonly graph: Graph;
+  private readonly queue: FlatQueue<number>;
   // The best way found to the start of each arc.
   private readonly seconds: Float64Array;
   private readonly metres: Float32Array;
@@ -41,9 +53,9 @@ export class Search {
   constructor(network: Network) {
     const arcCount = 2 * network.edgeMetres.length;
     this.network = network;
-    this.turnCosts = new Float32Array(network.turnArc.length).map((_, turn) =>
-      turnSeconds(network.turnDegrees[turn], network.turnGapMetres[turn])
-    );
+    this.graph = toGraph(network);
+    // A turn is queued at most twice: from a departure, and when its arc is settled.
+    this.queue = new FlatQueue(2 * network.turnArc.length);
     this.seconds = new Float64Array(arcCount);
     this.metres = new Float32Array(arcCount);
     this.previous = new Int32Array(arcCount);
@@ -52,7 +64,25 @@ export class Search {
     this.arrivalIn = new Uint32Array(arcCount);
   }
 
+  /** A way that reverses between its ends is the last resort. */
   cheapest(query: Query): Way | null {
+    const {
+      destination: { x, y },
+      pace,
+      maxMetres,
+    } = query;
+    const goal = {
+      x,
+      y,
+      metresPerUnit: 1 / unitsPerMetre(y),
+      secondsPerMetre: secondsPerMetre(pace.topKmh),
+      maxMetres,
+      mayReverse: false,
+    };
+    return this.explore(query, goal) ?? this.explore(query, { ...goal, mayReverse: true });
+  }
+
+  private explore(query: Query, goal: Goal): Way | null {
     const { queue, network } = this;
     const round = ++this.round;
     const arrivals = new Map(query.arrivals.map(option => [option.berth.arc, option]));
@@ -63,7 +93,7 @@ export class Search {
     for (const [index, { berth, seconds }] of query.departures.entries()) {
       const rate = this.rate(berth.arc, query.pace);
       const rest = network.edgeMetres[edgeOf(berth.arc)] - berth.along;
-      this.turnFrom(berth.arc, ~index, seconds + rest * rate, rest, query);
+      this.turnFrom(berth.arc, ~index, seconds + rest * rate, rest, goal);
 
       const arrival = arrivals.get(berth.arc);
       if (!arrival || arrival.berth.along <= berth.along) continue;
@@ -85,7 +115,7 @@ export class Search {
         if (isInReach && total < (best?.seconds ?? Infinity)) best = this.wayTo(berth, total, query);
       }
       const length = network.edgeMetres[edgeOf(arc)];
-      this.turnFrom(arc, arc, this.seconds[arc] + length * rate, this.metres[arc] + length, query);
+      this.turnFrom(arc, arc, this.seconds[arc] + length * rate, this.metres[arc] + length, goal);
     }
     return best;
   }
@@ -97,26 +127,25 @@ export class Search {
   }
 
   /** Queues every arc that follows `arc`, whose end was reached with these seconds and metres. */
-  private turnFrom(arc: number, previous: number, seconds: number, metres: number, query: Query): void {
-    const { network, round } = this;
-    const { destination, maxMetres, pace } = query;
-    // The arcs that follow all start at about the same place, so one scale serves them.
-    const scale = 1 / unitsPerMetre((network.y[arcStart(network, arc ^ 1)] + destination.y) / 2);
-    for (let turn = network.arcFirstTurn[arc]; turn < network.arcFirstTurn[arc + 1]; turn++) {
-      const next = network.turnArc[turn];
-      const nextSeconds = seconds + this.turnCosts[turn];
-      if (this.reachedIn[next] === round && (this.seconds[next] <= nextSeconds || this.settledIn[next] === round)) {
-        continue;
-      }
-      const start = arcStart(network, next);
-      const toGo = scale * Math.sqrt((network.x[start] - destination.x) ** 2 + (network.y[start] - destination.y) ** 2);
-      const nextMetres = metres + network.turnGapMetres[turn];
-      if (nextMetres + toGo > maxMetres) continue;
+  private turnFrom(arc: number, previous: number, seconds: number, metres: number, goal: Goal): void {
+    const { graph, round } = this;
+    const end = goal.mayReverse ? graph.firstTurn[arc + 1] : graph.firstReversal[arc];
+    for (let turn = graph.firstTurn[arc]; turn < end; turn++) {
+      const next = graph.turnArc[turn];
+      const nextSeconds = seconds + graph.turnCost[turn];
+      const isReached = this.reachedIn[next] === round;
+      if (isReached && (this.seconds[next] <= nextSeconds || this.settledIn[next] === round)) continue;
+
+      const dx = graph.startX[next] - goal.x;
+      const dy = graph.startY[next] - goal.y;
+      const toGo = (Math.sqrt(dx * dx + dy * dy) * (graph.metresPerUnit[next] + goal.metresPerUnit)) / 2;
+      const nextMetres = metres + graph.turnGapMetres[turn];
+      if (nextMetres + toGo > goal.maxMetres) continue;
       this.reachedIn[next] = round;
       this.seconds[next] = nextSeconds;
       this.metres[next] = nextMetres;
       this.previous[next] = previous;
-      this.queue.push(next, nextSeconds + toGo * secondsPerMetre(pace.topKmh));
+      this.queue.push(next, nextSeconds + toGo * goal.secondsPerMetre);
     }
   }
 

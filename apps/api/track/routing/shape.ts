@@ -64,9 +64,12 @@ function meetingPoint(station: Point, inbound?: Route | null, outbound?: Route |
 }
 
 function toLatLons(points: readonly Point[]): LatLon[] {
-  const distinct = points
-    .map(toRoundedLatLon)
-    .filter(([lat, lon], i, all) => i === 0 || lat !== all[i - 1][0] || lon !== all[i - 1][1]);
+  const distinct: LatLon[] = [];
+  for (const point of points) {
+    const next = toRoundedLatLon(point);
+    const last = distinct.at(-1);
+    if (last?.[0] !== next[0] || last[1] !== next[1]) distinct.push(next);
+  }
   return distinct.length > 1 ? distinct : [distinct[0], distinct[0]];
 }
 

@@ -6,7 +6,7 @@ import { arcOf, arcPoints, edgeOf, type Network } from '../network/network.ts';
 
 /** A station further than this from all track is not on the network. */
 const FURTHEST_BERTH_METRES = 1500;
-/** A station's platforms lie at most this much further from its coordinate than the nearest track does. */
+/** A station's platforms lie within this distance of its coordinate, if that is accurate. */
 const STATION_WIDTH_METRES = 600;
 /** For each metre between berth and station. It outweighs the running time saved, or trains would stop short. */
 const SECONDS_PER_METRE_OFF = 0.25;
@@ -54,10 +54,10 @@ function indexEdges({ x, y, edgeFirstPoint, edgeMetres }: Network): Flatbush {
 }
 
 /** One berth in each direction, where the edge comes nearest to the station. */
-function berthsOn(network: Network, edge: number, station: Point): Berth[] {
+function berthsOn(network: Network, edge: number, station: Point, reachMetres: number): Berth[] {
   const path = new Polyline(arcPoints(network, arcOf(edge, false)));
   const { along, offset } = path.project(station);
-  if (offset > FURTHEST_BERTH_METRES) return [];
+  if (offset > reachMetres) return [];
   const point = path.pointAt(along);
   const heading = path.headingAt(along);
   return [
@@ -91,11 +91,11 @@ function toStation(network: Network, berths: Berth[]): Station {
 /** Attaches a station to every edge in reach, since its levels and wings share one coordinate. */
 export function stationFinder(network: Network): (point: Point) => Station {
   const index = indexEdges(network);
+  const berthsWithin = (point: Point, metres: number): Berth[] =>
+    index.search(...boxAround(point, metres)).flatMap(edge => berthsOn(network, edge, point, metres));
+
   return point => {
-    const edges = index.search(...boxAround(point, FURTHEST_BERTH_METRES));
-    const berths = edges.flatMap(edge => berthsOn(network, edge, point));
-    const nearest = berths.reduce((least, { offset }) => Math.min(least, offset), Infinity);
-    const inReach = berths.filter(({ offset }) => offset <= nearest + STATION_WIDTH_METRES);
-    return toStation(network, inReach);
+    const close = berthsWithin(point, STATION_WIDTH_METRES);
+    return toStation(network, close.length > 0 ? close : berthsWithin(point, FURTHEST_BERTH_METRES));
   };
 }
