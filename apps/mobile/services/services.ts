@@ -1,4 +1,5 @@
 import type { TrainDataApi } from '@tjt/core/model/train-data-api';
+import { nextJourney } from '@tjt/core/status/agenda';
 import type { Clock } from '@tjt/core/time/clock';
 import { JourneyStore } from './journey-store';
 import { JourneySync } from './journey-sync';
@@ -20,5 +21,8 @@ export interface Services extends Environment {
 export async function createServices(environment: Environment): Promise<Services> {
   const { clock, api, database } = environment;
   const store = new JourneyStore(database, clock, await readJourneys(database));
+  // Read later, the route would wait behind the app's first renders.
+  const first = nextJourney(store.all, clock());
+  if (first) await store.readRoute(first.trip.id);
   return { ...environment, store, sync: new JourneySync(store, api, clock) };
 }

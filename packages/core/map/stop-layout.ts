@@ -37,6 +37,8 @@ const FULL_NAMES_FROM_ZOOM = 9;
 const MAX_FONT_SCALE = 1.6;
 const WIDTH_SHARE = { usual: 0.55, tight: 0.33 };
 const LABEL_MARGIN = 4;
+/** At the bottom left stands Google's logo, or the preview's credit. */
+const CREDIT = { width: 172, height: 16 };
 /** Stops this far off the screen are named too, so that a pan uncovers names that are already there. */
 const OVERSCAN = 250;
 
@@ -54,7 +56,7 @@ export function layOutStops(scene: Scene, options: LayoutOptions): PlacedStop[] 
   );
 
   const chooseAll = (isTight: boolean): (LabelChoice | null)[] => {
-    const names: Box[] = [];
+    const names: Box[] = [{ ...CREDIT, x: 0, y: viewport.height - viewport.bottom - CREDIT.height }];
     return markers.map(marker => {
       const { stop, at } = marker;
       if (camera.zoom < NAMED_FROM_ZOOM[stop.role] || !contains(nearby, at)) return null;

@@ -12,6 +12,7 @@ import { createDotStore } from './dot';
 import { useCamera } from './hooks/useCamera';
 import { useMovingDot } from './hooks/useMovingDot';
 import { useScene } from './hooks/useScene';
+import { useSize } from './hooks/useSize';
 import { useStable } from './hooks/useStable';
 import { useStopLayout } from './hooks/useStopLayout';
 import { MapCanvas } from './MapCanvas';
@@ -30,16 +31,9 @@ export interface JourneyMapProps {
 
 /** The map of one journey, with its controls. It fills its parent. */
 export function JourneyMap(props: JourneyMapProps): ReactElement {
-  const [size, setSize] = useState<Size | null>(null);
+  const { size, attach, onLayout } = useSize();
   return (
-    <View
-      testID="journey-map"
-      style={styles.map}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A hidden tab is laid out with no size, and the camera should survive that.
-        if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
-      }}
-    >
+    <View ref={attach} testID="journey-map" style={styles.map} onLayout={onLayout}>
       {size && <SizedMap {...props} size={size} />}
     </View>
   );

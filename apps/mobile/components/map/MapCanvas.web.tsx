@@ -58,7 +58,8 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
   );
 }
 
-const CREDIT = 'Track © OpenStreetMap contributors, DB InfraGO';
+/** About names the sources that this server has loaded. */
+const CREDIT = 'Track © OpenStreetMap and others';
 const USER_CORNER = -USER_SIZE / 2;
 // The z-index keeps Leaflet's panes, which have high ones of their own, under the controls.
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0, background: mapColors.land } as const;

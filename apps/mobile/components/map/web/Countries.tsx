@@ -1,9 +1,10 @@
 import type { LatLon } from '@tjt/core/geo/distance';
-import { canvas, polygon, type Map } from 'leaflet';
+import { polygon, svg, type Map } from 'leaflet';
 import { useEffect } from 'react';
 import { mapColors } from '../look';
+import { OVERDRAW } from './LeafletView';
 
-const OVERDRAW = 0.5;
+const AFTER_FIRST_PAINT = 150;
 
 /** A ring is stored as steps of latitude and longitude, in whole units. */
 function decodeRing(steps: number[], unit: number): LatLon[] {
@@ -14,11 +15,16 @@ function decodeRing(steps: number[], unit: number): LatLon[] {
   return ring;
 }
 
-/** Europe's coasts and borders in place of tiles. They load after the route is on screen. */
+async function loadLand(): Promise<LatLon[][][]> {
+  const { rings, unit } = (await import('./europe.generated.json')).default;
+  return rings.map(steps => [decodeRing(steps, unit)]);
+}
+
+/** Europe's coasts and borders in place of tiles. They load once the route has been painted. */
 export function Countries({ map }: { map: Map }): null {
   useEffect(() => {
     const land = polygon([], {
-      renderer: canvas({ pane: 'tilePane', padding: OVERDRAW }),
+      renderer: svg({ pane: 'tilePane', padding: OVERDRAW }),
       interactive: false,
       color: mapColors.border,
       weight: 1,
@@ -27,16 +33,16 @@ export function Countries({ map }: { map: Map }): null {
       fillRule: 'nonzero',
     });
     let isMounted = true;
-    import('./europe.generated.json')
-      .then(({ default: { rings, unit } }) => {
-        if (!isMounted) return;
-        land.setLatLngs(rings.map(steps => [decodeRing(steps, unit)])).addTo(map);
-        map.getContainer().style.background = mapColors.water;
-      })
-      // Offline and not cached: the route stands on plain ground.
-      .catch(() => {});
+    const show = (rings: LatLon[][][]): void => {
+      if (!isMounted) return;
+      land.setLatLngs(rings).addTo(map);
+      map.getContainer().style.background = mapColors.water;
+    };
+    // Offline and not cached, the route stands on plain ground.
+    const timer = setTimeout(() => loadLand().then(show, () => {}), AFTER_FIRST_PAINT);
     return () => {
       isMounted = false;
+      clearTimeout(timer);
       land.remove();
     };
   }, [map]);

@@ -6,7 +6,7 @@ import { DomUtil, map as createMap, point, svg, type LatLng, type Map, type Poin
 import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas';
 
 /** Lines are drawn this share of the screen beyond each edge, since Leaflet redraws them only when a move ends. */
-const OVERDRAW = 0.6;
+export const OVERDRAW = 0.6;
 /** How far, in points, following may shift the picture before Leaflet is told. */
 const DRIFT = 40;
 /** While zooming Leaflet scales the picture. After this many levels it is drawn afresh, so lines keep their width. */
