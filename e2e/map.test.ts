@@ -17,7 +17,7 @@ const distance = (a: Box, b: Box) => Math.hypot(a.x - b.x, a.y - b.y);
 /** The map above the sheet, whose top edge is a little above its title. */
 async function freeArea(page: Page): Promise<Box> {
   const title = await boxOf(page.getByText('Next trip'));
-  return { x: 0, y: 0, width: page.viewportSize()!.width, height: title.y - 20 };
+  return { x: 0, y: 0, width: page.viewportSize()!.width, height: title.y - 16 };
 }
 
 /** An element's place once it has stopped moving. */
@@ -58,6 +58,7 @@ for (const viewport of [
       const controls = await boxesOf(button(page, /^(Fit my trip|About|Follow the train)$/));
       assert.equal(await ends.count(), 2);
       assert.ok(encloses(free, leg));
+      assert.ok(encloses(free, await boxOf(page.getByText(/^Track ©/))));
       assert.ok(leg.width > free.width / 2 || leg.height > free.height / 2);
       for (const name of await boxesOf(ends)) {
         assert.ok(encloses(free, name) && !controls.some(control => overlaps(control, name)));

@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* Focus can scroll a sheet's hidden overflow, which leaves the sheet standing too high. */
+      [style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
     </style>
     <script>
       // A phone app opens in airplane mode, so its preview does too.

@@ -11,7 +11,7 @@ export const CLOSE_ZOOM = 11;
 const MAX_FIT_ZOOM = 12;
 
 /** Room round a fitted line for its end markers and their names. */
-const FIT_MARGIN = 52;
+const FIT_MARGIN = 58;
 const CONTROLS_CLEARANCE = 20;
 
 export interface Camera {
