@@ -43,6 +43,13 @@ async function assertNamesApart(page: Page) {
   names.forEach((name, i) => assert.ok(!names.slice(i + 1).some(other => overlaps(name, other))));
 }
 
+async function assertDotOnLine(page: Page) {
+  const dot = centreOf(await restingBox(page.getByTestId('train-dot')));
+  const isOnLine = (line: SVGPathElement, { x, y }: typeof dot) =>
+    line.isPointInStroke(new DOMPoint(x, y).matrixTransform(line.getScreenCTM()!.inverse()));
+  assert.ok(await page.getByTestId('route-leg').evaluate(isOnLine, dot));
+}
+
 for (const viewport of [
   { width: 320, height: 640 },
   { width: 430, height: 932 },
@@ -83,13 +90,9 @@ test('zooming in brings more names, which never overlap, and keeps the dot on th
     await page.mouse.move(x, y);
     await page.mouse.wheel(0, turn);
     await eventually(async () => assert.notEqual(await zoomOf(page), zoom));
-    const dot = centreOf(await restingBox(page.getByTestId('train-dot')));
-
+    await assertDotOnLine(page);
     await assertNamesApart(page);
     counts.push(await page.getByTestId('stop-name').count());
-    const isOnLine = (line: SVGPathElement, { x, y }: typeof dot) =>
-      line.isPointInStroke(new DOMPoint(x, y).matrixTransform(line.getScreenCTM()!.inverse()));
-    assert.ok(await page.getByTestId('route-leg').evaluate(isOnLine, dot));
   }
   assert.ok(counts[1] > counts[0], `${counts}`);
 });
@@ -136,4 +139,22 @@ test('a new reading leaves the map where the hand put it, and one control fits i
 
   await button(page, 'Fit my trip').click();
   await eventually(async () => assert.ok(distance(fitted, await boxOf(origin)) < 2));
+});
+
+test('a hand that catches the camera in flight keeps it, and the line stays under the dot', async t => {
+  const { page } = await openApp(t);
+  await addTrip(page, ON_TIME_TRAIN);
+  await restingBox(page.getByTestId('train-dot'));
+  const fitted = await zoomOf(page);
+
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await button(page, 'Follow the train').dispatchEvent('click');
+  await button(page, 'Stop following the train').waitFor();
+  await page.clock.runFor(250);
+  await drag(page, 30, 30);
+  await page.clock.resume();
+
+  await assertDotOnLine(page);
+  const zoom = await zoomOf(page);
+  assert.ok(zoom > fitted && zoom < 11, `${zoom}`);
 });

@@ -9,8 +9,8 @@ import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas'
 export const OVERDRAW = 0.6;
 /** How far, in points, following may shift the picture before Leaflet is told. */
 const DRIFT = 40;
-/** While zooming Leaflet scales the picture. After this many levels it is drawn afresh, so lines keep their width. */
-const STRETCH = 0.5;
+/** While zooming Leaflet scales the picture. After this many levels it is drawn afresh, before lines swell. */
+const STRETCH = 1;
 const GESTURES = ['dragstart', 'dblclick', 'boxzoomstart'];
 const CAMERA_KEYS = /^(Arrow|[-+=_]$)/;
 
@@ -19,12 +19,14 @@ type Listeners = Pick<CanvasProps, 'onCameraChange' | 'onGesture'>;
 /** A Leaflet map whose camera, like Google's with padding, is centred in the free area. */
 export class LeafletView implements CanvasHandle {
   readonly map: Map;
+  private readonly listeners: Listeners;
   private viewport: Viewport;
   private drawnZoom: number;
   private drift = 0;
   private readonly disposal = new AbortController();
 
   constructor(element: HTMLElement, viewport: Viewport, camera: Camera, listeners: Listeners) {
+    this.listeners = listeners;
     this.viewport = viewport;
     this.drawnZoom = camera.zoom;
     this.map = createMap(element, {
@@ -56,7 +58,7 @@ export class LeafletView implements CanvasHandle {
     const centre = this.leafletCentre(camera);
     const isThere = this.offsetOf(camera.center).distanceTo([0, 0]) < 1.5 && this.map.getZoom() === camera.zoom;
     if (isThere) this.map.stop();
-    else if (animated) this.map.flyTo(centre, camera.zoom, { duration: FLIGHT_DURATION / SECOND });
+    else if (animated) this.flyTo(centre, camera);
     else this.map.setView(centre, camera.zoom, { animate: false });
   }
 
@@ -72,6 +74,12 @@ export class LeafletView implements CanvasHandle {
   dispose(): void {
     this.disposal.abort();
     this.map.remove();
+  }
+
+  /** Names are placed once for a flight, for its wider end, so that they never overlap on the way. */
+  private flyTo(centre: LatLng, camera: Camera): void {
+    this.map.flyTo(centre, camera.zoom, { duration: FLIGHT_DURATION / SECOND });
+    if (camera.zoom < this.map.getZoom()) this.listeners.onCameraChange(camera, false);
   }
 
   private middle(): Point {
@@ -93,18 +101,22 @@ export class LeafletView implements CanvasHandle {
     return { center: [lat, lng], zoom: this.map.getZoom() };
   }
 
+  private redraw(): void {
+    this.drawnZoom = this.map.getZoom();
+    this.map.fire('viewreset');
+  }
+
   private watchCamera({ onCameraChange }: Listeners): void {
     this.map.on('zoom', event => {
-      const isContinuous = 'flyTo' in event || 'pinch' in event;
-      if (!isContinuous) return;
-      onCameraChange(this.camera(), false);
-      if (Math.abs(this.map.getZoom() - this.drawnZoom) < STRETCH) return;
-      this.drawnZoom = this.map.getZoom();
-      this.map.fire('viewreset');
+      if ('pinch' in event) onCameraChange(this.camera(), false);
+      else if (!('flyTo' in event)) return;
+      if (Math.abs(this.map.getZoom() - this.drawnZoom) >= STRETCH) this.redraw();
     });
+    this.map.on('zoomend', () => (this.drawnZoom = this.map.getZoom()));
     this.map.on('moveend', () => {
       this.drift = 0;
-      this.drawnZoom = this.map.getZoom();
+      // A flight that a drag cuts short has no "zoomend", and Leaflet would leave its lines at the wrong scale.
+      if (this.drawnZoom !== this.map.getZoom()) this.redraw();
       onCameraChange(this.camera(), true);
     });
   }
