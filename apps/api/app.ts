@@ -1,4 +1,5 @@
 import underPressure from '@fastify/under-pressure';
+import type { Clock } from '@tjt/core/time/clock';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Log } from './input/progress.ts';
@@ -13,6 +14,8 @@ const MAX_EVENT_LOOP_DELAY_MS = 1000;
 
 export interface AppOptions {
   service: TrainService;
+  clock: Clock;
+  dataDir: string;
   previewDir: string;
   log: Log;
 }

@@ -45,6 +45,8 @@ export async function serve({ data: dataDir, host, port, now }: ServeOptions, lo
   const clock = now === undefined ? systemClock : clockStartingAt(now);
   const app = await buildApp({
     service: createTrainService({ clock, timetable, track }),
+    clock,
+    dataDir,
     previewDir: PREVIEW_DIR,
     log,
   });

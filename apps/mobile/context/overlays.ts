@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
-export type OpenSheet = { kind: 'add' } | { kind: 'about' } | { kind: 'edit'; tripId: string };
+export type OpenSheet =
+  { kind: 'add'; sharedFile?: string } | { kind: 'about' } | { kind: 'detail' | 'edit'; tripId: string };
 
 export interface Question {
   title: string;

@@ -9,6 +9,7 @@ export function SheetHost(): ReactElement | null {
   switch (sheet?.kind) {
     case 'add':
       return <AddSheet key={sheetKey} />;
+    case 'detail':
     case 'edit':
       return <EditSheet key={sheetKey} tripId={sheet.tripId} />;
     case 'about':

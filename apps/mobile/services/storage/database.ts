@@ -17,6 +17,10 @@ const MIGRATIONS = [
      trip_id TEXT PRIMARY KEY REFERENCES trips (id) ON DELETE CASCADE,
      segments TEXT NOT NULL
    );
+   CREATE TABLE punctuality (
+     train_key TEXT PRIMARY KEY,
+     history TEXT NOT NULL
+   );
    CREATE TABLE settings (
      name TEXT PRIMARY KEY,
      value TEXT NOT NULL
