@@ -24,6 +24,7 @@ export async function eventually<Value>(check: () => Promise<Value>, timeout = 2
 
 export async function openManualForm(page: Page) {
   await button(page, 'Add trip').filter({ visible: true }).click();
+  await button(page, 'Enter manually').click();
 }
 
 export async function lookUp(page: Page, { trainType, trainNumber }: Train, date?: string) {

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../constants/theme';
+import { SheetBody } from '../sheet/SheetBody';
+import { AppText } from '../ui/AppText';
+import { Hint } from '../ui/Hint';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+interface AddChoicesProps {
+  onImport(): void;
+  onPaste(): void;
+  onEnter(): void;
+}
+
+export function AddChoices({ onImport, onPaste, onEnter }: AddChoicesProps): ReactElement {
+  return (
+    <SheetBody>
+      <Choice icon="document-text-outline" label="Import PDF" hint="A Deutsche Bahn ticket" onPress={onImport} />
+      <Choice icon="clipboard-outline" label="Paste connection" hint="From DB Navigator or bahn.de" onPress={onPaste} />
+      <Choice icon="create-outline" label="Enter manually" hint="By train number and date" onPress={onEnter} />
+      <Hint>Tickets are read on this device. Only the train, date, times and stations are kept.</Hint>
+    </SheetBody>
+  );
+}
+
+interface ChoiceProps {
+  icon: IconName;
+  label: string;
+  hint: string;
+  onPress(): void;
+}
+
+function Choice({ icon, label, hint, onPress }: ChoiceProps): ReactElement {
+  return (
+    <Touchable aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.choice}>
+      <Icon name={icon} />
+      <View style={styles.texts}>
+        <AppText bold>{label}</AppText>
+        <Hint>{hint}</Hint>
+      </View>
+      <Icon name="chevron-forward" color={colors.secondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.raised,
+  },
+  texts: { flex: 1 },
+});
