@@ -34,9 +34,9 @@ test('a carried delay gives way to a later live time', () => {
   assert.equal(timeline[2].dep, at('14:20'));
 });
 
-test('the timeline is in order and holds just the served stops, whatever the source says', () => {
+test('the timeline is in order and holds just the served stops, whatever the source says', async () => {
   const delays = fc.array(fc.option(fc.integer({ min: -200, max: 400 })), { minLength: 5, maxLength: 5 });
-  checkProperty(
+  await checkProperty(
     fc.property(delays, fc.subarray([0, 1, 2, 3, 4]), (minutes, dropped) => {
       const timeline = expectedTimeline(cancelled(delayed(plannedStops(), minutes), dropped));
       const times = timeline.flatMap(({ arr, dep }) => [arr, dep]);

@@ -11,8 +11,8 @@ const instants = fc.integer({ min: Date.UTC(1997, 0), max: Date.UTC(2040, 0) });
 const intl = new Intl.DateTimeFormat('sv', { timeZone: 'Europe/Berlin', dateStyle: 'short', timeStyle: 'short' });
 const wallTime = (instant: number) => `${berlinDate(instant)} ${berlinTime(instant)}`;
 
-test('Berlin time agrees with the time zone database', () => {
-  checkProperty(
+test('Berlin time agrees with the time zone database', async () => {
+  await checkProperty(
     fc.property(instants, instant => wallTime(instant) === intl.format(instant)),
     2000
   );
@@ -21,8 +21,10 @@ test('Berlin time agrees with the time zone database', () => {
   }
 });
 
-test('a wall time leads back to an instant that shows it', () => {
-  checkProperty(fc.property(instants, at => wallTime(berlinInstant(berlinDate(at), berlinTime(at))) === wallTime(at)));
+test('a wall time leads back to an instant that shows it', async () => {
+  await checkProperty(
+    fc.property(instants, at => wallTime(berlinInstant(berlinDate(at), berlinTime(at))) === wallTime(at))
+  );
 });
 
 test('the doubled hour means its first pass, and the missing hour moves on', () => {
