@@ -1,4 +1,5 @@
 import { runsReplySchema, serverInfoSchema } from '@tjt/core/model/api';
+import { punctualitySchema } from '@tjt/core/model/punctuality';
 import { readingSchema, shapeSchema, type Run } from '@tjt/core/model/run';
 import type { TrainDataApi } from '@tjt/core/model/train-data-api';
 import { requestJson } from './http';
@@ -12,6 +13,7 @@ export function createHttpTrainData(serverUrl: string): TrainDataApi {
     lookupRun: (type, number, date) => runsAt(`/v1/runs?${new URLSearchParams({ type, number, date })}`),
     getLive: id => requestJson(runUrl(id, 'live'), readingSchema),
     getShape: id => requestJson(runUrl(id, 'shape'), shapeSchema),
+    getPunctuality: key => requestJson(`${base}/v1/punctuality/${encodeURIComponent(key)}`, punctualitySchema),
     getServerInfo: () => requestJson(`${base}/health`, serverInfoSchema),
     getDemoRuns: () => runsAt('/v1/demo/runs'),
   };

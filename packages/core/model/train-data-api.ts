@@ -1,4 +1,5 @@
 import type { ServerInfo } from './api.ts';
+import type { Punctuality } from './punctuality.ts';
 import type { Reading, Run, Shape } from './run.ts';
 import type { TrainType } from './train.ts';
 
@@ -11,6 +12,8 @@ export interface TrainDataApi {
   lookupRun(type: TrainType, number: string, date: string): Promise<Run[]>;
   getLive(runId: string): Promise<Reading | null>;
   getShape(runId: string): Promise<Shape | null>;
+  /** The history of a train such as "ICE-598". A train that is not in the data has no months. */
+  getPunctuality(trainKey: string): Promise<Punctuality | null>;
   getServerInfo(): Promise<ServerInfo | null>;
   /** The stand-in's runs that are now under way; none on a server with real data. */
   getDemoRuns(): Promise<Run[]>;

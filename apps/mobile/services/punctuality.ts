@@ -1,0 +1,51 @@
+import type { Punctuality } from '@tjt/core/model/punctuality';
+import { trainKey } from '@tjt/core/model/train';
+import { agendaAt } from '@tjt/core/status/agenda';
+import type { Environment, Services } from './services';
+import { dropUnusedHistories, keepHistory } from './storage/punctuality-table';
+
+/** Asks the server, and keeps the answer for offline use if a saved trip is on that train. */
+export async function fetchHistory({ api, database }: Environment, key: string): Promise<Punctuality | null> {
+  const history = await api.getPunctuality(key);
+  // A full disk is no reason to hide the answer.
+  if (history) await keepHistory(database, history).catch(() => {});
+  return history;
+}
+
+/** Keeps the stored histories in step with the saved trips, until the returned function is called. */
+export function followSavedTrains(services: Services): () => void {
+  const { store, sync, database, clock } = services;
+  const asked = new Set<string>();
+  let saved: Set<string> | undefined;
+
+  async function fetchUpcoming(): Promise<void> {
+    for (const { trip } of agendaAt(store.all, clock()).upcoming) {
+      const key = trainKey(trip);
+      if (asked.has(key) || !saved?.has(key)) continue;
+      asked.add(key);
+      try {
+        await fetchHistory(services, key);
+      } catch {
+        asked.delete(key);
+        return;
+      }
+    }
+  }
+
+  function onTrips(): void {
+    const keys = new Set(store.all.map(({ trip }) => trainKey(trip)));
+    if (keys.size === saved?.size && [...saved].every(key => keys.has(key))) return;
+    saved = keys;
+    for (const key of asked) if (!keys.has(key)) asked.delete(key);
+    // What a failure leaves goes with the next change or start.
+    dropUnusedHistories(database).catch(() => {});
+    void fetchUpcoming();
+  }
+
+  onTrips();
+  const subscriptions = [
+    store.state.subscribe(onTrips),
+    sync.state.subscribe(({ isOffline }) => isOffline || void fetchUpcoming()),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
