@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notices } from '../components/ui/Notices';
 import { QuestionDialog } from '../components/ui/QuestionDialog';
 import { useIsSheetOpen } from '../context/overlays';
+import { useAlerts } from '../hooks/useAlerts';
 import { useAutoRefresh } from '../hooks/useAutoRefresh';
 import { SheetHost } from './SheetHost';
 import { Tabs } from './Tabs';
@@ -11,6 +12,7 @@ import { Tabs } from './Tabs';
 export function Home(): ReactElement {
   const isCovered = useIsSheetOpen();
   useAutoRefresh();
+  useAlerts();
   return (
     <>
       <View style={styles.tabs} aria-hidden={isCovered}>

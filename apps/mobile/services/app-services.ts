@@ -1,5 +1,7 @@
 import { systemClock } from '@tjt/core/time/clock';
 import { API_URL } from '../constants/server';
+import { createHttpPush } from './alerts/http-push';
+import { systemNotifier } from './alerts/system-notifier';
 import { createHttpTrainData } from './http-train-data';
 import { createServices, type Services } from './services';
 import { openDatabase } from './storage/open-database';
@@ -10,7 +12,13 @@ let opening: Promise<Services> | undefined;
 export function openAppServices(): Promise<Services> {
   if (!opening) {
     opening = openDatabase().then(database =>
-      createServices({ clock: systemClock, api: createHttpTrainData(API_URL), database })
+      createServices({
+        clock: systemClock,
+        api: createHttpTrainData(API_URL),
+        database,
+        push: createHttpPush(API_URL),
+        notifier: systemNotifier,
+      })
     );
     opening.catch(() => (opening = undefined));
   }

@@ -1,6 +1,10 @@
+import type { PushService } from '@tjt/core/model/push-service';
 import type { TrainDataApi } from '@tjt/core/model/train-data-api';
 import { nextJourney } from '@tjt/core/status/agenda';
 import type { Clock } from '@tjt/core/time/clock';
+import { AlertInbox } from './alerts/alert-inbox';
+import { MirrorSync } from './alerts/mirror-sync';
+import type { Notifier } from './alerts/notifier';
 import { JourneyStore } from './journey-store';
 import { JourneySync } from './journey-sync';
 import type { Database } from './storage/database';
@@ -11,11 +15,15 @@ export interface Environment {
   clock: Clock;
   api: TrainDataApi;
   database: Database;
+  push: PushService;
+  notifier: Notifier;
 }
 
 export interface Services extends Environment {
   store: JourneyStore;
   sync: JourneySync;
+  mirrors: MirrorSync;
+  inbox: AlertInbox;
 }
 
 export async function createServices(environment: Environment): Promise<Services> {
@@ -24,5 +32,7 @@ export async function createServices(environment: Environment): Promise<Services
   // Read later, the route would wait behind the app's first renders.
   const first = nextJourney(store.all, clock());
   if (first) await store.readRoute(first.trip.id);
-  return { ...environment, store, sync: new JourneySync(store, api, clock) };
+  const sync = new JourneySync(store, api, clock);
+  const services = { ...environment, store, sync, mirrors: await MirrorSync.open(environment, store) };
+  return { ...services, inbox: new AlertInbox(services) };
 }

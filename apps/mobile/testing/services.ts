@@ -1,16 +1,36 @@
+import { MemoryPushService } from '@tjt/core/alerts/memory-push';
 import { createDemoApi } from '@tjt/core/demo/demo-api';
 import { choiceOf } from '@tjt/core/journey/create';
 import type { Train } from '@tjt/core/model/train';
 import { at, DATE } from '@tjt/core/testing/journeys';
+import type { Notifier } from '../services/alerts/notifier';
 import { createServices, type Environment, type Services } from '../services/services';
 import { prepareDatabase } from '../services/storage/database';
 import { memoryDatabase } from './database';
+
+/** A system that permits notifications, and only records them. */
+export function fakeNotifier(): jest.Mocked<Notifier> {
+  return {
+    askPermission: jest.fn().mockResolvedValue(true),
+    isPermitted: jest.fn().mockResolvedValue(true),
+    openSettings: jest.fn().mockResolvedValue(undefined),
+    show: jest.fn().mockResolvedValue(undefined),
+    onTap: jest.fn().mockReturnValue(() => {}),
+  };
+}
 
 /** The app's services on the stand-in, by default at 15:00, when its fixture trains are under way. */
 export async function testServices(overrides: Partial<Environment> = {}): Promise<Services> {
   const clock = overrides.clock ?? (() => at('15:00'));
   const database = await prepareDatabase(overrides.database ?? memoryDatabase());
-  return createServices({ clock, api: createDemoApi(clock), database, ...overrides });
+  return createServices({
+    clock,
+    api: createDemoApi(clock),
+    database,
+    push: new MemoryPushService(),
+    notifier: fakeNotifier(),
+    ...overrides,
+  });
 }
 
 /** A stand-in train from its first stop to its last. */

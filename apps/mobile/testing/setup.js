@@ -8,6 +8,7 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 // The sheet library passes dependency lists that only the web needs, and Reanimated warns of each.

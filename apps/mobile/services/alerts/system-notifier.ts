@@ -1,0 +1,51 @@
+import { openSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import type { Notifier } from './notifier';
+
+const CHANNEL_ID = 'trip-alerts';
+
+// Without a handler, nothing is shown while the app is in front.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Local notifications only. The library contacts nobody unless it is asked for a push token, which we never do. */
+export const systemNotifier: Notifier = {
+  openSettings,
+
+  async askPermission() {
+    // Android 13 shows its prompt only to an app that has a channel. On iOS this does nothing.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Delays, platforms and cancellations',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    return (await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
+  },
+
+  isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
+
+  async show({ tripId, kind, title, body }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: `${tripId}/${kind}`,
+      content: { title, body, sound: true, data: { tripId } },
+      trigger: { channelId: CHANNEL_ID },
+    });
+  },
+
+  onTap(listener) {
+    const report = (response: Notifications.NotificationResponse | null): void => {
+      const tripId = response?.notification.request.content.data?.tripId;
+      if (typeof tripId !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(tripId);
+    };
+    report(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+};
