@@ -75,7 +75,7 @@ test('a train that is not found is saved with stations from the bundled list', a
   await button(page, 'Save').click();
 
   await visibleText(page.getByTestId('next-trip'), 'München to Köln');
-  await visibleText(page, 'this run is not in the timetable');
+  await visibleText(page, 'This run is not in the timetable');
   await page.getByTestId('route-leg').waitFor({ state: 'attached' });
   assert.equal(await page.getByTestId('train-dot').count(), 0);
 });

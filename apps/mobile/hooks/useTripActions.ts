@@ -10,6 +10,8 @@ export interface TripActions {
   add(choices: TripChoice[], source: TripSource): Promise<void>;
   /** Rejects if the change could not be saved. */
   edit(id: string, choice: TripChoice): Promise<void>;
+  /** Rejects if the note could not be saved. */
+  setNote(id: string, note: string): Promise<void>;
   remove(id: string): Promise<void>;
   /** Puts a trip on the map; null goes back to the next one. */
   show(id: string | null): void;
@@ -34,6 +36,7 @@ export function useTripActions(): TripActions {
       await store.update(id, journey => editJourney(journey, choice));
       void sync.refresh(id);
     },
+    setNote: (id, note) => store.update(id, journey => ({ ...journey, trip: { ...journey.trip, note } })),
     remove: id => store.remove(id).catch(() => showToast('The trip could not be deleted')),
   };
 }

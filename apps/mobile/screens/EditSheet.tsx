@@ -3,7 +3,7 @@ import { draftOf } from '@tjt/core/journey/draft';
 import { useState, type ReactElement } from 'react';
 import { TripForm } from '../components/form/TripForm';
 import { Sheet } from '../components/sheet/Sheet';
-import { closeSheet } from '../context/overlays';
+import { openSheet } from '../context/overlays';
 import { useJourney } from '../hooks/useJourneys';
 import { useTripActions } from '../hooks/useTripActions';
 
@@ -14,7 +14,7 @@ export function EditSheet({ tripId }: { tripId: string }): ReactElement {
 
   const save = async (choice: TripChoice): Promise<void> => {
     await trips.edit(tripId, choice);
-    closeSheet();
+    openSheet({ kind: 'detail', tripId });
   };
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useOverlays } from '../context/overlays';
 import { AboutSheet } from './AboutSheet';
 import { AddSheet } from './AddSheet';
+import { DetailSheet } from './DetailSheet';
 import { EditSheet } from './EditSheet';
 
 export function SheetHost(): ReactElement | null {
@@ -10,6 +11,7 @@ export function SheetHost(): ReactElement | null {
     case 'add':
       return <AddSheet key={sheetKey} />;
     case 'detail':
+      return <DetailSheet key={sheetKey} tripId={sheet.tripId} />;
     case 'edit':
       return <EditSheet key={sheetKey} tripId={sheet.tripId} />;
     case 'about':

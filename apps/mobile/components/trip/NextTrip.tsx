@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 import { NoTrips } from './NoTrips';
 import { TripCard } from './TripCard';
 import { TripProgress } from './TripProgress';
-import { spokenTrip } from './wording';
+import { spokenProgress, spokenTrip } from './wording';
 
 interface NextTripProps {
   journey: Journey | null;
@@ -44,16 +44,15 @@ export function NextTrip({ journey, isNext, now, onLocate }: NextTripProps): Rea
         <IconButton icon="add" label="Add trip" onPress={() => openSheet({ kind: 'add' })} />
       </View>
       {journey && summary ? (
-        <>
-          <Touchable
-            testID="next-trip"
-            aria-label={spokenTrip(journey, summary, now)}
-            onPress={() => openSheet({ kind: 'edit', tripId: journey.trip.id })}
-          >
-            <TripCard journey={journey} summary={summary} now={now} />
-          </Touchable>
+        <Touchable
+          testID="next-trip"
+          style={styles.content}
+          aria-label={`${spokenTrip(journey, summary, now)}. ${spokenProgress(journey, summary, now)}`}
+          onPress={() => openSheet({ kind: 'detail', tripId: journey.trip.id })}
+        >
+          <TripCard journey={journey} summary={summary} now={now} />
           <TripProgress journey={journey} summary={summary} now={now} />
-        </>
+        </Touchable>
       ) : (
         <NoTrips />
       )}

@@ -11,6 +11,7 @@ import { CallArrow } from './CallArrow';
 import { CallTime } from './CallTime';
 import { Countdown } from './Countdown';
 import { DelayBadge } from './DelayBadge';
+import { hasPlatform, Platform } from './Platform';
 import { countdownOf, leadingCall, legNames, trainAndDate } from './wording';
 
 interface TripCardProps {
@@ -64,17 +65,15 @@ interface EndProps {
 }
 
 function End({ direction, call, showsPlatform }: EndProps): ReactElement {
-  const hasPlatform = showsPlatform && !call.cancelled && (call.platform ?? call.formerPlatform) !== null;
   return (
     <View style={styles.end}>
       <CallArrow direction={direction} />
       <CallTime call={call} size="small" />
-      {hasPlatform && <Hint>Pl.</Hint>}
-      {hasPlatform && call.formerPlatform && <Hint struck>{call.formerPlatform}</Hint>}
-      {hasPlatform && (
-        <AppText size="small" bold={call.formerPlatform !== null}>
-          {call.platform ?? '?'}
-        </AppText>
+      {showsPlatform && hasPlatform(call) && (
+        <>
+          <Hint>Pl.</Hint>
+          <Platform call={call} />
+        </>
       )}
     </View>
   );

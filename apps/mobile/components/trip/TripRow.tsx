@@ -3,9 +3,11 @@ import { trainName } from '@tjt/core/model/train';
 import { summarize } from '@tjt/core/status/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
+import { openSheet } from '../../context/overlays';
 import { useTripActions } from '../../hooks/useTripActions';
 import { goToMap } from '../../screens/navigation';
+import { IconButton } from '../ui/IconButton';
 import { SwipeToDelete } from '../ui/SwipeToDelete';
 import { TripCard } from './TripCard';
 import { spokenTrip } from './wording';
@@ -28,6 +30,14 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
       label={spokenTrip(journey, summary, now)}
       deleteLabel={`Delete ${trainName(journey.trip)}`}
       onPress={showOnMap}
+      accessory={
+        <IconButton
+          bare
+          icon="information-circle-outline"
+          label={`Details of ${trainName(journey.trip)}`}
+          onPress={() => openSheet({ kind: 'detail', tripId: id })}
+        />
+      }
       onDelete={() => trips.remove(id)}
     >
       <View style={styles.row}>
@@ -38,5 +48,5 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.xl, paddingVertical: space.lg, borderBottomWidth: 1, borderColor: colors.hairline },
+  row: { paddingLeft: space.md, paddingVertical: space.lg },
 });

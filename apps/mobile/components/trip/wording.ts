@@ -54,7 +54,7 @@ export function nextStopText({ call, isStanding }: NextStop): string {
 /** Why there is no live data, or null where there is some. */
 export function liveDataNote({ match, fetchedAt }: Journey, summary: JourneySummary): string | null {
   if (match === 'ambiguous') return 'Several runs match. Edit the trip to choose one';
-  if (match === 'missing') return 'Unavailable: this run is not in the timetable';
+  if (match === 'missing') return 'This run is not in the timetable';
   if (match === 'pending') return 'Route and times follow once you are online';
   if (!summary.isTravelDay) return 'Live data on travel day';
   if (summary.hasLiveData) return null;
@@ -96,4 +96,9 @@ export function spokenTrip({ trip, demo }: Journey, summary: JourneySummary, now
     spokenCall('To', summary.arrival),
   ];
   return parts.filter(Boolean).join('. ');
+}
+
+export function spokenProgress(journey: Journey, summary: JourneySummary, now: number): string {
+  const nextStop = summary.nextStop && nextStopText(summary.nextStop);
+  return [nextStop, liveDataNote(journey, summary), readingAge(journey, summary, now)].filter(Boolean).join('. ');
 }

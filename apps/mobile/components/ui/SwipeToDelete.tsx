@@ -13,6 +13,8 @@ interface SwipeToDeleteProps {
   testID?: string;
   onPress(): void;
   onDelete(): void;
+  /** A button of its own at the row's right end. */
+  accessory: ReactNode;
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function SwipeToDelete({
   testID,
   onPress,
   onDelete,
+  accessory,
   children,
 }: SwipeToDeleteProps): ReactElement {
   const [isSwiped, setIsSwiped] = useState(false);
@@ -47,6 +50,7 @@ export function SwipeToDelete({
       <View style={styles.cover}>
         <Touchable
           testID={testID}
+          style={styles.main}
           aria-label={label}
           accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
           onAccessibilityAction={onDelete}
@@ -55,13 +59,22 @@ export function SwipeToDelete({
         >
           {children}
         </Touchable>
+        {accessory}
       </View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { backgroundColor: colors.sheet },
+  cover: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.sheet,
+  },
+  main: { flex: 1 },
   delete: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,0 +1,39 @@
+import type { Trip } from '@tjt/core/model/journey';
+import { trainName } from '@tjt/core/model/train';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { confirm, openSheet } from '../../context/overlays';
+import { useTripActions } from '../../hooks/useTripActions';
+import { Button } from '../ui/Button';
+
+export function TripButtons({ trip }: { trip: Trip }): ReactElement {
+  const trips = useTripActions();
+
+  const askToDelete = async (): Promise<void> => {
+    const isConfirmed = await confirm({
+      title: `Delete ${trainName(trip)}?`,
+      message: 'The trip and its note are removed from this phone, and its alerts stop.',
+      confirmLabel: 'Delete trip',
+      cancelLabel: 'Keep it',
+    });
+    if (isConfirmed) await trips.remove(trip.id);
+  };
+
+  return (
+    <View style={styles.buttons}>
+      <Button
+        label="Edit"
+        kind="secondary"
+        onPress={() => openSheet({ kind: 'edit', tripId: trip.id })}
+        style={styles.button}
+      />
+      <Button label="Delete" kind="secondary" onPress={askToDelete} style={styles.button} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.md },
+  button: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import type { Journey } from '@tjt/core/model/journey';
+import { summarize } from '@tjt/core/status/summary';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AlertsToggle } from '../components/alerts/AlertsToggle';
+import { Board } from '../components/detail/Board';
+import { NoteField } from '../components/detail/NoteField';
+import { RunList } from '../components/detail/RunList';
+import { StatusLine } from '../components/detail/StatusLine';
+import { TripButtons } from '../components/detail/TripButtons';
+import { PunctualityCard } from '../components/punctuality/PunctualityCard';
+import { Sheet } from '../components/sheet/Sheet';
+import { legNames, trainAndDate } from '../components/trip/wording';
+import { colors, space } from '../constants/theme';
+import { removeSheet } from '../context/overlays';
+import { useJourney } from '../hooks/useJourneys';
+import { useNow } from '../hooks/useNow';
+import { usePunctuality } from '../hooks/usePunctuality';
+import { useRefresh } from '../hooks/useRefresh';
+
+export function DetailSheet({ tripId }: { tripId: string }): ReactElement | null {
+  const journey = useJourney(tripId);
+  const isGone = journey === undefined;
+
+  // A notification or a widget can still point at a deleted trip.
+  useEffect(() => {
+    if (isGone) removeSheet();
+  }, [isGone]);
+
+  return journey ? <TripDetail journey={journey} /> : null;
+}
+
+function TripDetail({ journey }: { journey: Journey }): ReactElement {
+  const { trip } = journey;
+  const now = useNow();
+  const summary = summarize(journey, now);
+  const { history } = usePunctuality(trip);
+  const { isRefreshing, refresh } = useRefresh(trip.id);
+  const [isWritingNote, setIsWritingNote] = useState(false);
+
+  const header = (
+    <View style={styles.header}>
+      <Board summary={summary} now={now} />
+      <StatusLine journey={journey} summary={summary} now={now} onRefresh={refresh} />
+    </View>
+  );
+  const footer = (
+    <>
+      <View style={styles.section}>
+        <PunctualityCard train={trip} />
+      </View>
+      <View style={styles.section}>
+        <AlertsToggle journey={journey} />
+        <NoteField trip={trip} onFocusChange={setIsWritingNote} />
+        <TripButtons trip={trip} />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet title={legNames(trip).join(' to ')} overline={trainAndDate(trip, now)}>
+      <RunList
+        summary={summary}
+        now={now}
+        usualDelays={history?.perStop ?? {}}
+        header={header}
+        footer={footer}
+        keepsEndInView={isWritingNote}
+        isRefreshing={isRefreshing}
+        onRefresh={refresh}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm, paddingHorizontal: space.xl, paddingTop: space.lg, paddingBottom: space.sm },
+  section: { gap: space.lg, padding: space.xl, borderTopWidth: 1, borderColor: colors.hairline },
+});
