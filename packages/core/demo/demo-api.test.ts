@@ -88,9 +88,9 @@ function assertGoodFirstRun(now: number) {
   assert.ok(timeline[0].dep <= now && timeline.at(-1)!.arr >= now + 30 * MINUTE);
 }
 
-test('at any instant, a train with live data has at least 30 minutes to go', () => {
+test('at any instant, a train with live data has at least 30 minutes to go', async () => {
   const instants = fc.integer({ min: Date.UTC(2000, 0), max: Date.UTC(2100, 0) });
-  fc.assert(fc.property(instants, assertGoodFirstRun), { seed: 3, numRuns: 200 });
+  await fc.assert(fc.property(instants, assertGoodFirstRun), { seed: 3, numRuns: 200 });
 });
 
 test('that also holds all through the days of the clock changes', () => {

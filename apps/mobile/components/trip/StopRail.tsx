@@ -31,7 +31,7 @@ export function railAt(
 
 /** A stop's piece of the line down the left of a list of stops. */
 export function StopRail({ above, below, isOnLeg, isFilled }: StopRailProps): ReactElement {
-  const color = isOnLeg ? colors.text : colors.secondary;
+  const color = isOnLeg ? colors.text : colors.grey;
   return (
     <View style={styles.rail}>
       <View style={[styles.line, styles.above, { backgroundColor: LINE_COLORS[above] }]} />

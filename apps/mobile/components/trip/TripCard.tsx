@@ -82,8 +82,14 @@ function End({ direction, call, showsPlatform }: EndProps): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   facts: { flex: 1, gap: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  train: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  train: { flexShrink: 1 },
   to: { fontWeight: '400' },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md, rowGap: space.xs },
   end: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: space.xs },
