@@ -12,7 +12,7 @@ function refusal(error: FastifyError): string {
 }
 
 /** Where an error arose, without its message, which could quote a request. */
-function origin(error: FastifyError): string {
+export function origin(error: FastifyError): string {
   const frames = (error.stack ?? '').split('\n').filter(line => /^\s+at /.test(line));
   return [error.code ?? error.name, ...frames].join('\n');
 }

@@ -4,7 +4,7 @@ import { alertTitle } from './mirror.ts';
 
 type ScriptedAlert = Pick<AlertEvent, 'kind' | 'body'>;
 
-const PLATFORM_CHANGE: ScriptedAlert = { kind: 'departurePlatform', body: 'Departs from platform 6 instead of 5' };
+const PLATFORM_CHANGE: ScriptedAlert = { kind: 'departurePlatform', body: 'Leaves on platform 6 instead of 5' };
 
 /** The push service without a server, for tests. Each check cycle tells every trip the next line of a script. */
 export class MemoryPushService implements PushService {

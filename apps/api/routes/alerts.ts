@@ -1,0 +1,147 @@
+import { mirrorExpiry } from '@tjt/core/alerts/mirror';
+import {
+  acknowledgedSchema,
+  acknowledgementSchema,
+  eventsQuerySchema,
+  eventsReplySchema,
+  MAX_SUBSCRIPTIONS,
+  mirrorSchema,
+  registrationSchema,
+  subscriptionParamsSchema,
+  subscriptionSchema,
+} from '@tjt/core/model/alerts';
+import { errorReplySchema } from '@tjt/core/model/api';
+import { berlinDate, daysBetween } from '@tjt/core/time/berlin';
+import type { Clock } from '@tjt/core/time/clock';
+import { SECOND } from '@tjt/core/time/instant';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { openAlertsFile } from '../alerts/alerts-file.ts';
+import { createHourlyLimit } from '../alerts/client-limit.ts';
+import { type Device, devicesIn } from '../alerts/devices.ts';
+import { cycleLength, repeatCheckCycle } from '../alerts/schedule.ts';
+import { subscriptionsIn } from '../alerts/subscriptions.ts';
+import { WaitingRoom } from '../alerts/waiting-room.ts';
+import type { Log } from '../input/progress.ts';
+import type { TrainService } from '../service/train-service.ts';
+import { origin } from './errors.ts';
+
+// Thousands of phones can share a carrier's or a train's address, but each registers only once.
+export const REGISTRATIONS_PER_HOUR = 600;
+export const MIRRORS_PER_HOUR = 6000;
+const MAX_DAYS_AHEAD = 730;
+
+const UNKNOWN_ID = { error: 'This id is not known here; register again' };
+const TOO_MANY_TRIPS = { error: `At most ${MAX_SUBSCRIPTIONS} trips can have notifications on` };
+const TOO_FAR_AHEAD = { error: 'This trip is more than two years away' };
+
+const errors = { 400: errorReplySchema, 401: errorReplySchema, 503: errorReplySchema };
+const SUBSCRIPTION = '/alerts/subscriptions/:tripId';
+const subscription = { params: subscriptionParamsSchema, response: { 200: subscriptionSchema, ...errors } };
+
+export interface AlertOptions {
+  service: TrainService;
+  clock: Clock;
+  dataDir: string;
+  log: Log;
+}
+
+function tooOften(reply: FastifyReply, seconds: number): FastifyReply {
+  return reply.code(429).header('retry-after', seconds).send({ error: 'Too many requests from this address' });
+}
+
+export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { service, clock, dataDir, log }) => {
+  const length = cycleLength();
+  const registrationLimit = createHourlyLimit(REGISTRATIONS_PER_HOUR, clock);
+  const mirrorLimit = createHourlyLimit(MIRRORS_PER_HOUR, clock);
+  const db = openAlertsFile(dataDir);
+  const devices = devicesIn(db);
+  const subscriptions = subscriptionsIn(db, devices);
+  const room = new WaitingRoom();
+
+  const closing = new AbortController();
+  const cycles = repeatCheckCycle(length, {
+    db,
+    service,
+    clock,
+    signal: closing.signal,
+    onEvents: device => room.wake(device),
+    onError: error => log(`The alert check failed: ${origin(error as FastifyError)}`),
+  });
+  app.addHook('preClose', async () => room.wakeAll());
+  app.addHook('onClose', async () => {
+    closing.abort();
+    await cycles;
+    db.close();
+  });
+
+  app.decorateRequest('device', 0);
+  const deviceOf = (request: FastifyRequest): Device => request.getDecorator<Device>('device');
+  async function identify(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    const device = devices.find(request.headers.authorization?.replace(/^Bearer /i, '') ?? '');
+    if (device === null) return reply.code(401).header('www-authenticate', 'Bearer').send(UNKNOWN_ID);
+    request.setDecorator('device', device);
+  }
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+
+  app.post(
+    '/alerts/registrations',
+    { schema: { response: { 201: registrationSchema, 429: errorReplySchema, 503: errorReplySchema } } },
+    async (request, reply) => {
+      const wait = registrationLimit(request.raw);
+      return wait > 0 ? tooOften(reply, wait) : reply.code(201).send({ anonId: devices.register(clock()) });
+    }
+  );
+
+  const response = { ...subscription.response, 409: errorReplySchema, 429: errorReplySchema };
+  app.put(
+    SUBSCRIPTION,
+    { onRequest: identify, schema: { ...subscription, body: mirrorSchema, response } },
+    async (request, reply) => {
+      const [device, { tripId }, mirror] = [deviceOf(request), request.params, request.body];
+      const wait = mirrorLimit(request.raw);
+      if (wait > 0) return tooOften(reply, wait);
+      if (daysBetween(berlinDate(clock()), mirror.boardingDate) > MAX_DAYS_AHEAD) {
+        return reply.code(409).send(TOO_FAR_AHEAD);
+      }
+      if (!subscriptions.has(device, tripId) && subscriptions.count(device) >= MAX_SUBSCRIPTIONS) {
+        return reply.code(409).send(TOO_MANY_TRIPS);
+      }
+
+      const active = clock() < mirrorExpiry(mirror);
+      if (active) subscriptions.save(device, tripId, mirror);
+      else subscriptions.erase(device, tripId);
+      return reply.send({ tripId, active });
+    }
+  );
+
+  app.get(SUBSCRIPTION, { onRequest: identify, schema: subscription }, async request => {
+    const { tripId } = request.params;
+    return { tripId, active: subscriptions.has(deviceOf(request), tripId) };
+  });
+
+  app.delete(SUBSCRIPTION, { onRequest: identify, schema: subscription }, async request => {
+    const { tripId } = request.params;
+    subscriptions.erase(deviceOf(request), tripId);
+    return { tripId, active: false };
+  });
+
+  app.get(
+    '/alerts/events',
+    {
+      onRequest: identify,
+      schema: { querystring: eventsQuerySchema, response: { 200: eventsReplySchema, ...errors } },
+    },
+    async request => {
+      const [device, { wait }] = [deviceOf(request), request.query];
+      if (wait > 0 && subscriptions.waitingEvents(device).length === 0) await room.wait(device, wait * SECOND);
+      return { events: subscriptions.waitingEvents(device) };
+    }
+  );
+
+  app.post(
+    '/alerts/acknowledgements',
+    { onRequest: identify, schema: { body: acknowledgementSchema, response: { 200: acknowledgedSchema, ...errors } } },
+    async request => ({ acknowledged: subscriptions.acknowledge(deviceOf(request), request.body.eventIds) })
+  );
+};
