@@ -23,7 +23,13 @@ const track = await openTrack(scratchDir());
 async function open(t: TestContext, changes: Partial<TrainSources> = {}, previewDir = '/no/such/preview') {
   const log: string[] = [];
   const sources = { clock: () => NOW, timetable: { current: DEMO_TIMETABLE }, track: { current: track }, ...changes };
-  const app = await buildApp({ service: createTrainService(sources), previewDir, log: line => log.push(line) });
+  const app = await buildApp({
+    service: createTrainService(sources),
+    clock: sources.clock,
+    dataDir: scratchDir(),
+    previewDir,
+    log: line => log.push(line),
+  });
   t.after(() => app.close());
   return { log, get: (url: string, headers = {}) => app.inject({ url, headers }) };
 }
@@ -34,7 +40,7 @@ test('health labels the demo and credits what is loaded', async t => {
   assert.deepEqual([info.demo, info.now], [true, '2030-03-14T14:00:00.000Z']);
   assert.deepEqual(
     info.notices.map(notice => notice.subject),
-    ['Timetable and live data', 'Track', 'Stations']
+    ['Timetable and live data', 'Track', 'Stations', 'Punctuality']
   );
 });
 

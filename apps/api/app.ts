@@ -3,9 +3,12 @@ import type { Clock } from '@tjt/core/time/clock';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Log } from './input/progress.ts';
+import { followHistory } from './punctuality/history-service.ts';
+import { alertRoutes } from './routes/alerts.ts';
 import { errorHandler } from './routes/errors.ts';
 import { healthRoute } from './routes/health.ts';
 import { previewRoutes } from './routes/preview.ts';
+import { punctualityRoute } from './routes/punctuality.ts';
 import { runRoutes } from './routes/runs.ts';
 import type { TrainService } from './service/train-service.ts';
 
@@ -20,7 +23,7 @@ export interface AppOptions {
   log: Log;
 }
 
-export async function buildApp({ service, previewDir, log }: AppOptions): Promise<FastifyInstance> {
+export async function buildApp({ service, clock, dataDir, previewDir, log }: AppOptions): Promise<FastifyInstance> {
   const handleError = errorHandler(log);
   const app = Fastify({
     // No request log: an address or a look-up says where someone is travelling.
@@ -35,11 +38,16 @@ export async function buildApp({ service, previewDir, log }: AppOptions): Promis
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send({ error: 'There is nothing at this address' }));
 
-  await app.register(healthRoute, { service });
+  const history = await followHistory({ dataDir, clock, hasDemoTimetable: () => service.info().demo, log });
+  app.addHook('onClose', async () => history.close());
+
+  await app.register(healthRoute, { service, history });
   await app.register(
     async v1 => {
       await v1.register(underPressure, { maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS });
       await v1.register(runRoutes, { service });
+      await v1.register(alertRoutes, { service, clock, dataDir, log });
+      await v1.register(punctualityRoute, { history });
     },
     { prefix: '/v1' }
   );

@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import type { Importer } from './import.ts';
+import { type Importer, runImport, withCoverage } from './import.ts';
 import { dataOption } from './options.ts';
 
 export const importCommand = new Command('import').description(
@@ -13,18 +13,18 @@ function addImport(name: string, description: string, load: () => Promise<Import
     .argument('<source...>', 'files, folders or http(s) addresses')
     .addOption(dataOption())
     .action(async (sources: string[], { data }: { data: string }) => {
-      const { runImport } = await import('./import.ts');
       await runImport(await load(), sources, data, console.log);
     });
 }
 
-addImport(
-  'track',
-  "replace the track with GeoJSON lines or DB InfraGO's infrastructure data",
-  async () => (await import('../track/import-track.ts')).importTrack
+addImport('track', "replace the track with GeoJSON lines or DB InfraGO's infrastructure data", async () =>
+  withCoverage((await import('../track/import-track.ts')).importTrack)
+);
+addImport('timetable', 'replace the timetable with the long-distance trains of one or more GTFS feeds', async () =>
+  withCoverage((await import('../timetable/import-timetable.ts')).importTimetable)
 );
 addImport(
-  'timetable',
-  'replace the timetable with the long-distance trains of one or more GTFS feeds',
-  async () => (await import('../timetable/import-timetable.ts')).importTimetable
+  'punctuality',
+  'add or replace months of punctuality history from Parquet files',
+  async () => (await import('../punctuality/import-punctuality.ts')).importPunctuality
 );

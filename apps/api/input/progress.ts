@@ -1,7 +1,7 @@
 /** Where an import says what it is doing, a line at a time. */
 export type Log = (line: string) => void;
 
-const PROGRESS_INTERVAL_MS = 2000;
+export const PROGRESS_INTERVAL_MS = 2000;
 
 export function formatCount(count: number): string {
   return count.toLocaleString('en');
