@@ -5,6 +5,8 @@ import { QuestionDialog } from '../components/ui/QuestionDialog';
 import { useIsSheetOpen } from '../context/overlays';
 import { useAlerts } from '../hooks/useAlerts';
 import { useAutoRefresh } from '../hooks/useAutoRefresh';
+import { useGlances } from '../hooks/useGlances';
+import { useSharedTicket } from '../hooks/useSharedTicket';
 import { SheetHost } from './SheetHost';
 import { Tabs } from './Tabs';
 
@@ -12,6 +14,8 @@ import { Tabs } from './Tabs';
 export function Home(): ReactElement {
   const isCovered = useIsSheetOpen();
   useAutoRefresh();
+  useSharedTicket();
+  useGlances();
   useAlerts();
   return (
     <>

@@ -1,0 +1,75 @@
+import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
+import {
+  activityBackgroundTint,
+  font,
+  foregroundStyle,
+  lineLimit,
+  monospacedDigit,
+  padding,
+} from '@expo/ui/swift-ui/modifiers';
+import type { Glance } from '@tjt/core/glance/glance';
+import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
+import type { ReactElement } from 'react';
+import type { Palette } from '../palette';
+
+export interface ActivityProps {
+  glance: Glance;
+  /** Shown from the activity's stale date on. */
+  laterGlance: Glance;
+  palette: Palette;
+}
+
+/** Runs as a string in the widget extension, under the limits that widget-layout.tsx describes. */
+export function activityLayout(props: ActivityProps, environment: LiveActivityEnvironment): LiveActivityLayout {
+  'widget';
+
+  const { palette } = props;
+  const glance = environment.isStale ? props.laterGlance : props.glance;
+  const leading = glance.calls[0];
+  const tone = glance.disruption ? palette.alarm : palette.delay[leading.level];
+
+  const regular = (text: string, size: number, color: string): ReactElement => (
+    <Text modifiers={[font({ size }), foregroundStyle(color), lineLimit(1)]}>{text}</Text>
+  );
+  const strong = (text: string, size: number, color: string): ReactElement => (
+    <Text modifiers={[font({ size, weight: 'bold' }), monospacedDigit(), foregroundStyle(color)]}>{text}</Text>
+  );
+
+  const icon = <Image systemName={glance.disruption ? 'exclamationmark.triangle.fill' : 'tram.fill'} color={tone} />;
+  const train = strong(glance.train, 16, palette.text);
+  const details = (
+    <VStack alignment="leading" spacing={2}>
+      {glance.disruption ? strong(glance.disruption, 14, palette.alarm) : null}
+      {glance.calls.map(call => (
+        <HStack key={call.verb} alignment="firstTextBaseline" spacing={8}>
+          {regular(call.verb, 14, palette.secondary)}
+          {strong(call.time, 20, palette.text)}
+          {strong(call.delay, 14, palette.delay[call.level])}
+          <Spacer minLength={0} />
+          {regular(call.platform, 16, palette.text)}
+        </HStack>
+      ))}
+      {regular(glance.source, 12, palette.secondary)}
+    </VStack>
+  );
+
+  return {
+    banner: (
+      <VStack spacing={4} modifiers={[padding({ all: 16 }), activityBackgroundTint(palette.ground)]}>
+        <HStack spacing={8}>
+          {train}
+          <Spacer minLength={0} />
+          {regular(glance.leg, 14, palette.text)}
+        </HStack>
+        {details}
+      </VStack>
+    ),
+    compactLeading: strong(leading.brief.time, 14, tone),
+    compactTrailing: glance.disruption ? icon : regular(leading.brief.platform, 14, palette.text),
+    minimal: icon,
+    expandedLeading: train,
+    expandedTrailing: icon,
+    expandedCenter: regular(glance.leg, 14, palette.text),
+    expandedBottom: details,
+  };
+}

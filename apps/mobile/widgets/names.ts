@@ -1,0 +1,3 @@
+// Shared with app.config.ts.
+export const URL_SCHEME = 'trainjourneytracker';
+export const WIDGET_NAME = 'UpcomingTrip';

@@ -1,0 +1,11 @@
+import { widgetContent } from '@tjt/core/glance/widget-timeline';
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
+import { openAppServices } from '../services/app-services';
+import { widgetLayout } from './android/widget-layout';
+
+// Runs when the widget is placed or resized, and every 30 minutes, also with the app closed.
+registerWidgetTaskHandler(async ({ widgetAction, renderWidget }) => {
+  if (widgetAction === 'WIDGET_DELETED') return;
+  const { store, clock } = await openAppServices();
+  renderWidget(widgetLayout(widgetContent(store.all, clock())));
+});

@@ -1,0 +1,2 @@
+// Only Android runs the app's code to draw its widget.
+export {};
