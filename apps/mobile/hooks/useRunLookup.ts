@@ -1,7 +1,8 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { TrainOnDate } from '@tjt/core/journey/draft';
 import type { Run } from '@tjt/core/model/run';
 import { trainKey } from '@tjt/core/model/train';
+import type { TrainDataApi } from '@tjt/core/model/train-data-api';
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 
@@ -11,26 +12,34 @@ export interface RunLookup {
   start(): void;
 }
 
-/** The runs of a train on a date. It asks for the train given at first, and for a changed one only on `start`. */
-export function useRunLookup(train: TrainOnDate | null): RunLookup {
-  const { api } = useServices();
-  const key = train && `${trainKey(train)} ${train.boardingDate}`;
-  const [askedKey, setAskedKey] = useState(key);
-  const isAsked = train !== null && key === askedKey;
+const keyOf = (train: TrainOnDate | null): string | null => train && `${trainKey(train)} ${train.boardingDate}`;
 
-  const query = useQuery({
-    queryKey: ['runs', isAsked ? key : null],
-    queryFn: isAsked ? () => api.lookupRun(train.trainType, train.trainNumber, train.boardingDate) : skipToken,
+export function runsQuery(api: TrainDataApi, train: TrainOnDate | null): UseQueryOptions<Run[]> {
+  return {
+    queryKey: ['runs', keyOf(train)],
+    queryFn: train ? () => api.lookupRun(train.trainType, train.trainNumber, train.boardingDate) : skipToken,
     // The list must not change under the traveller's finger.
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,
     gcTime: 0,
-  });
+  };
+}
 
-  const runs = query.data ?? [];
+export function lookupState(query: UseQueryResult<Run[]>): RunLookup['state'] {
+  if (query.data?.length) return 'found';
+  if (query.isFetching) return 'loading';
+  if (query.isPending) return 'idle';
+  return query.isError ? 'offline' : 'missing';
+}
+
+/** The runs of a train on a date. It asks for the train given at first, and for a changed one only on `start`. */
+export function useRunLookup(train: TrainOnDate | null): RunLookup {
+  const { api } = useServices();
+  const key = keyOf(train);
+  const [askedKey, setAskedKey] = useState(key);
+  const isAsked = train !== null && key === askedKey;
+  const query = useQuery(runsQuery(api, isAsked ? train : null));
+
   const start = (): void => (isAsked ? void query.refetch() : setAskedKey(key));
-  if (!isAsked) return { state: 'idle', runs, start };
-  if (runs.length > 0) return { state: 'found', runs, start };
-  if (query.isFetching) return { state: 'loading', runs, start };
-  return { state: query.isError ? 'offline' : 'missing', runs, start };
+  return { state: lookupState(query), runs: query.data ?? [], start };
 }

@@ -1,8 +1,17 @@
 import { choiceOf, type TripChoice } from '@tjt/core/journey/create';
-import { checkPlan, checkTrain, type DraftErrors, type TripDraft } from '@tjt/core/journey/draft';
+import {
+  changeDraft,
+  checkPlan,
+  checkTrain,
+  errorsAfter,
+  type DraftErrors,
+  type TripDraft,
+} from '@tjt/core/journey/draft';
 import { pickedRide, picksFor, type StopPicks } from '@tjt/core/journey/stop-picks';
 import { useState } from 'react';
 import { useRunLookup, type RunLookup } from './useRunLookup';
+
+export const SAVE_FAILED_MESSAGE = 'The trip could not be saved. Check that the phone has free space, and try again';
 
 export interface TripFormOptions {
   /** A draft with a valid train and date is looked up at once. */
@@ -44,8 +53,8 @@ export function useTripForm({ initial, onInput, onSave }: TripFormOptions): Trip
         : picksFor(lookup.runs, draft);
 
   const change = (fields: Partial<TripDraft>): void => {
-    setDraft({ ...draft, ...fields });
-    setErrors(Object.fromEntries(Object.entries(errors).filter(([field]) => !(field in fields))));
+    setDraft(changeDraft(draft, fields));
+    setErrors(errorsAfter(errors, fields));
     setProblem(null);
     onInput();
   };
@@ -69,7 +78,7 @@ export function useTripForm({ initial, onInput, onSave }: TripFormOptions): Trip
     setIsSaving(true);
     onSave(choice).catch(() => {
       setIsSaving(false);
-      setProblem('The trip could not be saved. Check that the phone has free space, and try again');
+      setProblem(SAVE_FAILED_MESSAGE);
     });
   };
 

@@ -9,7 +9,7 @@ export function SheetHost(): ReactElement | null {
   const { sheet, sheetKey } = useOverlays();
   switch (sheet?.kind) {
     case 'add':
-      return <AddSheet key={sheetKey} />;
+      return <AddSheet key={sheetKey} sharedFile={sheet.sharedFile} />;
     case 'detail':
       return <DetailSheet key={sheetKey} tripId={sheet.tripId} />;
     case 'edit':

@@ -1,8 +1,10 @@
 import type { TripPlan } from '../model/journey.ts';
 import { parseTrainNumber, parseTrainType, UNSUPPORTED_TYPE_MESSAGE, type Train } from '../model/train.ts';
+import { stationByName } from '../stations/catalog.ts';
 import { placeKey } from '../stations/names.ts';
+import type { Boarding } from '../status/leg.ts';
 import { berlinInstant, berlinTime } from '../time/berlin.ts';
-import { toIso } from '../time/instant.ts';
+import { parseInstant, toIso } from '../time/instant.ts';
 import { parseTypedDate, parseTypedTime, toTypedDate } from '../time/parse.ts';
 
 /** A station as typed; it has an EVA number once it is picked from a list. */
@@ -19,6 +21,8 @@ export interface TripDraft {
   time: string;
   origin: StationText;
   destination: StationText;
+  /** From departure to arrival, in milliseconds. It has no field, and carries a printed arrival through the form. */
+  duration: number | null;
 }
 
 export type DraftErrors = Partial<Record<keyof TripDraft, string>>;
@@ -30,17 +34,55 @@ export interface TrainOnDate extends Train {
 
 export function emptyDraft(today: string): TripDraft {
   const station = { eva: null, name: '' };
-  return { type: 'ICE', number: '', date: toTypedDate(today), time: '', origin: station, destination: station };
+  return {
+    type: 'ICE',
+    number: '',
+    date: toTypedDate(today),
+    time: '',
+    origin: station,
+    destination: station,
+    duration: null,
+  };
 }
 
 export function draftOf(plan: TripPlan): TripDraft {
+  const { plannedDeparture: departure, plannedArrival: arrival } = plan;
   return {
     type: plan.trainType,
     number: plan.trainNumber,
     date: toTypedDate(plan.boardingDate),
-    time: plan.plannedDeparture === null ? '' : berlinTime(Date.parse(plan.plannedDeparture)),
+    time: departure === null ? '' : berlinTime(Date.parse(departure)),
     origin: { eva: plan.originEva, name: plan.originName },
     destination: { eva: plan.destEva, name: plan.destName },
+    duration: departure && arrival ? Date.parse(arrival) - Date.parse(departure) : null,
+  };
+}
+
+/** The draft after an edit. Its arrival follows a change of date, and is unknown once the ride is another. */
+export function changeDraft(draft: TripDraft, fields: Partial<TripDraft>): TripDraft {
+  const next = { ...draft, ...fields };
+  const rideOf = ({ number, time, destination }: TripDraft): string =>
+    [parseTrainNumber(number), parseTypedTime(time), placeKey(destination.name)].join();
+  return rideOf(next) === rideOf(draft) ? next : { ...next, duration: null };
+}
+
+/** The errors that still stand after an edit. */
+export function errorsAfter(errors: DraftErrors, fields: Partial<TripDraft>): DraftErrors {
+  return Object.fromEntries(Object.entries(errors).filter(([field]) => !(field in fields)));
+}
+
+function evaOf({ eva, name }: StationText): string | null {
+  return eva ?? stationByName(name)?.eva ?? null;
+}
+
+/** Where and when a draft says the traveller gets on. */
+export function boardingOf({ origin, time }: TripDraft, boardingDate: string): Boarding {
+  const departure = parseTypedTime(time);
+  return {
+    boardingDate,
+    originEva: evaOf(origin),
+    originName: origin.name.trim(),
+    plannedDeparture: departure && toIso(berlinInstant(boardingDate, departure)),
   };
 }
 
@@ -60,7 +102,7 @@ export function checkTrain(draft: TripDraft): Checked<TrainOnDate> {
 
 /** The whole draft as a plan whose run is not known. The time may be left out. */
 export function checkPlan(draft: TripDraft): Checked<TripPlan> {
-  const { origin, destination } = draft;
+  const { origin, destination, duration } = draft;
   const train = checkTrain(draft);
   const time = parseTypedTime(draft.time);
 
@@ -71,15 +113,15 @@ export function checkPlan(draft: TripDraft): Checked<TripPlan> {
   else if (placeKey(origin.name) === placeKey(destination.name)) errors.destination = 'Choose two different stations';
   if (!train.value || Object.keys(errors).length > 0) return { errors };
 
+  const boarding = boardingOf(draft, train.value.boardingDate);
+  const departure = parseInstant(boarding.plannedDeparture);
   return {
     value: {
       ...train.value,
-      originEva: origin.eva,
-      originName: origin.name.trim(),
-      destEva: destination.eva,
+      ...boarding,
+      destEva: evaOf(destination),
       destName: destination.name.trim(),
-      plannedDeparture: time && toIso(berlinInstant(train.value.boardingDate, time)),
-      plannedArrival: null,
+      plannedArrival: departure !== null && duration !== null && duration > 0 ? toIso(departure + duration) : null,
     },
   };
 }

@@ -1,9 +1,9 @@
 import type { Run } from '../model/run.ts';
-import { departureOf, matchRuns, type RunLeg } from '../status/leg.ts';
+import { departureOf, matchOrigin, matchRuns, type RunLeg } from '../status/leg.ts';
 import { berlinDate } from '../time/berlin.ts';
 import { formatDate } from '../time/format.ts';
 import { parseTypedDate } from '../time/parse.ts';
-import { checkPlan, type TripDraft } from './draft.ts';
+import { boardingOf, checkPlan, type TripDraft } from './draft.ts';
 
 /** The stops chosen so far from a run's list. */
 export interface StopPicks {
@@ -16,12 +16,14 @@ export type PickResult = { picks: StopPicks; error?: undefined } | { picks?: und
 
 export const DESTINATION_ORDER_MESSAGE = 'The destination must come after the origin';
 
-/** The stops that a draft already names. Failing that none, on the run that starts on the draft's date. */
+/** The stops that a draft already names. Failing that its origin, or none, on the run that starts on the draft's date. */
 export function picksFor(runs: readonly Run[], draft: TripDraft): StopPicks {
   const plan = checkPlan(draft).value;
   const rides = plan ? matchRuns(runs, plan) : [];
   if (rides.length === 1) return rides[0];
   const date = parseTypedDate(draft.date);
+  const origin = date && draft.origin.name.trim() ? matchOrigin(runs, boardingOf(draft, date)) : null;
+  if (origin) return { ...origin, to: null };
   return { run: runs.find(run => run.serviceDate === date) ?? runs[0], from: null, to: null };
 }
 

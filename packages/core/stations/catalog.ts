@@ -1,5 +1,5 @@
 import list from './long-distance.generated.json' with { type: 'json' };
-import { placeKey, shortStationName } from './names.ts';
+import { abbreviates, placeKey, shortStationName } from './names.ts';
 
 export interface Station {
   eva: string;
@@ -66,10 +66,4 @@ function agrees(key: string, stationKey: string): boolean {
     .split(' ')
     .filter(word => word !== 'hbf' && word !== 'bf')
     .every(word => stationWords.some(other => abbreviates(word, other) || abbreviates(other, word)));
-}
-
-function abbreviates(short: string, long: string): boolean {
-  let found = 0;
-  for (const letter of long) if (letter === short[found]) found++;
-  return short[0] === long[0] && found === short.length;
 }

@@ -1,8 +1,8 @@
 import type { TripPlan } from '../model/journey.ts';
 import type { Run, Stopover } from '../model/run.ts';
-import { placeKey } from '../stations/names.ts';
+import { namesResemble, placeKey } from '../stations/names.ts';
 import { berlinDate } from '../time/berlin.ts';
-import { HOUR, parseInstant } from '../time/instant.ts';
+import { HOUR, MINUTE, parseInstant } from '../time/instant.ts';
 
 /** Where the traveller gets on and off, as positions in a run's stopovers. */
 export interface Leg {
@@ -13,6 +13,12 @@ export interface Leg {
 export interface RunLeg extends Leg {
   run: Run;
 }
+
+/** The part of a plan that says where and when the traveller gets on. */
+export type Boarding = Pick<TripPlan, 'boardingDate' | 'originEva' | 'originName' | 'plannedDeparture'>;
+
+/** How closely a stop must keep the printed time for that to confirm a doubtful name. */
+const CONFIRMING_GAP = 2 * MINUTE;
 
 /** How far a new timetable may move a departure over midnight while it stays the same ride. */
 const RETIMING_TOLERANCE = 2 * HOUR;
@@ -26,12 +32,24 @@ export function arrivalOf(stop: Stopover): string | null {
   return stop.plannedArr ?? stop.arr;
 }
 
-function callsAt(stopovers: readonly Stopover[], eva: string | null, name: string): number[] {
-  const indexes = stopovers.map((_, index) => index);
-  const byEva = indexes.filter(index => stopovers[index].eva === eva);
+/** The calls at a station: by its number, else by its name, else by a similar name at the printed time. */
+function callsAt(
+  stopovers: readonly Stopover[],
+  wanted: { eva: string | null; name: string; time: string | null },
+  timeOf: (stop: Stopover) => string | null
+): number[] {
+  const where = (fits: (stop: Stopover) => boolean): number[] =>
+    stopovers.map((_, index) => index).filter(index => fits(stopovers[index]));
+
+  const byEva = where(stop => stop.eva === wanted.eva);
   if (byEva.length > 0) return byEva;
-  const place = placeKey(name);
-  return indexes.filter(index => placeKey(stopovers[index].name) === place);
+  const place = placeKey(wanted.name);
+  const byName = where(stop => placeKey(stop.name) === place);
+  if (byName.length > 0 || wanted.time === null) return byName;
+
+  const isOnTime = (stop: Stopover): boolean =>
+    timeOf(stop) !== null && timeGap(timeOf(stop), wanted.time) <= CONFIRMING_GAP;
+  return where(stop => isOnTime(stop) && namesResemble(stop.name, wanted.name));
 }
 
 /** 0 where the wanted time is unknown, since then any time fits. */
@@ -44,22 +62,26 @@ function closest<Item>(items: Item[], gapOf: (item: Item) => number): Item[] {
   return items.filter(item => gapOf(item) === least);
 }
 
-function boardsAsPlanned(stop: Stopover, plan: TripPlan): boolean {
+function boardsAsPlanned(stop: Stopover, plan: Boarding): boolean {
   const departure = parseInstant(departureOf(stop));
   if (departure === null) return false;
   if (berlinDate(departure) === plan.boardingDate) return true;
   return plan.plannedDeparture !== null && timeGap(departureOf(stop), plan.plannedDeparture) <= RETIMING_TOLERANCE;
 }
 
+function possibleOrigins(stopovers: readonly Stopover[], plan: Boarding): number[] {
+  const origin = { eva: plan.originEva, name: plan.originName, time: plan.plannedDeparture };
+  return callsAt(stopovers, origin, departureOf).filter(from => boardsAsPlanned(stopovers[from], plan));
+}
+
 function possibleLegs(stopovers: readonly Stopover[], plan: TripPlan): Leg[] {
-  const destinations = callsAt(stopovers, plan.destEva, plan.destName);
-  return callsAt(stopovers, plan.originEva, plan.originName)
-    .filter(from => boardsAsPlanned(stopovers[from], plan))
-    .flatMap(from => {
-      const later = destinations.filter(to => to > from);
-      const best = closest(later, to => timeGap(arrivalOf(stopovers[to]), plan.plannedArrival));
-      return best.slice(0, 1).map(to => ({ from, to }));
-    });
+  const destination = { eva: plan.destEva, name: plan.destName, time: plan.plannedArrival };
+  const destinations = callsAt(stopovers, destination, arrivalOf);
+  return possibleOrigins(stopovers, plan).flatMap(from => {
+    const later = destinations.filter(to => to > from);
+    const best = closest(later, to => timeGap(arrivalOf(stopovers[to]), plan.plannedArrival));
+    return best.slice(0, 1).map(to => ({ from, to }));
+  });
 }
 
 /** The traveller's leg in a run. Planned times decide between two calls at one station. */
@@ -79,6 +101,14 @@ export function matchRuns(runs: readonly Run[], plan: TripPlan): RunLeg[] {
   const timesOf = ({ run, from, to }: RunLeg): string =>
     `${departureOf(run.stopovers[from])} ${arrivalOf(run.stopovers[to])}`;
   return best.filter((leg, index) => best.findIndex(other => timesOf(other) === timesOf(leg)) === index);
+}
+
+/** Where the traveller gets on, for a plan whose destination is not known. Null if that is not certain. */
+export function matchOrigin(runs: readonly Run[], plan: Boarding): { run: Run; from: number } | null {
+  const calls = runs.flatMap(run => possibleOrigins(run.stopovers, plan).map(from => ({ run, from })));
+  const timeOf = ({ run, from }: (typeof calls)[number]): string | null => departureOf(run.stopovers[from]);
+  const best = closest(calls, call => timeGap(timeOf(call), plan.plannedDeparture));
+  return new Set(best.map(timeOf)).size === 1 ? best[0] : null;
 }
 
 /** The plan of a ride, in the run's own stations and times. */

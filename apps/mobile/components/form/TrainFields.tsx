@@ -14,12 +14,13 @@ export interface DraftFieldsProps {
   onChange(fields: Partial<TripDraft>): void;
 }
 
-export function TrainFields({
-  draft,
-  errors,
-  onChange,
-  onSubmit,
-}: DraftFieldsProps & { onSubmit(): void }): ReactElement {
+interface TrainFieldsProps extends DraftFieldsProps {
+  onSubmit?(): void;
+  /** Offers the supported types to tap. */
+  hasChips?: boolean;
+}
+
+export function TrainFields({ draft, errors, onChange, onSubmit, hasChips = true }: TrainFieldsProps): ReactElement {
   const chosenType = parseTrainType(draft.type);
   return (
     <View style={styles.fields}>
@@ -48,11 +49,13 @@ export function TrainFields({
       </View>
       <ErrorText text={errors.type} />
       {errors.type === UNSUPPORTED_TYPE_MESSAGE && <Hint>Supported: {TRAIN_TYPES.join(', ')}</Hint>}
-      <View role="radiogroup" aria-label="Supported types" style={styles.chips}>
-        {TRAIN_TYPES.map(type => (
-          <Chip key={type} label={type} isChosen={type === chosenType} onPress={() => onChange({ type })} />
-        ))}
-      </View>
+      {hasChips && (
+        <View role="radiogroup" aria-label="Supported types" style={styles.chips}>
+          {TRAIN_TYPES.map(type => (
+            <Chip key={type} label={type} isChosen={type === chosenType} onPress={() => onChange({ type })} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import { checkTrain } from '@tjt/core/journey/draft';
+import { parseTrainNumber, parseTrainType } from '@tjt/core/model/train';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useTripForm, type TripFormOptions } from '../../hooks/useTripForm';
+import { PunctualityCard } from '../punctuality/PunctualityCard';
 import { SheetBody } from '../sheet/SheetBody';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
@@ -15,6 +17,8 @@ export function TripForm(options: TripFormOptions): ReactElement {
   const form = useTripForm(options);
   const { draft, errors, lookup, picks, change } = form;
   const train = checkTrain(draft).value;
+  const trainType = parseTrainType(draft.type);
+  const trainNumber = parseTrainNumber(draft.number);
 
   const lookUp = (): void => {
     Keyboard.dismiss();
@@ -57,6 +61,8 @@ export function TripForm(options: TripFormOptions): ReactElement {
       {(lookup.state === 'missing' || lookup.state === 'offline') && (
         <UnknownRunFields cause={lookup.state} draft={draft} errors={errors} onChange={change} />
       )}
+      {/* Last, so that nothing moves when it arrives. */}
+      {trainType && trainNumber && <PunctualityCard train={{ trainType, trainNumber }} />}
     </SheetBody>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../ui/AppText';
-import { Field } from '../ui/Field';
-import { StationField } from './StationField';
+import { StationFields } from './StationFields';
+import { TimeField } from './TimeField';
 import type { DraftFieldsProps } from './TrainFields';
 
 const EXPLANATIONS = {
@@ -13,33 +13,14 @@ interface UnknownRunFieldsProps extends DraftFieldsProps {
   cause: keyof typeof EXPLANATIONS;
 }
 
-export function UnknownRunFields({ cause, draft, errors, onChange }: UnknownRunFieldsProps): ReactElement {
+export function UnknownRunFields({ cause, ...fields }: UnknownRunFieldsProps): ReactElement {
   return (
     <>
       <AppText role="status" size="small">
         {EXPLANATIONS[cause]}
       </AppText>
-      <StationField
-        label="Origin"
-        station={draft.origin}
-        error={errors.origin}
-        onChange={origin => onChange({ origin })}
-      />
-      <StationField
-        label="Destination"
-        station={draft.destination}
-        error={errors.destination}
-        onChange={destination => onChange({ destination })}
-      />
-      <Field
-        label="Departure time (optional)"
-        value={draft.time}
-        error={errors.time}
-        placeholder="HH:MM"
-        keyboardType="numbers-and-punctuation"
-        maxLength={8}
-        onChangeText={time => onChange({ time })}
-      />
+      <StationFields {...fields} />
+      <TimeField label="Departure time (optional)" {...fields} />
     </>
   );
 }

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Field } from '../ui/Field';
+import type { DraftFieldsProps } from './TrainFields';
+
+export function TimeField({ label, draft, errors, onChange }: DraftFieldsProps & { label: string }): ReactElement {
+  return (
+    <Field
+      label={label}
+      value={draft.time}
+      error={errors.time}
+      placeholder="HH:MM"
+      keyboardType="numbers-and-punctuation"
+      maxLength={8}
+      onChangeText={time => onChange({ time })}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants/theme';
+import { Hint } from '../ui/Hint';
+
+export function ReadingTicket(): ReactElement {
+  return (
+    <View style={styles.centred}>
+      <ActivityIndicator size="large" color={colors.text} aria-label="Reading the ticket" />
+      <Hint role="status">Reading the ticket…</Hint>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+});

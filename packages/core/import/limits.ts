@@ -1,0 +1,9 @@
+import { SECOND } from '../time/instant.ts';
+
+export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+export const MAX_PAGES = 20;
+export const MAX_CHARACTERS = 100_000;
+export const MAX_TRAINS = 50;
+export const MAX_READING_TIME = 20 * SECOND;
+/** Of a station or a product. It also keeps every pattern's work short. */
+export const MAX_NAME_LENGTH = 100;

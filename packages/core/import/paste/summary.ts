@@ -1,0 +1,65 @@
+import { trainKey } from '../../model/train.ts';
+import { parseTypedTime } from '../../time/parse.ts';
+import { failure, type ImportFailure } from '../failure.ts';
+import { foundIn, NO_STOP, type PrintedLeg } from '../itinerary.ts';
+import { MAX_NAME_LENGTH } from '../limits.ts';
+import { trainOf } from '../product.ts';
+import { oneLine } from '../text.ts';
+import { datesFrom, lastDateIn } from './dates.ts';
+
+const END = /,\s?(abfahrt|departure|ankunft|arrival)\s(\d\d?[:.]\d\d)\b/gi;
+const STATION_LEAD = /(?:^|\s)(?:von|from|nach|to)\s/gi;
+/** Bullets and the closing words have become line ends by now. */
+const PRODUCT = /^[^]{0,60}?\s(?:mit|with)\s((?:[a-z]{2,3}\n(?=\d))?[^\n]{1,40})/i;
+
+interface End {
+  isDeparture: boolean;
+  station: string;
+  time: string | null;
+  product: string;
+  before: string;
+}
+
+/** The legs of summaries shared from bahn.de. Only a direct train makes one: the changes are not in the text. */
+export function summaryLegs(text: string): PrintedLeg[] | ImportFailure {
+  const ends = endsIn(text);
+  const legs: PrintedLeg[] = [];
+  for (const [index, start] of ends.entries()) {
+    if (!start.isDeparture) continue;
+    const dateOf = datesFrom(lastDateIn(start.before)?.date ?? null);
+    const from = { station: start.station, date: dateOf(start.time), time: start.time };
+    const firstTrain = { product: start.product, from, to: NO_STOP };
+
+    const end = ends[index + 1];
+    if (!end || end.isDeparture || !end.product) return failure('incomplete', foundIn(firstTrain));
+    if (identity(start.product) !== identity(end.product)) return failure('changes-omitted', foundIn(firstTrain));
+    legs.push({ ...firstTrain, to: { station: end.station, date: dateOf(end.time), time: end.time } });
+  }
+  return legs;
+}
+
+function identity(product: string): string {
+  const train = trainOf(product);
+  return train ? trainKey(train) : product.toUpperCase();
+}
+
+function endsIn(text: string): End[] {
+  const matches = [...text.matchAll(END)];
+  return matches.flatMap((match, index) => {
+    const before = text.slice(matches[index - 1]?.index ?? 0, match.index);
+    const after = text.slice(match.index + match[0].length, matches[index + 1]?.index);
+    const near = before.slice(-2 * MAX_NAME_LENGTH);
+    const leads = [...near.matchAll(STATION_LEAD)];
+    // A name can hold such a word itself ("Freiherr von Stein Straße"), so one that opens a line comes first.
+    const lead = leads.filter(([words]) => words.startsWith('\n')).pop() ?? leads.pop();
+    if (!lead) return [];
+    const [product] = (PRODUCT.exec(after)?.[1] ?? '').split(STATION_LEAD, 1);
+    return {
+      isDeparture: /abfahrt|departure/i.test(match[1]),
+      station: oneLine(near.slice(lead.index + lead[0].length)),
+      time: parseTypedTime(match[2]),
+      product: oneLine(product),
+      before,
+    };
+  });
+}

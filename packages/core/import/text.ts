@@ -1,0 +1,12 @@
+const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+
+/** One line with single, plain spaces. */
+export function oneLine(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Composed umlauts, plain spaces, "\n" between lines, and neither empty lines nor invisible marks. */
+export function tidy(text: string): string {
+  return text.normalize('NFC').replace(INVISIBLE, '').split(LINE_BREAK).map(oneLine).filter(Boolean).join('\n');
+}
