@@ -28,7 +28,7 @@ export interface LabelRequest {
 
 export interface LabelChoice extends Spot {
   text: LabelText;
-  /** Cut off by the screen's edge, the sheet or the controls, although its stop can be seen. */
+  /** Its stop can be seen and the name not wholly, or the stop cannot and a piece of the name can. */
   isCutOff: boolean;
 }
 
@@ -45,6 +45,8 @@ export function chooseSpot(request: LabelRequest, obstacles: Obstacles): LabelCh
   const { viewport } = obstacles;
   const free = freeArea(viewport);
   const limits = contains(free, marker.at) ? { legible: grow(free, -EDGE_MARGIN), controls: viewport.controls } : null;
+  const isCutOffAt = (box: Box): boolean =>
+    limits ? !encloses(grow(limits.legible, 1), box) || overlaps(box, limits.controls) : overlaps(box, free);
   const reach = squareAround(marker.at, viewport.width);
   const line = obstacles.line.filter(point => contains(reach, point));
   const markers = obstacles.markers.filter(other => other !== marker).map(({ at, radius }) => squareAround(at, radius));
@@ -61,7 +63,7 @@ export function chooseSpot(request: LabelRequest, obstacles: Obstacles): LabelCh
   for (const [setting, text] of settings.entries()) {
     for (const [rank, spot] of spotsAround(marker.at, text, limits).entries()) {
       const { box, side } = spot;
-      const isCutOff = limits !== null && (!encloses(grow(limits.legible, 1), box) || overlaps(box, limits.controls));
+      const isCutOff = isCutOffAt(box);
       const base =
         (side === lastSide ? 0 : rank + COST.newSide) + setting * COST.tighterSetting + (isCutOff ? COST.cutOff : 0);
       if (base >= least || obstacles.names.some(name => overlaps(name, box))) continue;

@@ -3,8 +3,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { LatLon } from '../geo/distance.ts';
 import { placeInGermany } from '../testing/places.ts';
+import { checkProperty } from '../testing/property.ts';
 import { fitCamera, freeArea, homeCamera, screenProjection, zoomForSpan, type Viewport } from './camera.ts';
-import { contains, encloses, overlaps } from './geometry.ts';
+import { contains, encloses, grow, overlaps } from './geometry.ts';
 import { estimateTextWidth, setLabel } from './label-text.ts';
 import { buildScene } from './scene.ts';
 import { layOutStops, type LayoutOptions, type PlacedStop } from './stop-layout.ts';
@@ -71,6 +72,18 @@ test('in the fitted view both ends are named and no name is cut off, in any text
       }
     }),
     { seed: 2, numRuns: 300 }
+  );
+});
+
+test('a stop beyond the edge shows no piece of its name', async () => {
+  await checkProperty(
+    fc.property(scenes, phones, fc.integer({ min: 50, max: 90 }), (scene, viewport, tenths) => {
+      const options = { ...plain, viewport, camera: { center: scene.focus[0], zoom: tenths / 10 } };
+      const free = freeArea(viewport);
+      const toScreen = screenProjection(options.camera, viewport);
+      const unseen = layOutStops(scene, options).filter(stop => !contains(free, toScreen(stop.point)));
+      for (const box of nameBoxes(unseen, options)) assert.ok(!overlaps(box, grow(free, -1)));
+    })
   );
 });
 
