@@ -86,6 +86,22 @@ test('a failing live source still leaves the run and its route', async () => {
   assert.deepEqual([journey.match, journey.segments.length, journey.fetchedAt], ['found', 4, null]);
 });
 
+test('a trip saved with its run gets its route although the live source fails', async () => {
+  const getLive = () => Promise.reject(new Error('503'));
+  const { journey, error } = await refresh({ ...synced, segments: [] }, [runOf()], '13:00', { getLive });
+  assert.deepEqual([error.message, journey.segments.length], ['503', 4]);
+  assert.deepEqual((await refresh(synced, [runOf()], '13:00', { getLive })).calls, []);
+});
+
+test('a past trip keeps its delay and cancellations once the server has forgotten them', async () => {
+  const asItRan = cancelled(delayed(plannedStops(), 40), [2]);
+  const { journey: ridden } = await refresh(synced, [runOf(asItRan)], '18:00');
+  const { journey } = await refresh(ridden, [runOf()], '99:00');
+  assert.deepEqual(journey, { ...ridden, syncedAt: toIso(at('99:00')) });
+  const reimported = await refresh(ridden, [runOf(plannedStops(), { id: 'new' })], '99:00');
+  assert.deepEqual(reimported.journey, journey);
+});
+
 test('a reading from a clock that is ahead counts as taken now', async () => {
   const getLive = async () => ({ fetchedAt: toIso(at('18:00')), demo: false, stopovers: plannedStops() });
   assert.equal((await refresh(synced, [runOf()], '13:00', { getLive })).journey.fetchedAt, toIso(at('13:00')));

@@ -1,8 +1,8 @@
 import type { Journey } from '../model/journey.ts';
 import type { TrainDataApi } from '../model/train-data-api.ts';
 import { findLeg, matchRuns } from '../status/leg.ts';
-import { routeStops } from '../status/stopovers.ts';
-import { isTravelDay } from '../status/travel-day.ts';
+import { hasLiveData, routeStops } from '../status/stopovers.ts';
+import { isTravelDay, travelDay } from '../status/travel-day.ts';
 import type { Clock } from '../time/clock.ts';
 import { toIso } from '../time/instant.ts';
 import { withRide } from './create.ts';
@@ -27,10 +27,22 @@ export async function refreshJourney(saved: Journey, options: RefreshOptions): P
   const readLive = async (): Promise<boolean> => advance(await withReading(journey, api, clock));
   const fetchRoute = async (renew: boolean): Promise<boolean> => advance(await withRoute(journey, api, renew));
 
-  // A run id that the server no longer knows is looked up again.
-  if (await readLive()) {
+  const hasReading = await readLive().catch(async error => {
+    // A failing live source must not leave a new trip without its route.
+    await fetchRoute(false);
+    throw error;
+  });
+
+  if (hasReading) {
     await fetchRoute(options.renewRoute);
+  } else if (clock() >= travelDay(saved).end && hasLiveData(saved.stopovers)) {
+    // Sources soon forget a run, and its bare timetable must not replace the record of how it went.
+    const latest = await withRun(journey, api);
+    if (latest.match === 'found' && hasLiveData(latest.stopovers)) await advance(latest);
+    await readLive();
+    await fetchRoute(false);
   } else {
+    // A run id that the server no longer knows is looked up again.
     await advance(await withRun(journey, api));
     await fetchRoute(options.renewRoute || journey.trip.remoteTripId !== saved.trip.remoteTripId);
     const wasJustAsked = saved.match === 'found' && journey.trip.remoteTripId === saved.trip.remoteTripId;
