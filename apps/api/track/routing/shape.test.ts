@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { distanceMetres } from '@tjt/core/geo/distance';
+import { checkProperty } from '@tjt/core/testing/property';
 import * as fc from 'fast-check';
 import {
   assertJoined,
@@ -138,14 +139,14 @@ describe('at a stop', () => {
 });
 
 describe('for any network and run', () => {
-  const SEEDED = { seed: 598, numRuns: 150 };
+  const RUNS = 150;
   const coordinate = fc.integer({ min: 0, max: 60 }).map(step => step / 20);
   const spot = fc.tuple(coordinate, coordinate);
 
-  test('segments are joined, rounded, and the same whatever was asked before', () => {
+  test('segments are joined, rounded, and the same whatever was asked before', async () => {
     const lines = fc.array(fc.array(spot, { minLength: 2, maxLength: 5 }), { maxLength: 12 });
     const run = fc.array(spot, { maxLength: 6 });
-    fc.assert(
+    await checkProperty(
       fc.property(lines, run, run, fc.integer({ min: -1, max: 30 }), (sketched, places, others, minutes) => {
         const features = [km('0,0 3,3'), ...sketched].map(points => line(points, {}));
         const stops = runThrough(places.map(place), { minutes });
@@ -160,13 +161,13 @@ describe('for any network and run', () => {
         used.shapeOf(runThrough([...others, ...places].map(place), { minutes }));
         assert.deepEqual(used.shapeOf(stops), shape);
       }),
-      SEEDED
+      RUNS
     );
   });
 
-  test('a shape stays within 10 m of a winding line, however that is cut up', () => {
+  test('a shape stays within 10 m of a winding line, however that is cut up', async () => {
     const bends = fc.array(fc.integer({ min: -4, max: 4 }), { minLength: 60, maxLength: 150 });
-    fc.assert(
+    await checkProperty(
       fc.property(bends, fc.integer({ min: 2, max: 40 }), (degrees, pieceLength) => {
         const points: Km[] = [[0, 0]];
         let angle = 0;
@@ -186,7 +187,7 @@ describe('for any network and run', () => {
         for (const point of original) assert.ok(metresFrom(segment.points, point) <= 10);
         for (const point of segment.points) assert.ok(metresFrom(original, point) <= 10);
       }),
-      SEEDED
+      RUNS
     );
   });
 });
