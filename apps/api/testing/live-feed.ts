@@ -1,0 +1,98 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { TestContext } from 'node:test';
+import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
+
+const { FeedMessage } = bindings.transit_realtime;
+
+type Instant = string | number;
+type Entity = Record<string, unknown>;
+
+export const posix = (instant: Instant) => Math.floor(new Date(instant).getTime() / 1000);
+
+export interface StopChange {
+  sequence?: number;
+  stopId?: string;
+  /** Of both arrival and departure. */
+  delayMin?: number;
+  arr?: Instant;
+  dep?: Instant;
+  status?: 'SKIPPED' | 'NO_DATA';
+  /** The stop_id of another platform. */
+  assignedStopId?: string;
+}
+
+export interface TripChange {
+  /** "2030-03-14" */
+  date?: string;
+  status?: 'CANCELED' | 'DELETED' | 'REPLACEMENT' | 'ADDED' | 'DUPLICATED';
+  delayMin?: number;
+}
+
+function event(time: Instant | undefined, delayMin: number | undefined) {
+  if (time === undefined && delayMin === undefined) return undefined;
+  return { time: time && posix(time), delay: delayMin && delayMin * 60 };
+}
+
+/** Such as `tripUpdate('t', [{ sequence: 2, delayMin: 12 }], { date: '2030-03-14' })`. */
+export function tripUpdate(tripId: string, stops: StopChange[], { date, status, delayMin }: TripChange = {}): Entity {
+  return {
+    tripUpdate: {
+      trip: { tripId, startDate: date?.replaceAll('-', ''), scheduleRelationship: status },
+      delay: delayMin && delayMin * 60,
+      stopTimeUpdate: stops.map(stop => ({
+        stopSequence: stop.sequence,
+        stopId: stop.stopId,
+        arrival: event(stop.arr, stop.delayMin),
+        departure: event(stop.dep, stop.delayMin),
+        scheduleRelationship: stop.status,
+        stopTimeProperties: stop.assignedStopId && { assignedStopId: stop.assignedStopId },
+      })),
+    },
+  };
+}
+
+export function alert(text: string, about: Gtfs.IEntitySelector, period?: [from: Instant, until: Instant]): Entity {
+  return {
+    alert: {
+      informedEntity: [about],
+      activePeriod: period && [{ start: posix(period[0]), end: posix(period[1]) }],
+      headerText: { translation: [{ text }] },
+    },
+  };
+}
+
+/** A GTFS-Realtime feed that its source made at that instant; null leaves the instant out. */
+export function liveFeed(madeAt: Instant | null, ...entities: Entity[]): Uint8Array {
+  const header = { gtfsRealtimeVersion: '2.0', timestamp: madeAt && posix(madeAt) };
+  const entity = entities.map((content, index) => ({ id: `${index}`, ...content }));
+  return FeedMessage.encode(FeedMessage.fromObject({ header, entity })).finish();
+}
+
+/** A live source on loopback for the length of one test. It answers with a feed, or with an HTTP status. */
+export async function serveLiveFeed(test: TestContext, first: Uint8Array | number) {
+  let answer = first;
+  const requests: IncomingMessage[] = [];
+  const server = createServer((request, response) => {
+    requests.push(request);
+    if (typeof answer === 'number') response.writeHead(answer).end();
+    else response.end(answer);
+  }).listen(0, '127.0.0.1');
+  test.after(() => server.close().closeAllConnections());
+  await once(server, 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/live.pb`;
+
+  return {
+    url,
+    requests,
+    /** For `startServer`. */
+    args: ['--realtime', url, '--realtime-interval', '0.2'],
+    /** Resolves once the server has taken it in: polls never overlap, so the start of a second one proves that. */
+    async publish(next: Uint8Array | number) {
+      answer = next;
+      await once(server, 'request');
+      await once(server, 'request');
+    },
+  };
+}
