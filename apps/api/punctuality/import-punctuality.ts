@@ -7,7 +7,7 @@ import { formatCount, type Log } from '../input/progress.ts';
 import { type Counts, ownMonths } from './own-months.ts';
 import { type Arrival, readArrivals } from './read-arrivals.ts';
 import { saveMonths, storedMonths } from './save-months.ts';
-import { Staging } from './staging.ts';
+import { type FileTally, Staging } from './staging.ts';
 
 interface LocalFile {
   localPath: string;
@@ -27,8 +27,7 @@ async function parquetFilesAt(localPath: string, label: string): Promise<LocalFi
 }
 
 /** Adds a file to the staging, and returns its arrivals by date. */
-async function stageFile(file: LocalFile, staging: Staging, log: Log): Promise<Counts> {
-  const tally = staging.startFile();
+async function stageFile(file: LocalFile, tally: FileTally, log: Log): Promise<Counts> {
   const byDate: Counts = new Map();
   let [kept, repeated] = [0, 0];
   function take(arrival: Arrival): void {
@@ -58,10 +57,12 @@ export async function importPunctuality(sources: string[], dataDir: string, log:
   const stored = storedMonths(dataDir);
   using staging = new Staging();
   const files: Counts[] = [];
-  for (const source of sources) {
+  for (const [index, source] of sources.entries()) {
     await withLocalPath(source, log, async localPath => {
-      for (const file of await parquetFilesAt(localPath, sourceLabel(source))) {
-        files.push(await stageFile(file, staging, log));
+      const localFiles = await parquetFilesAt(localPath, sourceLabel(source));
+      for (const file of localFiles) {
+        const isLast = index === sources.length - 1 && file === localFiles.at(-1);
+        files.push(await stageFile(file, staging.startFile(isLast), log));
       }
     });
   }

@@ -3,7 +3,8 @@ import {
   asyncBufferFromFile,
   type Compressors,
   parquetMetadataAsync,
-  parquetScan,
+  parquetRead,
+  type RowGroup,
   type SchemaElement,
 } from 'hyparquet';
 import { InputError } from '../input/input-error.ts';
@@ -11,8 +12,8 @@ import { formatCount } from '../input/progress.ts';
 
 /** Some years of the whole data set in one file. */
 const MAX_ROWS = 500e6;
-/** A writer may put a whole file into one row group, which is then read in parts. */
-const BATCH_ROWS = 500_000;
+/** One column of a row group must fit in memory. Writers default to a million rows or fewer. */
+const MAX_GROUP_ROWS = 30e6;
 
 // The published files use Snappy, which is built in. Other tools save them again with these.
 const compressors: Compressors = {
@@ -28,17 +29,19 @@ const parsers = {
   timestampFromNanoseconds: (time: bigint): number => Number(time / 60_000_000_000n),
 };
 
+/** A row group. A timestamp comes as minutes since 1970. */
 export interface RowBatch {
-  /** The rows of the file up to this batch's end. */
-  rowEnd: number;
-  /** A timestamp comes as minutes since 1970. */
-  column<Value>(name: string): Promise<ArrayLike<Value | null>>;
+  size: number;
+  /** The positions of the rows whose value in that column passes the test, and those values. */
+  find(column: string, test: (value: unknown) => boolean): Promise<{ rows: number[]; values: unknown[] }>;
+  /** The column's values at those ascending positions. */
+  pick<Value>(column: string, rows: number[]): Promise<(Value | null)[]>;
 }
 
 export interface ParquetFile {
   rows: number;
   columns: Map<string, SchemaElement>;
-  batches(): AsyncGenerator<RowBatch>;
+  batches: RowBatch[];
 }
 
 export function isTimestamp({ type, converted_type, logical_type }: SchemaElement): boolean {
@@ -49,7 +52,7 @@ export function hasTimeZone({ logical_type }: SchemaElement): boolean {
   return logical_type?.type === 'TIMESTAMP' && logical_type.isAdjustedToUTC;
 }
 
-/** Opens a Parquet file so that only the columns asked for are read, a batch of rows at a time. */
+/** Opens a Parquet file so that only the columns asked for are read, one column of one row group at a time. */
 export async function openParquet(localPath: string, label: string): Promise<ParquetFile> {
   const file = await asyncBufferFromFile(localPath);
   const metadata = await parquetMetadataAsync(file).catch((error: NodeJS.ErrnoException) => {
@@ -58,21 +61,55 @@ export async function openParquet(localPath: string, label: string): Promise<Par
   const rows = metadata.row_groups.reduce((sum, group) => sum + Number(group.num_rows), 0);
   if (rows > MAX_ROWS) throw new InputError(label, `it has more than ${formatCount(MAX_ROWS)} rows; split it`);
 
-  async function* batches(): AsyncGenerator<RowBatch> {
-    const scan = await parquetScan({ file, metadata, compressors, parsers });
-    for (const group of scan.ranges) {
-      for (let rowStart = group.rowStart; rowStart < group.rowEnd; rowStart += BATCH_ROWS) {
-        const rowEnd = Math.min(rowStart + BATCH_ROWS, group.rowEnd);
-        yield {
-          rowEnd,
-          async column<Value>(column: string) {
-            const values = await scan.readColumn({ column, rowStart, rowEnd });
-            if (values.length !== rowEnd - rowStart) throw new Error(`the column ${column} lacks rows`);
-            return values as ArrayLike<Value | null>;
-          },
-        };
-      }
+  function batchOf(group: RowGroup): RowBatch {
+    const size = Number(group.num_rows);
+    if (size > MAX_GROUP_ROWS) {
+      throw new InputError(
+        label,
+        `a row group has more than ${formatCount(MAX_GROUP_ROWS)} rows; save it with smaller ones`
+      );
     }
+
+    async function eachPage(column: string, visit: (page: ArrayLike<unknown>, start: number) => void): Promise<void> {
+      let seen = 0;
+      await parquetRead({
+        file,
+        metadata: { ...metadata, row_groups: [group], num_rows: group.num_rows },
+        columns: [column],
+        compressors,
+        parsers,
+        onPage({ columnData }) {
+          visit(columnData, seen);
+          seen += columnData.length;
+        },
+      });
+      if (seen !== size) throw new Error(`the column ${column} has ${seen} of ${size} values`);
+    }
+
+    return {
+      size,
+      async find(column, test) {
+        const found = { rows: [] as number[], values: [] as unknown[] };
+        await eachPage(column, (page, start) => {
+          for (let index = 0; index < page.length; index++) {
+            if (!test(page[index])) continue;
+            found.rows.push(start + index);
+            found.values.push(page[index]);
+          }
+        });
+        return found;
+      },
+      async pick<Value>(column: string, rows: number[]) {
+        const values = new Array<Value | null>(rows.length);
+        let next = 0;
+        await eachPage(column, (page, start) => {
+          for (; rows[next] < start + page.length; next++) values[next] = page[rows[next] - start] as Value | null;
+        });
+        return values;
+      },
+    };
   }
+
+  const batches = metadata.row_groups.map(batchOf);
   return { rows, columns: new Map(metadata.schema.map(element => [element.name, element])), batches };
 }

@@ -35,21 +35,21 @@ function batchReader(layout: Layout, leftOut: LeftOut, take: (arrival: Arrival) 
   );
 
   return async batch => {
-    const [types, numbers, evas, cancellations, times, plannedTimes, actualTimes] = await Promise.all([
-      batch.column('train_type'),
-      batch.column(layout.numberColumn),
-      batch.column('eva'),
-      batch.column(layout.cancelledColumn),
-      batch.column<number>('time'),
-      batch.column<number>('arrival_planned_time'),
-      batch.column<number>('arrival_change_time'),
-    ]);
-    for (let row = 0; row < types.length; row++) {
-      const type = typeOf(types[row]);
-      const planned = plannedTimes[row];
-      if (type === null || planned === null) continue;
+    // Few rows are long-distance trains. Taking one column after another leaves only those in memory.
+    const { rows, values: types } = await batch.find('train_type', type => typeOf(type) !== null);
+    if (rows.length === 0) return;
+    const numbers = await batch.pick(layout.numberColumn, rows);
+    const evas = await batch.pick('eva', rows);
+    const cancellations = await batch.pick(layout.cancelledColumn, rows);
+    const times = await batch.pick<number>('time', rows);
+    const plannedTimes = await batch.pick<number>('arrival_planned_time', rows);
+    const actualTimes = await batch.pick<number>('arrival_change_time', rows);
 
-      const trainKey = keysOf(type)(numbers[row]);
+    for (let row = 0; row < rows.length; row++) {
+      const planned = plannedTimes[row];
+      if (planned === null) continue;
+
+      const trainKey = keysOf(typeOf(types[row])!)(numbers[row]);
       const eva = evaOf(evas[row]);
       const time = times[row];
       const actual = actualTimes[row];
@@ -78,13 +78,15 @@ export async function readArrivals(
   const leftOut: LeftOut = { cancelled: 0, unnumbered: 0, incomplete: 0 };
   const read = batchReader(layoutOf(file, label), leftOut, take);
 
+  let rowsRead = 0;
   let reportedAt = performance.now();
   try {
-    for await (const batch of file.batches()) {
+    for (const batch of file.batches) {
       await read(batch);
+      rowsRead += batch.size;
       if (performance.now() - reportedAt < PROGRESS_INTERVAL_MS) continue;
       reportedAt = performance.now();
-      log(`  ${label}: ${formatCount(batch.rowEnd)} of ${formatCount(file.rows)} rows`);
+      log(`  ${label}: ${formatCount(rowsRead)} of ${formatCount(file.rows)} rows`);
     }
   } catch (error) {
     throw new InputError(label, `its rows cannot be read (${(error as Error).message})`);

@@ -6,9 +6,10 @@ import type { Arrival } from './read-arrivals.ts';
 
 interface StopTally {
   key: [trainKey: string, month: string, eva: string];
+  arrivals: number;
   onTime: number;
   delayMin: number;
-  /** One entry for each arrival counted. */
+  /** Of the arrivals counted, so that later files can tell which they repeat. */
   planned: number[];
   inEarlierFiles: Set<number> | null;
 }
@@ -25,14 +26,14 @@ export class Staging {
     CREATE TABLE stops (train_key, month, eva, arrivals, on_time, delay_min, planned);
     CREATE INDEX by_stop ON stops (train_key, month, eva)`);
 
-  startFile(): FileTally {
+  startFile(isLast: boolean): FileTally {
     const earlier = this.db.prepare('SELECT planned FROM stops WHERE train_key = ? AND month = ? AND eva = ?').pluck();
     const tallies: StopTally[] = [];
 
     function newTally(...key: StopTally['key']): StopTally {
       const known = (earlier.all(key) as string[]).flatMap((planned): number[] => JSON.parse(planned));
       const inEarlierFiles = known.length > 0 ? new Set(known) : null;
-      const tally: StopTally = { key, onTime: 0, delayMin: 0, planned: [], inEarlierFiles };
+      const tally: StopTally = { key, arrivals: 0, onTime: 0, delayMin: 0, planned: [], inEarlierFiles };
       tallies.push(tally);
       return tally;
     }
@@ -46,14 +47,15 @@ export class Staging {
       add({ date, trainKey, eva, planned, delayMin }) {
         const tally = onDate(date)(trainKey)(eva);
         if (tally.inEarlierFiles?.has(planned)) return false;
-        tally.planned.push(planned);
+        if (!isLast) tally.planned.push(planned);
+        tally.arrivals++;
         tally.delayMin += delayMin;
         if (delayMin < ON_TIME_UNDER_MIN) tally.onTime++;
         return true;
       },
       finish: this.db.transaction(() => {
-        for (const { key, planned, onTime, delayMin } of tallies) {
-          insert.run(key, planned.length, onTime, delayMin, JSON.stringify(planned));
+        for (const { key, planned, arrivals, onTime, delayMin } of tallies) {
+          insert.run(key, arrivals, onTime, delayMin, JSON.stringify(planned));
         }
       }),
     };
