@@ -32,6 +32,9 @@ export function usePunctuality(train: Train): PunctualityLookup {
   const services = useServices();
   const key = trainKey(train);
   const isSaved = useStore(services.store.state, ({ journeys }) => journeys.some(({ trip }) => trainKey(trip) === key));
+  const hasDemoTrip = useStore(services.store.state, ({ journeys }) =>
+    journeys.some(({ trip, demo }) => demo && trainKey(trip) === key)
+  );
   const hasSettled = useHasSettled(key);
 
   const stored = useQuery({
@@ -51,8 +54,10 @@ export function usePunctuality(train: Train): PunctualityLookup {
   const refresh = (): void => void fetched.refetch();
   const known = fetched.data ?? stored.data;
   if (known && known.months.length > 0) {
+    // A demo trip can outlast the server's demo timetable.
+    const demoNamesake = known.demoNamesake || (hasDemoTrip && !known.demo);
     // Real delays must not appear among a demo train's stops, where nothing would label them.
-    return { state: 'found', history: known.demoNamesake ? { ...known, perStop: {} } : known, refresh };
+    return { state: 'found', history: demoNamesake ? { ...known, demoNamesake, perStop: {} } : known, refresh };
   }
   if (known) return { state: 'missing', history: null, refresh };
   if (fetched.isPending || fetched.isFetching || stored.isLoading) return { state: 'loading', history: null, refresh };

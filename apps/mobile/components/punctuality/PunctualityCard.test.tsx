@@ -92,3 +92,11 @@ test("a real train's history is labelled beside a demo train of its number, and 
   await pass();
   expect(result.current.history?.perStop).toEqual({});
 });
+
+test('that also holds for a saved demo trip once the server has real data', async () => {
+  const { services, wrapper, getPunctuality } = await setUp();
+  await addDemoTrip(services, DELAYED_TRAIN);
+  getPunctuality.mockResolvedValue({ ...demoHistory(DELAYED_TRAIN, services.clock()), demo: false });
+  await render(<PunctualityCard train={DELAYED_TRAIN} />, { wrapper });
+  expect(await screen.findByText(/not of the demo train/)).toBeTruthy();
+});
