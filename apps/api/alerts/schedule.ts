@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@tjt/core/time/instant';
+import { berlinDate } from '@tjt/core/time/berlin';
+import { HOUR, SECOND } from '@tjt/core/time/instant';
 import { InputError } from '../input/input-error.ts';
 import { type CycleOptions, runCheckCycle } from './check-cycle.ts';
 
 const DEFAULT_SECONDS = 300;
 const MAX_SECONDS = 3600;
+const QUIET_HOUR = 3 * HOUR;
 
 /** The time from one cycle's start to the next's, in milliseconds. */
 export function cycleLength(setting = process.env.TJT_ALERT_INTERVAL): number {
@@ -13,12 +15,24 @@ export function cycleLength(setting = process.env.TJT_ALERT_INTERVAL): number {
   throw new InputError('TJT_ALERT_INTERVAL', `give a number of seconds above 0 and up to ${MAX_SECONDS}`);
 }
 
-/** Runs a cycle now and then at that pace, never two at once. Resolves once aborted. */
+/** Runs a cycle now and then at that pace, never two at once, and rewrites the file now and each night. */
 export async function repeatCheckCycle(length: number, options: CycleOptions): Promise<void> {
-  const { signal, onError } = options;
+  const { db, clock, signal, onError } = options;
+  let rewrittenOn = '';
+
+  async function cycle(): Promise<void> {
+    // SQLite zeroes an erased row, but not a copy that it left behind when it once moved that row to another page.
+    const day = berlinDate(clock() - QUIET_HOUR);
+    if (day !== rewrittenOn) {
+      rewrittenOn = day;
+      db.exec('VACUUM');
+    }
+    await runCheckCycle(options);
+  }
+
   while (!signal.aborted) {
     const due = sleep(length, null, { signal, ref: false }).catch(() => {});
-    await runCheckCycle(options).catch(onError);
+    await cycle().catch(onError);
     await due;
   }
 }

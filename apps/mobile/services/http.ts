@@ -1,8 +1,10 @@
+import type { Abortable } from '@tjt/core/model/push-service';
 import type { ZodType } from 'zod';
 
 export const REQUEST_TIMEOUT = 10_000;
 
-export interface RequestOptions extends RequestInit {
+export interface RequestOptions extends Omit<RequestInit, 'signal'> {
+  signal?: Abortable;
   /** For the whole reply, in milliseconds. */
   timeout?: number;
 }

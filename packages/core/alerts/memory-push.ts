@@ -1,5 +1,5 @@
 import type { AlertEvent, MirroredTrip } from '../model/alerts.ts';
-import { NotRegisteredError, type EventHandler, type PushService } from '../model/push-service.ts';
+import { NotRegisteredError, type Abortable, type EventHandler, type PushService } from '../model/push-service.ts';
 import { alertTitle } from './mirror.ts';
 
 type ScriptedAlert = Pick<AlertEvent, 'kind' | 'body'>;
@@ -39,7 +39,7 @@ export class MemoryPushService implements PushService {
     this.handler = handler;
   }
 
-  async receive(waitUnless?: AbortSignal): Promise<void> {
+  async receive(waitUnless?: Abortable): Promise<void> {
     if (!this.isRegistered) throw new NotRegisteredError();
     if (waitUnless && this.waiting.length === 0) {
       await new Promise<void>(resolve => {

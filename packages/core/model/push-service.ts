@@ -6,6 +6,13 @@ export class NotRegisteredError extends Error {}
 /** The server will not take this trip, however often it is asked. The message is for the traveller. */
 export class SubscriptionRefusedError extends Error {}
 
+/** The part of an AbortSignal that is needed here. Core knows no platform's types. */
+export interface Abortable {
+  readonly aborted: boolean;
+  addEventListener(type: 'abort', listener: () => void): void;
+  removeEventListener(type: 'abort', listener: () => void): void;
+}
+
 export type EventHandler = (event: AlertEvent) => Promise<void>;
 
 /** The app's only way to alerts. Any rejection but the two above means: try again later. */
@@ -19,5 +26,5 @@ export interface PushService {
   /** Sets the one handler. An event is acknowledged once the handler has resolved, and comes again until then. */
   onEvent(handler: EventHandler): void;
   /** Hands the waiting events to the handler. With a signal it waits a while for a first one, unless aborted. */
-  receive(waitUnless?: AbortSignal): Promise<void>;
+  receive(waitUnless?: Abortable): Promise<void>;
 }

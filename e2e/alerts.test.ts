@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { test, type TestContext } from 'node:test';
+import { PLATFORM_CHANGE_TRAIN } from '@tjt/core/demo/fixtures';
+import { mirrorSchema } from '@tjt/core/model/alerts';
+import type { Page } from 'playwright-core';
+import { storedText } from '../apps/api/alerts/testing/stored.ts';
+import { scratchDir } from '../apps/api/testing/cli.ts';
+import { openApp, reopen } from './testing/preview.ts';
+import { addTrip, button, eventually, field, openTab, visibleText } from './testing/steps.ts';
+
+const CYCLE_SECONDS = 2;
+const NOTE = 'Meet Alex at the bakery';
+
+const toggle = (page: Page) => page.getByRole('switch', { name: 'Notifications' });
+const stored = (page: Page, key: string) => page.evaluate(name => localStorage.getItem(name), key);
+
+/** The detail sheet of a trip from Köln to Frankfurt, where the stand-in changes both platforms. */
+async function openTrip(t: TestContext, permissions = ['notifications']) {
+  const dataDir = scratchDir();
+  const env = { TJT_ALERT_INTERVAL: `${CYCLE_SECONDS}` };
+  const app = await openApp(t, { dataDir, env, phone: { permissions } });
+  await addTrip(app.page, PLATFORM_CHANGE_TRAIN, { from: 'Köln' });
+  await app.page.getByTestId('next-trip').click();
+  const alertRequests = () => app.requests.filter(({ url }) => url.includes('/alerts/'));
+
+  /** Switches notifications on, and returns a way to ask the server whether they are. */
+  async function subscribe() {
+    const confirmed = app.page.waitForResponse(response => response.request().method() === 'PUT');
+    await toggle(app.page).click();
+    const url = (await confirmed).url();
+    const headers = { authorization: `Bearer ${await stored(app.page, 'anonymous-id')}` };
+    return async () => (await (await fetch(url, { headers })).json()).active;
+  }
+  return { ...app, dataDir, alertRequests, subscribe };
+}
+
+async function deleteTrip(page: Page) {
+  await button(page, 'Delete').click();
+  await button(page, 'Delete trip').click();
+  await visibleText(page, 'No trips yet');
+}
+
+test('acceptance check 8: a platform change arrives within one check cycle, and the mirror has no note', async t => {
+  const { page, requests, dataDir, alertRequests, subscribe } = await openTrip(t);
+  await field(page, 'Note').fill(NOTE);
+  await field(page, 'Note').blur();
+  await reopen(page);
+  await page.getByTestId('next-trip').click();
+  assert.equal(await field(page, 'Note').inputValue(), NOTE);
+  assert.deepEqual(alertRequests(), []);
+
+  const firstAnswer = page.waitForResponse(/\/alerts\/events/);
+  const acknowledged = page.waitForResponse(/\/alerts\/acknowledgements/);
+  await subscribe();
+  await visibleText(page, /ICE 125 to Frankfurt \(demo data\): Reaches Frankfurt.* on platform 18 instead of 19/);
+  const { events } = await (await firstAnswer).json();
+  assert.match(events[0].body, /^Leaves Köln.* on platform 6 instead of 5$/);
+  assert.deepEqual(await (await acknowledged).json(), { acknowledged: 2 });
+
+  const [mirror] = alertRequests().filter(({ url }) => url.includes('/subscriptions/'));
+  assert.deepEqual(Object.keys(JSON.parse(mirror.body)), Object.keys(mirrorSchema.shape));
+  assert.match(storedText(dataDir), /Köln/);
+  assert.doesNotMatch(JSON.stringify(requests) + storedText(dataDir), /bakery/);
+  assert.ok(!JSON.stringify(requests).includes((await stored(page, 'anonymous-id'))!));
+});
+
+test('acceptance check 11: a deleted trip leaves the list and the widget, and its subscription ends', async t => {
+  const { page, dataDir, subscribe } = await openTrip(t);
+  const isActive = await subscribe();
+  assert.equal(await isActive(), true);
+  await eventually(async () => assert.match(`${await stored(page, 'widget')}`, /ICE 125/));
+
+  await deleteTrip(page);
+  await eventually(async () => assert.equal(await isActive(), false));
+  await eventually(async () => assert.doesNotMatch(`${await stored(page, 'widget')}`, /ICE 125/));
+  assert.doesNotMatch(storedText(dataDir), /Köln|Frankfurt|ICE-125/);
+  await openTab(page, 'Trips');
+  await visibleText(page, 'No trips yet');
+  assert.equal(await page.getByText(/ICE 125 ·/).count(), 0);
+});
+
+test('a trip deleted offline is erased on the server after a restart and a reconnect', async t => {
+  const { page, context, subscribe } = await openTrip(t);
+  const isActive = await subscribe();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.setOffline(true);
+  await deleteTrip(page);
+  await reopen(page);
+  await visibleText(page, 'Offline');
+  assert.equal(await isActive(), true);
+
+  await context.setOffline(false);
+  await eventually(async () => assert.equal(await isActive(), false));
+});
+
+test('a denied permission turns the switch back off, and nothing is sent', async t => {
+  const { page, alertRequests } = await openTrip(t, []);
+  await toggle(page).click();
+  await button(page, 'Open settings').waitFor();
+  assert.equal(await toggle(page).isChecked(), false);
+  assert.deepEqual(alertRequests(), []);
+});
