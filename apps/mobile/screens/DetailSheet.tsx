@@ -1,3 +1,4 @@
+import { legNames } from '@tjt/core/journey/leg-names';
 import type { Journey } from '@tjt/core/model/journey';
 import { summarize } from '@tjt/core/status/summary';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -10,7 +11,7 @@ import { StatusLine } from '../components/detail/StatusLine';
 import { TripButtons } from '../components/detail/TripButtons';
 import { PunctualityCard } from '../components/punctuality/PunctualityCard';
 import { Sheet } from '../components/sheet/Sheet';
-import { legNames, trainAndDate } from '../components/trip/wording';
+import { trainAndDate } from '../components/trip/wording';
 import { colors, space } from '../constants/theme';
 import { removeSheet } from '../context/overlays';
 import { useJourney } from '../hooks/useJourneys';

@@ -1,3 +1,4 @@
+import { legNames } from '@tjt/core/journey/leg-names';
 import type { Journey } from '@tjt/core/model/journey';
 import type { Call } from '@tjt/core/status/call';
 import type { JourneySummary } from '@tjt/core/status/summary';
@@ -12,7 +13,7 @@ import { CallTime } from './CallTime';
 import { Countdown } from './Countdown';
 import { DelayBadge } from './DelayBadge';
 import { hasPlatform, Platform } from './Platform';
-import { countdownOf, leadingCall, legNames, trainAndDate } from './wording';
+import { countdownOf, leadingCall, trainAndDate } from './wording';
 
 interface TripCardProps {
   journey: Journey;

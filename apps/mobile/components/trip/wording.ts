@@ -9,12 +9,6 @@ import { formatDate, formatTime, timeLeft } from '@tjt/core/time/format';
 import { MINUTE } from '@tjt/core/time/instant';
 import type { IconName } from '../ui/Icon';
 
-/** The leg's two ends as people say them, unless that would make them the same. */
-export function legNames({ originName, destName }: Trip): [origin: string, destination: string] {
-  const [origin, destination] = [shortStationName(originName), shortStationName(destName)];
-  return origin === destination ? [originName, destName] : [origin, destination];
-}
-
 /** "ICE 598 · Thu 14 Mar" */
 export function trainAndDate(trip: Trip, now: number): string {
   return `${trainName(trip)} · ${formatDate(trip.boardingDate, berlinDate(now))}`;
