@@ -4,7 +4,7 @@ import type { Berth } from './station.ts';
 const PARALLEL_DEGREES = 35;
 /** A driver needs about this long to change ends. */
 const REVERSING_MINUTES = 3;
-const REVERSAL_SECONDS = 120;
+export const REVERSAL_SECONDS = 120;
 const HASTY_REVERSAL_SECONDS = 900;
 /** For arriving on one level and leaving on another that crosses it. */
 const CROSSING_SECONDS = 1800;

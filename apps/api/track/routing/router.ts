@@ -3,7 +3,7 @@ import { metresBetween, type Point } from '../geometry/plane.ts';
 import { edgeOf, type Network } from '../network/network.ts';
 import { ANY_LINE, CONVENTIONAL_LINES, FULL_SPEED } from './costs.ts';
 import { drawWay } from './draw.ts';
-import { type Joint, jointSeconds } from './joint.ts';
+import { type Joint, jointSeconds, REVERSAL_SECONDS } from './joint.ts';
 import { longestPlausibleMetres } from './plausible.ts';
 import {
   confirmsOldLine,
@@ -11,6 +11,7 @@ import {
   isTooSlow,
   latenessSeconds,
   longestOldLineMetres,
+  onlyLooksFast,
   suggestsOldLine,
   timeWay,
   topKmh,
@@ -81,7 +82,7 @@ export class Router {
       maxMetres: longestPlausibleMetres(metresBetween(hop.from, hop.to), hop.minutes),
     };
     const natural = this.sharesAnIsland(query) ? this.search.cheapest(query) : null;
-    const scheduled = natural && this.alternativeByTimetable(natural, query, hop);
+    const scheduled = natural && this.alternativeByTimetable(natural, query, hop, joints);
     if (!scheduled) return natural;
     // Costs at different paces cannot be compared, and being the timetable's choice must not count against a way.
     const seconds = natural.seconds + jointsSeconds(scheduled, joints) - jointsSeconds(natural, joints);
@@ -89,7 +90,7 @@ export class Router {
   }
 
   /** Another way, where the scheduled minutes are too few or too many for this one. */
-  private alternativeByTimetable(way: Way, query: Query, hop: Hop): Way | null {
+  private alternativeByTimetable(way: Way, query: Query, hop: Hop, joints: Joints): Way | null {
     const timing = timeWay(this.network, way);
     if (isTooSlow(timing, hop)) return this.search.cheapest({ ...query, pace: FULL_SPEED });
     if (!suggestsOldLine(timing, hop)) return null;
@@ -98,7 +99,10 @@ export class Router {
       pace: { ...query.pace, reluctance: CONVENTIONAL_LINES },
       maxMetres: Math.min(query.maxMetres, longestOldLineMetres(timing, hop)),
     });
-    return old && confirmsOldLine(timeWay(this.network, old), timing, hop) ? old : null;
+    if (!old || !confirmsOldLine(timeWay(this.network, old), timing, hop)) return null;
+    // A straight line may be the old one itself, which is likelier than a detour that takes a reversal as well.
+    const takesReversal = jointsSeconds(old, joints) - jointsSeconds(way, joints) >= REVERSAL_SECONDS / 2;
+    return takesReversal && onlyLooksFast(timing) ? null : old;
   }
 
   private stationAt(point: Point): Station {

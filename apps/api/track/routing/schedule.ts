@@ -24,6 +24,8 @@ const SLACK_FACTOR = 1.2;
 const TELLING_HIGH_SPEED_METRES = 15_000;
 /** Timetables cannot tell routes apart whose running times differ by less. */
 const TELLING_MINUTES = 8;
+/** A way is this much slower without its guessed speeds if it owes its pace to them. */
+const GUESSWORK_FACTOR = 1.1;
 const SECONDS_PER_MINUTE_LATE = 300;
 
 /** A train gains nothing from a line faster than its timetable needs, so it does not go out of its way for one. */
@@ -70,13 +72,18 @@ export function isTooSlow(timing: Timing, { minutes }: Hop): boolean {
 
 /** The cost of a way on which the train cannot keep time. It stops a neat joint from being bought with a detour. */
 export function latenessSeconds(timing: Timing, { minutes }: Hop): number {
-  return minutes === null ? 0 : SECONDS_PER_MINUTE_LATE * Math.max(0, timing.minutes - minutes);
+  return minutes === null ? 0 : SECONDS_PER_MINUTE_LATE * Math.max(0, timing.cautiousMinutes - minutes);
 }
 
 /** Whether the timetable is too slow for a train that takes the high-speed line. */
 export function suggestsOldLine(fast: Timing, { minutes }: Hop): boolean {
   const isHighSpeed = fast.highSpeedMetres >= TELLING_HIGH_SPEED_METRES;
   return minutes !== null && isHighSpeed && minutes >= SLACK_FACTOR * fast.cautiousMinutes;
+}
+
+/** Whether it is only the way's straightness that suggests a high-speed line. */
+export function onlyLooksFast({ minutes, cautiousMinutes }: Timing): boolean {
+  return cautiousMinutes > GUESSWORK_FACTOR * minutes;
 }
 
 /** A train may just have time to spare, so the further round the old line goes, the more slack it takes to believe. */
