@@ -30,6 +30,8 @@ export function Tabs(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
       <Tab.Navigator
+        // Android rebuilds a detached Google map on return, and loses the camera's move to the trip just picked.
+        detachInactiveScreens={false}
         screenOptions={({ route }) => ({
           headerShown: false,
           tabBarAccessibilityLabel: route.name,

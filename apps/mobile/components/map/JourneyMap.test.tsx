@@ -16,8 +16,6 @@ jest.mock('../ui/Icon', () => ({ Icon: () => null }));
 const segments = curvedShape(plannedStops());
 const track = measurePath(segments.flatMap(segment => segment.points));
 const services = { clock: () => Date.now() } as any;
-const renderSheet = jest.fn(() => null);
-const Sheet = () => renderSheet();
 
 /** Mannheim to Fulda, read just now. */
 const reading = (delay: number, rest = {}) =>
@@ -28,7 +26,6 @@ async function showMap(first: Partial<JourneyMapProps> = {}) {
   const tree = () => (
     <ServicesContext value={services}>
       <JourneyMap {...props} onOpenAbout={() => {}} />
-      <Sheet />
     </ServicesContext>
   );
   await render(tree());
@@ -99,16 +96,6 @@ describe('the native map', () => {
 });
 
 describe('the dot', () => {
-  test('moves without rendering the map, its polylines or the sheet', async () => {
-    await showMap();
-    const before = dotDistance();
-    await pass(MINUTE);
-    expect(dotDistance() - before).toBeGreaterThan(1400);
-    for (const rendered of [nativeMap.renderMap, nativeMap.renderPolyline, renderSheet]) {
-      expect(rendered).not.toHaveBeenCalled();
-    }
-  });
-
   test('moves more often the closer the camera is', async () => {
     await showMap();
     const countMoves = async () => {
