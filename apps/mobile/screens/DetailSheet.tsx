@@ -35,9 +35,14 @@ function TripDetail({ journey }: { journey: Journey }): ReactElement {
   const { trip } = journey;
   const now = useNow();
   const summary = summarize(journey, now);
-  const { history } = usePunctuality(trip);
-  const { isRefreshing, refresh } = useRefresh(trip.id);
+  const punctuality = usePunctuality(trip);
+  const { isRefreshing, refresh: refreshTrip } = useRefresh(trip.id);
   const [isWritingNote, setIsWritingNote] = useState(false);
+
+  const refresh = (): void => {
+    refreshTrip();
+    punctuality.refresh();
+  };
 
   const header = (
     <View style={styles.header}>
@@ -63,7 +68,7 @@ function TripDetail({ journey }: { journey: Journey }): ReactElement {
       <RunList
         summary={summary}
         now={now}
-        usualDelays={history?.perStop ?? {}}
+        usualDelays={punctuality.history?.perStop ?? {}}
         header={header}
         footer={footer}
         keepsEndInView={isWritingNote}

@@ -6,6 +6,7 @@ import { useIsSheetOpen } from '../context/overlays';
 import { useAlerts } from '../hooks/useAlerts';
 import { useAutoRefresh } from '../hooks/useAutoRefresh';
 import { useGlances } from '../hooks/useGlances';
+import { useStoredPunctuality } from '../hooks/usePunctuality';
 import { useSharedTicket } from '../hooks/useSharedTicket';
 import { SheetHost } from './SheetHost';
 import { Tabs } from './Tabs';
@@ -17,6 +18,7 @@ export function Home(): ReactElement {
   useSharedTicket();
   useGlances();
   useAlerts();
+  useStoredPunctuality();
   return (
     <>
       <View style={styles.tabs} aria-hidden={isCovered}>
