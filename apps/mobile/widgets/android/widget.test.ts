@@ -34,7 +34,7 @@ test('the app draws the trip, with its link and words for a screen reader', asyn
 
 test("with the app closed, Android's own updates move the widget on", async () => {
   const register = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
-  require('../widget-task.android');
+  jest.requireActual('../widget-task.android');
   const task = register.mock.lastCall[1]();
   const phone = await phoneWith();
   jest.mocked(openAppServices).mockResolvedValue(phone.services);

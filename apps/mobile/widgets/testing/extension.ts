@@ -23,9 +23,10 @@ const EMPTIED = [
 function loadRuntime() {
   const before = { ...globalThis };
   jest.resetModules();
-  for (const [name, stub] of Object.entries(STUBS)) jest.doMock(name, () => require(`${LIBRARY}/bundle/${stub}`));
+  for (const [name, stub] of Object.entries(STUBS))
+    jest.doMock(name, () => jest.requireActual(`${LIBRARY}/bundle/${stub}`));
   for (const name of EMPTIED) jest.doMock(name, () => ({}));
-  require(`${LIBRARY}/bundle/index`);
+  jest.requireActual(`${LIBRARY}/bundle/index`);
   return Object.fromEntries(Object.entries(globalThis).filter(([name, value]) => before[name] !== value));
 }
 
