@@ -7,7 +7,8 @@ import { MOBILE } from './paths.ts';
 import { EXPO_ENV, run } from './run.ts';
 
 async function checkTypes(): Promise<void> {
-  for (const project of ['packages/core', '.', 'apps/mobile']) await run('tsc', ['--project', project]);
+  for (const project of ['packages/core', '.', 'apps/mobile', 'apps/mobile/plugins'])
+    await run('tsc', ['--project', project]);
 }
 
 async function exportPhoneBundles(): Promise<void> {
