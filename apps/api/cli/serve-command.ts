@@ -1,6 +1,12 @@
-import { Command, Option } from 'commander';
+import { Command, InvalidArgumentError, Option } from 'commander';
 import { dataOption, parseNow, parsePort } from './options.ts';
 import type { ServeOptions } from './serve.ts';
+
+function parseInterval(text: string): number {
+  const seconds = Number(text);
+  if (!(seconds >= 0.1 && seconds <= 3600)) throw new InvalidArgumentError('Give seconds, from 0.1 to 3600.');
+  return seconds;
+}
 
 export const serveCommand = new Command('serve')
   .description('serve the API and the browser preview; with nothing imported, on demo data')
@@ -10,6 +16,10 @@ export const serveCommand = new Command('serve')
     new Option('--port <number>', 'the port; 0 takes a free one').env('PORT').default(3000).argParser(parsePort)
   )
   .option('--now <iso>', "start the server's clock at this instant", parseNow)
+  .option('--realtime <file|url>', 'a GTFS-Realtime feed; TJT_REALTIME_HEADER adds a request header, "Name: value"')
+  .option('--realtime-timetable <file|folder|url>', "the feed's own GTFS timetable, if it is not the imported one")
+  .option('--realtime-interval <seconds>', 'the pause between two polls', parseInterval, 60)
+  .option('--realtime-credit <text>', 'how the app credits the feed, with its licence')
   .action(async (options: ServeOptions) => {
     const { serve } = await import('./serve.ts');
     await serve(options, console.log);

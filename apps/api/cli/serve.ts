@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { clockStartingAt, systemClock } from '@tjt/core/time/clock';
 import { buildApp } from '../app.ts';
 import { followDataFile } from '../db/follow.ts';
@@ -7,6 +8,7 @@ import { prepareDataDir } from '../db/replace.ts';
 import { DEMO_TIMETABLE } from '../demo/stand-in.ts';
 import { asInputError, InputError } from '../input/input-error.ts';
 import type { Log } from '../input/progress.ts';
+import { type LiveOptions, startLiveSource } from '../realtime/start-live-source.ts';
 import { createTrainService } from '../service/train-service.ts';
 import { openTimetable } from '../timetable/open-timetable.ts';
 import { TIMETABLE_FILE } from '../timetable/timetable-file.ts';
@@ -15,12 +17,15 @@ import { IMPORT_GERMANY_COMMAND, openTrack, TRACK_FILE } from '../track/track.ts
 
 const PREVIEW_DIR = process.env.TJT_PREVIEW_DIR || path.resolve(import.meta.dirname, '../../mobile/dist/web');
 
+/** A source that answers this soon is part of the first reply; a slower one does not hold the server up. */
+const FIRST_POLL_WAIT_MS = 10_000;
+
 const LISTEN_CAUSES: Record<string, string> = {
   EADDRINUSE: 'the port is in use; choose another with --port',
   EADDRNOTAVAIL: 'this machine has no such address',
 };
 
-export interface ServeOptions {
+export interface ServeOptions extends LiveOptions {
   data: string;
   host: string;
   port: number;
@@ -31,7 +36,7 @@ function origin({ address, family, port }: AddressInfo): string {
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
 }
 
-export async function serve({ data: dataDir, host, port, now }: ServeOptions, log: Log): Promise<void> {
+export async function serve({ data: dataDir, host, port, now, ...liveOptions }: ServeOptions, log: Log): Promise<void> {
   // Otherwise a folder that cannot be used would look like an empty one, and demo data would be served.
   prepareDataDir(dataDir);
   const timetable = await followDataFile<Timetable>({
@@ -43,18 +48,21 @@ export async function serve({ data: dataDir, host, port, now }: ServeOptions, lo
   });
   const track = await followDataFile({ dataDir, fileName: TRACK_FILE, open: () => openTrack(dataDir), log });
   const clock = now === undefined ? systemClock : clockStartingAt(now);
+  const live = startLiveSource(liveOptions, { timetable, clock, log });
   const app = await buildApp({
-    service: createTrainService({ clock, timetable, track }),
+    service: createTrainService({ clock, timetable, track, live }),
     clock,
     dataDir,
     previewDir: PREVIEW_DIR,
     log,
   });
   app.addHook('onClose', async () => {
+    live?.close();
     timetable.close();
     track.close();
   });
 
+  await Promise.race([live?.firstPoll, sleep(FIRST_POLL_WAIT_MS, null, { ref: false })]);
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     const subject = `Cannot listen on ${host} port ${port}`;
     const cause = LISTEN_CAUSES[error.code ?? ''];
@@ -65,9 +73,11 @@ export async function serve({ data: dataDir, host, port, now }: ServeOptions, lo
   if (timetable.current.demo) {
     log('Serving demo data: the trains and their delays are invented. For a real timetable:');
     log('  npm run -s tjt -- import timetable <GTFS folder, zip or URL>');
+    if (live) log('--realtime is not read until then: live data is never mixed with demo data.');
   }
   if (track.current.builtIn) {
-    log('Using the built-in track, which lacks the north and east (Hamburg, Berlin, München). For all of Germany:');
+    log("Using the built-in track, which covers only about half of Germany's pairs of consecutive stops.");
+    log('The rest, with Hamburg, Berlin and München, is drawn as straight lines. For all of Germany:');
     log(`  ${IMPORT_GERMANY_COMMAND}`);
   }
   log(`Listening on ${origin(app.server.address() as AddressInfo)}`);

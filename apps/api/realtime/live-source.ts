@@ -4,9 +4,9 @@ import { toIso } from '@tjt/core/time/instant';
 
 /** Where delays, platforms and cancellations come from. */
 export interface LiveSource {
-  notices: DataNotice[];
-  /** The latest reading of a planned run, from memory. Throwing makes the API answer 503. */
-  read(run: Run, now: number): Reading;
+  readonly notices: DataNotice[];
+  /** The latest reading of a planned run, from memory. Null until the source has answered for the first time. */
+  read(run: Run, now: number): Reading | null;
 }
 
 /** Every train follows its timetable, as far as anyone knows. */

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { type Reading, shapeSchema } from '@tjt/core/model/run';
+import { type Run, shapeSchema } from '@tjt/core/model/run';
 import { routeStops } from '@tjt/core/status/stopovers';
 import { LRUCache } from 'lru-cache';
 import type { Track } from '../track/track.ts';
@@ -14,7 +14,7 @@ export interface PackedShape {
 }
 
 /** Keyed by everything that a shape depends on, so new track or a diversion needs no invalidation. */
-export function createShapeCache(): (track: Track, reading: Reading) => PackedShape {
+export function createShapeCache(): (track: Track, run: Run) => PackedShape {
   const cache = new LRUCache<string, PackedShape>({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ gzip }, key) => gzip.length + key.length,

@@ -11,11 +11,17 @@ import type { Timetable } from '../timetable/timetable.ts';
 import type { Track } from '../track/track.ts';
 import { createShapeCache, type PackedShape } from './shape-cache.ts';
 
+/** Answered with 503, so that a phone keeps the delays that it has and takes nothing for fresh. */
+export class NoReadingError extends Error {
+  readonly statusCode = 503;
+}
+
 /** What the server knows of trains right now. Null is "no such run". */
 export interface TrainService {
   info(): ServerInfo;
   /** Every run that calls somewhere on that Berlin date, with its current live data. */
   lookup(train: Train, date: string): Run[];
+  /** Throws NoReadingError while a live source has never answered. */
   reading(runId: string): Reading | null;
   /** Follows the stops that the current reading serves. */
   shape(runId: string): PackedShape | null;
@@ -35,13 +41,18 @@ export function createTrainService({ clock, timetable, track, live = NO_LIVE_SOU
   const packedShape = createShapeCache();
   const liveSource = (): LiveSource => (timetable.current.demo ? DEMO_LIVE_SOURCE : live);
 
-  function reading(runId: string): Reading | null {
-    const run = timetable.current.runById(runId);
-    return run && liveSource().read(run, clock());
-  }
+  const withLiveData = (run: Run): Run => ({
+    ...run,
+    stopovers: liveSource().read(run, clock())?.stopovers ?? run.stopovers,
+  });
 
   return {
-    reading,
+    reading(runId) {
+      const run = timetable.current.runById(runId);
+      const reading = run && liveSource().read(run, clock());
+      if (run && !reading) throw new NoReadingError('The live source has not answered yet');
+      return reading;
+    },
     info: () => ({
       status: 'ok',
       now: toIso(clock()),
@@ -53,13 +64,10 @@ export function createTrainService({ clock, timetable, track, live = NO_LIVE_SOU
         { subject: 'Stations', credit: STATIONS_CREDIT },
       ],
     }),
-    lookup: (train, date) =>
-      timetable.current
-        .runsOn(train, date)
-        .map(run => ({ ...run, stopovers: liveSource().read(run, clock()).stopovers })),
+    lookup: (train, date) => timetable.current.runsOn(train, date).map(withLiveData),
     shape(runId) {
-      const current = reading(runId);
-      return current && packedShape(track.current, current);
+      const run = timetable.current.runById(runId);
+      return run && packedShape(track.current, withLiveData(run));
     },
     demoRuns: () => (timetable.current.demo ? demoRunsUnderWay(clock()) : null),
   };

@@ -153,6 +153,21 @@ test("DELFI's conventions: padded numbers, classes, parents and platform codes",
   assert.deepEqual(timetable.runsOn({ trainType: 'FLX', trainNumber: '10' }, DATE), []);
 });
 
+test("ÖBB's conventions beside DELFI's: one run, with the stops of the longer and a credit for each", async () => {
+  const austrian = zipOf(
+    {
+      ...SMALL_FEED,
+      'agency.txt': table('agency_name,agency_timezone', 'Test Bahn,Europe/Vienna'),
+      'routes.txt': table('route_id,route_short_name,route_long_name,route_type', 'r,A,Frankfurt - Wien,2'),
+      'trips.txt': table('route_id,service_id,trip_id,trip_short_name', 'r,daily,t,RJX 71'),
+    },
+    'GTFS_Fahrplan_2030/'
+  );
+  const timetable = await imported(feed(DELFI_STYLE), writeScratchFile('feed.zip', austrian));
+  assert.deepEqual(timetable.runsOn({ ...ICE_71, trainType: 'RJ' }, DATE).map(stops), [USUAL]);
+  assert.equal(timetable.notices.length, 2);
+});
+
 test("the reader can keep unnumbered trips, and keeps the feed's own ids", async () => {
   const [{ trips, stops: feedStops }] = await readFeeds(feed(DELFI_STYLE), () => {}, { keepUnnumbered: true });
   const { tripId, number, calls } = trips[1];

@@ -43,6 +43,11 @@ function withId({ id }: StopPlace): Station[] {
   return station ? [station] : (byIfoptId.get(id.split(':', 3).join(':')) ?? []);
 }
 
+/** The station that an id spells by itself, for stops that live data names and the timetable does not have. */
+export function stationWithId(id: string): Station | undefined {
+  return withId({ id, name: '', position: null }).at(0);
+}
+
 function withName({ name }: StopPlace): Station[] {
   byName ??= Map.groupBy(stations, station => placeKey(station.name));
   return byName.get(placeKey(name)) ?? [];

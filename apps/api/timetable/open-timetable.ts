@@ -10,6 +10,7 @@ import { openDataFile } from '../db/data-file.ts';
 import { asInputError } from '../input/input-error.ts';
 import { type Calendar, dayNumber, runsOnDay } from './calendar.ts';
 import { mergeRuns } from './merge-runs.ts';
+import { readNamedFeeds } from './named-feeds.ts';
 import { formatRunId, parseRunId } from './run-id.ts';
 import { type StoredCall, TIMETABLE_FILE } from './timetable-file.ts';
 import type { ImportedTimetable } from './timetable.ts';
@@ -102,6 +103,7 @@ function readTimetable(db: Database): ImportedTimetable {
       const trip = tripsOf(key).find(each => each.fingerprint === key.fingerprint && runsOnDay(each.calendar, day));
       return trip ? runOf(key, trip, key.serviceDate) : null;
     },
+    feeds: () => readNamedFeeds(db, stations),
     stopPairs: () =>
       db
         .prepare<[], [number, number, number]>('SELECT from_station, to_station, minutes FROM stop_pairs')

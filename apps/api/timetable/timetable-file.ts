@@ -25,11 +25,12 @@ export const TIMETABLE_FILE: DataFile = {
 
     -- The feeds' own ids, by which live data names trips and stops. The arrays are JSON, in the order of trips.calls.
     CREATE TABLE feed_trips (
-      trip INTEGER PRIMARY KEY, feed INTEGER NOT NULL, trip_id TEXT NOT NULL,
-      stop_ids TEXT NOT NULL, stop_sequences TEXT NOT NULL
+      trip INTEGER PRIMARY KEY, feed INTEGER NOT NULL, trip_id TEXT NOT NULL, route_id TEXT NOT NULL,
+      stop_ids TEXT NOT NULL, stop_sequences TEXT NOT NULL,
+      passed_stop_ids TEXT NOT NULL -- in no order: border points and the like
     );
     CREATE TABLE feed_stops (
-      feed INTEGER NOT NULL, stop_id TEXT NOT NULL, station INTEGER NOT NULL, platform TEXT,
+      feed INTEGER NOT NULL, stop_id TEXT NOT NULL, station INTEGER NOT NULL, platform TEXT, parent_id TEXT,
       PRIMARY KEY (feed, stop_id)
     ) WITHOUT ROWID;
 

@@ -39,20 +39,21 @@ function writeStopPairs(db: Database, feeds: Feed[], stationId: StationId): void
 export function writeTimetable(db: Database, feeds: Feed[]): void {
   const stationId = stationWriter(db);
   const insertFeed = db.prepare('INSERT INTO feeds VALUES (?, ?)');
-  const insertStop = db.prepare('INSERT INTO feed_stops VALUES (?, ?, ?, ?)');
+  const insertStop = db.prepare('INSERT INTO feed_stops VALUES (?, ?, ?, ?, ?)');
   const insertTrip = db.prepare('INSERT INTO trips VALUES (NULL, ?, ?, ?, ?, ?)');
-  const insertFeedTrip = db.prepare('INSERT INTO feed_trips VALUES (last_insert_rowid(), ?, ?, ?, ?)');
+  const insertFeedTrip = db.prepare('INSERT INTO feed_trips VALUES (last_insert_rowid(), ?, ?, ?, ?, ?, ?)');
 
   feeds.forEach(({ credit, stops, trips }, feedId) => {
     insertFeed.run(feedId, credit);
-    for (const [stopId, { station, platform, isBorderPoint }] of stops) {
-      if (!isBorderPoint) insertStop.run(feedId, stopId, stationId(station), platform);
+    for (const [stopId, { station, platform, parentId, isBorderPoint }] of stops) {
+      if (!isBorderPoint) insertStop.run(feedId, stopId, stationId(station), platform, parentId);
     }
-    for (const { tripId, number, types, calendar, calls } of trips) {
+    for (const { tripId, routeId, number, types, calendar, calls, passedStopIds } of trips) {
       const stored = calls.map((call): StoredCall => [stationId(call.station), call.arr, call.dep, call.platform]);
       insertTrip.run(number, types.join(), fingerprintOf(calls), JSON.stringify(calendar), JSON.stringify(stored));
       const stopIds = JSON.stringify(calls.map(call => call.stopId));
-      insertFeedTrip.run(feedId, tripId, stopIds, JSON.stringify(calls.map(call => call.sequence)));
+      const sequences = JSON.stringify(calls.map(call => call.sequence));
+      insertFeedTrip.run(feedId, tripId, routeId, stopIds, sequences, JSON.stringify(passedStopIds));
     }
   });
   writeStopPairs(db, feeds, stationId);

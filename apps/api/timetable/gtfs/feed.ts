@@ -7,6 +7,7 @@ import type { Calendar } from '../calendar.ts';
 export interface FeedStop {
   station: Station;
   platform: string | null;
+  parentId: string | null;
   isBorderPoint: boolean;
   /** False where the station is in no list, and its `eva` is an id of our own. */
   hasEva: boolean;
@@ -27,8 +28,11 @@ export interface TrainIdentity {
 
 export interface FeedTrip extends TrainIdentity {
   tripId: string;
+  routeId: string;
   calendar: Calendar;
   calls: FeedCall[];
+  /** The stop_ids of border points and other places where nobody gets on or off, which live data may still name. */
+  passedStopIds: string[];
 }
 
 /** The long-distance trains of one GTFS feed. */

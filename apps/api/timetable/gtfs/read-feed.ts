@@ -4,6 +4,7 @@ import type { Log } from '../../input/progress.ts';
 import { calendarSpan } from '../calendar.ts';
 import { type FeedFiles, findFeeds } from './feed-files.ts';
 import { type Feed, type FeedTrip, Tally } from './feed.ts';
+import { narrowTypes } from './narrow-types.ts';
 import { readCalendars } from './read-calendars.ts';
 import { checkTimeZone, readCredit } from './read-publisher.ts';
 import { readStops } from './read-stops.ts';
@@ -28,12 +29,16 @@ async function readFeed(files: FeedFiles, { keepUnnumbered = false }: ReadOption
   const stops = await readStops(files, await readStopTimes(files, listed, tally));
 
   const trips: FeedTrip[] = [];
-  for (const { tripId, types, number, serviceId, stopTimes } of listed.values()) {
+  for (const { serviceId, stopTimes, ...trip } of listed.values()) {
     const calendar = calendars.get(serviceId)!;
     const calls = calendarSpan(calendar) ? tripCalls(stopTimes, stops, tally) : 'no day of service';
-    if (typeof calls === 'string') tally.count(`trips left out: ${calls}`);
-    else trips.push({ tripId, types, number, calendar, calls });
-    listed.delete(tripId);
+    if (typeof calls === 'string') {
+      tally.count(`trips left out: ${calls}`);
+    } else {
+      trip.passedStopIds.push(...stopTimes.map(({ stopId }) => stopId).filter(id => stops.get(id)!.isBorderPoint));
+      trips.push({ ...trip, types: narrowTypes(trip, calls), calendar, calls });
+    }
+    listed.delete(trip.tripId);
   }
   return { ...feed, trips, stops };
 }

@@ -59,7 +59,8 @@ export async function readStops(files: FeedFiles, usedIds: Set<string>): Promise
   for (const stop of rows.values()) {
     const match = matchStation(stop, rows.get(stop.parentId), keyedByEva);
     if (match) {
-      stops.set(stop.id, { ...match, platform: stop.platform, isBorderPoint: BORDER_POINT.test(stop.name) });
+      const isBorderPoint = BORDER_POINT.test(stop.name);
+      stops.set(stop.id, { ...match, platform: stop.platform, parentId: stop.parentId || null, isBorderPoint });
     } else if (usedIds.has(stop.id)) {
       throw new InputError(file.label, `stop ${JSON.stringify(stop.id)} (${stop.name}) has no coordinates`);
     }

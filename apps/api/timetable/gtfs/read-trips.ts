@@ -14,23 +14,42 @@ export interface StopTime {
 /** A trip as the feed lists it, before its stops and days are known. */
 export interface ListedTrip extends TrainIdentity {
   tripId: string;
+  routeId: string;
   serviceId: string;
   stopTimes: StopTime[];
+  passedStopIds: string[];
 }
 
 /** The value of pickup_type and drop_off_type where nobody gets on or off. */
 const NOT_AVAILABLE = 1;
 
+async function readAgencyNames(files: FeedFiles): Promise<Map<string, string>> {
+  const file = files.optional('agency');
+  const names = new Map<string, string>();
+  if (file) {
+    await readCsv(file, { required: ['agency_timezone'], optional: ['agency_id', 'agency_name'] }, row => {
+      names.set(textIn(row, 'agency_id'), textIn(row, 'agency_name'));
+    });
+  }
+  return names;
+}
+
 async function readRailRoutes(files: FeedFiles): Promise<Map<string, RouteNames>> {
+  const agencies = await readAgencyNames(files);
+  const onlyAgency = agencies.size === 1 ? [...agencies.values()][0] : undefined;
   const routes = new Map<string, RouteNames>();
   await readCsv(
     files.required('routes'),
-    { required: ['route_id'], optional: ['route_short_name', 'route_long_name', 'route_type'] },
+    { required: ['route_id'], optional: ['route_short_name', 'route_long_name', 'route_type', 'agency_id'] },
     row => {
       const routeType = integerIn(row, 'route_type');
       if (!isRailRoute(routeType)) return;
       const names = { shortName: textIn(row, 'route_short_name'), longName: textIn(row, 'route_long_name') };
-      routes.set(textIn(row, 'route_id'), { ...names, routeType });
+      routes.set(textIn(row, 'route_id'), {
+        ...names,
+        routeType,
+        agencyName: agencies.get(row.get('agency_id')) ?? onlyAgency,
+      });
     }
   );
   return routes;
@@ -53,7 +72,14 @@ export async function readTrips(
       if (!train) return tally.count('trips left out: not a supported train type');
       if (train.number === null && !keepUnnumbered) return tally.count('trips left out: a line but no train number');
 
-      const trip = { ...train, tripId: textIn(row, 'trip_id'), serviceId: textIn(row, 'service_id'), stopTimes: [] };
+      const trip: ListedTrip = {
+        ...train,
+        tripId: textIn(row, 'trip_id'),
+        routeId: textIn(row, 'route_id'),
+        serviceId: textIn(row, 'service_id'),
+        stopTimes: [],
+        passedStopIds: [],
+      };
       const earlier = trips.get(trip.tripId);
       if (earlier && JSON.stringify(earlier) !== JSON.stringify(trip)) {
         throw row.error(`trip_id ${JSON.stringify(trip.tripId)} is used for two different trips`);
@@ -82,6 +108,7 @@ export async function readStopTimes(
       const trip = trips.get(row.get('trip_id'));
       if (!trip) return;
       if (integerIn(row, 'pickup_type') === NOT_AVAILABLE && integerIn(row, 'drop_off_type') === NOT_AVAILABLE) {
+        trip.passedStopIds.push(textIn(row, 'stop_id'));
         return tally.count('calls left out: nobody gets on or off');
       }
       const sequence = integerIn(row, 'stop_sequence');

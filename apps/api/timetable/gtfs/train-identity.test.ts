@@ -7,7 +7,7 @@ const cases: [what: string, short: string, long: string, type: number, trip: str
   ['a type in the short name as well', 'ICE', 'ICE 1672', 2, '', 'ICE 1672'],
   ['RJX', '', 'RJX 63', 2, '', 'RJ 63'],
   ['a padded number beside a line', 'ICE 11', '', 101, '000598', 'ICE 598'],
-  ['a class without a type', '26', '', 102, '002375', 'IC/EC/ECE/RJ/NJ/FLX 2375'],
+  ['a class without a type', '26', '', 102, '002375', 'IC/EC/ECE/RJ/NJ 2375'],
   ['type and number in the trip name', 'A', 'Wien - Graz', 2, 'RJ 658', 'RJ 658'],
   ['a short number', 'EC', '', 102, '000008', 'EC 8'],
   ['a line alone', 'ICE 42', '', 2, '', 'ICE null'],

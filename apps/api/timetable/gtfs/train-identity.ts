@@ -5,12 +5,13 @@ export interface RouteNames {
   shortName: string;
   longName: string;
   routeType: number | null;
+  agencyName?: string;
 }
 
 /** What a train may be when the feed gives only an extended route type, as DELFI often does. */
 const TYPES_BY_ROUTE_TYPE: Record<number, TrainType[]> = {
   101: ['ICE', 'ECE', 'RJ'],
-  102: ['IC', 'EC', 'ECE', 'RJ', 'NJ', 'FLX'],
+  102: ['IC', 'EC', 'ECE', 'RJ', 'NJ'],
   105: ['NJ'],
 };
 
@@ -27,6 +28,13 @@ function splitName(name: string): { prefix: string | null; number: string | null
   return { prefix: prefix ?? null, number };
 }
 
+/** Only FlixTrain runs FLX. The other operators named here run trains of their own brands, none of them supported. */
+function typesOfClass({ routeType, agencyName = '' }: RouteNames): TrainType[] {
+  if (/flix/i.test(agencyName)) return ['FLX'];
+  if (/westbahn|european sleeper|snälltåget|regiojet|eurostar|thalys/i.test(agencyName)) return [];
+  return TYPES_BY_ROUTE_TYPE[routeType ?? 0] ?? [];
+}
+
 /** Which supported train a trip is, by the conventions of DB, DELFI, ÖBB and gtfs.de; null for any other. */
 export function identifyTrain(route: RouteNames, tripShortName: string): TrainIdentity | null {
   if (!isRailRoute(route.routeType)) return null;
@@ -37,8 +45,8 @@ export function identifyTrain(route: RouteNames, tripShortName: string): TrainId
   // A long name of letters alone is more likely a place than a type.
   const longPrefix = long.number !== null || parseTrainType(route.longName) ? long.prefix : null;
   const prefix = trip.prefix ?? line.prefix ?? longPrefix;
-  const types = prefix ? [parseTrainType(prefix) ?? []].flat() : TYPES_BY_ROUTE_TYPE[route.routeType ?? 0];
-  if (!types?.length) return null;
+  const types = prefix ? [parseTrainType(prefix) ?? []].flat() : typesOfClass(route);
+  if (types.length === 0) return null;
 
   // A route's short name is its line, and the other names may only repeat it. FlixTrain's short numbers are all lines.
   const isLine = (number: string): boolean => number.length <= 2 && (number === line.number || types[0] === 'FLX');

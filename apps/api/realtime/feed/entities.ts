@@ -1,0 +1,101 @@
+import { SECOND } from '@tjt/core/time/instant';
+import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
+import { isRailRoute } from '../../timetable/gtfs/train-identity.ts';
+import type { Alert, AlertScope, EventUpdate, StopUpdate, TripUpdate, WantedIds } from './snapshot.ts';
+
+const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
+const StopRelationship = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
+
+/** The other kinds (added, duplicated, unscheduled) are trips that no timetable has, whatever id they carry. */
+const TRIP_STATUSES: Record<number, TripUpdate['status']> = {
+  [TripRelationship.SCHEDULED]: 'running',
+  [TripRelationship.CANCELED]: 'cancelled',
+  [TripRelationship.DELETED]: 'cancelled',
+  [TripRelationship.REPLACEMENT]: 'replaced',
+};
+const STOP_STATUSES: Record<number, StopUpdate['status']> = {
+  [StopRelationship.SKIPPED]: 'skipped',
+  [StopRelationship.NO_DATA]: 'noData',
+};
+const MAX_REMARK_LENGTH = 500;
+
+/** An absent field reads as its default, so a delay of 0 and no delay differ only in this. */
+function given<Message extends object, Key extends keyof Message>(
+  message: Message | null | undefined,
+  key: Key
+): NonNullable<Message[Key]> | null {
+  return message && Object.hasOwn(message, key) ? (message[key] ?? null) : null;
+}
+
+/** Feeds write 0 for "no time". */
+export function instantOf(posixTime: unknown): number | null {
+  return Number(posixTime) * SECOND || null;
+}
+
+function delayOf(message: { delay?: number | null } | null | undefined): number | null {
+  const seconds = given(message, 'delay');
+  return seconds === null ? null : seconds * SECOND;
+}
+
+function serviceDateOf(trip: Gtfs.ITripDescriptor | null | undefined): string | null {
+  return trip?.startDate?.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3') || null;
+}
+
+function toEvent(event: Gtfs.TripUpdate.IStopTimeEvent | null | undefined): EventUpdate {
+  return { time: instantOf(given(event, 'time')), delay: delayOf(event) };
+}
+
+function toStopUpdate(update: Gtfs.TripUpdate.IStopTimeUpdate): StopUpdate {
+  return {
+    sequence: given(update, 'stopSequence'),
+    stopId: update.stopId || null,
+    assignedStopId: update.stopTimeProperties?.assignedStopId || null,
+    status: STOP_STATUSES[update.scheduleRelationship ?? 0] ?? 'served',
+    arrival: toEvent(update.arrival),
+    departure: toEvent(update.departure),
+  };
+}
+
+/** Null unless it concerns one of our trains. */
+export function toTripUpdate(update: Gtfs.ITripUpdate, wanted: WantedIds): TripUpdate | null {
+  const { tripId, scheduleRelationship } = update.trip;
+  const status = TRIP_STATUSES[scheduleRelationship ?? 0];
+  if (!tripId || !status || !wanted.trips.has(tripId)) return null;
+  const stops = (update.stopTimeUpdate ?? []).map(toStopUpdate);
+  return { tripId, serviceDate: serviceDateOf(update.trip), status, delay: delayOf(update), stops };
+}
+
+function toScope(selector: Gtfs.IEntitySelector, wanted: WantedIds): AlertScope | [] {
+  const tripId = selector.trip?.tripId || null;
+  const routeId = selector.routeId || null;
+  const stopId = selector.stopId || null;
+  const isOurs =
+    (tripId ?? routeId ?? stopId) !== null &&
+    (tripId === null ? !selector.trip : wanted.trips.has(tripId)) &&
+    (routeId === null || wanted.routes.has(routeId)) &&
+    (stopId === null || wanted.stops.has(stopId)) &&
+    isRailRoute(given(selector, 'routeType'));
+  return isOurs ? { tripId, serviceDate: serviceDateOf(selector.trip), routeId, stopId } : [];
+}
+
+/** In the app's language if the feed has it. */
+function textOf(translated: Gtfs.ITranslatedString | null | undefined): string {
+  const texts = (translated?.translation ?? []).filter(({ text }) => text.trim());
+  const chosen = texts.find(({ language }) => language?.startsWith('en')) ?? texts.find(({ language }) => !language);
+  return (chosen ?? texts.at(0))?.text.replace(/\s+/g, ' ').trim() ?? '';
+}
+
+/** Null unless it has a text and concerns our trains. */
+export function toAlert(alert: Gtfs.IAlert, wanted: WantedIds): Alert | null {
+  const scopes = (alert.informedEntity ?? []).flatMap(selector => toScope(selector, wanted));
+  const text = scopes.length > 0 && (textOf(alert.headerText) || textOf(alert.descriptionText));
+  if (!text) return null;
+  return {
+    text: text.length > MAX_REMARK_LENGTH ? `${text.slice(0, MAX_REMARK_LENGTH - 1).toWellFormed()}…` : text,
+    scopes,
+    periods: (alert.activePeriod ?? []).map(({ start, end }) => ({
+      start: instantOf(start) ?? -Infinity,
+      end: instantOf(end) ?? Infinity,
+    })),
+  };
+}

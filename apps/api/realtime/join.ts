@@ -1,0 +1,75 @@
+import type { Run } from '@tjt/core/model/run';
+import { type DatedTrip, isSameCall, type Itinerary, type TripIndex } from './trip-index.ts';
+
+/** Between their first and last shared call, two timetables may disagree on a third of the calls. */
+const LEAST_AGREEMENT = 2 / 3;
+/** Worth less than any call, so the type only decides between trains with the same stops, such as NJ and its IC seats. */
+const TYPE_BONUS = 1e-6;
+
+/** A trip of the live source's timetable that is a run, or a section of it. */
+export interface Counterpart {
+  trip: DatedTrip;
+  /** For each of the run's stops, its position among the trip's calls, or -1. */
+  positions: number[];
+  likeness: number;
+}
+
+function itineraryOf({ trainType, trainNumber, stopovers }: Run): Itinerary {
+  const calls = stopovers.map(stop => ({
+    station: stop,
+    arr: Date.parse((stop.plannedArr ?? stop.plannedDep)!),
+    dep: Date.parse((stop.plannedDep ?? stop.plannedArr)!),
+  }));
+  return { types: [trainType], number: trainNumber, calls };
+}
+
+/** Null if the two cannot be one train. */
+function compare(ours: Itinerary, trip: DatedTrip): Counterpart | null {
+  const positions = ours.calls.map(call => trip.calls.findIndex(other => isSameCall(call, other)));
+  const shared = positions.filter(position => position >= 0).length;
+  if (shared < 2) return null;
+  const [first, last] = [positions.findIndex(at => at >= 0), positions.findLastIndex(at => at >= 0)];
+
+  // One may go on where the other ends, as feeds do at borders. If both go on, they are coupled trains that part.
+  const meet = first > 0 && positions[first] > 0;
+  const part = last < ours.calls.length - 1 && positions[last] < trip.calls.length - 1;
+  const stretch = Math.max(last - first, positions[last] - positions[first]) + 1;
+  if (meet || part || shared < stretch * LEAST_AGREEMENT) return null;
+
+  const bonus = ours.types.some(type => trip.types.includes(type)) ? TYPE_BONUS : 0;
+  return { trip, positions, likeness: shared / (ours.calls.length + trip.calls.length - shared) + bonus };
+}
+
+/** Whether no other numbered train is as like this trip as ours is. */
+function belongsTo(number: string, trip: DatedTrip, numbered: TripIndex): boolean {
+  const claims = numbered.meeting(trip).map(claimant => ({
+    number: claimant.number,
+    likeness: compare(claimant, trip)?.likeness ?? 0,
+  }));
+  const best = Math.max(...claims.map(claim => claim.likeness));
+  return claims.every(claim => claim.likeness < best || claim.number === number);
+}
+
+/** Sections of one train share at most the stop at which they meet. */
+function overlap(a: Counterpart, b: Counterpart): boolean {
+  return a.positions.filter((position, index) => position >= 0 && b.positions[index] >= 0).length > 1;
+}
+
+/**
+ * Finds a run in the live source's timetable by stations and planned times, the best match first. A trip with a number
+ * must have the run's. One without counts only if each of the two is the other's single best match.
+ */
+export function counterpartsOf(run: Run, source: TripIndex, numbered: TripIndex): Counterpart[] {
+  const ours = itineraryOf(run);
+  const candidates = source
+    .meeting(ours)
+    .filter(trip => trip.number === null || trip.number === run.trainNumber)
+    .flatMap(trip => compare(ours, trip) ?? [])
+    .sort((a, b) => b.likeness - a.likeness);
+
+  const hasRival = (candidate: Counterpart): boolean =>
+    candidates.some(other => other !== candidate && other.likeness >= candidate.likeness && overlap(candidate, other));
+  return candidates.filter(
+    each => each.trip.number !== null || (!hasRival(each) && belongsTo(run.trainNumber, each.trip, numbered))
+  );
+}

@@ -1,0 +1,101 @@
+import type { Station } from '@tjt/core/stations/catalog';
+import { HOUR } from '@tjt/core/time/instant';
+import { isServiceDate } from '@tjt/core/timetable/schedule';
+import { stationWithId } from '../timetable/match-station.ts';
+import type { StopUpdate, TripUpdate } from './feed/snapshot.ts';
+import { type DatedTrip, isSameStation, serviceDatesAround, tripKey, type TripIndex } from './trip-index.ts';
+
+/** An update without start_date is not about a run that is further off than this. */
+const FARTHEST_UNDATED = 12 * HOUR;
+
+/**
+ * A stop update and what it is about: the call at `index`, or something after that call. That may be a point that the
+ * train only passes, the second half of a call that the timetable lists twice, an extra stop, or a stop that we do not know.
+ */
+export type PlacedUpdate = { update: StopUpdate; index: number } & (
+  { kind: 'call' | 'passing' | 'secondHalf' | 'unknown' } | { kind: 'extra'; station: Station }
+);
+
+export interface PlacedTrip {
+  trip: DatedTrip;
+  update: TripUpdate;
+  stops: PlacedUpdate[];
+}
+
+function timeOf({ arrival, departure }: StopUpdate): number | null {
+  return arrival.time ?? departure.time;
+}
+
+/** Of several calls at one station, the next one, unless the update's time says otherwise. */
+function callAt(station: Station, update: StopUpdate, { calls }: DatedTrip, after: number): number {
+  const all = [...calls.keys()].filter(index => isSameStation(calls[index].station, station));
+  const ahead = all.filter(index => index > after);
+  const time = timeOf(update);
+  if (ahead.length === 0) return all.at(-1) ?? -1;
+  if (time === null) return ahead[0];
+  const planned = time - (update.arrival.delay ?? update.departure.delay ?? 0);
+  return ahead.sort((a, b) => Math.abs(calls[a].arr - planned) - Math.abs(calls[b].arr - planned))[0];
+}
+
+function placeStop(update: StopUpdate, dated: DatedTrip, after: number): PlacedUpdate {
+  const { sequence, stopId, assignedStopId } = update;
+  const { calls, passedStopIds } = dated.trip;
+  const before = sequence === null ? after : calls.findLastIndex(call => call.sequence <= sequence);
+  const station = stopId === null ? null : (dated.feed.stops.get(stopId)?.station ?? stationWithId(stopId));
+  const isAtStation = before >= 0 && !!station && isSameStation(station, calls[before].station);
+
+  // Where sequence and stop_id disagree the stop counts, since an extra stop makes some feeds renumber the rest.
+  if (calls[before]?.sequence === sequence && (isAtStation || stopId === null || stopId === assignedStopId)) {
+    return { kind: 'call', update, index: before };
+  }
+  if (stopId === null || passedStopIds.includes(stopId)) return { kind: 'passing', update, index: before };
+  if (!station) return { kind: 'unknown', update, index: after };
+
+  const index = callAt(station, update, dated, after);
+  if (index < 0) return { kind: 'extra', update, index: after, station };
+  return { kind: index === after ? 'secondHalf' : 'call', update, index };
+}
+
+function placeStops(update: TripUpdate, trip: DatedTrip): PlacedTrip {
+  let after = -1;
+  const stops = update.stops.map(stop => {
+    const placed = placeStop(stop, trip, after);
+    after = placed.index;
+    return placed;
+  });
+  return { trip, update, stops };
+}
+
+/** Ids are arbitrary, so a feed that belongs to another timetable names our trips by chance, but with other stops. */
+function fits({ trip, stops }: PlacedTrip): boolean {
+  const agreeing = stops.filter(({ kind }) => kind !== 'extra' && kind !== 'unknown').length;
+  const foreign = stops.filter(
+    ({ kind, update }) =>
+      kind === 'unknown' || (kind === 'extra' && trip.trip.calls.some(call => call.sequence === update.sequence))
+  ).length;
+  return foreign === 0 || agreeing > foreign;
+}
+
+/** How far the update's own times, or else the feed's, lie from the run. */
+function distanceInTime({ trip: { calls }, stops }: PlacedTrip, madeAt: number): number {
+  const timed = stops.find(({ kind, update }) => kind === 'call' && timeOf(update) !== null);
+  if (timed) return Math.abs(timeOf(timed.update)! - calls[timed.index].arr);
+  return Math.max(0, calls[0].dep - madeAt, madeAt - calls[calls.length - 1].arr);
+}
+
+function nearestInTime(candidates: PlacedTrip[], madeAt: number): PlacedTrip[] {
+  const least = Math.min(FARTHEST_UNDATED, ...candidates.map(each => distanceInTime(each, madeAt)));
+  return candidates.filter(each => distanceInTime(each, madeAt) === least);
+}
+
+/** Finds the one trip and day that an update is about. A misfit names one of our trips, but not its stops. */
+export function placeUpdate(update: TripUpdate, source: TripIndex, madeAt: number): PlacedTrip | 'misfit' | null {
+  const { tripId, serviceDate } = update;
+  const dates = serviceDate === null ? serviceDatesAround(madeAt, madeAt) : [serviceDate].filter(isServiceDate);
+  const named = dates.flatMap(date => source.named(tripId, date)).map(trip => placeStops(update, trip));
+  const fitting = named.filter(fits);
+  if (fitting.length === 0) return named.length > 0 ? 'misfit' : null;
+
+  const [found, ...others] = serviceDate === null ? nearestInTime(fitting, madeAt) : fitting;
+  return found && others.every(other => tripKey(other.trip) === tripKey(found.trip)) ? found : null;
+}

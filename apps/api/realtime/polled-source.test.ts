@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { truncateSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { test, type TestContext } from 'node:test';
+import { toIso } from '@tjt/core/time/instant';
+import { runImport, runTjt, scratchDir, type ServerOptions, startServer } from '../testing/cli.ts';
+import { type Files, serveOnLoopback, table, writeFolder, writeScratchFile } from '../testing/feeds.ts';
+import { liveFeed, serveLiveFeed, tripUpdate } from '../testing/live-feed.ts';
+import { at, DATE, PLATFORM_FEED } from './testing/live-bed.ts';
+
+const late = (delayMin: number, madeAt = '10:05', tripId = 't') =>
+  liveFeed(at(madeAt), tripUpdate(tripId, [{ stopId: 'F', delayMin }], { date: DATE }));
+
+function withTripId(tripId: string): Files {
+  return {
+    ...PLATFORM_FEED,
+    'trips.txt': table('route_id,service_id,trip_id', `r,daily,${tripId}`),
+    'stop_times.txt': PLATFORM_FEED['stop_times.txt']!.replace(/^t,/gm, `${tripId},`),
+  };
+}
+
+async function serve(t: TestContext, options: ServerOptions) {
+  const dataDir = scratchDir();
+  await runImport('timetable', [writeFolder(PLATFORM_FEED)], dataDir);
+  const server = await startServer({ dataDir, now: toIso(at('10:10')), ...options });
+  t.after(server.stop);
+  const get = (address: string) => fetch(server.url + address);
+  const [{ id }] = (await (await get(`/v1/runs?type=ICE&number=71&date=${DATE}`)).json()).runs;
+  const delayAndAge = async () => {
+    const { stopovers, fetchedAt } = await (await get(`/v1/runs/${id}/live`)).json();
+    return [stopovers[3].delayMin, Date.parse(fetchedAt)];
+  };
+  return { ...server, dataDir, get, id, delayAndAge };
+}
+
+test('a failed, empty, damaged or older poll keeps the last reading with its age', async t => {
+  const source = await serveLiveFeed(t, late(12));
+  const server = await serve(t, { args: [...source.args, '--realtime-credit', 'Test Live, CC0'] });
+  const faults = [
+    500,
+    liveFeed(at('10:09')),
+    Buffer.from('<html>Busy</html>'),
+    late(1, '10:09').slice(0, -3),
+    late(1, '10:00'),
+  ];
+  for (const fault of faults) {
+    await source.publish(fault);
+    assert.deepEqual(await server.delayAndAge(), [12, at('10:05')]);
+  }
+  assert.match(server.output(), /answered 500[^]*is empty[^]*not a GTFS-Realtime feed[^]*older/);
+
+  await source.publish(late(20, '10:09'));
+  assert.deepEqual(await server.delayAndAge(), [20, at('10:09')]);
+  assert.deepEqual((await (await server.get('/health')).json()).notices[1], {
+    subject: 'Live data',
+    credit: 'Test Live, CC0',
+  });
+  assert.equal(await server.stop(), 0);
+});
+
+test('a source that has never answered leaves look-up and shape working, and gives no reading', async t => {
+  const file = writeScratchFile('huge.pb', '');
+  truncateSync(file, 251e6);
+  const { get, id, output } = await serve(t, { args: ['--realtime', file] });
+  assert.equal((await get(`/v1/runs/${id}/shape`)).status, 200);
+  assert.equal((await get(`/v1/runs/${id}/live`)).status, 503);
+  assert.match(output(), /larger than 250 MB/);
+});
+
+test('one poll serves all; its keys go to their own origin only, and into no log or reply', async t => {
+  const elsewhere = await serveLiveFeed(t, late(12));
+  const seen: unknown[] = [];
+  const origin = await serveOnLoopback(t, (request, response) => {
+    seen.push([request.headers['x-key'], request.headers.authorization]);
+    response.writeHead(302, { location: seen.length === 1 ? '/moved' : elsewhere.url }).end();
+  });
+  const server = await serve(t, {
+    args: ['--realtime', `${origin.replace('//', '//me:secret@')}/live.pb?key=secret`],
+    env: { TJT_REALTIME_HEADER: 'X-Key: secret' },
+  });
+  for (let user = 0; user < 5; user++) assert.equal((await server.delayAndAge())[0], 12);
+
+  assert.deepEqual(seen, Array(2).fill(['secret', `Basic ${btoa('me:secret')}`]));
+  assert.deepEqual(
+    elsewhere.requests.map(({ headers }) => headers['x-key'] ?? headers.authorization),
+    [undefined]
+  );
+  assert.doesNotMatch(server.output() + (await (await server.get('/health')).text()), /secret/);
+});
+
+test('a mistyped header or address is refused without being quoted', async t => {
+  const { url } = await serveLiveFeed(t, 404);
+  const start = (source: string, header: string) =>
+    runTjt(['serve', '--data', scratchDir(), '--port', '0', '--realtime', source], { TJT_REALTIME_HEADER: header });
+  for (const { code, output } of await Promise.all([start(url, 'secret'), start('https://[?key=secret', '')])) {
+    assert.equal(code, 1);
+    assert.match(output, /^error: (TJT_REALTIME_HEADER|--realtime): /);
+    assert.doesNotMatch(output, /secret/);
+  }
+});
+
+test('demo data gets no live data', async t => {
+  const source = await serveLiveFeed(t, late(12));
+  const server = await startServer({ args: source.args });
+  t.after(server.stop);
+  assert.match(server.output(), /never mixed with demo data/);
+  assert.equal(source.requests.length, 0);
+});
+
+test("after a new import with other ids, a saved run's id and its live data go on", async t => {
+  const source = await serveLiveFeed(t, late(12));
+  const server = await serve(t, { args: source.args });
+  await runImport('timetable', [writeFolder(withTripId('new'))], server.dataDir);
+  while (!server.output().includes('has changed')) await source.publish(late(12));
+  assert.equal((await server.delayAndAge())[0], 12);
+  await source.publish(late(15, '10:06', 'new'));
+  assert.equal((await server.delayAndAge())[0], 15);
+});
+
+test("a source's own timetable is read again when its ids change", async t => {
+  const unnumbered = (tripId: string) => ({
+    ...withTripId(tripId),
+    'routes.txt': table('route_id,route_short_name', 'r,ICE 20'),
+  });
+  const folder = writeFolder(unnumbered('old'));
+  const source = await serveLiveFeed(t, late(12, '10:05', 'old'));
+  const server = await serve(t, { args: [...source.args, '--realtime-timetable', folder] });
+  assert.equal((await server.delayAndAge())[0], 12);
+
+  for (const [name, text] of Object.entries(unnumbered('new'))) writeFileSync(path.join(folder, name), text!);
+  for (let round = 0; round < 4; round++) await source.publish(late(15, '10:06', 'new'));
+  assert.equal((await server.delayAndAge())[0], 15);
+});
