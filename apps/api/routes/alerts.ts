@@ -66,7 +66,11 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
     clock,
     signal: closing.signal,
     onEvents: device => room.wake(device),
-    onError: error => log(`The alert check failed: ${origin(error as FastifyError)}`),
+    onError(error) {
+      // A live source reports its own outages.
+      const fault = error as FastifyError;
+      if (fault.statusCode !== 503) log(`The alert check failed: ${origin(fault)}`);
+    },
   });
   app.addHook('preClose', async () => room.wakeAll());
   app.addHook('onClose', async () => {

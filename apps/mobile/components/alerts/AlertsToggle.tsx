@@ -1,6 +1,6 @@
 import type { Journey } from '@tjt/core/model/journey';
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { colors, space, TOUCH_TARGET } from '../../constants/theme';
 import { useAlertSwitch } from '../../hooks/useAlertSwitch';
 import { AppText } from '../ui/AppText';
@@ -10,26 +10,27 @@ import { Hint } from '../ui/Hint';
 
 const LABEL = 'Notifications';
 const DENIED = 'Notifications are blocked for this app. Allow them in the system settings, then switch this on again.';
+const WEB_LOOK = { activeThumbColor: colors.text };
 
 export function AlertsToggle({ journey }: { journey: Journey }): ReactElement {
   const { isOn, isDenied, isWaiting, error, set, openSettings } = useAlertSwitch(journey.trip);
   return (
     <View style={styles.section}>
       <View style={styles.row}>
-        <View style={styles.texts}>
+        <Pressable accessible={false} tabIndex={-1} onPress={() => set(!isOn)} style={styles.texts}>
           <AppText bold>{LABEL}</AppText>
           <Hint>
             Delays from 5 minutes, platform changes and cancellations. Sends this trip to the server, without its note.
           </Hint>
-        </View>
+        </Pressable>
         <Switch
           aria-label={LABEL}
           value={isOn}
           onValueChange={set}
-          hitSlop={space.md}
           trackColor={{ false: colors.strongHairline, true: colors.green }}
           thumbColor={colors.text}
           ios_backgroundColor={colors.strongHairline}
+          {...WEB_LOOK}
         />
       </View>
       {isWaiting && (
