@@ -5,7 +5,7 @@ import { toIso } from '../time/instant.ts';
 import { toTypedDate } from '../time/parse.ts';
 import { failure, type ImportFailure } from './failure.ts';
 import { MAX_NAME_LENGTH, MAX_TRAINS } from './limits.ts';
-import { isWalk, trainOf } from './product.ts';
+import { isLongDistance, isWalk, trainOf } from './product.ts';
 
 /** One end of a leg as it is printed. What could not be read is empty or null. */
 export interface PrintedStop {
@@ -47,7 +47,7 @@ export function itineraryOf(printed: readonly PrintedLeg[]): ImportResult {
   const leftOut: OtherLeg[] = [];
   for (const leg of withoutRepeats(printed)) {
     const { product, from, to } = leg;
-    if (trainOf(product)) {
+    if (isLongDistance(product)) {
       const plan = printedPlan(leg);
       if (!plan) return failure(from.date ? 'incomplete' : 'no-date', foundIn(leg));
       if (plans.push(plan) > MAX_TRAINS) return failure('too-many-trains');

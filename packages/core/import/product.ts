@@ -14,6 +14,11 @@ export function trainOf(product: string): Train | null {
   return null;
 }
 
+/** True also where the number is missing. */
+export function isLongDistance(product: string): boolean {
+  return trainOf(product) !== null || parseTrainType(product.split(' ', 1)[0]) !== null;
+}
+
 export function isWalk(product: string): boolean {
   return /^(fu(ß|ss)weg|übergang|transfer|walk)/i.test(product);
 }

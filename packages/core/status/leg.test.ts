@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { at, DATE, journeyOf, NIGHT_TRAIN, plannedStops, runOf } from '../testing/journeys.ts';
 import { addDays } from '../time/berlin.ts';
 import { toIso } from '../time/instant.ts';
-import { findLeg, matchRuns } from './leg.ts';
+import { findLeg, matchOrigin, matchRuns } from './leg.ts';
 
 const untimed = { plannedDeparture: null, plannedArrival: null };
 
@@ -61,4 +61,37 @@ test('portions that run coupled over the leg are one ride', () => {
 test('a departure retimed over midnight is still found', () => {
   const plan = { ...journeyOf({ from: 2, to: 4 }).trip, plannedDeparture: toIso(at('23:55')) };
   assert.deepEqual(findLeg(plannedStops(NIGHT_TRAIN), plan), { from: 2, to: 4 });
+});
+
+const printedAs = (originName: string) => ({ ...journeyOf().trip, originEva: null, originName });
+const runVia = (name: string) => runOf(plannedStops().map(stop => (stop.seq === 1 ? { ...stop, name } : stop)));
+
+test('a shortened name is found at its printed time, and is left to the traveller at any other', () => {
+  for (const [printed, listed] of [
+    ['Freiburg(Brsg)Hbf', 'Freiburg(Breisgau) Hbf'],
+    ['Freiburg Hbf', 'Freiburg im Breisgau Hauptbahnhof'],
+    ['Frankfurt(M)Flugh.', 'Frankfurt am Main Flughafen Fernbahnhof'],
+    ['Kassel-Wilh.', 'Kassel-Wilhelmshöhe'],
+  ]) {
+    const [runs, plan] = [[runVia(listed)], printedAs(printed)];
+    assert.equal(matchRuns(runs, plan)[0]?.from, 1, printed);
+    assert.deepEqual(matchRuns(runs, { ...plan, plannedDeparture: toIso(at('12:55')) }), []);
+    assert.deepEqual(matchRuns(runs, { ...plan, ...untimed }), []);
+  }
+  const airport = [runVia('Frankfurt(M) Flughafen Fernbf')];
+  assert.equal(matchRuns(airport, { ...printedAs('F-Flughafen Fernbf.'), ...untimed })[0]?.from, 1);
+});
+
+test('the right time does not turn one station into another', () => {
+  for (const [printed, listed] of [
+    ['Berlin Hauptbahnhof', 'Berlin Ostbahnhof'],
+    ['Hamburg Hbf', 'Hamburg-Harburg'],
+    ['Frankfurt(Main)Hbf', 'Frankfurt(M) Flughafen Fernbf'],
+    ['Frankfurt(Main)Hbf', 'Frankfurt(Oder)'],
+  ]) {
+    assert.equal(
+      matchOrigin([runVia(listed)], { ...printedAs(printed), plannedDeparture: toIso(at('12:44')) })?.from === 1,
+      false
+    );
+  }
 });

@@ -1,4 +1,5 @@
 import type { PdfJs } from '@tjt/core/import/ticket/pdfjs';
+import { pdfJsModules } from './pdfjs-modules';
 
 let loading: Promise<PdfJs> | undefined;
 
@@ -13,10 +14,7 @@ export function loadPdfJs(): Promise<PdfJs> {
 async function load(): Promise<PdfJs> {
   const { parse, stringify } = JSON;
   try {
-    const [pdfjs, worker] = await Promise.all([
-      import('pdfjs-dist/legacy/build/pdf.mjs'),
-      import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
-    ]);
+    const [pdfjs, worker] = await pdfJsModules();
     // A phone has no web workers. Finding this, pdf.js runs its worker's code on the app's own thread.
     Object.assign(globalThis, { pdfjsWorker: worker });
     acceptNullCloneOptions();

@@ -15,6 +15,9 @@ export interface Line extends TextPiece {
 const LEVEL_TOLERANCE = 0.45;
 const NARROWEST_SPACE = 0.12;
 
+const NARROW_LETTERS = ' .,:()/-fijlrtI';
+const WIDE_LETTERS = 'mwMW';
+
 export const rightOf = ({ x, width }: TextPiece): number => x + width;
 
 /** Whether a piece stands on a lower line than another. The cells of one row are not exactly level. */
@@ -50,14 +53,20 @@ function lineOf(row: TextPiece[]): Line {
   return { text, x, y, size, width: rightOf(pieces[pieces.length - 1]) - x, pieces };
 }
 
-/** The words of a piece. pdf.js joins cells that nearly touch, so their places are estimated by counting letters. */
+/** Roughly, in any proportional font, compared with an "n". */
+function widthOfLetters(text: string): number {
+  let width = 0;
+  for (const letter of text) width += NARROW_LETTERS.includes(letter) ? 0.5 : WIDE_LETTERS.includes(letter) ? 1.4 : 1;
+  return width;
+}
+
+/** The words of a piece. pdf.js joins cells that nearly touch, so their places are estimated from their letters. */
 export function wordsOf(piece: TextPiece): TextPiece[] {
-  const letterWidth = piece.width / piece.text.length;
-  return [...piece.text.matchAll(/\S+/g)].map(({ 0: text, index }) => ({
-    text,
-    x: piece.x + index * letterWidth,
-    y: piece.y,
-    width: text.length * letterWidth,
-    size: piece.size,
-  }));
+  const scale = piece.width / widthOfLetters(piece.text);
+  let x = piece.x;
+  return piece.text.split(' ').map(text => {
+    const word = { text, x, y: piece.y, width: widthOfLetters(text) * scale, size: piece.size };
+    x = rightOf(word) + widthOfLetters(' ') * scale;
+    return word;
+  });
 }

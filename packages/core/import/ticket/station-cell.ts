@@ -34,7 +34,8 @@ function nameOf(lines: readonly Line[]): string {
     .map(line => line.text)
     .join('\n')
     .replace(/(\S[-/])\n/g, '$1')
-    .replace(/\n/g, ' ');
+    .replace(/\n/g, ' ')
+    .replace(/ \)/g, ')');
 }
 
 /** The line on which the destination begins. */

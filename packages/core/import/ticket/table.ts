@@ -87,11 +87,12 @@ function isRow({ text, pieces }: Line, columns: Columns): boolean {
 }
 
 function addRow(table: Table, line: Line, columns: Columns): void {
-  for (const word of line.pieces.flatMap(wordsOf)) {
+  // A piece is never cut at the reservation's edge, where an estimate could take a train's number away.
+  for (const word of line.pieces.filter(piece => piece.x < columns.reservation).flatMap(wordsOf)) {
     const middle = word.x + word.width / 2;
     if (middle < columns.when) table.stations.push(word);
     else if (middle < columns.product) table.whens.push(word);
-    else if (middle < columns.reservation) table.products.push(word);
+    else table.products.push(word);
   }
 }
 

@@ -1,0 +1,173 @@
+import { casePath, caseText } from '@tjt/core/import/testing/cases';
+import assert from 'node:assert/strict';
+import { test, type TestContext } from 'node:test';
+import type { Locator, Page } from 'playwright-core';
+import { openApp, reopen } from './testing/preview.ts';
+import { button, eventually, field, openTab, sheetClosed, stopChoice, visibleText } from './testing/steps.ts';
+
+/** The passenger, the booking and seat references, the link's id, and any PDF. */
+const PRIVATE = /Testfeld|000000000002|800000000456|TEST0002|6513270e|%PDF-1/;
+
+const connection = (from: string, to: string) =>
+  `Mi. 10.03.2027\nICE 105\nNach Basel SBB\nAb ${from}, Gleis 5\nAn ${to}, Gleis 3`;
+
+async function openWatchedApp(t: TestContext) {
+  const app = await openApp(t, { phone: { permissions: ['clipboard-read', 'clipboard-write'] } });
+  const logs: string[] = [];
+  app.context.on('console', message => logs.push(message.text()));
+
+  const assertNothingPrivateIsLeft = async (kept: string) => {
+    const stored = await everythingStored(app.page);
+    const storage = await app.context.storageState({ indexedDB: true });
+    assert.ok(stored.includes(kept), 'the search reaches the database');
+    assert.equal(PRIVATE.exec(stored + JSON.stringify([storage, logs, app.requests]))?.[0], undefined);
+  };
+  return { ...app, assertNothingPrivateIsLeft };
+}
+
+/** The origin's private files, its caches and its session storage, as text. */
+function everythingStored(page: Page) {
+  return page.evaluate(async () => {
+    const texts = [JSON.stringify(sessionStorage)];
+    const readFolder = async (folder: FileSystemDirectoryHandle) => {
+      for await (const entry of folder.values()) {
+        if (entry.kind === 'directory') await readFolder(entry);
+        else texts.push(entry.name, await (await entry.getFile()).text());
+      }
+    };
+    await readFolder(await navigator.storage.getDirectory());
+    for (const name of await caches.keys()) {
+      const cache = await caches.open(name);
+      for (const request of await cache.keys()) texts.push(request.url, await (await cache.match(request))!.text());
+    }
+    return texts.join('\n');
+  });
+}
+
+async function choose(page: Page, way: string) {
+  await button(page, 'Add trip').filter({ visible: true }).click();
+  await button(page, way).click();
+}
+
+async function importPdf(page: Page, name: string) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), choose(page, 'Import PDF')]);
+  assert.equal(await chooser.element().getAttribute('accept'), 'application/pdf');
+  await chooser.setFiles(casePath(name));
+}
+
+async function paste(page: Page, text: string) {
+  await choose(page, 'Paste connection');
+  await field(page, 'Connection').fill(text);
+  await button(page, 'Continue').click();
+}
+
+async function save(page: Page, label = 'Save') {
+  await button(page, label).click();
+  await sheetClosed(page);
+}
+
+async function fieldsOf(page: Page, train: string) {
+  const leg: Locator = page.getByRole('group', { name: train });
+  await leg.waitFor();
+  return leg.getByRole('textbox').evaluateAll(inputs => inputs.map(input => input.value).join('|'));
+}
+
+async function assertTripCount(page: Page, count: number) {
+  await openTab(page, 'Trips');
+  await eventually(async () => assert.equal(await page.getByTestId('trip-row').count(), count));
+}
+
+test('acceptance check 2: a ticket PDF is reviewed and saved, and nothing else of it remains', async t => {
+  const { page, assertNothingPrivateIsLeft } = await openWatchedApp(t);
+  assert.equal(await page.evaluate(() => 'pdfjsLib' in globalThis), false, 'pdf.js waits for its first use');
+  await importPdf(page, 'ticket-new-mixed.pdf');
+  assert.equal(await fieldsOf(page, 'ICE 722'), 'ICE|722|18.02.2027|08:47|München Hbf|Frankfurt(Main)Hbf');
+  assert.equal(await fieldsOf(page, 'IC 2374'), 'IC|2374|18.02.2027|12:49|Frankfurt(Main)Hbf|Marburg(Lahn)');
+  await visibleText(page, 'BRB RB58 (79512) · Bad Aibling to München Hbf Gl.5-10');
+  await save(page, 'Save 2 trips');
+  await visibleText(page.getByTestId('next-trip'), '12:04');
+
+  await importPdf(page, 'ticket-new-mixed.pdf');
+  await save(page, 'Save 2 trips');
+  await visibleText(page, 'Already in your trips');
+  await assertTripCount(page, 2);
+  await assertNothingPrivateIsLeft('Marburg(Lahn)');
+});
+
+test('acceptance check 3: a pasted connection fills the fields, which can be edited', async t => {
+  const { page, assertNothingPrivateIsLeft } = await openWatchedApp(t);
+  const copied = `Mara Testfeld: ${caseText('paste-app-de-direct.txt')}`;
+  await page.evaluate(text => navigator.clipboard.writeText(text), copied);
+  await choose(page, 'Paste connection');
+  await button(page, 'Paste from clipboard').click();
+  await eventually(async () => assert.equal(await field(page, 'Connection').inputValue(), copied));
+  await button(page, 'Continue').click();
+  assert.equal(await fieldsOf(page, 'ICE 598'), 'ICE|598|15.01.2027|08:28|München Hbf|Mannheim Hbf');
+
+  await field(page, 'Train type').fill('RE');
+  await button(page, 'Save').click();
+  await visibleText(page, 'Only long-distance trains are supported');
+  await field(page, 'Train type').fill('ICE');
+  await field(page, 'Date').fill('15.04.2027');
+  await save(page);
+  await visibleText(page.getByTestId('next-trip'), 'ICE 598 · Thu 15 Apr');
+  await assertNothingPrivateIsLeft('Mannheim Hbf');
+});
+
+test('a ticket is read offline, and a leg can be left out', async t => {
+  const { page, context } = await openApp(t);
+  await reopen(page, () => context.setOffline(true));
+  await importPdf(page, 'ticket-new-return.pdf');
+  await page.getByRole('checkbox', { name: /ICE 941/ }).click();
+  await save(page);
+  await visibleText(page.getByTestId('next-trip'), 'Berlin to Hannover');
+  await assertTripCount(page, 1);
+});
+
+test('a trip saved offline with shortened names finds its run later', async t => {
+  const { page, context } = await openApp(t);
+  await context.setOffline(true);
+  await paste(page, connection('15:33 F-Flughafen Fernbf.', '17:40 Freiburg(Brsg)Hbf'));
+  await visibleText(page, 'the route follows once you are online');
+  await save(page);
+  await context.setOffline(false);
+  await visibleText(page.getByTestId('next-trip'), '+12');
+});
+
+test('a station that is not on the run is asked for', async t => {
+  const { page } = await openApp(t);
+  await paste(page, connection('14:44 Köln Messe/Deutz', '16:10 Mannheim Hbf'));
+  await visibleText(page, 'It is not certain which stops');
+  await button(page, 'Save').click();
+  await visibleText(page, 'Choose your stops on ICE 105');
+  await stopChoice(page, 'Köln Hbf').click();
+  await stopChoice(page, 'Mannheim').click();
+  await save(page);
+  await visibleText(page.getByTestId('next-trip'), 'Köln to Mannheim');
+});
+
+test('a failure names its cause, and leads to the manual form with what was found', async t => {
+  const { page } = await openApp(t);
+  for (const [name, message] of [
+    ['ticket-image-only.pdf', 'a scan or a picture with no text'],
+    ['ticket-new-regional-only.pdf', 'Only long-distance trains are supported'],
+  ]) {
+    await importPdf(page, name);
+    await visibleText(page, message);
+    await button(page, 'Close').click();
+    await sheetClosed(page);
+  }
+
+  await paste(
+    page,
+    caseText('paste-web-de-with-change.txt')
+      .replace('IC 2037', 'ICE 105')
+      .replace(/Oldenburg\S+Hbf/, 'Köln Hbf')
+  );
+  await visibleText(page, 'Could not read this ticket');
+  await visibleText(page, 'omits the changes');
+  await button(page, 'Enter manually').click();
+  assert.equal(await field(page, 'Date').inputValue(), '11.03.2027');
+  await page.getByRole('radio', { name: 'Origin: Köln Hbf' }).waitFor();
+  await page.getByTestId('punctuality').waitFor();
+});
