@@ -1,8 +1,18 @@
 import { DELAYED_TRAIN, NO_LIVE_DATA_TRAIN } from '@tjt/core/demo/fixtures';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openApp, reopen } from './testing/preview.ts';
+import type { Page } from 'playwright-core';
+import { runImport, scratchDir, startServer } from '../apps/api/testing/cli.ts';
+import { SMALL_FEED, writeFolder } from '../apps/api/testing/feeds.ts';
+import { AFTERNOON, openApp, reopen } from './testing/preview.ts';
 import { addTrip, button, dotPosition, eventually, field, lookUp, visibleText } from './testing/steps.ts';
+
+/** One minute may not be enough: its round can join a refresh that began before the change. */
+const passMinutesUntil = (page: Page, text: string) =>
+  eventually(async () => {
+    await page.clock.fastForward('01:00');
+    await page.getByText(text).waitFor({ timeout: 3000 });
+  });
 
 test('one tap on a fresh install shows a moving demo train', async t => {
   const { page } = await openApp(t);
@@ -43,6 +53,39 @@ test('a trip saved offline gets its run and route by itself', async t => {
   await context.setOffline(false);
   await visibleText(page.getByTestId('next-trip'), '+12');
   await page.getByTestId('train-dot').waitFor();
+});
+
+test('a trip saved before its timetable exists gets its run, and follows it through a new import', async t => {
+  const dataDir = scratchDir();
+  const { page } = await openApp(t, { dataDir, now: '2030-03-14T10:10:00+01:00' });
+  await lookUp(page, { trainType: 'ICE', trainNumber: '71' });
+  await field(page, 'Origin').fill('Frankfurt(Main)Hbf');
+  await field(page, 'Destination').fill('Karlsruhe Hbf');
+  await button(page, 'Save').click();
+  await visibleText(page, 'This run is not in the timetable');
+
+  const importWithMannheimAt = async (time: string) => {
+    const calls = SMALL_FEED['stop_times.txt']!.replace('10:38', time);
+    await runImport('timetable', [writeFolder({ ...SMALL_FEED, 'stop_times.txt': calls })], dataDir);
+    await passMinutesUntil(page, `Next stop Mannheim, ${time}`);
+  };
+  await importWithMannheimAt('10:38');
+  await importWithMannheimAt('10:40');
+  await page.getByTestId('train-dot').waitFor();
+});
+
+test('when the server goes away the route stays, and the banner ends when it is back', async t => {
+  const { page, server } = await openApp(t);
+  await addTrip(page, DELAYED_TRAIN);
+  await page.getByTestId('train-dot').waitFor();
+  await server.stop();
+  await passMinutesUntil(page, 'Offline — last updated 15:00');
+  await page.getByTestId('route-leg').waitFor({ state: 'attached' });
+
+  const revived = await startServer({ now: AFTERNOON, port: Number(new URL(server.url).port) });
+  t.after(revived.stop);
+  await page.clock.fastForward('01:00');
+  await page.getByText('Offline').waitFor({ state: 'detached' });
 });
 
 test('without live data the dot follows the timetable in grey, and the sheet says so', async t => {
