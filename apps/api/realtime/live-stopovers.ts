@@ -34,7 +34,8 @@ function overlay(stops: Stopover[], { trip, positions, report }: ReportedCounter
   stops.forEach((stop, index) => {
     const position = positions[index];
     if (position < 0) return;
-    stop.plannedPlatform ??= stop.platform = trip.trip.calls[position].platform;
+    const { platform } = trip.trip.calls[position];
+    if (platform !== null && stop.plannedPlatform === null) stop.plannedPlatform = stop.platform = platform;
     stop.remarks = [...new Set([...stop.remarks, ...remarks[position]])].slice(0, MAX_REMARKS_PER_STOP);
 
     const live = report?.calls[position];

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test, type TestContext } from 'node:test';
+import { matchRuns, planOf } from '@tjt/core/status/leg';
 import { toIso } from '@tjt/core/time/instant';
 import { runImport, runTjt, scratchDir, type ServerOptions, startServer } from '../testing/cli.ts';
 import { type Files, serveOnLoopback, table, writeFolder, writeScratchFile } from '../testing/feeds.ts';
@@ -115,6 +116,24 @@ test("after a new import with other ids, a saved run's id and its live data go o
   assert.equal((await server.delayAndAge())[0], 12);
   await source.publish(late(15, '10:06', 'new'));
   assert.equal((await server.delayAndAge())[0], 15);
+});
+
+test('after a new import with other times, a saved trip finds its run again, with live data', async t => {
+  const source = await serveLiveFeed(t, late(12));
+  const server = await serve(t, { args: source.args });
+  const lookUp = async () => (await (await server.get(`/v1/runs?type=ICE&number=71&date=${DATE}`)).json()).runs;
+  const plan = planOf({ run: (await lookUp())[0], from: 0, to: 3 });
+
+  const retimed = { ...PLATFORM_FEED, 'stop_times.txt': PLATFORM_FEED['stop_times.txt']!.replace('10:00', '10:04') };
+  await runImport('timetable', [writeFolder(retimed)], server.dataDir);
+  while (!server.output().includes('has changed')) await source.publish(late(12));
+  await source.publish(late(12));
+  assert.equal((await server.get(`/v1/runs/${server.id}/live`)).status, 404);
+  const rides = matchRuns(await lookUp(), plan);
+  assert.deepEqual(
+    rides.map(({ run }) => run.stopovers[0].dep),
+    [toIso(at('10:16'))]
+  );
 });
 
 test("a source's own timetable is read again when its ids change", async t => {

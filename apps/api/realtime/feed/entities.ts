@@ -1,6 +1,7 @@
 import { SECOND } from '@tjt/core/time/instant';
 import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
 import { isRailRoute } from '../../timetable/gtfs/train-identity.ts';
+import { FEED_LIMITS } from './limits.ts';
 import type { Alert, AlertScope, EventUpdate, StopUpdate, TripUpdate, WantedIds } from './snapshot.ts';
 
 const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
@@ -62,6 +63,7 @@ export function toTripUpdate(update: Gtfs.ITripUpdate, wanted: WantedIds): TripU
   const status = TRIP_STATUSES[scheduleRelationship ?? 0];
   if (!tripId || !status || !wanted.trips.has(tripId)) return null;
   const stops = (update.stopTimeUpdate ?? []).map(toStopUpdate);
+  if (stops.length > FEED_LIMITS.stopsPerTrip) return null;
   return { tripId, serviceDate: serviceDateOf(update.trip), status, delay: delayOf(update), stops };
 }
 
@@ -89,7 +91,7 @@ function textOf(translated: Gtfs.ITranslatedString | null | undefined): string {
 export function toAlert(alert: Gtfs.IAlert, wanted: WantedIds): Alert | null {
   const scopes = (alert.informedEntity ?? []).flatMap(selector => toScope(selector, wanted));
   const text = scopes.length > 0 && (textOf(alert.headerText) || textOf(alert.descriptionText));
-  if (!text) return null;
+  if (!text || (alert.activePeriod?.length ?? 0) > FEED_LIMITS.periodsPerAlert) return null;
   return {
     text: text.length > MAX_REMARK_LENGTH ? `${text.slice(0, MAX_REMARK_LENGTH - 1).toWellFormed()}…` : text,
     scopes,

@@ -5,6 +5,8 @@ export const FEED_LIMITS = {
   entityBytes: 1e6,
   /** Stop updates, trip updates and alert scopes that concern our trains, together. */
   keptItems: 250_000,
+  stopsPerTrip: 300,
+  periodsPerAlert: 500,
   redirects: 5,
   silenceMs: 20_000,
 };
