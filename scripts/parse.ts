@@ -5,7 +5,6 @@ import { MAX_FILE_BYTES } from '@tjt/core/import/limits';
 import { parsePaste } from '@tjt/core/import/paste/parse-paste';
 import { reportOf } from '@tjt/core/import/report';
 import { isPdf, readTicket } from '@tjt/core/import/ticket/read-ticket';
-import { systemClock } from '@tjt/core/time/clock';
 
 const USAGE = 'Usage: npm run -s parse -- FILE\nPrints the long-distance legs of a ticket PDF or a copied connection.';
 
@@ -13,7 +12,7 @@ async function importFile(file: string): Promise<ImportResult> {
   if (statSync(file).size > MAX_FILE_BYTES) return failure('file-too-large');
   const bytes = new Uint8Array(readFileSync(file));
   if (isPdf(bytes) || /\.pdf$/i.test(file)) {
-    return readTicket(bytes, { loadPdfJs: () => import('pdfjs-dist/legacy/build/pdf.mjs'), clock: systemClock });
+    return readTicket(bytes, () => import('pdfjs-dist/legacy/build/pdf.mjs'));
   }
   return parsePaste(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
 }

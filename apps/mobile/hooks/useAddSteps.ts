@@ -3,7 +3,6 @@ import { isFailure, type ImportResult, type Itinerary } from '@tjt/core/import/i
 import { parsePaste } from '@tjt/core/import/paste/parse-paste';
 import type { TripDraft } from '@tjt/core/journey/draft';
 import { useEffect, useState } from 'react';
-import { useClock } from '../context/ServicesContext';
 import { importTicket } from '../services/import/ticket-file';
 import { pickTicket, sharedTicket } from '../services/import/ticket-sources';
 
@@ -30,18 +29,17 @@ function stepAfter(result: ImportResult, source: ImportSource): AddStep {
 
 /** The way through the Add sheet. A shared file is read at once. */
 export function useAddSteps(sharedFile: string | undefined): AddSteps {
-  const clock = useClock();
   const [step, goTo] = useState<AddStep>({ kind: sharedFile ? 'reading' : 'choose' });
 
   useEffect(() => {
-    if (sharedFile) void importTicket(sharedTicket(sharedFile), clock).then(result => goTo(stepAfter(result, 'pdf')));
-  }, [sharedFile, clock]);
+    if (sharedFile) void importTicket(sharedTicket(sharedFile)).then(result => goTo(stepAfter(result, 'pdf')));
+  }, [sharedFile]);
 
   const importPdf = async (): Promise<void> => {
     const picked = await pickTicket().catch(() => failure('not-opened'));
     if (!picked) return;
     goTo({ kind: 'reading' });
-    goTo(stepAfter(isFailure(picked) ? picked : await importTicket(picked, clock), 'pdf'));
+    goTo(stepAfter(isFailure(picked) ? picked : await importTicket(picked), 'pdf'));
   };
 
   return { step, goTo, importPdf, importText: text => goTo(stepAfter(parsePaste(text), 'paste')) };

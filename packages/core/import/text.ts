@@ -1,6 +1,9 @@
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 
+/** Stands on a line of its own where a pasted text has a bullet, a link or its closing words. */
+export const BARRIER = '•';
+
 /** One line with single, plain spaces. */
 export function oneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();

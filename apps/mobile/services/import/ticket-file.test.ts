@@ -1,5 +1,4 @@
 import { reportOf } from '@tjt/core/import/report';
-import { systemClock } from '@tjt/core/time/clock';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { readFileSync } from 'node:fs';
@@ -18,7 +17,7 @@ async function pickAndImport(content: Uint8Array) {
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: copy.uri }] } as never);
   const file = await pickTicket();
   expect(copy.exists).toBe(true);
-  return { result: await importTicket(file!, systemClock), copy };
+  return { result: await importTicket(file!), copy };
 }
 
 // This runs the real pdf.js on Expo's own structuredClone and streams, as a phone does.

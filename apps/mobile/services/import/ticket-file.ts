@@ -2,7 +2,6 @@ import { failure, type ImportFailure } from '@tjt/core/import/failure';
 import { isFailure, type ImportResult } from '@tjt/core/import/itinerary';
 import { MAX_FILE_BYTES } from '@tjt/core/import/limits';
 import { readTicket } from '@tjt/core/import/ticket/read-ticket';
-import type { Clock } from '@tjt/core/time/clock';
 import { loadPdfJs } from './load-pdfjs';
 
 /** A PDF that was picked or shared. */
@@ -14,9 +13,9 @@ export interface TicketFile {
 }
 
 /** The copy is gone before parsing begins, so neither a failure nor closing the sheet can leave it behind. */
-export async function importTicket(file: TicketFile, clock: Clock): Promise<ImportResult> {
+export async function importTicket(file: TicketFile): Promise<ImportResult> {
   const bytes = await takeBytes(file);
-  return isFailure(bytes) ? bytes : readTicket(bytes, { loadPdfJs, clock });
+  return isFailure(bytes) ? bytes : readTicket(bytes, loadPdfJs);
 }
 
 async function takeBytes(file: TicketFile): Promise<Uint8Array | ImportFailure> {

@@ -2,7 +2,7 @@ import { parseTypedTime } from '../../time/parse.ts';
 import { NO_STOP, type PrintedLeg } from '../itinerary.ts';
 import { MAX_NAME_LENGTH } from '../limits.ts';
 import { trainOf } from '../product.ts';
-import { oneLine } from '../text.ts';
+import { BARRIER, oneLine } from '../text.ts';
 import { datesFrom, lastDateIn } from './dates.ts';
 
 // Messengers join and break lines, so the text is cut at its times, and line ends serve only as hints.
@@ -84,7 +84,8 @@ function trainBefore(text: string): { product: string; hasDirection: boolean; re
 
 /** A name ends at its platform. Without one it ends with its line, or where the next leg begins. */
 function stationAtStart(text: string): string {
-  const start = text.slice(0, 3 * MAX_NAME_LENGTH).trim();
+  const [beforeBarrier] = text.slice(0, 3 * MAX_NAME_LENGTH).split(BARRIER, 1);
+  const start = beforeBarrier.trim();
   const platform = start.search(PLATFORM);
   if (platform >= 0) return oneLine(start.slice(0, platform));
   const [line] = start.split('\n', 1);

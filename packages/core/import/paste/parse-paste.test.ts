@@ -69,6 +69,11 @@ test('the hour that the clocks repeat is not the next day', () => {
   assert.match(plansOf(night)[0].plannedArrival!, /^2027-10-31/);
 });
 
+test('a last stop without a platform does not run on into the chat', () => {
+  const text = `${direct.replace(', Gleis 2', '')}\nBis dann, Gleis 5?`;
+  for (const pasted of [text, text.replaceAll('\n', ' ')]) assert.equal(plansOf(pasted)[0].destName, 'Mannheim Hbf');
+});
+
 test('a replacement bus is not the train whose number it bears', () => {
   assert.equal(failureOf(direct.replace('ICE 598', 'Bus IC 598')).cause, 'regional-only');
 });

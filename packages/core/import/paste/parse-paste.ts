@@ -1,7 +1,7 @@
 import { failure } from '../failure.ts';
 import { isFailure, itineraryOf, type ImportResult } from '../itinerary.ts';
 import { MAX_CHARACTERS } from '../limits.ts';
-import { tidy } from '../text.ts';
+import { BARRIER, tidy } from '../text.ts';
 import { navigatorLegs } from './navigator.ts';
 import { summaryLegs } from './summary.ts';
 
@@ -14,7 +14,7 @@ const MARKUP = /[>*_]/g;
 /** The trips in a connection copied from DB Navigator or bahn.de, with any text around it. */
 export function parsePaste(pasted: string): ImportResult {
   if (pasted.length > MAX_CHARACTERS) return failure('too-much-text');
-  const text = tidy(pasted.replace(LINK, '\n').replace(SEPARATOR, '\n').replace(MARKUP, ' '));
+  const text = tidy(pasted.replace(LINK, BARRIER).replace(SEPARATOR, `\n${BARRIER}\n`).replace(MARKUP, ' '));
 
   const summaries = summaryLegs(text);
   if (isFailure(summaries)) return summaries;

@@ -9,7 +9,6 @@ import { datesFrom, lastDateIn } from './dates.ts';
 
 const END = /,\s?(abfahrt|departure|ankunft|arrival)\s(\d\d?[:.]\d\d)\b/gi;
 const STATION_LEAD = /(?:^|\s)(?:von|from|nach|to)\s/gi;
-/** Bullets and the closing words have become line ends by now. */
 const PRODUCT = /^[^]{0,60}?\s(?:mit|with)\s((?:[a-z]{2,3}\n(?=\d))?[^\n]{1,40})/i;
 
 interface End {

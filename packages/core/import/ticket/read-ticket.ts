@@ -1,4 +1,3 @@
-import type { Clock } from '../../time/clock.ts';
 import { failure } from '../failure.ts';
 import type { ImportResult } from '../itinerary.ts';
 import { MAX_CHARACTERS, MAX_FILE_BYTES, MAX_PAGES, MAX_READING_TIME } from '../limits.ts';
@@ -14,25 +13,19 @@ declare function clearTimeout(timer: unknown): void;
 /** Warnings can quote the document, so pdf.js must not log them. */
 const ERRORS_ONLY = 0;
 
-export interface TicketReader {
-  loadPdfJs(): Promise<PdfJs>;
-  clock: Clock;
-}
-
 /** The format allows anything in front of its header, within the first kilobyte. */
 export function isPdf(bytes: Uint8Array): boolean {
   return String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
 }
 
 /** The trips in a ticket PDF. It never rejects, so that no error can carry the ticket's text anywhere. */
-export async function readTicket(bytes: Uint8Array, { loadPdfJs, clock }: TicketReader): Promise<ImportResult> {
+export async function readTicket(bytes: Uint8Array, loadPdfJs: () => Promise<PdfJs>): Promise<ImportResult> {
   if (bytes.length > MAX_FILE_BYTES) return failure('file-too-large');
   if (!isPdf(bytes)) return failure('not-a-pdf');
   const pdfjs = await loadPdfJs().catch(() => null);
   if (!pdfjs) return failure('no-reader');
 
-  // The timer ends a reading that waits for ever. A busy one keeps timers from firing, and so asks the clock.
-  const deadline = clock() + MAX_READING_TIME;
+  // This can fire during a long page only because patches/ makes pdf.js pause on a timer.
   let timer: unknown;
   const timeUp = new Promise<ImportResult>(resolve => {
     timer = setTimeout(() => resolve(failure('too-slow')), MAX_READING_TIME);
@@ -41,7 +34,7 @@ export async function readTicket(bytes: Uint8Array, { loadPdfJs, clock }: Ticket
   let task: PdfTask | undefined;
   try {
     task = pdfjs.getDocument({ data: bytes, useWasm: false, disableFontFace: true, verbosity: ERRORS_ONLY });
-    return await Promise.race([task.promise.then(document => readPages(document, () => clock() > deadline)), timeUp]);
+    return await Promise.race([task.promise.then(readPages), timeUp]);
   } catch (error) {
     return failure((error as Error | null)?.name === 'PasswordException' ? 'password' : 'damaged');
   } finally {
@@ -50,7 +43,7 @@ export async function readTicket(bytes: Uint8Array, { loadPdfJs, clock }: Ticket
   }
 }
 
-async function readPages(document: PdfDocument, isOverdue: () => boolean): Promise<ImportResult> {
+async function readPages(document: PdfDocument): Promise<ImportResult> {
   if (document.numPages > MAX_PAGES) return failure('too-many-pages');
   const pieces: TextPiece[] = [];
   let characters = 0;
@@ -62,7 +55,6 @@ async function readPages(document: PdfDocument, isOverdue: () => boolean): Promi
     const chunks = page.streamTextContent().getReader();
     for (;;) {
       const { value: chunk } = await chunks.read();
-      if (isOverdue()) return failure('too-slow');
       if (!chunk) break;
       for (const item of chunk.items) {
         characters += item.str.length;
