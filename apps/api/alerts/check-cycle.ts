@@ -57,7 +57,10 @@ function batchChecker({ db, service, clock, onEvents, onError }: CycleOptions): 
      WHERE ${POSITION} > (:date, :train, :device, :tripId) AND boarding_date <= :today
      ORDER BY boarding_date, train, device, trip_id LIMIT ${BATCH}`
   );
-  const update = db.prepare(`UPDATE subscriptions SET told = ?, waiting = ? WHERE ${POSITION} = (?, ?, ?, ?)`);
+  // By the primary key, whose pages have just been read; SQLite would go by the index of devices.
+  const update = db.prepare(
+    `UPDATE subscriptions INDEXED BY sqlite_autoindex_subscriptions_1 SET told = ?, waiting = ? WHERE ${POSITION} = (?, ?, ?, ?)`
+  );
   const findRide = createRideFinder(service);
   let position = START;
   let hasFailed = false;
