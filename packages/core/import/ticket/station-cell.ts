@@ -8,6 +8,7 @@ const MAX_LINES = 8;
 const USABLE_WIDTH = 0.85;
 
 const OPEN_END = /[,/(-]$|\([^)]*$|\b(am|an|der|im|in|bei|Bad)$/;
+const USUAL_END = /\b(Hbf|Fernbf|Hauptbahnhof|Fernbahnhof)\.?$/;
 const CONTINUATION = /^([(a-zäöü]|(Hbf|Hauptbahnhof|Fernbf|Fernbahnhof|Regionalbf|Bahnhof|Bf)\.?( \(|$)|Gl\.)/;
 
 /** The origin and the destination among a leg's lines in the station column. Either may wrap. */
@@ -47,7 +48,7 @@ function likeliestSplit(lines: readonly Line[], columnWidth: number): number {
     const knownNames = names.filter(name => stationByName(name) !== null).length;
     // A line that had room for the next word was not wrapped, so a name ends there.
     const filled = (last.width + firstWordWidth(next)) / columnWidth;
-    return (filled < USABLE_WIDTH ? 3 : 0) + knownNames - filled;
+    return (filled < USABLE_WIDTH ? 3 : 0) + knownNames + (USUAL_END.test(last.text) ? 1 : 0) - filled;
   });
   return scores.indexOf(Math.max(...scores)) + 1;
 }
