@@ -1,4 +1,3 @@
-import underPressure from '@fastify/under-pressure';
 import type { Clock } from '@tjt/core/time/clock';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -7,13 +6,13 @@ import { followHistory } from './punctuality/history-service.ts';
 import { alertRoutes } from './routes/alerts.ts';
 import { errorHandler } from './routes/errors.ts';
 import { healthRoute } from './routes/health.ts';
+import { describeApi } from './routes/openapi.ts';
+import { shedOverload } from './routes/overload.ts';
 import { previewRoutes } from './routes/preview.ts';
 import { punctualityRoute } from './routes/punctuality.ts';
 import { runRoutes } from './routes/runs.ts';
+import { finishRequestsOnClose } from './routes/shutdown.ts';
 import type { TrainService } from './service/train-service.ts';
-
-/** Requests that queue for longer than this on average are turned away until the queue has drained. */
-const MAX_EVENT_LOOP_DELAY_MS = 1000;
 
 export interface AppOptions {
   service: TrainService;
@@ -41,10 +40,11 @@ export async function buildApp({ service, clock, dataDir, previewDir, log }: App
   const history = await followHistory({ dataDir, clock, hasDemoTimetable: () => service.info().demo, log });
   app.addHook('onClose', async () => history.close());
 
+  await describeApi(app);
   await app.register(healthRoute, { service, history });
   await app.register(
     async v1 => {
-      await v1.register(underPressure, { maxEventLoopDelay: MAX_EVENT_LOOP_DELAY_MS });
+      v1.addHook('onRequest', shedOverload());
       await v1.register(runRoutes, { service });
       await v1.register(alertRoutes, { service, clock, dataDir, log });
       await v1.register(punctualityRoute, { history });
@@ -52,5 +52,6 @@ export async function buildApp({ service, clock, dataDir, previewDir, log }: App
     { prefix: '/v1' }
   );
   await app.register(previewRoutes, { folder: previewDir });
+  await app.register(finishRequestsOnClose);
   return app;
 }

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import manifest from '../../../package.json' with { type: 'json' };
 import { InputError } from '../input/input-error.ts';
 import { importCommand } from './import-command.ts';
 import { serveCommand } from './serve-command.ts';
@@ -6,6 +7,7 @@ import { serveCommand } from './serve-command.ts';
 // Each command loads its code when it runs, so that none waits for another's libraries.
 const program = new Command('tjt')
   .description('The Train Journey Tracker server and its data imports.')
+  .version(manifest.version)
   .addCommand(serveCommand)
   .addCommand(importCommand);
 

@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { clockStartingAt, systemClock } from '@tjt/core/time/clock';
 import { buildApp } from '../app.ts';
@@ -8,14 +7,13 @@ import { prepareDataDir } from '../db/replace.ts';
 import { DEMO_TIMETABLE } from '../demo/stand-in.ts';
 import { asInputError, InputError } from '../input/input-error.ts';
 import type { Log } from '../input/progress.ts';
+import { COMMAND, PREVIEW_DIR } from '../installation.ts';
 import { type LiveOptions, startLiveSource } from '../realtime/start-live-source.ts';
 import { createTrainService } from '../service/train-service.ts';
 import { openTimetable } from '../timetable/open-timetable.ts';
 import { TIMETABLE_FILE } from '../timetable/timetable-file.ts';
 import type { Timetable } from '../timetable/timetable.ts';
-import { IMPORT_GERMANY_COMMAND, openTrack, TRACK_FILE } from '../track/track.ts';
-
-const PREVIEW_DIR = process.env.TJT_PREVIEW_DIR || path.resolve(import.meta.dirname, '../../mobile/dist/web');
+import { GERMAN_TRACK_URL, openTrack, TRACK_FILE } from '../track/track.ts';
 
 /** A source that answers this soon is part of the first reply; a slower one does not hold the server up. */
 const FIRST_POLL_WAIT_MS = 10_000;
@@ -72,13 +70,13 @@ export async function serve({ data: dataDir, host, port, now, ...liveOptions }: 
 
   if (timetable.current.demo) {
     log('Serving demo data: the trains and their delays are invented. For a real timetable:');
-    log('  npm run -s tjt -- import timetable <GTFS folder, zip or URL>');
+    log(`  ${COMMAND} import timetable <GTFS folder, zip or URL>`);
     if (live) log('--realtime is not read until then: live data is never mixed with demo data.');
   }
   if (track.current.builtIn) {
     log("Using the built-in track, which covers only about half of Germany's pairs of consecutive stops.");
     log('The rest, with Hamburg, Berlin and München, is drawn as straight lines. For all of Germany:');
-    log(`  ${IMPORT_GERMANY_COMMAND}`);
+    log(`  ${COMMAND} import track ${GERMAN_TRACK_URL}`);
   }
   log(`Listening on ${origin(app.server.address() as AddressInfo)}`);
 }

@@ -3,6 +3,7 @@ import { Worker } from 'node:worker_threads';
 import { MINUTE } from '@tjt/core/time/instant';
 import { sourceLabel } from '../input/download.ts';
 import { asInputError, InputError } from '../input/input-error.ts';
+import { SOURCE_WORKER } from '../installation.ts';
 import type { NamedFeed } from '../timetable/named-feeds.ts';
 import type { FeedAddress } from './feed/address.ts';
 import type { Snapshot, WantedIds } from './feed/snapshot.ts';
@@ -26,7 +27,7 @@ export async function runJob<Given extends Job>(job: Given, stopped: AbortSignal
   const label = job.kind === 'feed' ? job.address.label : sourceLabel(job.source);
   const { heapMb, minutes } = BUDGETS[job.kind];
   const timeout = AbortSignal.timeout(minutes * MINUTE);
-  const worker = new Worker(new URL('./source-worker.ts', import.meta.url), {
+  const worker = new Worker(SOURCE_WORKER, {
     workerData: { job, label },
     resourceLimits: { maxOldGenerationSizeMb: heapMb, maxYoungGenerationSizeMb: 16 },
   });

@@ -25,6 +25,7 @@ import { WaitingRoom } from '../alerts/waiting-room.ts';
 import type { Log } from '../input/progress.ts';
 import type { TrainService } from '../service/train-service.ts';
 import { origin } from './errors.ts';
+import { BEARER_ID } from './openapi.ts';
 
 // Thousands of phones can share a carrier's or a train's address, but each registers only once.
 export const REGISTRATIONS_PER_HOUR = 600;
@@ -37,7 +38,11 @@ const TOO_FAR_AHEAD = { error: 'This trip is more than two years away' };
 
 const errors = { 400: errorReplySchema, 401: errorReplySchema, 503: errorReplySchema };
 const SUBSCRIPTION = '/alerts/subscriptions/:tripId';
-const subscription = { params: subscriptionParamsSchema, response: { 200: subscriptionSchema, ...errors } };
+const subscription = {
+  security: BEARER_ID,
+  params: subscriptionParamsSchema,
+  response: { 200: subscriptionSchema, ...errors },
+};
 
 export interface AlertOptions {
   service: TrainService;
@@ -90,7 +95,12 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
 
   app.post(
     '/alerts/registrations',
-    { schema: { response: { 201: registrationSchema, 429: errorReplySchema, 503: errorReplySchema } } },
+    {
+      schema: {
+        summary: 'Get an anonymous id',
+        response: { 201: registrationSchema, 429: errorReplySchema, 503: errorReplySchema },
+      },
+    },
     async (request, reply) => {
       const wait = registrationLimit(request.raw);
       return wait > 0 ? tooOften(reply, wait) : reply.code(201).send({ anonId: devices.register(clock()) });
@@ -100,7 +110,10 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
   const response = { ...subscription.response, 409: errorReplySchema, 429: errorReplySchema };
   app.put(
     SUBSCRIPTION,
-    { onRequest: identify, schema: { ...subscription, body: mirrorSchema, response } },
+    {
+      onRequest: identify,
+      schema: { ...subscription, summary: 'Turn on or update the alerts of a trip', body: mirrorSchema, response },
+    },
     async (request, reply) => {
       const [device, { tripId }, mirror] = [deviceOf(request), request.params, request.body];
       const wait = mirrorLimit(request.raw);
@@ -119,22 +132,35 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
     }
   );
 
-  app.get(SUBSCRIPTION, { onRequest: identify, schema: subscription }, async request => {
-    const { tripId } = request.params;
-    return { tripId, active: subscriptions.has(deviceOf(request), tripId) };
-  });
+  app.get(
+    SUBSCRIPTION,
+    { onRequest: identify, schema: { ...subscription, summary: 'Whether a trip has alerts on' } },
+    async request => {
+      const { tripId } = request.params;
+      return { tripId, active: subscriptions.has(deviceOf(request), tripId) };
+    }
+  );
 
-  app.delete(SUBSCRIPTION, { onRequest: identify, schema: subscription }, async request => {
-    const { tripId } = request.params;
-    subscriptions.erase(deviceOf(request), tripId);
-    return { tripId, active: false };
-  });
+  app.delete(
+    SUBSCRIPTION,
+    { onRequest: identify, schema: { ...subscription, summary: 'Erase a trip and its alerts' } },
+    async request => {
+      const { tripId } = request.params;
+      subscriptions.erase(deviceOf(request), tripId);
+      return { tripId, active: false };
+    }
+  );
 
   app.get(
     '/alerts/events',
     {
       onRequest: identify,
-      schema: { querystring: eventsQuerySchema, response: { 200: eventsReplySchema, ...errors } },
+      schema: {
+        summary: 'Collect alerts, waiting for the first if asked to',
+        security: BEARER_ID,
+        querystring: eventsQuerySchema,
+        response: { 200: eventsReplySchema, ...errors },
+      },
     },
     async request => {
       const [device, { wait }] = [deviceOf(request), request.query];
@@ -145,7 +171,15 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
 
   app.post(
     '/alerts/acknowledgements',
-    { onRequest: identify, schema: { body: acknowledgementSchema, response: { 200: acknowledgedSchema, ...errors } } },
+    {
+      onRequest: identify,
+      schema: {
+        summary: 'Confirm that alerts were shown',
+        security: BEARER_ID,
+        body: acknowledgementSchema,
+        response: { 200: acknowledgedSchema, ...errors },
+      },
+    },
     async request => ({ acknowledged: subscriptions.acknowledge(deviceOf(request), request.body.eventIds) })
   );
 };

@@ -8,8 +8,10 @@ interface HealthOptions {
   history: HistoryService;
 }
 
+const schema = { summary: "The server's clock and the credits of its data", response: { 200: serverInfoSchema } };
+
 export const healthRoute: FastifyPluginAsyncZod<HealthOptions> = async (app, { service, history }) => {
-  app.get('/health', { schema: { response: { 200: serverInfoSchema } } }, async (_request, reply) => {
+  app.get('/health', { schema }, async (_request, reply) => {
     const info = service.info();
     return reply
       .header('cache-control', 'no-store')

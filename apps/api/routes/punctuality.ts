@@ -5,6 +5,7 @@ import * as z from 'zod';
 import type { HistoryService } from '../punctuality/history-service.ts';
 
 const schema = {
+  summary: 'The punctuality history of a train, such as ICE-598',
   params: z.object({ train: trainKeySchema }),
   response: { 200: punctualitySchema, 400: errorReplySchema, 503: errorReplySchema },
 };

@@ -27,7 +27,13 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService }> = async
 
   app.get(
     '/runs',
-    { schema: { querystring: runQuerySchema, response: { 200: runsReplySchema, ...errors } } },
+    {
+      schema: {
+        summary: 'The runs of a train on a date',
+        querystring: runQuerySchema,
+        response: { 200: runsReplySchema, ...errors },
+      },
+    },
     async ({ query }, reply) => {
       const runs = service.lookup({ trainType: query.type, trainNumber: query.number }, query.date);
       if (runs.length === 0) return reply.code(404).send({ error: 'This train does not run on that date' });
@@ -37,7 +43,13 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService }> = async
 
   app.get(
     '/runs/:id/live',
-    { schema: { params: runParamsSchema, response: { 200: readingSchema, ...errors } } },
+    {
+      schema: {
+        summary: 'The stops of a run, with live data',
+        params: runParamsSchema,
+        response: { 200: readingSchema, ...errors },
+      },
+    },
     async ({ params }, reply) => {
       const reading = service.reading(params.id);
       return reading ? reply.send(reading) : reply.code(404).send(NO_SUCH_RUN);
@@ -46,16 +58,26 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService }> = async
 
   app.get(
     '/runs/:id/shape',
-    { schema: { params: runParamsSchema, response: { 200: shapeSchema, ...errors } } },
+    {
+      schema: {
+        summary: 'The track that a run follows',
+        params: runParamsSchema,
+        response: { 200: shapeSchema, ...errors },
+      },
+    },
     async (request, reply) => {
       const shape = service.shape(request.params.id);
       return shape ? sendShape(request, reply, shape) : reply.code(404).send(NO_SUCH_RUN);
     }
   );
 
-  app.get('/demo/runs', { schema: { response: { 200: runsReplySchema, ...errors } } }, async (_request, reply) => {
-    const runs = service.demoRuns();
-    if (!runs) return reply.code(404).send({ error: 'This server has an imported timetable, and no demo trains' });
-    return reply.send({ demo: true, runs });
-  });
+  app.get(
+    '/demo/runs',
+    { schema: { summary: 'The demo runs now under way', response: { 200: runsReplySchema, ...errors } } },
+    async (_request, reply) => {
+      const runs = service.demoRuns();
+      if (!runs) return reply.code(404).send({ error: 'This server has an imported timetable, and no demo trains' });
+      return reply.send({ demo: true, runs });
+    }
+  );
 };

@@ -11,9 +11,8 @@ import { shapeRun } from './routing/shape.ts';
 /** The imported network's name in the data folder. */
 export const TRACK_FILE = NETWORK_FILE.name;
 
-/** Imports the track of all of Germany from DB InfraGO. */
-export const IMPORT_GERMANY_COMMAND =
-  'npm run -s tjt -- import track https://mobilithek.info/mdp-api/files/aux/922109165921083392/Infrastrukturdaten.zip';
+/** The track of all of Germany, from DB InfraGO. */
+export const GERMAN_TRACK_URL = 'https://mobilithek.info/mdp-api/files/aux/922109165921083392/Infrastrukturdaten.zip';
 
 export interface Track {
   builtIn: boolean;

@@ -1,0 +1,53 @@
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { build } from 'esbuild';
+import manifest from '../package.json' with { type: 'json' };
+import { buildPreview } from './build-preview.ts';
+import { PREVIEW, ROOT, TJT } from './paths.ts';
+
+const SOURCE_WORKER = path.join(ROOT, 'apps', 'api', 'realtime', 'source-worker.ts');
+const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
+const LICENCE_FILE = /^(licen[cs]e|notice|copying)/i;
+
+/** The bundled CommonJS libraries call `require` for Node's own modules. */
+const REQUIRE = `import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`;
+
+function licenceNotice(folder: string): string {
+  const read = (name: string): string => readFileSync(path.join(ROOT, folder, name), 'utf8').trim();
+  const { name, version, license } = JSON.parse(read('package.json'));
+  const files = readdirSync(path.join(ROOT, folder), { withFileTypes: true });
+  const texts = files.filter(file => file.isFile() && LICENCE_FILE.test(file.name)).map(file => read(file.name));
+  return [`${name} ${version} (${license})`, ...texts].join('\n\n');
+}
+
+function licenceNotices(bundledFiles: string[]): string {
+  const folders = new Set(bundledFiles.flatMap(file => PACKAGE_FOLDER.exec(file)?.[0] ?? []));
+  return [...folders]
+    .sort()
+    .map(licenceNotice)
+    .join(`\n\n${'-'.repeat(80)}\n\n`);
+}
+
+/** Fills a folder with what is installed: the server as JavaScript, its libraries' licences and the preview. */
+export async function buildPackage(folder: string): Promise<void> {
+  await buildPreview();
+  rmSync(folder, { recursive: true, force: true });
+  const { metafile } = await build({
+    absWorkingDir: ROOT,
+    entryPoints: { main: TJT, 'source-worker': SOURCE_WORKER },
+    outdir: folder,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node24',
+    external: Object.keys(manifest.dependencies),
+    banner: { js: REQUIRE },
+    metafile: true,
+  });
+  writeFileSync(path.join(folder, 'THIRD-PARTY-LICENSES.txt'), licenceNotices(Object.keys(metafile.inputs)));
+  cpSync(PREVIEW, path.join(folder, 'preview'), { recursive: true });
+}
+
+if (import.meta.main) await buildPackage(path.join(ROOT, 'dist'));
