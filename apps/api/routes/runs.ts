@@ -10,7 +10,7 @@ const errors = { 400: errorReplySchema, 404: errorReplySchema, 503: errorReplySc
 const NO_SUCH_RUN = { error: 'There is no run with this id; look the train up again' };
 
 function sendShape({ headers }: FastifyRequest, reply: FastifyReply, { gzip, etag }: PackedShape): FastifyReply {
-  reply.headers({ etag, vary: 'accept-encoding', 'cache-control': 'no-cache' });
+  reply.headers({ etag, vary: 'accept-encoding' });
   if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
 
   reply.type('application/json; charset=utf-8');
