@@ -15,10 +15,10 @@ const require = createBundleRequire(import.meta.url);`;
 
 function licenceNotice(folder: string): string {
   const read = (name: string): string => readFileSync(path.join(ROOT, folder, name), 'utf8').trim();
-  const { name, version, license } = JSON.parse(read('package.json'));
+  const { name, version, license, licenses } = JSON.parse(read('package.json'));
   const files = readdirSync(path.join(ROOT, folder), { withFileTypes: true });
   const texts = files.filter(file => file.isFile() && LICENCE_FILE.test(file.name)).map(file => read(file.name));
-  return [`${name} ${version} (${license})`, ...texts].join('\n\n');
+  return [`${name} ${version} (${license ?? licenses?.[0].type})`, ...texts].join('\n\n');
 }
 
 function licenceNotices(bundledFiles: string[]): string {

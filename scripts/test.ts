@@ -6,6 +6,10 @@ import { buildPreview } from './build-preview.ts';
 import { MOBILE } from './paths.ts';
 import { EXPO_ENV, run } from './run.ts';
 
+function runTests(...args: string[]): Promise<void> {
+  return run('node', ['--test', '--test-reporter=spec', ...args]);
+}
+
 async function checkTypes(): Promise<void> {
   for (const project of ['packages/core', '.', 'apps/mobile', 'apps/mobile/plugins'])
     await run('tsc', ['--project', project]);
@@ -27,20 +31,26 @@ async function testInBrowser(): Promise<void> {
     return console.log(`SKIPPED the browser tests: no browser was found. ${HOW_TO_GET_A_BROWSER}`);
   }
   await buildPreview();
-  await run('node', ['--test', '--test-reporter=spec', '--test-concurrency=2', 'e2e/*.test.ts']);
+  await runTests('--test-concurrency=2', 'e2e/*.test.ts');
 }
 
 const STEPS: Record<string, () => Promise<void>> = {
   format: () => run('prettier', ['--check', '.']),
   lint: () => run('eslint', ['--max-warnings', '0', '.']),
   types: checkTypes,
-  unit: () => run('node', ['--test', '--test-reporter=spec', '{packages/core,apps/api,scripts}/**/*.test.ts']),
+  unit: () => runTests('{packages/core,apps/api,scripts}/**/*.test.ts'),
   app: () => run('jest', [], { cwd: MOBILE }),
   bundles: exportPhoneBundles,
   browser: testInBrowser,
+  package: () => runTests('e2e/install/package.test.ts'),
+  install: () => runTests('e2e/install/install.test.ts'),
 };
 
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STEPS);
+/** Slow, and in need of the package registry. */
+const ONLY_ON_REQUEST = ['install'];
+
+const usual = Object.keys(STEPS).filter(name => !ONLY_ON_REQUEST.includes(name));
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : usual;
 const unknown = wanted.find(name => !(name in STEPS));
 if (unknown) {
   console.error(`There is no step "${unknown}". There are: ${Object.keys(STEPS).join(', ')}.`);

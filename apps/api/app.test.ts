@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test, type TestContext } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
+import { Validator } from '@seriousme/openapi-schema-validator';
 import { DEMO_SERVICES } from '@tjt/core/demo/services';
 import { demoRun } from '@tjt/core/demo/timetable';
 import { runsReplySchema, serverInfoSchema } from '@tjt/core/model/api';
@@ -31,7 +33,7 @@ async function open(t: TestContext, changes: Partial<TrainSources> = {}, preview
     log: line => log.push(line),
   });
   t.after(() => app.close());
-  return { log, get: (url: string, headers = {}) => app.inject({ url, headers }) };
+  return { app, log, get: (url: string, headers = {}) => app.inject({ url, headers }) };
 }
 
 test('health labels the demo and credits what is loaded', async t => {
@@ -124,6 +126,36 @@ test('the preview is served with the right caching and types', async t => {
   const { headers } = await get(`/${bundle}`, { 'accept-encoding': 'br, gzip' });
   assert.equal(headers['content-encoding'], 'gzip');
   assert.match(`${headers['cache-control']} ${headers['content-type']}`, /immutable .*javascript/);
+});
+
+test("the preview's policy admits its own inline script, and no other", async t => {
+  const page = '<script src="/app.js" defer></script><script>start();</script>';
+  const { get } = await open(t, {}, writeFolder({ 'index.html': page, 'app.js': '' }));
+  const policy = `${(await get('/')).headers['content-security-policy']}`.split('; ');
+  assert.ok(policy.includes(`script-src 'self' 'wasm-unsafe-eval' 'sha256-${hash('sha256', 'start();', 'base64')}'`));
+  assert.equal((await get('/app.js')).headers['x-content-type-options'], 'nosniff');
+  assert.equal((await get('/index.html')).headers.location, '/');
+});
+
+test('the OpenAPI description is valid, and asks for an id exactly where the server does', async t => {
+  const { app, get } = await open(t);
+  const description = (await get('/openapi.json')).json();
+  assert.deepEqual(await new Validator().validate(description), { valid: true });
+  assert.equal(Object.keys(description.paths).length, 10);
+  for (const [url, operations] of Object.entries<object>(description.paths)) {
+    for (const [method, { security, responses }] of Object.entries(operations)) {
+      const { statusCode } = await app.inject({ method, url: url.replace(/{.*}/, 'x') });
+      assert.ok(statusCode in responses, `${method} ${url}`);
+      assert.equal(statusCode === 401, security !== undefined, `${method} ${url}`);
+    }
+  }
+});
+
+test('a train has one shape for all the days on which it keeps its times', async t => {
+  const shapeOf = t.mock.fn(track.shapeOf);
+  const { get } = await open(t, { track: { current: { ...track, shapeOf } } });
+  for (const date of ['2030-03-15', '2030-07-01']) await get(`/v1/runs/demo-ICE-105-${date}/shape`);
+  assert.equal(shapeOf.mock.callCount(), 1);
 });
 
 test('without a preview, the front page says how to build it', async t => {

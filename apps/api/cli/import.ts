@@ -1,5 +1,6 @@
 import { constants } from 'node:os';
 import { prepareDataDir } from '../db/replace.ts';
+import { sweepDownloads } from '../input/local-path.ts';
 import type { Log } from '../input/progress.ts';
 
 export type Importer = (sources: string[], dataDir: string, log: Log) => Promise<unknown>;
@@ -33,5 +34,6 @@ export async function runImport(importer: Importer, sources: string[], dataDir: 
     process.on(signal, () => process.exit(128 + constants.signals[signal]));
   }
   prepareDataDir(dataDir);
+  sweepDownloads();
   await importer(sources, dataDir, log);
 }

@@ -1,15 +1,18 @@
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { berlinDate } from '@tjt/core/time/berlin';
 import { clockStartingAt, systemClock } from '@tjt/core/time/clock';
 import { buildApp } from '../app.ts';
 import { followDataFile } from '../db/follow.ts';
 import { prepareDataDir } from '../db/replace.ts';
 import { DEMO_TIMETABLE } from '../demo/stand-in.ts';
 import { asInputError, InputError } from '../input/input-error.ts';
+import { sweepDownloads } from '../input/local-path.ts';
 import type { Log } from '../input/progress.ts';
 import { COMMAND, PREVIEW_DIR } from '../installation.ts';
 import { type LiveOptions, startLiveSource } from '../realtime/start-live-source.ts';
 import { createTrainService } from '../service/train-service.ts';
+import { warmUp } from '../service/warm-up.ts';
 import { openTimetable } from '../timetable/open-timetable.ts';
 import { TIMETABLE_FILE } from '../timetable/timetable-file.ts';
 import type { Timetable } from '../timetable/timetable.ts';
@@ -37,6 +40,7 @@ function origin({ address, family, port }: AddressInfo): string {
 export async function serve({ data: dataDir, host, port, now, ...liveOptions }: ServeOptions, log: Log): Promise<void> {
   // Otherwise a folder that cannot be used would look like an empty one, and demo data would be served.
   prepareDataDir(dataDir);
+  sweepDownloads();
   const timetable = await followDataFile<Timetable>({
     dataDir,
     fileName: TIMETABLE_FILE.name,
@@ -47,13 +51,8 @@ export async function serve({ data: dataDir, host, port, now, ...liveOptions }: 
   const track = await followDataFile({ dataDir, fileName: TRACK_FILE, open: () => openTrack(dataDir), log });
   const clock = now === undefined ? systemClock : clockStartingAt(now);
   const live = startLiveSource(liveOptions, { timetable, clock, log });
-  const app = await buildApp({
-    service: createTrainService({ clock, timetable, track, live }),
-    clock,
-    dataDir,
-    previewDir: PREVIEW_DIR,
-    log,
-  });
+  const service = createTrainService({ clock, timetable, track, live });
+  const app = await buildApp({ service, clock, dataDir, previewDir: PREVIEW_DIR, log });
   app.addHook('onClose', async () => {
     live?.close();
     timetable.close();
@@ -61,6 +60,7 @@ export async function serve({ data: dataDir, host, port, now, ...liveOptions }: 
   });
 
   await Promise.race([live?.firstPoll, sleep(FIRST_POLL_WAIT_MS, null, { ref: false })]);
+  warmUp(service, timetable.current, berlinDate(clock()));
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     const subject = `Cannot listen on ${host} port ${port}`;
     const cause = LISTEN_CAUSES[error.code ?? ''];

@@ -1,29 +1,19 @@
-import { accessSync, constants, mkdirSync, readdirSync, rmSync } from 'node:fs';
+import { accessSync, constants, mkdirSync, rmSync } from 'node:fs';
 import { open, rename } from 'node:fs/promises';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { asInputError } from '../input/input-error.ts';
+import { sweepLeftovers } from '../input/leftovers.ts';
 import type { DataFile } from './data-file.ts';
 
 const DRAFT_NAME = /\.draft-(\d+)$/;
-
-function isRunning(pid: number): boolean {
-  try {
-    return process.kill(pid, 0);
-  } catch (error) {
-    return (error as NodeJS.ErrnoException).code === 'EPERM';
-  }
-}
 
 /** Creates the folder, checks that it is writable and removes what killed imports left. Call it before long work. */
 export function prepareDataDir(dataDir: string): void {
   try {
     mkdirSync(dataDir, { recursive: true });
     accessSync(dataDir, constants.W_OK);
-    for (const name of readdirSync(dataDir)) {
-      const pid = DRAFT_NAME.exec(name)?.[1];
-      if (pid && !isRunning(Number(pid))) rmSync(path.join(dataDir, name), { force: true });
-    }
+    sweepLeftovers(dataDir, DRAFT_NAME);
   } catch (error) {
     throw asInputError(`Cannot write to the data folder ${dataDir}`, error);
   }

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { glob, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { sourceLabel } from './download.ts';
+import { sourceLabel, type SourceOptions } from './download.ts';
 import { asInputError } from './input-error.ts';
 import { inputFile, type InputFile } from './input-file.ts';
 import { INPUT_LIMITS } from './limits.ts';
@@ -40,7 +40,7 @@ export function withInputFiles<Result>(
   source: string,
   log: Log,
   work: (files: InputFile[]) => Promise<Result>,
-  limits = INPUT_LIMITS
+  options: SourceOptions = INPUT_LIMITS
 ): Promise<Result> {
   const label = sourceLabel(source);
   const open = async (localPath: string): Promise<Result> => {
@@ -48,7 +48,9 @@ export function withInputFiles<Result>(
       throw asInputError(label, error);
     });
     if (files) return work(files);
-    return withZipFiles({ localPath, label, log, limits }, entries => work(entries.filter(file => !isHidden(file))));
+    return withZipFiles({ localPath, label, log, limits: options }, entries =>
+      work(entries.filter(file => !isHidden(file)))
+    );
   };
-  return withLocalPath(source, log, open, limits);
+  return withLocalPath(source, log, open, options);
 }

@@ -11,10 +11,17 @@ export function formatSize(bytes: number): string {
   return bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${formatCount(Math.round(bytes / 1e6))} MB`;
 }
 
+export interface Progress {
+  label: string;
+  /** Null while it is unknown. */
+  size: number | null;
+  log: Log;
+}
+
 /** Passes the chunks on, and says every few seconds how far they have got. Quick work stays silent. */
 export async function* withProgress<Chunk extends Uint8Array>(
   chunks: AsyncIterable<Chunk>,
-  { label, size, log }: { label: string; size: number | null; log: Log }
+  progress: Progress
 ): AsyncGenerator<Chunk> {
   let bytes = 0;
   let reportedAt = performance.now();
@@ -22,6 +29,7 @@ export async function* withProgress<Chunk extends Uint8Array>(
     bytes += chunk.length;
     if (performance.now() - reportedAt > PROGRESS_INTERVAL_MS) {
       reportedAt = performance.now();
+      const { label, size, log } = progress;
       log(`  ${label}: ${formatSize(bytes)}${size === null ? '' : ` of ${formatSize(size)}`}`);
     }
     yield chunk;

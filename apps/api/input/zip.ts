@@ -6,6 +6,10 @@ import { inputFile, type InputFile } from './input-file.ts';
 import type { InputLimits } from './limits.ts';
 import { formatCount, formatSize, type Log } from './progress.ts';
 
+/** Tables and GeoJSON pack to about a tenth, and a bomb to a thousandth. Small zips are harmless at any ratio. */
+const MAX_RATIO = 200;
+const HARMLESS_BYTES = 100e6;
+
 /** By content, because a download's address need not end in ".zip". */
 export async function isZip(file: string): Promise<boolean> {
   await using handle = await open(file);
@@ -40,8 +44,15 @@ export async function withZipFiles<Result>(
       entry => !entry.fileName.endsWith('/')
     );
     // The stated sizes can be trusted: yauzl fails an entry as soon as it outgrows its own.
-    if (entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0) > limits.unpackedBytes) {
+    const unpackedBytes = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+    if (unpackedBytes > limits.unpackedBytes) {
       throw new InputError(label, `the zip unpacks to more than ${formatSize(limits.unpackedBytes)}`);
+    }
+    if (unpackedBytes > Math.max(HARMLESS_BYTES, MAX_RATIO * zip.fileSize)) {
+      throw new InputError(
+        label,
+        `the zip unpacks to over ${MAX_RATIO} times its size; if you trust it, unpack it first`
+      );
     }
     const files = entries.map(entry =>
       inputFile(

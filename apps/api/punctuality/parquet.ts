@@ -1,19 +1,23 @@
 import { brotliDecompressSync, gunzipSync, zstdDecompressSync } from 'node:zlib';
 import {
+  type AsyncBuffer,
   asyncBufferFromFile,
   type Compressors,
+  type FileMetaData,
   parquetMetadataAsync,
   parquetRead,
   type RowGroup,
   type SchemaElement,
 } from 'hyparquet';
 import { InputError } from '../input/input-error.ts';
-import { formatCount } from '../input/progress.ts';
+import { formatCount, formatSize } from '../input/progress.ts';
 
 /** Some years of the whole data set in one file. */
 const MAX_ROWS = 500e6;
 /** One column of a row group must fit in memory. Writers default to a million rows or fewer. */
 const MAX_GROUP_ROWS = 30e6;
+/** A footer takes a few kB for each row group. */
+const MAX_FOOTER_BYTES = 50e6;
 
 // The published files use Snappy, which is built in. Other tools save them again with these.
 const compressors: Compressors = {
@@ -52,12 +56,22 @@ export function hasTimeZone({ logical_type }: SchemaElement): boolean {
   return logical_type?.type === 'TIMESTAMP' && logical_type.isAdjustedToUTC;
 }
 
+function readFooter(file: AsyncBuffer, label: string): Promise<FileMetaData> {
+  // The library reads as much as the file says that its footer takes.
+  const slice: AsyncBuffer['slice'] = (start, end) => {
+    if (file.byteLength - start <= MAX_FOOTER_BYTES) return file.slice(start, end);
+    throw new InputError(label, `its footer is larger than ${formatSize(MAX_FOOTER_BYTES)}`);
+  };
+  return parquetMetadataAsync({ ...file, slice }).catch((error: NodeJS.ErrnoException) => {
+    if (error instanceof InputError || error.syscall) throw error;
+    throw new InputError(label, 'this is not a Parquet file, or its end is missing');
+  });
+}
+
 /** Opens a Parquet file so that only the columns asked for are read, one column of one row group at a time. */
 export async function openParquet(localPath: string, label: string): Promise<ParquetFile> {
   const file = await asyncBufferFromFile(localPath);
-  const metadata = await parquetMetadataAsync(file).catch((error: NodeJS.ErrnoException) => {
-    throw error.syscall ? error : new InputError(label, 'this is not a Parquet file, or its end is missing');
-  });
+  const metadata = await readFooter(file, label);
   const rows = metadata.row_groups.reduce((sum, group) => sum + Number(group.num_rows), 0);
   if (rows > MAX_ROWS) throw new InputError(label, `it has more than ${formatCount(MAX_ROWS)} rows; split it`);
 

@@ -14,7 +14,7 @@ const LOCK_WAIT_MS = 120_000;
 function lock(dataDir: string): Database.Database {
   const location = path.join(dataDir, LOCK_FILE);
   try {
-    return new Database(location, { timeout: LOCK_WAIT_MS }).exec('BEGIN EXCLUSIVE');
+    return new Database(location, { timeout: LOCK_WAIT_MS }).exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
   } catch (error) {
     throw asInputError(location, error);
   }

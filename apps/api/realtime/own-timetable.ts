@@ -3,6 +3,7 @@ import { HOUR } from '@tjt/core/time/instant';
 import { sourceLabel } from '../input/download.ts';
 import { InputError } from '../input/input-error.ts';
 import { formatCount, type Log } from '../input/progress.ts';
+import { type FeedAddress, headersFor } from './feed/address.ts';
 import { runJob } from './run-job.ts';
 import { indexTrips, type TripIndex } from './trip-index.ts';
 
@@ -18,13 +19,19 @@ export interface OwnTimetable {
   doubt(): void;
 }
 
-export function ownTimetable(source: string, clock: Clock, log: Log, stopped: AbortSignal): OwnTimetable {
+export function ownTimetable(
+  source: string,
+  feed: FeedAddress,
+  clock: Clock,
+  log: Log,
+  stopped: AbortSignal
+): OwnTimetable {
   let edition: TripIndex | null = null;
   let readAt = -Infinity;
   let doubts = 0;
 
   async function read(): Promise<TripIndex> {
-    const index = indexTrips(await runJob({ kind: 'timetable', source }, stopped));
+    const index = indexTrips(await runJob({ kind: 'timetable', source, headers: headersFor(source, feed) }, stopped));
     const { size } = index.wanted.trips;
     if (size === 0) throw new InputError(sourceLabel(source), 'it has no long-distance train');
     if (size !== edition?.wanted.trips.size) log(`The live source's timetable has ${formatCount(size)} trips.`);

@@ -5,7 +5,7 @@ import { test, type TestContext } from 'node:test';
 import { matchRuns, planOf } from '@tjt/core/status/leg';
 import { toIso } from '@tjt/core/time/instant';
 import { runImport, runTjt, scratchDir, type ServerOptions, startServer } from '../testing/cli.ts';
-import { type Files, serveOnLoopback, table, writeFolder, writeScratchFile } from '../testing/feeds.ts';
+import { type Files, serveOnLoopback, table, writeFolder, writeScratchFile, zipOf } from '../testing/feeds.ts';
 import { liveFeed, serveLiveFeed, tripUpdate } from '../testing/live-feed.ts';
 import { at, DATE, PLATFORM_FEED } from './testing/live-bed.ts';
 
@@ -87,6 +87,24 @@ test('one poll serves all; its keys go to their own origin only, and into no log
     [undefined]
   );
   assert.doesNotMatch(server.output() + (await (await server.get('/health')).text()), /secret/);
+});
+
+test("the feed's key goes to its timetable too, but only on the same origin", async t => {
+  const seen: string[] = [];
+  const host = (name: string) =>
+    serveOnLoopback(t, ({ url, headers }, response) => {
+      if (url === '/live.pb') return void response.end(late(12));
+      seen.push(`${name} ${headers['x-key']}`);
+      if (url === '/moved') response.writeHead(302, { location: `${other}/gtfs.zip` }).end();
+      else response.end(zipOf(PLATFORM_FEED));
+    });
+  const [own, other] = [await host('own'), await host('other')];
+  for (const timetable of [`${own}/moved`, `${other}/gtfs.zip`]) {
+    const args = ['--realtime', `${own}/live.pb`, '--realtime-timetable', timetable];
+    const server = await serve(t, { args, env: { TJT_REALTIME_HEADER: 'X-Key: secret' } });
+    assert.equal((await server.delayAndAge())[0], 12);
+  }
+  assert.deepEqual(seen, ['own secret', 'other undefined', 'other undefined']);
 });
 
 test('a mistyped header or address is refused without being quoted', async t => {

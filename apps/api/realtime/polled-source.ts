@@ -2,7 +2,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Clock } from '@tjt/core/time/clock';
 import { READING_LIFETIME } from '@tjt/core/status/freshness';
-import { isUrl } from '../input/download.ts';
+import { isUrl } from '../input/fetch-bytes.ts';
 import { asInputError } from '../input/input-error.ts';
 import { formatCount, type Log } from '../input/progress.ts';
 import type { Timetable } from '../timetable/timetable.ts';
@@ -39,7 +39,7 @@ export function pollSource(options: PollOptions): PolledSource {
   const { address, timetableSource, intervalMs, timetable, clock, log } = options;
   const stop = new AbortController();
   const state = new LiveState();
-  const own = timetableSource === undefined ? null : ownTimetable(timetableSource, clock, log, stop.signal);
+  const own = timetableSource === undefined ? null : ownTimetable(timetableSource, address, clock, log, stop.signal);
   const indexes = new WeakMap<Timetable, TripIndex>();
   let credits = [publisherOf(address)];
   let lastCondition = '';

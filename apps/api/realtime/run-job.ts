@@ -8,7 +8,9 @@ import type { NamedFeed } from '../timetable/named-feeds.ts';
 import type { FeedAddress } from './feed/address.ts';
 import type { Snapshot, WantedIds } from './feed/snapshot.ts';
 
-export type Job = { kind: 'feed'; address: FeedAddress; wanted: WantedIds } | { kind: 'timetable'; source: string };
+export type Job =
+  | { kind: 'feed'; address: FeedAddress; wanted: WantedIds }
+  | { kind: 'timetable'; source: string; headers: FeedAddress['headers'] };
 
 export interface JobResults {
   feed: Snapshot;

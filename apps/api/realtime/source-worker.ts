@@ -6,7 +6,7 @@ import type { Job, JobReply, JobResults } from './run-job.ts';
 async function work(job: Job): Promise<JobResults[Job['kind']]> {
   if (job.kind === 'timetable') {
     const { readFeeds } = await import('../timetable/gtfs/read-feed.ts');
-    const feeds = await readFeeds(job.source, () => {}, { keepUnnumbered: true });
+    const feeds = await readFeeds(job.source, () => {}, { keepUnnumbered: true, headers: job.headers });
     return feeds.map(({ credit, trips, stops }) => ({ credit, trips, stops }));
   }
   const { decodeFeed } = await import('./feed/decode-feed.ts');

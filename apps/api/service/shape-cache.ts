@@ -1,16 +1,25 @@
 import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { type Run, shapeSchema } from '@tjt/core/model/run';
+import type { Run, Shape, Stopover } from '@tjt/core/model/run';
 import { routeStops } from '@tjt/core/status/stopovers';
 import { LRUCache } from 'lru-cache';
 import type { Track } from '../track/track.ts';
 
 const CACHE_BYTES = 64e6;
 
-/** A shape reply, validated and compressed once. */
+/** A shape reply, compressed once. */
 export interface PackedShape {
   gzip: Buffer;
   etag: string;
+}
+
+/** The stops with their times counted from the start, so that a train has the same course on every day. */
+function courseOf(stops: Stopover[]): string {
+  const start = Date.parse(stops.find(stop => stop.plannedDep !== null)?.plannedDep ?? '');
+  const since = (time: string | null): number => Date.parse(time ?? '') - start;
+  return stops
+    .map(stop => `${stop.eva},${stop.lat},${stop.lon},${since(stop.plannedArr)},${since(stop.plannedDep)}`)
+    .join(';');
 }
 
 /** Keyed by everything that a shape depends on, so new track or a diversion needs no invalidation. */
@@ -21,11 +30,10 @@ export function createShapeCache(): (track: Track, run: Run) => PackedShape {
   });
   return (track, { demo, stopovers }) => {
     const stops = routeStops(stopovers);
-    const course = stops.map(stop => `${stop.eva},${stop.lat},${stop.lon},${stop.plannedArr},${stop.plannedDep}`);
-    const key = `${track.version};${demo};${course.join(';')}`;
+    const key = `${track.version};${demo};${courseOf(stops)}`;
     let shape = cache.get(key);
     if (!shape) {
-      const json = JSON.stringify(shapeSchema.parse({ demo, segments: track.shapeOf(stops) }));
+      const json = JSON.stringify({ demo, segments: track.shapeOf(stops) } satisfies Shape);
       // Weak, because the compressed and the plain reply share it.
       shape = { gzip: gzipSync(json), etag: `W/"${hash('sha1', json, 'base64url')}"` };
       cache.set(key, shape);

@@ -1,6 +1,7 @@
 import { validateHeaderName, validateHeaderValue } from 'node:http';
 import { unescape } from 'node:querystring';
-import { isUrl, sourceLabel } from '../../input/download.ts';
+import { sourceLabel } from '../../input/download.ts';
+import { isUrl } from '../../input/fetch-bytes.ts';
 import { InputError } from '../../input/input-error.ts';
 
 /** Where a feed is read from. Only the label may be logged. */
@@ -31,6 +32,11 @@ export function checkSource(option: string, source: string): void {
   if (source.includes('://') && !(isUrl(source) && URL.canParse(source))) {
     throw new InputError(option, 'this is not a valid http or https address');
   }
+}
+
+/** The feed's keys, if that other source lies on the feed's origin. */
+export function headersFor(source: string, { location, headers }: FeedAddress): Record<string, string> {
+  return isUrl(source) && isUrl(location) && new URL(source).origin === new URL(location).origin ? headers : {};
 }
 
 export function feedAddress(source: string, headerLine?: string): FeedAddress {

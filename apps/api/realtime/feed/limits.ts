@@ -7,6 +7,5 @@ export const FEED_LIMITS = {
   keptItems: 250_000,
   stopsPerTrip: 300,
   periodsPerAlert: 500,
-  redirects: 5,
   silenceMs: 20_000,
 };

@@ -1,5 +1,7 @@
 import { sourceLabel } from '../../input/download.ts';
+import type { InputFile } from '../../input/input-file.ts';
 import { withInputFiles } from '../../input/input-files.ts';
+import { INPUT_LIMITS } from '../../input/limits.ts';
 import type { Log } from '../../input/progress.ts';
 import { calendarSpan } from '../calendar.ts';
 import { type FeedFiles, findFeeds } from './feed-files.ts';
@@ -14,6 +16,8 @@ import { tripCalls } from './trip-calls.ts';
 export interface ReadOptions {
   /** Keeps long-distance trips that have only a line, such as those of a live source's own timetable. */
   keepUnnumbered?: boolean;
+  /** Sent with the request, if the source is an address. */
+  headers?: Record<string, string>;
 }
 
 /** Each table is streamed, and narrows down what is kept of the next, so memory follows the trains that are kept. */
@@ -45,12 +49,13 @@ async function readFeed(files: FeedFiles, { keepUnnumbered = false }: ReadOption
 
 /** The long-distance trains of each GTFS feed in a folder, a zip or the zip at an address. */
 export function readFeeds(source: string, log: Log, options: ReadOptions = {}): Promise<Feed[]> {
-  return withInputFiles(source, log, async inputs => {
+  async function readAll(inputs: InputFile[]): Promise<Feed[]> {
     const feeds: Feed[] = [];
     for (const files of findFeeds(sourceLabel(source), inputs)) {
       log(`Reading ${files.label}…`);
       feeds.push(await readFeed(files, options));
     }
     return feeds;
-  });
+  }
+  return withInputFiles(source, log, readAll, { ...INPUT_LIMITS, headers: options.headers });
 }
