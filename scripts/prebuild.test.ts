@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
@@ -13,7 +14,7 @@ const { AndroidConfig, IOSConfig } = require('expo/config-plugins');
 
 const APP_ID = 'org.example.trains';
 const SETTINGS = { APP_ID, GOOGLE_MAPS_IOS_KEY: 'ios-key', GOOGLE_MAPS_ANDROID_KEY: 'android-key' };
-const INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins', 'constants/theme.ts', 'widgets/names.ts'];
+const INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins', 'constants', 'widgets/names.ts'];
 
 const project = mkdtempSync(path.join(tmpdir(), 'tjt-prebuild-'));
 const read = name => readFileSync(path.join(project, name), 'utf8');
@@ -25,6 +26,19 @@ before(async () => {
   await run('expo', ['prebuild', '--no-install'], { cwd: project, env: { ...EXPO_ENV, ...SETTINGS }, quiet: true });
 });
 after(() => rmSync(project, { recursive: true }));
+
+for (const platform of ['ios', 'android']) {
+  test(`${platform} links no native Sentry SDK, and its build needs no Sentry account`, () => {
+    const linked = ['resolve', 'react-native-config'].map(command => {
+      const args = [require.resolve('expo/bin/autolinking'), command, '--platform', platform, '--json'];
+      return execFileSync(process.execPath, args, { cwd: project, encoding: 'utf8' });
+    });
+    assert.match(linked[0], /expo-sqlite/);
+    assert.match(linked[1], /react-native-maps/);
+    assert.doesNotMatch(linked.join(), /@sentry/);
+    assert.deepEqual(globSync(`${platform}/sentry.properties`, { cwd: project }), []);
+  });
+}
 
 describe('iOS', () => {
   const info = () => readPlist('TrainJourneyTracker/Info.plist');
@@ -72,6 +86,11 @@ describe('iOS', () => {
     const sqlite = read('node_modules/expo-sqlite/ios/SQLiteModule.swift');
     const [folder] = sqlite.match(/(?<=documentDirectory\?\.)appendingPathComponent\("\w+"\)/);
     assert.ok(appDelegate.includes(folder));
+  });
+
+  test('keeps no HTTP cache', () => {
+    assert.match(read('ios/TrainJourneyTracker/AppDelegate.swift'), /URLCache\(memoryCapacity: 0, diskCapacity: 0/);
+    assert.match(read('node_modules/expo/ios/Expo/Fetch/ExpoFetchModule.swift'), /URLSessionConfiguration\.default/);
   });
 });
 

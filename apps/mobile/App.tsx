@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/crash/CrashBoundary';
+import { QuestionDialog } from './components/ui/QuestionDialog';
 import { colors } from './constants/theme';
 import { ServicesProvider } from './context/ServicesProvider';
 import { Home } from './screens/Home';
@@ -14,7 +16,10 @@ export function App({ openServices = openAppServices }: { openServices?: () => P
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider open={openServices}>
-          <Home />
+          <CrashBoundary>
+            <Home />
+          </CrashBoundary>
+          <QuestionDialog />
         </ServicesProvider>
         <StatusBar style="light" />
       </SafeAreaProvider>

@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { colors } from './constants/theme.ts';
+import { APP_VERSION } from './constants/version.ts';
 import { URL_SCHEME, WIDGET_NAME } from './widgets/names.ts';
 
 const APP_ID = process.env.APP_ID || 'org.trainjourneytracker.app';
@@ -43,7 +44,7 @@ const NEEDLESS_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Train Journey Tracker',
   slug: 'train-journey-tracker',
-  version: '0.1.0',
+  version: APP_VERSION,
   scheme: URL_SCHEME,
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
@@ -66,6 +67,7 @@ const config: ExpoConfig = {
     // Listed first, so that it runs last and sees what the others added.
     './plugins/with-least-capabilities.ts',
     ['./plugins/with-no-backup.ts', { appGroup: APP_GROUP }],
+    './plugins/with-no-url-cache.ts',
     './plugins/with-private-widget-images.ts',
     'expo-system-ui',
     'expo-sqlite',

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StorageProblem } from '../screens/StorageProblem';
+import { reportError } from '../services/reports/error-reports';
 import type { Services } from '../services/services';
 import { ServicesContext } from './ServicesContext';
 
@@ -18,7 +19,8 @@ export function ServicesProvider({ open, children }: ServicesProviderProps): Rea
   const [problem, setProblem] = useState<Error | null>(null);
 
   useEffect(() => {
-    if (!problem) open().then(setServices, setProblem);
+    if (problem) reportError(problem);
+    else open().then(setServices, setProblem);
   }, [open, problem]);
 
   if (problem) return <StorageProblem problem={problem} onRetry={() => setProblem(null)} />;

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notices } from '../components/ui/Notices';
-import { QuestionDialog } from '../components/ui/QuestionDialog';
 import { useIsSheetOpen } from '../context/overlays';
 import { useAlerts } from '../hooks/useAlerts';
 import { useAutoRefresh } from '../hooks/useAutoRefresh';
+import { useDamagedTrips } from '../hooks/useDamagedTrips';
 import { useGlances } from '../hooks/useGlances';
 import { useStoredPunctuality } from '../hooks/usePunctuality';
 import { useSharedTicket } from '../hooks/useSharedTicket';
 import { SheetHost } from './SheetHost';
 import { Tabs } from './Tabs';
 
-/** The two tabs, and everything that can lie over them. */
+/** The two tabs, and the sheets and notices that can lie over them. */
 export function Home(): ReactElement {
   const isCovered = useIsSheetOpen();
   useAutoRefresh();
@@ -19,6 +19,7 @@ export function Home(): ReactElement {
   useGlances();
   useAlerts();
   useStoredPunctuality();
+  useDamagedTrips();
   return (
     <>
       <View style={styles.tabs} aria-hidden={isCovered}>
@@ -26,7 +27,6 @@ export function Home(): ReactElement {
       </View>
       <SheetHost />
       <Notices />
-      <QuestionDialog />
     </>
   );
 }

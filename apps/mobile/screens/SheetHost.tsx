@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { useOverlays } from '../context/overlays';
+import { CrashBoundary } from '../components/crash/CrashBoundary';
+import { CrashSheet } from '../components/crash/CrashSheet';
+import { useOverlays, type OpenSheet } from '../context/overlays';
 import { AboutSheet } from './AboutSheet';
 import { AddSheet } from './AddSheet';
 import { DetailSheet } from './DetailSheet';
@@ -7,16 +9,23 @@ import { EditSheet } from './EditSheet';
 
 export function SheetHost(): ReactElement | null {
   const { sheet, sheetKey } = useOverlays();
-  switch (sheet?.kind) {
+  if (!sheet) return null;
+  return (
+    <CrashBoundary key={sheetKey} fallback={retry => <CrashSheet onRetry={retry} />}>
+      {contentOf(sheet)}
+    </CrashBoundary>
+  );
+}
+
+function contentOf(sheet: OpenSheet): ReactElement {
+  switch (sheet.kind) {
     case 'add':
-      return <AddSheet key={sheetKey} sharedFile={sheet.sharedFile} />;
+      return <AddSheet sharedFile={sheet.sharedFile} />;
     case 'detail':
-      return <DetailSheet key={sheetKey} tripId={sheet.tripId} />;
+      return <DetailSheet tripId={sheet.tripId} />;
     case 'edit':
-      return <EditSheet key={sheetKey} tripId={sheet.tripId} />;
+      return <EditSheet tripId={sheet.tripId} />;
     case 'about':
-      return <AboutSheet key={sheetKey} />;
-    case undefined:
-      return null;
+      return <AboutSheet />;
   }
 }

@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
+import { ServerAddressError } from '../services/app-services';
 import { DatabaseInUseError, NewerDatabaseError } from '../services/storage/database';
 
 function explain(problem: Error): { title: string; message: string } {
+  if (problem instanceof ServerAddressError) {
+    return {
+      title: 'This build has no usable server',
+      message: `${problem.message}. Build the app again with an address that starts with https://.`,
+    };
+  }
   if (problem instanceof DatabaseInUseError) {
     return {
       title: 'Open in another tab',

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CrashBoundary } from '../components/crash/CrashBoundary';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { colors, fontSize } from '../constants/theme';
 import { MapScreen } from './MapScreen';
@@ -32,6 +33,7 @@ export function Tabs(): ReactElement {
       <Tab.Navigator
         // Android rebuilds a detached Google map on return, and loses the camera's move to the trip just picked.
         detachInactiveScreens={false}
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
         screenOptions={({ route }) => ({
           headerShown: false,
           tabBarAccessibilityLabel: route.name,

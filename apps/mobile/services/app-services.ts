@@ -1,15 +1,19 @@
 import { systemClock } from '@tjt/core/time/clock';
-import { API_URL } from '../constants/server';
+import { API_URL, IS_API_URL_USABLE } from '../constants/server';
 import { createHttpPush } from './alerts/http-push';
 import { systemNotifier } from './alerts/system-notifier';
 import { createHttpTrainData } from './http-train-data';
 import { createServices, type Services } from './services';
 import { openDatabase } from './storage/open-database';
 
+export class ServerAddressError extends Error {}
+
 let opening: Promise<Services> | undefined;
 
 /** The real services, opened once for the screens and for work in the background. A failure can be tried again. */
 export function openAppServices(): Promise<Services> {
+  if (!IS_API_URL_USABLE)
+    return Promise.reject(new ServerAddressError(`EXPO_PUBLIC_API_URL is ${API_URL || 'not set'}`));
   if (!opening) {
     opening = openDatabase().then(database =>
       createServices({

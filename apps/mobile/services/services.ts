@@ -29,10 +29,17 @@ export interface Services extends Environment {
 export async function createServices(environment: Environment): Promise<Services> {
   const { clock, api, database } = environment;
   const store = new JourneyStore(database, clock, await readJourneys(database));
-  // Read later, the route would wait behind the app's first renders.
-  const first = nextJourney(store.all, clock());
-  if (first) await store.readRoute(first.trip.id);
-  const sync = new JourneySync(store, api, clock);
-  const services = { ...environment, store, sync, mirrors: await MirrorSync.open(environment, store) };
+  const [mirrors] = await Promise.all([
+    MirrorSync.open(environment, store),
+    // A trip that fails here fails on the map too, which offers a way out.
+    readFirstRoute(store, clock()).catch(() => {}),
+  ]);
+  const services = { ...environment, store, mirrors, sync: new JourneySync(store, api, clock) };
   return { ...services, inbox: new AlertInbox(services) };
+}
+
+/** Read later, the route would wait behind the app's first renders. */
+async function readFirstRoute(store: JourneyStore, now: number): Promise<void> {
+  const first = nextJourney(store.all, now);
+  if (first) await store.readRoute(first.trip.id);
 }

@@ -3,20 +3,24 @@ import { trainName } from '@tjt/core/model/train';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { confirm, openSheet } from '../../context/overlays';
+import { confirm, openSheet, type Question } from '../../context/overlays';
 import { useTripActions } from '../../hooks/useTripActions';
 import { Button } from '../ui/Button';
+
+export function deleteQuestion(trip: Trip): Question {
+  return {
+    title: `Delete ${trainName(trip)}?`,
+    message: 'The trip and its note are removed from this phone, and its alerts stop.',
+    confirmLabel: 'Delete trip',
+    cancelLabel: 'Keep it',
+  };
+}
 
 export function TripButtons({ trip }: { trip: Trip }): ReactElement {
   const trips = useTripActions();
 
   const askToDelete = async (): Promise<void> => {
-    const isConfirmed = await confirm({
-      title: `Delete ${trainName(trip)}?`,
-      message: 'The trip and its note are removed from this phone, and its alerts stop.',
-      confirmLabel: 'Delete trip',
-      cancelLabel: 'Keep it',
-    });
+    const isConfirmed = await confirm(deleteQuestion(trip));
     if (isConfirmed) await trips.remove(trip.id);
   };
 

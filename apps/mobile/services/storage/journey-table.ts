@@ -1,8 +1,11 @@
 import type { Journey, RunMatch } from '@tjt/core/model/journey';
 import type { Segment } from '@tjt/core/model/run';
 import type { Database } from './database';
+import { salvage } from './salvage';
+import { parseStored } from './stored-json';
 
 interface TripRow {
+  id: string;
   trip: string;
   run_match: RunMatch;
   stopovers: string;
@@ -11,18 +14,27 @@ interface TripRow {
   demo: number;
 }
 
-/** Every journey, without its route: routes are large, and the map shows one at a time. */
+/** Every journey that can be read, without its route: routes are large, and the map shows one at a time. */
 export async function readJourneys(database: Database): Promise<Journey[]> {
   const rows = await database.getAllAsync<TripRow>('SELECT * FROM trips ORDER BY rowid');
-  return rows.map(row => ({
-    trip: JSON.parse(row.trip),
-    match: row.run_match,
-    stopovers: JSON.parse(row.stopovers),
-    segments: [],
-    fetchedAt: row.fetched_at,
-    syncedAt: row.synced_at,
-    demo: row.demo === 1,
-  }));
+  return rows.flatMap(
+    row =>
+      salvage(row.id, {
+        trip: parseStored(row.trip),
+        match: row.run_match,
+        stopovers: parseStored(row.stopovers),
+        segments: [],
+        fetchedAt: row.fetched_at,
+        syncedAt: row.synced_at,
+        demo: row.demo === 1,
+      }) ?? []
+  );
+}
+
+/** Also of the rows that cannot be read. */
+export async function readTripIds(database: Database): Promise<string[]> {
+  const rows = await database.getAllAsync<{ id: string }>('SELECT id FROM trips');
+  return rows.map(({ id }) => id);
 }
 
 export async function writeJourney(database: Database, journey: Journey): Promise<void> {
@@ -41,7 +53,7 @@ export async function deleteJourney(database: Database, id: string): Promise<voi
 
 export async function readRoute(database: Database, id: string): Promise<Segment[]> {
   const row = await database.getFirstAsync<{ segments: string }>('SELECT segments FROM routes WHERE trip_id = ?', [id]);
-  return row ? JSON.parse(row.segments) : [];
+  return (row && parseStored<Segment[]>(row.segments)) ?? [];
 }
 
 export async function writeRoute(database: Database, id: string, segments: Segment[]): Promise<void> {

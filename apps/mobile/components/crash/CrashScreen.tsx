@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants/theme';
+import { useJourneys } from '../../hooks/useJourneys';
+import { AppText } from '../ui/AppText';
+import { useTopInset } from '../ui/Notices';
+import { CRASH_TITLE, Recovery } from './Recovery';
+
+export function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
+  const top = useTopInset();
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <AppText role="heading" size="heading" bold style={styles.title}>
+        {CRASH_TITLE}
+      </AppText>
+      <Recovery suspects={useJourneys()} onRetry={onRetry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.sheet },
+  title: { paddingHorizontal: space.xl, paddingTop: space.xl },
+});

@@ -1,0 +1,88 @@
+import { forgetRun } from '@tjt/core/journey/forget-run';
+import type { Journey } from '@tjt/core/model/journey';
+import { trainName } from '@tjt/core/model/train';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants/theme';
+import { confirm, showToast } from '../../context/overlays';
+import { useServices } from '../../context/ServicesContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useTripActions } from '../../hooks/useTripActions';
+import { deleteQuestion } from '../detail/TripButtons';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Hint } from '../ui/Hint';
+import { IconButton } from '../ui/IconButton';
+
+export const CRASH_TITLE = 'Something went wrong';
+
+interface RecoveryProps {
+  /** The trips that may be the cause. */
+  suspects: Journey[];
+  onRetry(): void;
+}
+
+/** The ways on from a crash. It prints a trip as it was saved and works nothing out, so that no trip can crash it too. */
+export function Recovery({ suspects, onRetry }: RecoveryProps): ReactElement {
+  const bottom = useBottomInset();
+  return (
+    <FlatList
+      data={suspects}
+      keyExtractor={({ trip }) => trip.id}
+      renderItem={({ item }) => <Suspect journey={item} onReloaded={onRetry} />}
+      contentContainerStyle={{ padding: space.xl, paddingBottom: space.xl + bottom }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <AppText>Your saved trips are safe.</AppText>
+          <Button label="Try again" onPress={onRetry} />
+          {suspects.length > 0 && (
+            <Hint>If it keeps happening, a trip may be the cause. Reload its stops and route, or delete it.</Hint>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+function Suspect({ journey: { trip }, onReloaded }: { journey: Journey; onReloaded(): void }): ReactElement {
+  const { store, sync } = useServices();
+  const trips = useTripActions();
+  const name = trainName(trip);
+
+  const reload = async (): Promise<void> => {
+    await store.update(trip.id, forgetRun);
+    void sync.refresh(trip.id);
+    onReloaded();
+  };
+  const askToDelete = async (): Promise<void> => {
+    if (await confirm(deleteQuestion(trip))) await trips.remove(trip.id);
+  };
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <AppText bold>{`${name} · ${trip.boardingDate}`}</AppText>
+        <Hint>{`${trip.originName} to ${trip.destName}`}</Hint>
+      </View>
+      <IconButton
+        icon="refresh"
+        label={`Reload ${name}`}
+        onPress={() => reload().catch(() => showToast('The trip could not be reloaded'))}
+      />
+      <IconButton icon="trash-outline" label={`Delete ${name}`} onPress={askToDelete} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.lg, paddingBottom: space.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+import { startReports } from './error-reports';
+
+startReports();
