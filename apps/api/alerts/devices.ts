@@ -3,7 +3,7 @@ import { DAY } from '@tjt/core/time/instant';
 import type { Database } from 'better-sqlite3';
 
 /** How long an id outlives its registration and its last trip. */
-export const ID_LIFETIME = 30 * DAY;
+const ID_LIFETIME = 30 * DAY;
 
 /** A phone's number in the database. It is never reused, and never leaves the server. */
 export type Device = number;

@@ -2,7 +2,7 @@ import { fromBerlinWallTime } from '@tjt/core/time/berlin';
 import { DAY, HOUR, MINUTE } from '@tjt/core/time/instant';
 import { memoize } from './memoize.ts';
 
-export const MINUTES_PER_DAY = DAY / MINUTE;
+const MINUTES_PER_DAY = DAY / MINUTE;
 /** No train is this early: it is late, and the clocks have gone back meanwhile. */
 const IMPLAUSIBLY_EARLY_MIN = -20;
 

@@ -29,7 +29,7 @@ import { BEARER_ID } from './openapi.ts';
 
 // Thousands of phones can share a carrier's or a train's address, but each registers only once.
 export const REGISTRATIONS_PER_HOUR = 600;
-export const MIRRORS_PER_HOUR = 6000;
+const MIRRORS_PER_HOUR = 6000;
 const MAX_DAYS_AHEAD = 730;
 
 const UNKNOWN_ID = { error: 'This id is not known here; register again' };

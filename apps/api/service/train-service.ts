@@ -12,7 +12,7 @@ import type { Track } from '../track/track.ts';
 import { createShapeCache, type PackedShape } from './shape-cache.ts';
 
 /** Answered with 503, so that a phone keeps the delays that it has and takes nothing for fresh. */
-export class NoReadingError extends Error {
+class NoReadingError extends Error {
   readonly statusCode = 503;
 }
 
