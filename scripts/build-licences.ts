@@ -42,10 +42,9 @@ function sourcesOf({ sources, sections = [] }: SourceMap): string[] {
 
 /** The dependency tree would add hundreds of build tools, so the bundles' source maps are asked. */
 async function bundledLibraries(): Promise<string[]> {
-  const scratch = mkdtempSync(path.join(tmpdir(), 'tjt-licences-'));
-  const output = path.join(scratch, 'bundles');
-  // Only a build with a DSN holds Sentry. It gets a cache of its own, so that no other build takes that DSN over.
-  const env = { ...EXPO_ENV, EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.invalid/1', TMPDIR: scratch, TEMP: scratch };
+  const output = mkdtempSync(path.join(tmpdir(), 'tjt-licences-'));
+  // Only a build with a DSN holds Sentry.
+  const env = { ...EXPO_ENV, EXPO_PUBLIC_SENTRY_DSN: 'https://key@sentry.invalid/1' };
   const args = ['export', '--source-maps', '--no-bytecode', '--no-minify', '--output-dir', output];
   try {
     await run('expo', args, { cwd: MOBILE, env });
@@ -55,7 +54,7 @@ async function bundledLibraries(): Promise<string[]> {
       .flatMap(source => PACKAGE_FOLDER.exec(source)?.[0] ?? [])
       .map(folder => path.join(ROOT, folder));
   } finally {
-    rmSync(scratch, { recursive: true });
+    rmSync(output, { recursive: true });
   }
 }
 
