@@ -26,6 +26,6 @@ if (env._PACOTE_NO_PREPARE_) {
   // This is the install in the temporary clone. npm calls us again when it packs that clone.
   if (env.npm_config_global === 'true' || env.npm_config_location === 'global') undoGlobalLink();
 } else if (!/pnpm/.test(env.npm_execpath ?? '')) {
-  // The output of `npm pack` is the tarball's name alone.
+  // Scripts read the name of the tarball from the output of `npm pack`.
   runInWorkspace('scripts/build-package.ts', [], { stdio: ['ignore', 2, 2] });
 }

@@ -29,7 +29,7 @@ async function installGlobally(source: string) {
 
 const clone = await freshClone();
 const sources = {
-  'npm pack': path.join(clone, await shell(clone, 'npm', 'pack')),
+  'npm pack': path.join(clone, await shell(clone, 'npm', 'pack', '--silent')),
   git: `git+${pathToFileURL(clone)}`,
 };
 

@@ -60,7 +60,7 @@ export async function serve({ data: dataDir, host, port, now, ...liveOptions }: 
   });
 
   await Promise.race([live?.firstPoll, sleep(FIRST_POLL_WAIT_MS, null, { ref: false })]);
-  warmUp(service, timetable.current, berlinDate(clock()));
+  await warmUp(service, timetable, berlinDate(clock()));
   await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     const subject = `Cannot listen on ${host} port ${port}`;
     const cause = LISTEN_CAUSES[error.code ?? ''];

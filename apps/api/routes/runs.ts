@@ -9,10 +9,12 @@ import type { TrainService } from '../service/train-service.ts';
 const errors = { 400: errorReplySchema, 404: errorReplySchema, 503: errorReplySchema };
 const NO_SUCH_RUN = { error: 'There is no run with this id; look the train up again' };
 
-function sendShape({ headers }: FastifyRequest, reply: FastifyReply, { gzip, etag }: PackedShape): FastifyReply {
+async function sendShape({ headers }: FastifyRequest, reply: FastifyReply, shape: PackedShape): Promise<FastifyReply> {
+  const { etag } = shape;
   reply.headers({ etag, vary: 'accept-encoding' });
   if (headers['if-none-match']?.includes(etag)) return reply.code(304).send();
 
+  const gzip = await shape.gzip;
   reply.type('application/json; charset=utf-8');
   const acceptsGzip = /\bgzip\b(?!\s*;\s*q=0(?!\.\d*[1-9]))/i.test(headers['accept-encoding'] ?? '');
   return acceptsGzip ? reply.header('content-encoding', 'gzip').send(gzip) : reply.send(gunzipSync(gzip));

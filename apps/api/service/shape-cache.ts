@@ -1,15 +1,19 @@
 import { hash } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { Run, Shape, Stopover } from '@tjt/core/model/run';
 import { routeStops } from '@tjt/core/status/stopovers';
 import { LRUCache } from 'lru-cache';
 import type { Track } from '../track/track.ts';
 
-const CACHE_BYTES = 64e6;
+/** Of JSON, which takes a third of this once it is compressed. */
+const CACHE_BYTES = 200e6;
+
+const gzipInBackground = promisify(gzip);
 
 /** A shape reply, compressed once. */
 export interface PackedShape {
-  gzip: Buffer;
+  gzip: Promise<Buffer>;
   etag: string;
 }
 
@@ -24,10 +28,7 @@ function courseOf(stops: Stopover[]): string {
 
 /** Keyed by everything that a shape depends on, so new track or a diversion needs no invalidation. */
 export function createShapeCache(): (track: Track, run: Run) => PackedShape {
-  const cache = new LRUCache<string, PackedShape>({
-    maxSize: CACHE_BYTES,
-    sizeCalculation: ({ gzip }, key) => gzip.length + key.length,
-  });
+  const cache = new LRUCache<string, PackedShape>({ maxSize: CACHE_BYTES });
   return (track, { demo, stopovers }) => {
     const stops = routeStops(stopovers);
     const key = `${track.version};${demo};${courseOf(stops)}`;
@@ -35,8 +36,8 @@ export function createShapeCache(): (track: Track, run: Run) => PackedShape {
     if (!shape) {
       const json = JSON.stringify({ demo, segments: track.shapeOf(stops) } satisfies Shape);
       // Weak, because the compressed and the plain reply share it.
-      shape = { gzip: gzipSync(json), etag: `W/"${hash('sha1', json, 'base64url')}"` };
-      cache.set(key, shape);
+      shape = { gzip: gzipInBackground(json), etag: `W/"${hash('sha1', json, 'base64url')}"` };
+      cache.set(key, shape, { size: json.length + key.length });
     }
     return shape;
   };

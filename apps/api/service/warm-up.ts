@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { type Train, trainKey } from '@tjt/core/model/train';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { TrainService } from './train-service.ts';
@@ -11,10 +12,16 @@ export function trainsOf(timetable: Timetable): Train[] {
 }
 
 /** Routes a day's runs. A route takes milliseconds, so finding them all under load would hold up every request. */
-export function warmUp(service: TrainService, timetable: Timetable, date: string): void {
+export async function warmUp(
+  service: TrainService,
+  timetable: { readonly current: Timetable },
+  date: string
+): Promise<void> {
   const deadline = performance.now() + LONGEST_WARM_UP_MS;
-  for (const train of trainsOf(timetable)) {
+  for (const train of trainsOf(timetable.current)) {
     if (performance.now() > deadline) return;
-    for (const { id } of timetable.runsOn(train, date)) service.shape(id);
+    for (const { id } of timetable.current.runsOn(train, date)) service.shape(id);
+    // Lets the shapes be compressed meanwhile.
+    await setImmediate();
   }
 }
