@@ -1,0 +1,4 @@
+/** Asked of the browser directly, so that the map need not wait for Reanimated to load. */
+export function useReducedMotion(): boolean {
+  return matchMedia('(prefers-reduced-motion: reduce)').matches;
+}
