@@ -1,7 +1,8 @@
 import { SECOND } from '@tjt/core/time/instant';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { openSheet, showToast } from '../context/overlays';
+import { interruptWithTrip } from '../context/interrupt';
+import { showToast } from '../context/overlays';
 import { useServices } from '../context/ServicesContext';
 import { hasSubscriptions } from '../services/alerts/mirror-sync';
 import type { Services } from '../services/services';
@@ -43,7 +44,7 @@ export function useAlerts(): void {
   useEffect(
     () =>
       notifier.onTap(tripId => {
-        if (store.find(tripId)) openSheet({ kind: 'detail', tripId });
+        if (store.find(tripId)) interruptWithTrip(tripId);
         else showToast('This trip has been deleted');
       }),
     [notifier, store]

@@ -1,6 +1,7 @@
 import { renderHook, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { AppState } from 'react-native';
+import { useInputGuard } from '../context/interrupt';
 import { openSheet, removeSheet, useOverlays } from '../context/overlays';
 import { ServicesContext } from '../context/ServicesContext';
 import { ios, resetIos } from '../widgets/testing/native-widgets';
@@ -68,6 +69,7 @@ test("the share extension's link and a link to a deleted trip open nothing", asy
 test('a tap asks before it replaces a form', async () => {
   await openApp();
   openSheet({ kind: 'add' });
+  await renderHook(() => useInputGuard(true));
   follow(LINK);
   expect(sheet()).toEqual({ kind: 'add' });
   useOverlays.getState().question.answer(true);

@@ -1,9 +1,10 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DELAYED_TRAIN } from '@tjt/core/demo/fixtures';
 import { Directory, File, Paths } from 'expo-file-system';
 import { readFileSync } from 'node:fs';
 import { App } from '../App';
-import { removeSheet, useOverlays } from '../context/overlays';
-import { testServices } from '../testing/services';
+import { openSheet, removeSheet, useOverlays } from '../context/overlays';
+import { addDemoTrip, testServices } from '../testing/services';
 
 /** The library's native side, which reports a waiting share when it is asked. */
 const mockPhone = {
@@ -45,6 +46,7 @@ async function saved(file: File, content: Uint8Array = TICKET) {
 async function start() {
   const services = await testServices();
   await render(<App openServices={async () => services} />);
+  return services;
 }
 
 const reviewShown = () => screen.findByDisplayValue('Mannheim Hbf', {}, { timeout: 100_000 });
@@ -100,4 +102,52 @@ test("the user's own file is read through its content URI, and stays", async () 
   await reviewShown();
   expect(useOverlays.getState().sheet).toEqual({ kind: 'add', sharedFile: own.uri });
   expect(own.exists).toBe(true);
+});
+
+async function startAndType() {
+  const services = await start();
+  await screen.findByText('No trips yet');
+  await act(async () => openSheet({ kind: 'add' }));
+  await fireEvent.press(await screen.findByText('Paste connection'));
+  await fireEvent.changeText(screen.getByLabelText('Connection'), 'half a connection');
+  return services;
+}
+
+// The library takes everything beside a modal sheet for hidden, even a dialog above it.
+const answer = (label: string) => fireEvent.press(screen.getByText(label, { includeHiddenElements: true }));
+
+async function share() {
+  const copy = await saved(new File(Paths.cache, 'Ticket.pdf'));
+  await act(async () => mockPhone.send(fromAndroid('/mock/cache/Ticket.pdf', 'content://mail/1')));
+  return copy;
+}
+
+test('a share asks before it replaces typed text, and a declined one leaves no copy', async () => {
+  await startAndType();
+  const declined = await share();
+  await answer('Stay here');
+  expect(screen.getByDisplayValue('half a connection')).toBeTruthy();
+  expect(declined.exists).toBe(false);
+
+  await share();
+  await share();
+  await answer('Read the ticket');
+  await reviewShown();
+});
+
+test('a share replaces a sheet without input at once', async () => {
+  await start();
+  await screen.findByText('No trips yet');
+  await act(async () => openSheet({ kind: 'add' }));
+  await share();
+  await reviewShown();
+});
+
+test('a tap on a notification asks too', async () => {
+  const services = await startAndType();
+  const tripId = await act(() => addDemoTrip(services, DELAYED_TRAIN));
+  await act(async () => jest.mocked(services.notifier.onTap).mock.lastCall[0](tripId));
+  expect(useOverlays.getState().sheet).toEqual({ kind: 'add' });
+  await answer('Show trip');
+  expect(useOverlays.getState().sheet).toEqual({ kind: 'detail', tripId });
 });

@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
+import { useInputGuard } from '../../context/interrupt';
 import { closeSheet, confirm, removeSheet, useOverlays } from '../../context/overlays';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -40,6 +41,7 @@ export function Sheet({ title, overline, hasUnsavedInput = false, children }: Sh
     if (!hasUnsavedInput || (await confirm(DISCARD_QUESTION))) closeSheet();
   };
   useBackButton(requestClose);
+  useInputGuard(hasUnsavedInput);
 
   useEffect(() => {
     if (!isClosing) return;
