@@ -14,3 +14,16 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 // The sheet library passes dependency lists that only the web needs, and Reanimated warns of each.
 const warn = console.warn;
 console.warn = (...args) => String(args[0]).includes('Dependencies should only be used on the web') || warn(...args);
+
+// react-query forgets an unused answer after five minutes, and those timers would keep jest running.
+const inBackground = start => (callback, delay) => {
+  const timer = globalThis[start](callback, delay);
+  timer.unref?.();
+  return timer;
+};
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: inBackground('setTimeout'),
+  setInterval: inBackground('setInterval'),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
