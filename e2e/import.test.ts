@@ -146,6 +146,35 @@ test('a station that is not on the run is asked for', async t => {
   await visibleText(page.getByTestId('next-trip'), 'Köln to Mannheim');
 });
 
+test('a trip saved offline with a station that is not on the run asks for its stops later', async t => {
+  const { page, context } = await openApp(t);
+  await context.setOffline(true);
+  await paste(page, connection('14:44 Köln Messe/Deutz', '16:19 Mannheim Hbf'));
+  await save(page);
+  await context.setOffline(false);
+  await visibleText(page, 'your stops need choosing');
+  await page.getByTestId('next-trip').click();
+  await button(page, 'Choose stops').click();
+  await stopChoice(page, 'Köln Hbf').click();
+  await stopChoice(page, 'Mannheim').click();
+  await button(page, 'Save').click();
+  await visibleText(page.getByTestId('board'), '+12');
+});
+
+test("a time that differs from the timetable's is replaced only after asking", async t => {
+  const { page } = await openApp(t);
+  await paste(page, connection('14:50 Köln Hbf', '16:19 Mannheim Hbf'));
+  await visibleText(page, 'Found in the demo data');
+  await field(page, 'Departure time').fill('09:00');
+  await button(page, 'Save').click();
+  await visibleText(page, 'ICE 105 leaves Köln Hbf at 14:50, not at 09:00.');
+  await button(page, 'Keep editing').click();
+  assert.equal(await field(page, 'Departure time').inputValue(), '09:00');
+  await button(page, 'Save').click();
+  await save(page, 'Use the timetable');
+  await visibleText(page.getByTestId('next-trip'), '15:02');
+});
+
 test('a failure names its cause, and leads to the manual form with what was found', async t => {
   const { page } = await openApp(t);
   for (const [name, message] of [

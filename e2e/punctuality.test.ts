@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DELAYED_TRAIN, MISSING_TRAIN, NO_LIVE_DATA_TRAIN } from '@tjt/core/demo/fixtures';
 import { openApp, reopen } from './testing/preview.ts';
-import { addTrip, field, openManualForm, visibleText } from './testing/steps.ts';
+import { addTrip, button, eventually, field, openManualForm, visibleText } from './testing/steps.ts';
 
 test('acceptance check 9: a train that is missing from the data shows the empty state', async t => {
   const { page } = await openApp(t);
@@ -13,8 +13,8 @@ test('acceptance check 9: a train that is missing from the data shows the empty 
   assert.equal(await card.getByRole('img').count(), 0);
 });
 
-test('the form shows the card as soon as type and number are valid', async t => {
-  const { page } = await openApp(t);
+test('the form shows the card as soon as type and number are valid, also on a small phone', async t => {
+  const { page } = await openApp(t, { phone: { viewport: { width: 320, height: 568 } } });
   const card = page.getByTestId('punctuality');
   await openManualForm(page);
   await field(page, 'Train type').fill('ICE');
@@ -24,6 +24,10 @@ test('the form shows the card as soon as type and number are valid', async t => 
   for (const text of ['Often late', '9 min late on average', 'Trend flat', 'Demo data']) await visibleText(card, text);
   await visibleText(card, 'History of Dec 2026 to Feb 2027, not a forecast. On time means under 6 minutes late.');
   await card.getByRole('img', { name: /Feb 2027: 8\.8$/ }).waitFor();
+  await eventually(async () => {
+    const [trend, save] = [await card.getByText('Trend flat').boundingBox(), await button(page, 'Save').boundingBox()];
+    assert.ok(trend!.y + trend!.height < save!.y, 'the figures show without scrolling');
+  });
 
   await field(page, 'Train number').fill(MISSING_TRAIN.trainNumber);
   await visibleText(card, 'No history for ICE 9999');

@@ -1,9 +1,10 @@
 import { useQueries } from '@tanstack/react-query';
-import { choiceFor, reviewLeg, type ReviewLeg } from '@tjt/core/import/review';
+import { choiceFor, describeRetiming, reviewLeg, type ReviewLeg } from '@tjt/core/import/review';
 import type { TripChoice } from '@tjt/core/journey/create';
 import { checkPlan, checkTrain } from '@tjt/core/journey/draft';
 import type { TripPlan } from '@tjt/core/model/journey';
 import { useState } from 'react';
+import { confirm } from '../context/overlays';
 import { useServices } from '../context/ServicesContext';
 import { lookupState, runsQuery, type RunLookup } from './useRunLookup';
 import { SAVE_FAILED_MESSAGE } from './useTripForm';
@@ -40,7 +41,7 @@ export function useImportReview(
     return { leg, state: lookupState(queries[index]), runs: queries[index].data ?? [], update };
   });
 
-  const save = (): void => {
+  const save = async (): Promise<void> => {
     const included = rows.filter(({ leg }) => leg.isIncluded);
     if (included.length === 0) return setProblem('Choose at least one train');
     setLegs(legs.map(leg => ({ ...leg, errors: checkPlan(leg.draft).errors ?? {} })));
@@ -51,6 +52,7 @@ export function useImportReview(
       if (!choice) return setProblem(obstacleOf(leg));
       choices.push(choice);
     }
+    if (!(await acceptsTimetable(included))) return;
     setIsSaving(true);
     onSave(choices).catch(() => {
       setIsSaving(false);
@@ -59,6 +61,18 @@ export function useImportReview(
   };
 
   return { rows, problem, isSaving, reject: setProblem, save };
+}
+
+/** Another time may mean a wrong train number or date, so it is never taken unasked. */
+async function acceptsTimetable(rows: ReviewRow[]): Promise<boolean> {
+  const differences = rows.flatMap(({ leg, runs }) => describeRetiming(leg, runs) ?? []);
+  if (differences.length === 0) return true;
+  return confirm({
+    title: 'The timetable differs',
+    message: differences.join('\n'),
+    confirmLabel: 'Use the timetable',
+    cancelLabel: 'Keep editing',
+  });
 }
 
 function obstacleOf({ draft }: ReviewLeg): string {

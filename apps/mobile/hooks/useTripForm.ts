@@ -1,12 +1,5 @@
 import { choiceOf, type TripChoice } from '@tjt/core/journey/create';
-import {
-  changeDraft,
-  checkPlan,
-  checkTrain,
-  errorsAfter,
-  type DraftErrors,
-  type TripDraft,
-} from '@tjt/core/journey/draft';
+import { checkPlan, checkTrain, errorsAfter, type DraftErrors, type TripDraft } from '@tjt/core/journey/draft';
 import { pickedRide, picksFor, type StopPicks } from '@tjt/core/journey/stop-picks';
 import { useState } from 'react';
 import { useRunLookup, type RunLookup } from './useRunLookup';
@@ -53,7 +46,7 @@ export function useTripForm({ initial, onInput, onSave }: TripFormOptions): Trip
         : picksFor(lookup.runs, draft);
 
   const change = (fields: Partial<TripDraft>): void => {
-    setDraft(changeDraft(draft, fields));
+    setDraft({ ...draft, ...fields });
     setErrors(errorsAfter(errors, fields));
     setProblem(null);
     onInput();

@@ -12,8 +12,9 @@ import { TripButtons } from '../components/detail/TripButtons';
 import { PunctualityCard } from '../components/punctuality/PunctualityCard';
 import { Sheet } from '../components/sheet/Sheet';
 import { trainAndDate } from '../components/trip/wording';
+import { Button } from '../components/ui/Button';
 import { colors, space } from '../constants/theme';
-import { removeSheet } from '../context/overlays';
+import { openSheet, removeSheet } from '../context/overlays';
 import { useJourney } from '../hooks/useJourneys';
 import { useNow } from '../hooks/useNow';
 import { usePunctuality } from '../hooks/usePunctuality';
@@ -48,6 +49,9 @@ function TripDetail({ journey }: { journey: Journey }): ReactElement {
     <View style={styles.header}>
       <Board summary={summary} now={now} />
       <StatusLine journey={journey} summary={summary} now={now} onRefresh={refresh} />
+      {journey.match === 'ambiguous' && (
+        <Button label="Choose stops" onPress={() => openSheet({ kind: 'edit', tripId: trip.id })} />
+      )}
     </View>
   );
   const footer = (

@@ -1,5 +1,6 @@
 import type { TripChoice } from '@tjt/core/journey/create';
 import { draftOf } from '@tjt/core/journey/draft';
+import { legNames } from '@tjt/core/journey/leg-names';
 import { useState, type ReactElement } from 'react';
 import { TripForm } from '../components/form/TripForm';
 import { Sheet } from '../components/sheet/Sheet';
@@ -18,7 +19,7 @@ export function EditSheet({ tripId }: { tripId: string }): ReactElement {
   };
 
   return (
-    <Sheet title="Edit trip" hasUnsavedInput={hasInput}>
+    <Sheet title="Edit trip" overline={journey && legNames(journey.trip).join(' to ')} hasUnsavedInput={hasInput}>
       {journey && <TripForm initial={draftOf(journey.trip)} onInput={() => setHasInput(true)} onSave={save} />}
     </Sheet>
   );

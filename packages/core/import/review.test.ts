@@ -4,7 +4,7 @@ import { emptyDraft } from '../journey/draft.ts';
 import { picksFor } from '../journey/stop-picks.ts';
 import { at, DATE, journeyOf, runOf } from '../testing/journeys.ts';
 import { toIso } from '../time/instant.ts';
-import { choiceFor, picksOf, reviewLeg, withFields, withPicks } from './review.ts';
+import { choiceFor, describeRetiming, picksOf, reviewLeg, withFields, withPicks } from './review.ts';
 
 const leg = reviewLeg({ ...journeyOf().trip, originEva: null, destEva: null, originName: 'Mannheim Hauptbahnhof' });
 const runs = [runOf()];
@@ -21,6 +21,11 @@ test('the printed arrival follows a new date, and is dropped for a new destinati
   assert.equal(arrivalAfter({ destination: { eva: null, name: 'Hannover Hbf' } }), null);
 });
 
+test('the printed arrival survives a slip that is typed over', () => {
+  const retyped = withFields(withFields(leg, { time: '12:4' }), { time: '12:44' });
+  assert.equal(choiceFor(retyped, [])?.plan.plannedArrival, toIso(at('14:20')));
+});
+
 test('a station that is not on the run has to be answered for', () => {
   const unsure = withFields(leg, { destination: { eva: null, name: 'Hannover Messe/Laatzen' } });
   assert.equal(choiceFor(unsure, runs), null);
@@ -33,4 +38,10 @@ test('a station that is not on the run has to be answered for', () => {
 test('a form pre-filled with only an origin keeps it picked', () => {
   const { from, to } = picksFor(runs, { ...emptyDraft(DATE), origin: { eva: null, name: 'Frankfurt(M)Hbf' } });
   assert.deepEqual([from, to], [2, null]);
+});
+
+test('a time that the timetable would replace is pointed out', () => {
+  const retiming = time => describeRetiming(withFields(leg, { time }), runs);
+  assert.match(retiming('9.00')!, /leaves Mannheim Hbf at 12:44, not at 09:00/);
+  assert.deepEqual([retiming('12.44'), retiming('')], [null, null]);
 });

@@ -1,9 +1,10 @@
 import { choiceOf, type TripChoice } from '../journey/create.ts';
-import { changeDraft, checkPlan, draftOf, errorsAfter, type DraftErrors, type TripDraft } from '../journey/draft.ts';
+import { checkPlan, draftOf, errorsAfter, type DraftErrors, type TripDraft } from '../journey/draft.ts';
 import { pickedRide, picksFor, type StopPicks } from '../journey/stop-picks.ts';
 import type { TripPlan } from '../model/journey.ts';
 import type { Run } from '../model/run.ts';
 import { planOf, type RunLeg } from '../status/leg.ts';
+import { parseTypedTime } from '../time/parse.ts';
 
 /** An imported leg while the traveller checks it. */
 export interface ReviewLeg {
@@ -19,7 +20,7 @@ export function reviewLeg(plan: TripPlan): ReviewLeg {
 }
 
 export function withFields(leg: ReviewLeg, fields: Partial<TripDraft>): ReviewLeg {
-  return { ...leg, draft: changeDraft(leg.draft, fields), errors: errorsAfter(leg.errors, fields), answer: null };
+  return { ...leg, draft: { ...leg.draft, ...fields }, errors: errorsAfter(leg.errors, fields), answer: null };
 }
 
 export function withPicks(leg: ReviewLeg, picks: StopPicks): ReviewLeg {
@@ -46,4 +47,13 @@ export function choiceFor(leg: ReviewLeg, runs: readonly Run[]): TripChoice | nu
   if (!picks) return { plan, ride: null };
   const ride = pickedRide(picks);
   return ride && choiceOf(ride);
+}
+
+/** Says how the timetable's departure, which is the one saved, differs from the one shown. Null if it does not. */
+export function describeRetiming(leg: ReviewLeg, runs: readonly Run[]): string | null {
+  const ride = rideOf(leg, runs);
+  const shown = parseTypedTime(leg.draft.time);
+  if (!ride || shown === null) return null;
+  const { type, number, origin, time } = draftOf(planOf(ride));
+  return time === shown ? null : `${type} ${number} leaves ${origin.name} at ${time}, not at ${shown}.`;
 }

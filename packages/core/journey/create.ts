@@ -1,7 +1,8 @@
 import type { Journey, Trip, TripPlan } from '../model/journey.ts';
 import { trainKey } from '../model/train.ts';
-import { placeKey } from '../stations/names.ts';
+import { namesResemble, placeKey } from '../stations/names.ts';
 import { planOf, type RunLeg } from '../status/leg.ts';
+import { parseInstant } from '../time/instant.ts';
 
 /** What a form or an import hands over: the plan, and its ride if the run is already known. */
 export interface TripChoice {
@@ -46,20 +47,25 @@ export function withRide(journey: Journey, ride: RunLeg): Journey {
 export function editJourney(journey: Journey, choice: TripChoice): Journey {
   if (choice.ride?.run.id === journey.trip.remoteTripId) return withRide(journey, choice.ride);
   const { plan, ride } = choice;
-  const isUntouched =
-    !ride && isSameTrip(journey.trip, plan) && plan.plannedDeparture === journey.trip.plannedDeparture;
-  return isUntouched ? journey : createJourney(choice, journey.trip);
+  const isSameRide = !ride && isSameTrip(journey.trip, plan) && plan.plannedDeparture === journey.trip.plannedDeparture;
+  if (!isSameRide) return createJourney(choice, journey.trip);
+  const { originEva, originName, destEva, destName } = plan;
+  return { ...journey, trip: { ...journey.trip, originEva, originName, destEva, destName } };
 }
 
 /** True when saving both would show one ride twice. An unknown time fits any. */
 export function isSameTrip(a: TripPlan, b: TripPlan): boolean {
+  const isSameTime = (time: 'plannedDeparture' | 'plannedArrival'): boolean =>
+    a[time] !== null && parseInstant(a[time]) === parseInstant(b[time]);
+  // A ticket's shortened names give way to the timetable's once the run is found.
   const isSamePlace = (eva: 'originEva' | 'destEva', name: 'originName' | 'destName'): boolean =>
-    (a[eva] !== null && a[eva] === b[eva]) || placeKey(a[name]) === placeKey(b[name]);
-  const [first, second] = [a.plannedDeparture, b.plannedDeparture];
+    (a[eva] !== null && a[eva] === b[eva]) ||
+    placeKey(a[name]) === placeKey(b[name]) ||
+    (isSameTime('plannedDeparture') && isSameTime('plannedArrival') && namesResemble(a[name], b[name]));
   return (
     trainKey(a) === trainKey(b) &&
     a.boardingDate === b.boardingDate &&
-    (first === null || second === null || Date.parse(first) === Date.parse(second)) &&
+    (a.plannedDeparture === null || b.plannedDeparture === null || isSameTime('plannedDeparture')) &&
     isSamePlace('originEva', 'originName') &&
     isSamePlace('destEva', 'destName')
   );

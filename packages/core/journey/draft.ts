@@ -21,8 +21,8 @@ export interface TripDraft {
   time: string;
   origin: StationText;
   destination: StationText;
-  /** From departure to arrival, in milliseconds. It has no field, and carries a printed arrival through the form. */
-  duration: number | null;
+  /** It has no field, and carries a printed arrival through the form: how long which ride takes, in milliseconds. */
+  printed: { ride: string; duration: number } | null;
 }
 
 export type DraftErrors = Partial<Record<keyof TripDraft, string>>;
@@ -41,29 +41,27 @@ export function emptyDraft(today: string): TripDraft {
     time: '',
     origin: station,
     destination: station,
-    duration: null,
+    printed: null,
   };
 }
 
 export function draftOf(plan: TripPlan): TripDraft {
   const { plannedDeparture: departure, plannedArrival: arrival } = plan;
-  return {
+  const fields = {
     type: plan.trainType,
     number: plan.trainNumber,
     date: toTypedDate(plan.boardingDate),
     time: departure === null ? '' : berlinTime(Date.parse(departure)),
     origin: { eva: plan.originEva, name: plan.originName },
     destination: { eva: plan.destEva, name: plan.destName },
-    duration: departure && arrival ? Date.parse(arrival) - Date.parse(departure) : null,
   };
+  const duration = departure && arrival ? Date.parse(arrival) - Date.parse(departure) : 0;
+  return { ...fields, printed: duration > 0 ? { ride: rideKey(fields), duration } : null };
 }
 
-/** The draft after an edit. Its arrival follows a change of date, and is unknown once the ride is another. */
-export function changeDraft(draft: TripDraft, fields: Partial<TripDraft>): TripDraft {
-  const next = { ...draft, ...fields };
-  const rideOf = ({ number, time, destination }: TripDraft): string =>
-    [parseTrainNumber(number), parseTypedTime(time), placeKey(destination.name)].join();
-  return rideOf(next) === rideOf(draft) ? next : { ...next, duration: null };
+/** A printed arrival follows a change of date, and is unknown while any of these differs. */
+function rideKey({ number, time, destination }: Omit<TripDraft, 'printed'>): string {
+  return [parseTrainNumber(number), parseTypedTime(time), placeKey(destination.name)].join();
 }
 
 /** The errors that still stand after an edit. */
@@ -102,7 +100,7 @@ export function checkTrain(draft: TripDraft): Checked<TrainOnDate> {
 
 /** The whole draft as a plan whose run is not known. The time may be left out. */
 export function checkPlan(draft: TripDraft): Checked<TripPlan> {
-  const { origin, destination, duration } = draft;
+  const { origin, destination, printed } = draft;
   const train = checkTrain(draft);
   const time = parseTypedTime(draft.time);
 
@@ -121,7 +119,8 @@ export function checkPlan(draft: TripDraft): Checked<TripPlan> {
       ...boarding,
       destEva: evaOf(destination),
       destName: destination.name.trim(),
-      plannedArrival: departure !== null && duration !== null && duration > 0 ? toIso(departure + duration) : null,
+      plannedArrival:
+        departure !== null && printed?.ride === rideKey(draft) ? toIso(departure + printed.duration) : null,
     },
   };
 }

@@ -74,6 +74,12 @@ test('not found is asked once, and erases neither stops nor route', async () => 
   assert.deepEqual(journey, { ...synced, match: 'missing', syncedAt: toIso(at('13:00')) });
 });
 
+test('stations that fit no stop of a train that runs have to be chosen', async () => {
+  const misnamed = { ...savedOffline, trip: { ...savedOffline.trip, destEva: null, destName: 'Fulda Nord' } };
+  assert.equal((await refresh(misnamed, [runOf()], '13:00')).journey.match, 'ambiguous');
+  assert.equal((await refresh(misnamed, [], '13:00')).journey.match, 'missing');
+});
+
 test('a real trip never takes on demo data', async () => {
   const { journey } = await refresh(synced, [runOf(plannedStops(), { id: 'demo', demo: true })], '13:00');
   assert.deepEqual([journey.match, journey.demo], ['missing', false]);

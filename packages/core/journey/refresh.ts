@@ -53,13 +53,14 @@ export async function refreshJourney(saved: Journey, options: RefreshOptions): P
 
 async function withRun(journey: Journey, api: TrainDataApi): Promise<Journey> {
   const { trip } = journey;
-  const rides = matchRuns(await api.lookupRun(trip.trainType, trip.trainNumber, trip.boardingDate), trip);
+  const found = await api.lookupRun(trip.trainType, trip.trainNumber, trip.boardingDate);
   // A trip on a real train never turns into an invented one because a server lost its data.
   const wasReal = trip.remoteTripId !== null && !journey.demo;
-  const candidates = rides.filter(ride => !(wasReal && ride.run.demo));
+  const runs = found.filter(run => !(wasReal && run.demo));
+  const candidates = matchRuns(runs, trip);
   const known = candidates.find(ride => ride.run.id === trip.remoteTripId);
   if (known || candidates.length === 1) return withRide(journey, known ?? candidates[0]);
-  return { ...journey, match: candidates.length === 0 ? 'missing' : 'ambiguous' };
+  return { ...journey, match: runs.length === 0 ? 'missing' : 'ambiguous' };
 }
 
 async function withReading(journey: Journey, api: TrainDataApi, clock: Clock): Promise<Journey | null> {

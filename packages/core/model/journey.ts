@@ -28,7 +28,7 @@ export interface Trip extends TripPlan {
   createdAt: string;
 }
 
-/** What the last look-up of a trip's run came to. */
+/** What the last look-up of a trip's run came to. Ambiguous: the train runs, but the stations fit no ride or several. */
 export type RunMatch = 'pending' | 'found' | 'missing' | 'ambiguous';
 
 /** A trip with everything that the phone has learned about it. */

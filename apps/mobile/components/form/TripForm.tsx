@@ -1,7 +1,8 @@
 import { checkTrain } from '@tjt/core/journey/draft';
 import { parseTrainNumber, parseTrainType } from '@tjt/core/model/train';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
 import { useTripForm, type TripFormOptions } from '../../hooks/useTripForm';
 import { PunctualityCard } from '../punctuality/PunctualityCard';
 import { SheetBody } from '../sheet/SheetBody';
@@ -28,12 +29,24 @@ export function TripForm(options: TripFormOptions): ReactElement {
   const footer = (
     <>
       <ErrorText text={form.problem} />
-      <Button
-        label="Save"
-        kind={lookup.state === 'idle' ? 'secondary' : 'primary'}
-        isBusy={form.isSaving}
-        onPress={form.save}
-      />
+      <View style={styles.buttons}>
+        {!picks && (
+          <Button
+            label="Look up run"
+            kind={lookup.state === 'idle' ? 'primary' : 'secondary'}
+            isBusy={lookup.state === 'loading'}
+            onPress={lookUp}
+            style={styles.button}
+          />
+        )}
+        <Button
+          label="Save"
+          kind={lookup.state === 'idle' ? 'secondary' : 'primary'}
+          isBusy={form.isSaving}
+          onPress={form.save}
+          style={styles.button}
+        />
+      </View>
     </>
   );
 
@@ -41,14 +54,6 @@ export function TripForm(options: TripFormOptions): ReactElement {
     <SheetBody footer={footer}>
       <TrainFields draft={draft} errors={errors} onChange={change} onSubmit={lookUp} />
       <DateField text={draft.date} error={errors.date} onChange={date => change({ date })} onSubmit={lookUp} />
-      {!picks && (
-        <Button
-          label="Look up run"
-          kind={lookup.state === 'idle' ? 'primary' : 'secondary'}
-          isBusy={lookup.state === 'loading'}
-          onPress={lookUp}
-        />
-      )}
       {picks && train && (
         <StopPicker
           runs={lookup.runs}
@@ -61,8 +66,13 @@ export function TripForm(options: TripFormOptions): ReactElement {
       {(lookup.state === 'missing' || lookup.state === 'offline') && (
         <UnknownRunFields cause={lookup.state} draft={draft} errors={errors} onChange={change} />
       )}
-      {/* Last, so that nothing moves when it arrives. */}
+      {/* Last, so that nothing moves when it arrives. Before a look-up, that is right under the date. */}
       {trainType && trainNumber && <PunctualityCard train={{ trainType, trainNumber }} />}
     </SheetBody>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

@@ -47,7 +47,7 @@ export function nextStopText({ call, isStanding }: NextStop): string {
 
 /** Why there is no live data, or null where there is some. */
 export function liveDataNote({ match, fetchedAt }: Journey, summary: JourneySummary): string | null {
-  if (match === 'ambiguous') return 'Several runs match. Edit the trip to choose one';
+  if (match === 'ambiguous') return 'The train runs, but your stops need choosing';
   if (match === 'missing') return 'This run is not in the timetable';
   if (match === 'pending') return 'Route and times follow once you are online';
   if (!summary.isTravelDay) return 'Live data on travel day';

@@ -8,7 +8,7 @@ import { datesFrom, lastDateIn } from './dates.ts';
 // Messengers join and break lines, so the text is cut at its times, and line ends serve only as hints.
 const TIME_MARK = /(?:^|\s)(?:(ab|an)\s(\d\d?[:.]\d\d)(?:\suhr)?|(from|to)\s(\d\d?:\d\d)(?:\s?([ap])m)?)(?=\s|$)/gi;
 const DIRECTION = /(?:^|\s)(?:nach|richtung|to|towards)\s/gi;
-const PLATFORM = /,\s?(?:gleis|gl\.|platform|pl\.|steig|bussteig)(?:\s|\d|$)/i;
+const PLATFORM = /,\s?(?:gleis|gl\.|platform|pl\.|(?:bahn|bus)?steig)(?:\s|\d|$)/i;
 const PRODUCT_AT_END = /(?:^| )((?:bus (?:sev )?)?(?:[a-z]{1,4} ?)?[a-z]{1,3}\d{0,3} ?\d{1,6}(?: ?\(\d{1,6}\))?)$/i;
 
 interface Mark {

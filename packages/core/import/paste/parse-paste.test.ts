@@ -69,6 +69,10 @@ test('the hour that the clocks repeat is not the next day', () => {
   assert.match(plansOf(night)[0].plannedArrival!, /^2027-10-31/);
 });
 
+test('a platform is no part of a name, whatever it is called', () => {
+  assert.equal(plansOf(direct.replace('Gleis 2', 'Bahnsteig 8A-B'))[0].destName, 'Mannheim Hbf');
+});
+
 test('a last stop without a platform does not run on into the chat', () => {
   const text = `${direct.replace(', Gleis 2', '')}\nBis dann, Gleis 5?`;
   for (const pasted of [text, text.replaceAll('\n', ' ')]) assert.equal(plansOf(pasted)[0].destName, 'Mannheim Hbf');
