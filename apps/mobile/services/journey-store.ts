@@ -1,5 +1,6 @@
 import { createJourney, isSameTrip, type TripChoice } from '@tjt/core/journey/create';
 import type { Journey, TripSource } from '@tjt/core/model/journey';
+import type { Segment } from '@tjt/core/model/run';
 import type { Clock } from '@tjt/core/time/clock';
 import { toIso } from '@tjt/core/time/instant';
 import { randomUUID } from 'expo-crypto';
@@ -72,6 +73,15 @@ export class JourneyStore {
       await deleteJourney(this.database, id);
       this.state.setState({ journeys: this.all.filter(journey => journey.trip.id !== id) });
     });
+  }
+
+  /** A trip's route, which this does not keep in memory: hundreds would fill it. */
+  peekRoute(id: string): Promise<Segment[]> {
+    return this.inTurn(() => (this.hasRoute(id) ? (this.find(id)?.segments ?? []) : readRoute(this.database, id)));
+  }
+
+  hasRoute(id: string): boolean {
+    return this.state.getState().routesRead.has(id);
   }
 
   readRoute(id: string): Promise<void> {

@@ -4,6 +4,9 @@ import { agendaAt } from '@tjt/core/status/agenda';
 import type { Environment, Services } from './services';
 import { dropUnusedHistories, keepHistory } from './storage/punctuality-table';
 
+/** Each start asks for the histories of so many upcoming trips. A later one's is stored when it is opened. */
+const TRIPS_AHEAD = 20;
+
 /** Asks the server, and keeps the answer for offline use if a saved trip is on that train. */
 export async function fetchHistory({ api, database }: Environment, key: string): Promise<Punctuality | null> {
   const history = await api.getPunctuality(key);
@@ -19,7 +22,7 @@ export function followSavedTrains(services: Services): () => void {
   let saved: Set<string> | undefined;
 
   async function fetchUpcoming(): Promise<void> {
-    for (const { trip } of agendaAt(store.all, clock()).upcoming) {
+    for (const { trip } of agendaAt(store.all, clock()).upcoming.slice(0, TRIPS_AHEAD)) {
       const key = trainKey(trip);
       if (asked.has(key) || !saved?.has(key)) continue;
       asked.add(key);

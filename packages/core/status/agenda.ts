@@ -1,6 +1,7 @@
 import type { Journey } from '../model/journey.ts';
 import { berlinInstant } from '../time/berlin.ts';
 import { parseInstant } from '../time/instant.ts';
+import { remember } from './remember.ts';
 import { summarize } from './summary.ts';
 import { AFTER_ARRIVAL, rideTimes, travelDay } from './travel-day.ts';
 
@@ -9,20 +10,14 @@ interface Span {
   end: number;
 }
 
-// Journeys are immutable, and a list of hundreds is sorted again every minute.
-const spans = new WeakMap<Journey, Span>();
+const spanOf = remember((journey: Journey): Span => ({
+  start: parseInstant(journey.trip.plannedDeparture) ?? berlinInstant(journey.trip.boardingDate),
+  end: rideTimes(journey).arrival ?? travelDay(journey).end,
+}));
 
-function spanOf(journey: Journey): Span {
-  let span = spans.get(journey);
-  if (!span) {
-    span = {
-      start: parseInstant(journey.trip.plannedDeparture) ?? berlinInstant(journey.trip.boardingDate),
-      end: rideTimes(journey).arrival ?? travelDay(journey).end,
-    };
-    spans.set(journey, span);
-  }
-  return span;
-}
+const inOrder = remember((journeys: readonly Journey[]): Journey[] =>
+  [...journeys].sort((a, b) => spanOf(a).start - spanOf(b).start)
+);
 
 export interface Agenda {
   /** Under way or still to come, earliest first. */
@@ -32,7 +27,7 @@ export interface Agenda {
 }
 
 export function agendaAt(journeys: readonly Journey[], now: number): Agenda {
-  const sorted = [...journeys].sort((a, b) => spanOf(a).start - spanOf(b).start);
+  const sorted = inOrder(journeys);
   return {
     upcoming: sorted.filter(journey => now < spanOf(journey).end),
     past: sorted.filter(journey => now >= spanOf(journey).end).reverse(),

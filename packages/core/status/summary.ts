@@ -3,6 +3,7 @@ import type { Stopover } from '../model/run.ts';
 import { arrivalAt, departureAt, plannedCall, type Call } from './call.ts';
 import { describeDisruption } from './disruption.ts';
 import { findLeg, type Leg } from './leg.ts';
+import { remember } from './remember.ts';
 import { asPlanned, hasLiveData, isExtraStop, isRunCancelled } from './stopovers.ts';
 import { expectedTimeline } from './timeline.ts';
 import { rideTimes, travelDay, type RideTimes } from './travel-day.ts';
@@ -39,9 +40,10 @@ export function summarize(journey: Journey, now: number): JourneySummary {
   const { trip } = journey;
   const day = travelDay(journey);
   const isTravelDay = now >= day.start && now < day.end;
-  const stopovers = isTravelDay ? journey.stopovers : withoutLiveData(journey.stopovers);
+  const shown = isTravelDay ? journey : withoutLiveData(journey);
+  const { stopovers } = shown;
   const leg = findLeg(stopovers, trip);
-  const times = rideTimes({ trip, stopovers });
+  const times = rideTimes(shown);
   const phase = phaseAt(times, day.end, now);
   const status = statusOf(journey, phase, now >= day.start);
   const disruption = leg && describeDisruption(stopovers, leg);
@@ -63,9 +65,10 @@ export function summarize(journey: Journey, now: number): JourneySummary {
   };
 }
 
-function withoutLiveData(stopovers: readonly Stopover[]): Stopover[] {
-  return stopovers.filter(stop => !isExtraStop(stop)).map(asPlanned);
-}
+const withoutLiveData = remember((journey: Journey): Journey => ({
+  ...journey,
+  stopovers: journey.stopovers.filter(stop => !isExtraStop(stop)).map(asPlanned),
+}));
 
 export function phaseAt({ departure, arrival }: RideTimes, travelDayEnd: number, now: number): Phase {
   if (now >= (arrival ?? travelDayEnd)) return 'over';
