@@ -1,4 +1,10 @@
-import { DELAYED_TRAIN, ON_TIME_TRAIN, PLATFORM_CHANGE_TRAIN, SHORTENED_TRAIN } from '@tjt/core/demo/fixtures';
+import {
+  DELAYED_TRAIN,
+  ON_TIME_TRAIN,
+  PLATFORM_CHANGE_TRAIN,
+  SHORTENED_TRAIN,
+  NO_LIVE_DATA_TRAIN,
+} from '@tjt/core/demo/fixtures';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Locator } from 'playwright-core';
@@ -82,4 +88,11 @@ test('a note of up to 500 characters survives closing, an edit and a restart; De
   await button(page, 'Delete trip').click();
   await sheetClosed(page);
   await visibleText(page, 'No trips yet');
+});
+
+test('without live data, the board does not claim that the train has left', async t => {
+  const { page } = await openApp(t);
+  await addTrip(page, NO_LIVE_DATA_TRAIN);
+  await page.getByTestId('next-trip').click();
+  await visibleText(page, 'Was due to leave Hannover Hbf 14:10');
 });

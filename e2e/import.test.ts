@@ -147,13 +147,15 @@ test('a station that is not on the run is asked for', async t => {
 });
 
 test('a trip saved offline with a station that is not on the run asks for its stops later', async t => {
-  const { page, context } = await openApp(t);
+  const { page, context } = await openApp(t, { phone: { permissions: ['notifications'] } });
   await context.setOffline(true);
   await paste(page, connection('14:44 Köln Messe/Deutz', '16:19 Mannheim Hbf'));
   await save(page);
   await context.setOffline(false);
   await visibleText(page, 'your stops need choosing');
   await page.getByTestId('next-trip').click();
+  await page.getByRole('switch', { name: 'Notifications' }).click();
+  await visibleText(page, 'Notifications start once the run and your stops are known');
   await button(page, 'Choose stops').click();
   await stopChoice(page, 'Köln Hbf').click();
   await stopChoice(page, 'Mannheim').click();

@@ -20,6 +20,9 @@ export function AlertsToggle({ journey }: { journey: Journey }): ReactElement {
       {isWaiting && (
         <Hint color={colors.amber}>Not active yet. Notifications start once the server can be reached.</Hint>
       )}
+      {isOn && !isWaiting && (journey.match === 'missing' || journey.match === 'ambiguous') && (
+        <Hint color={colors.amber}>Not active yet. Notifications start once the run and your stops are known.</Hint>
+      )}
       <ErrorText text={isDenied ? DENIED : error} />
       {isDenied && <Button kind="secondary" label="Open settings" onPress={openSettings} />}
     </View>

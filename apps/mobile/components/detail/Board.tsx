@@ -30,9 +30,11 @@ export function Board({ summary, now }: { summary: JourneySummary; now: number }
   );
 }
 
-function departedText({ station, expected, platform }: Call, now: number): string {
+/** Without a live time, nobody knows that the train has left. */
+function departedText({ station, expected, delayMin, platform }: Call, now: number): string {
   const time = expected === null ? '' : ` ${formatMoment(expected, now)}`;
-  return `Left ${station}${time}${platform === null ? '' : `, platform ${platform}`}`;
+  const verb = delayMin === null ? 'Was due to leave' : 'Left';
+  return `${verb} ${station}${time}${platform === null ? '' : `, platform ${platform}`}`;
 }
 
 interface BoardCallProps {
