@@ -33,7 +33,8 @@ export function freeArea({ width, height, top, bottom }: Viewport): Box {
   return { x: 0, y: top, width, height: Math.max(1, height - top - bottom) };
 }
 
-function toWorld([lat, lon]: LatLon): Point {
+/** At zoom 0, from where latitude and longitude are 0. */
+export function toWorld([lat, lon]: LatLon): Point {
   const northing = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));
   return { x: (WORLD_WIDTH * lon) / 360, y: (-WORLD_WIDTH * northing) / (2 * Math.PI) };
 }

@@ -3,10 +3,9 @@ import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState,
 import { StyleSheet, Text } from 'react-native';
 import { colors, space } from '../../constants/theme';
 import type { CanvasProps } from './canvas';
-import { mapColors, markerOrder } from './look';
-import { USER_SIZE, UserSymbol } from './symbols';
+import { mapColors } from './look';
 import { Countries } from './web/Countries';
-import { DotMarker, Pinned, RouteLines, StopMarker } from './web/layers';
+import { DotMarker, RouteLines, StopMarker, UserMarker } from './web/layers';
 import { LeafletView } from './web/LeafletView';
 
 /** The browser preview's map: Leaflet over bundled outlines, with no request to anyone else. */
@@ -43,13 +42,7 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
           {stops.map(stop => (
             <StopMarker key={stop.eva} map={view.map} stop={stop} />
           ))}
-          {userLocation && (
-            <Pinned map={view.map} point={userLocation} order={markerOrder.user} left={USER_CORNER} top={USER_CORNER}>
-              <div data-testid="user-location" role="img" aria-label="Your location">
-                <UserSymbol />
-              </div>
-            </Pinned>
-          )}
+          {userLocation && <UserMarker map={view.map} point={userLocation} />}
           <DotMarker map={view.map} dot={dot} onPressDot={onPressDot} />
         </>
       )}
@@ -60,7 +53,6 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
 
 /** About names the sources that this server has loaded. */
 const CREDIT = 'Track © OpenStreetMap and others';
-const USER_CORNER = -USER_SIZE / 2;
 // The z-index keeps Leaflet's panes, which have high ones of their own, under the controls.
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0, background: mapColors.land } as const;
 

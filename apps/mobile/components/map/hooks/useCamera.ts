@@ -1,7 +1,7 @@
 import type { LatLon } from '@tjt/core/geo/distance';
 import { CLOSE_ZOOM, fitCamera, homeCamera, panDistance, type Camera, type Viewport } from '@tjt/core/map/camera';
 import type { Scene } from '@tjt/core/map/scene';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
+import { startTransition, useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { FLIGHT_DURATION, type CanvasHandle } from '../canvas';
 import type { DotStore } from '../dot';
@@ -81,7 +81,9 @@ export function useCamera({ canvas, tripId, scene, viewport, dot, userLocation, 
     fit: () => setAim({ at: 'leg' }),
     follow: () => setAim({ at: 'train' }),
     release: () => setAim(HAND),
-    report: (camera, atRest) => setSeen(last => (isNoticed(last, camera, atRest) ? camera : last)),
+    // As a transition, placing the names gives way to the frames of a move.
+    report: (camera, atRest) =>
+      startTransition(() => setSeen(last => (isNoticed(last, camera, atRest) ? camera : last))),
   };
 }
 

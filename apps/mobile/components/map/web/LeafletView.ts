@@ -2,11 +2,9 @@ import type { LatLon } from '@tjt/core/geo/distance';
 import { freeArea, MAX_ZOOM, MIN_ZOOM, type Camera, type Viewport } from '@tjt/core/map/camera';
 import { centreOf } from '@tjt/core/map/geometry';
 import { SECOND } from '@tjt/core/time/instant';
-import { DomUtil, map as createMap, point, svg, type LatLng, type Map, type Point } from 'leaflet';
+import { DomUtil, map as createMap, point, type LatLng, type Map, type Point } from 'leaflet';
 import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas';
 
-/** Lines are drawn this share of the screen beyond each edge, since Leaflet redraws them only when a move ends. */
-export const OVERDRAW = 0.6;
 /** How far, in points, following may shift the picture before Leaflet is told. */
 const DRIFT = 40;
 /** While zooming Leaflet scales the picture. After this many levels it is drawn afresh, before lines swell. */
@@ -30,7 +28,6 @@ export class LeafletView implements CanvasHandle {
     this.viewport = viewport;
     this.drawnZoom = camera.zoom;
     this.map = createMap(element, {
-      renderer: svg({ padding: OVERDRAW }),
       zoomControl: false,
       attributionControl: false,
       trackResize: false,
@@ -40,7 +37,7 @@ export class LeafletView implements CanvasHandle {
       maxZoom: MAX_ZOOM,
       bounceAtZoomLimits: false,
     });
-    // Leaflet rounds every point of a line to a whole pixel, which makes curves ragged and leaves the dot beside them.
+    // Leaflet rounds every place to a whole pixel, which makes the dot hop and leaves it beside its line.
     this.map.latLngToLayerPoint = place => this.map.project(place).subtract(this.map.getPixelOrigin());
     this.map.getPane('mapPane')!.style.willChange = 'transform';
     this.map.setView(this.leafletCentre(camera), camera.zoom);
