@@ -4,6 +4,7 @@ import { MINUTE } from '@tjt/core/time/instant';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
+import { useHasPainted } from './useHasPainted';
 import { useIsForeground } from './useIsForeground';
 
 const PICK_LIFETIME = 30 * MINUTE;
@@ -34,9 +35,10 @@ export function useShownJourney(now: number): ShownJourney {
   const choice = pickShownJourney(journeys, selectedId, now);
   const id = choice.journey?.trip.id;
 
+  const hasPainted = useHasPainted();
   useEffect(() => {
-    if (id) void sync.refresh(id);
-  }, [id, sync]);
+    if (id && hasPainted) void sync.refresh(id);
+  }, [id, hasPainted, sync]);
 
   // A trip picked yesterday must not hide today's.
   useEffect(() => {

@@ -6,6 +6,7 @@ import { HomeSheet, USUAL_SHEET_HEIGHT } from '../components/sheet/HomeSheet';
 import { NextTrip } from '../components/trip/NextTrip';
 import { useTopInset } from '../components/ui/Notices';
 import { openSheet, useIsSheetOpen } from '../context/overlays';
+import { useHasPainted } from '../hooks/useHasPainted';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useLocateMe } from '../hooks/useLocateMe';
 import { useNow } from '../hooks/useNow';
@@ -16,6 +17,7 @@ export function MapScreen(): ReactElement {
   const isForeground = useIsForeground();
   const isCovered = useIsSheetOpen();
   const isVisible = isFocused && isForeground && !isCovered;
+  const hasPainted = useHasPainted();
   const now = useNow(isVisible);
   const shown = useShownJourney(now);
   const { location, locate } = useLocateMe();
@@ -31,9 +33,11 @@ export function MapScreen(): ReactElement {
         active={isVisible}
         onOpenAbout={() => openSheet({ kind: 'about' })}
       />
-      <HomeSheet onHeightChange={setSheetHeight}>
-        <NextTrip journey={shown.journey} isNext={shown.isNext} now={now} onLocate={locate} />
-      </HomeSheet>
+      {hasPainted && (
+        <HomeSheet onHeightChange={setSheetHeight}>
+          <NextTrip journey={shown.journey} isNext={shown.isNext} now={now} onLocate={locate} />
+        </HomeSheet>
+      )}
     </View>
   );
 }
