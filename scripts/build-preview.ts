@@ -23,8 +23,12 @@ export async function buildPreview(): Promise<void> {
   const fingerprint = sourceFingerprint();
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
 
-  console.log('Building the browser preview. The first time, this takes a minute or two…');
-  await run('expo', ['export', '--platform', 'web', '--output-dir', PREVIEW], { cwd: MOBILE, env: EXPO_ENV });
+  console.error('Building the browser preview. The first time, this takes a minute or two…');
+  await run('expo', ['export', '--platform', 'web', '--output-dir', PREVIEW], {
+    cwd: MOBILE,
+    env: EXPO_ENV,
+    quiet: true,
+  });
   writeServiceWorker();
   for (const file of globSync(path.join(PREVIEW, '**/*.{js,css,wasm,ttf}'))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
