@@ -14,8 +14,9 @@ export function trainOf(product: string): Train | null {
   return null;
 }
 
-/** True also where the number is missing. */
+/** True also where the number is missing. An "IC Bus" is no train. */
 export function isLongDistance(product: string): boolean {
+  if (/^ic bus\b/i.test(product)) return false;
   return trainOf(product) !== null || parseTrainType(product.split(' ', 1)[0]) !== null;
 }
 
