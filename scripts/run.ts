@@ -16,6 +16,8 @@ export function run(command: string, args: string[], { cwd = ROOT, env, quiet }:
     stdio: quiet ? ['ignore', 'pipe', 'pipe'] : ['ignore', 'inherit', 'inherit'],
     shell: process.platform === 'win32',
   });
+  const stopChild = (): boolean => child.kill();
+  process.once('exit', stopChild);
   const output: Buffer[] = [];
   child.stdout?.on('data', chunk => output.push(chunk));
   child.stderr?.on('data', chunk => output.push(chunk));
@@ -23,6 +25,7 @@ export function run(command: string, args: string[], { cwd = ROOT, env, quiet }:
   return new Promise((resolve, reject) => {
     child.on('error', reject);
     child.on('close', code => {
+      process.off('exit', stopChild);
       if (code === 0) return resolve();
       process.stderr.write(Buffer.concat(output));
       reject(new Error(`${command} ${args[0]} failed`));
