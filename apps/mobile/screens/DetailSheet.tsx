@@ -19,6 +19,7 @@ import { useJourney } from '../hooks/useJourneys';
 import { useNow } from '../hooks/useNow';
 import { usePunctuality } from '../hooks/usePunctuality';
 import { useRefresh } from '../hooks/useRefresh';
+import { useStable } from '../hooks/useStable';
 
 export function DetailSheet({ tripId }: { tripId: string }): ReactElement | null {
   const journey = useJourney(tripId);
@@ -35,7 +36,8 @@ export function DetailSheet({ tripId }: { tripId: string }): ReactElement | null
 function TripDetail({ journey }: { journey: Journey }): ReactElement {
   const { trip } = journey;
   const now = useNow();
-  const summary = summarize(journey, now);
+  // Each key of a note saves the journey, and should not draw the board and the stops again.
+  const summary = useStable(summarize(journey, now));
   const punctuality = usePunctuality(trip);
   const { isRefreshing, refresh: refreshTrip } = useRefresh(trip.id);
   const [isWritingNote, setIsWritingNote] = useState(false);

@@ -6,6 +6,7 @@ import { useAlerts } from '../hooks/useAlerts';
 import { useAutoRefresh } from '../hooks/useAutoRefresh';
 import { useDamagedTrips } from '../hooks/useDamagedTrips';
 import { useGlances } from '../hooks/useGlances';
+import { useHasPainted } from '../hooks/useHasPainted';
 import { useStoredPunctuality } from '../hooks/usePunctuality';
 import { useSharedTicket } from '../hooks/useSharedTicket';
 import { SheetHost } from './SheetHost';
@@ -14,12 +15,7 @@ import { Tabs } from './Tabs';
 /** The two tabs, and the sheets and notices that can lie over them. */
 export function Home(): ReactElement {
   const isCovered = useIsSheetOpen();
-  useAutoRefresh();
-  useSharedTicket();
-  useGlances();
-  useAlerts();
-  useStoredPunctuality();
-  useDamagedTrips();
+  const hasPainted = useHasPainted();
   return (
     <>
       <View style={styles.tabs} aria-hidden={isCovered}>
@@ -27,8 +23,20 @@ export function Home(): ReactElement {
       </View>
       <SheetHost />
       <Notices />
+      {hasPainted && <Upkeep />}
     </>
   );
+}
+
+/** What goes on beside the screens. The first map does not wait for it. */
+function Upkeep(): null {
+  useAutoRefresh();
+  useSharedTicket();
+  useGlances();
+  useAlerts();
+  useStoredPunctuality();
+  useDamagedTrips();
+  return null;
 }
 
 const styles = StyleSheet.create({ tabs: { flex: 1 } });

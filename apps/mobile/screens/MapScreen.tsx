@@ -11,6 +11,7 @@ import { useIsForeground } from '../hooks/useIsForeground';
 import { useLocateMe } from '../hooks/useLocateMe';
 import { useNow } from '../hooks/useNow';
 import { useShownJourney } from '../hooks/useShownJourney';
+import { useStable } from '../hooks/useStable';
 
 export function MapScreen(): ReactElement {
   const isFocused = useIsFocused();
@@ -20,6 +21,8 @@ export function MapScreen(): ReactElement {
   const hasPainted = useHasPainted();
   const now = useNow(isVisible);
   const shown = useShownJourney(now);
+  // Neither map nor sheet shows the note, so typing one leaves both alone.
+  const journey = useStable(shown.journey && { ...shown.journey, trip: { ...shown.journey.trip, note: '' } });
   const { location, locate } = useLocateMe();
   const top = useTopInset();
   const [sheetHeight, setSheetHeight] = useState(USUAL_SHEET_HEIGHT);
@@ -27,7 +30,7 @@ export function MapScreen(): ReactElement {
   return (
     <View style={styles.screen}>
       <JourneyMap
-        journey={shown.isRouteRead ? shown.journey : null}
+        journey={shown.isRouteRead ? journey : null}
         insets={{ top, bottom: sheetHeight }}
         userLocation={location}
         active={isVisible}
@@ -35,7 +38,7 @@ export function MapScreen(): ReactElement {
       />
       {hasPainted && (
         <HomeSheet onHeightChange={setSheetHeight}>
-          <NextTrip journey={shown.journey} isNext={shown.isNext} now={now} onLocate={locate} />
+          <NextTrip journey={journey} isNext={shown.isNext} now={now} onLocate={locate} />
         </HomeSheet>
       )}
     </View>

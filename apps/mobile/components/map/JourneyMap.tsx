@@ -13,7 +13,7 @@ import { useCamera } from './hooks/useCamera';
 import { useMovingDot } from './hooks/useMovingDot';
 import { useScene } from './hooks/useScene';
 import { useSize } from './hooks/useSize';
-import { useStable } from './hooks/useStable';
+import { useStable } from '../../hooks/useStable';
 import { useStopLayout } from './hooks/useStopLayout';
 import { MapCanvas } from './MapCanvas';
 import { controlsBox, MapControls } from './MapControls';

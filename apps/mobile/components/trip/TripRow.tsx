@@ -23,9 +23,8 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
   };
 
   return (
-    // The list recycles rows, and the key keeps one trip's swipe from passing to another.
     <SwipeToDelete
-      key={id}
+      itemId={id}
       testID="trip-row"
       label={spokenTrip(journey, summary, now)}
       deleteLabel={`Delete ${trainName(journey.trip)}`}

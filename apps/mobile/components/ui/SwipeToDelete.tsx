@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, space } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { AppText } from './AppText';
@@ -8,6 +9,8 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface SwipeToDeleteProps {
+  /** A list uses its rows again for other items, and a swipe must not pass from one to the next. */
+  itemId: string;
   label: string;
   deleteLabel: string;
   testID?: string;
@@ -20,6 +23,7 @@ interface SwipeToDeleteProps {
 
 /** A row that can be tapped, or swiped left to uncover Delete. Screen readers get Delete as an action. */
 export function SwipeToDelete({
+  itemId,
   label,
   deleteLabel,
   testID,
@@ -28,7 +32,9 @@ export function SwipeToDelete({
   accessory,
   children,
 }: SwipeToDeleteProps): ReactElement {
-  const [isSwiped, setIsSwiped] = useState(false);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [itemId]);
+  const swipeable = useRef<SwipeableMethods>(null);
+  useLayoutEffect(() => swipeable.current?.reset(), [itemId]);
 
   const renderDelete = (): ReactElement => (
     <Touchable aria-label={deleteLabel} aria-hidden={!isSwiped} onPress={onDelete} style={styles.delete}>
@@ -41,6 +47,7 @@ export function SwipeToDelete({
 
   return (
     <Swipeable
+      ref={swipeable}
       renderRightActions={renderDelete}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}

@@ -5,7 +5,7 @@ import { startTransition, useEffect, useEffectEvent, useMemo, useRef, useState, 
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
 import { FLIGHT_DURATION, type CanvasHandle } from '../canvas';
 import type { DotStore } from '../dot';
-import { useStable } from './useStable';
+import { useStable } from '../../../hooks/useStable';
 
 /** Who has the camera. Once it is the user's hand, only a tap or another trip takes it back. */
 type Aim = { at: 'leg' | 'train' | 'hand' } | { at: 'place'; point: LatLon };

@@ -3,7 +3,7 @@ import { buildScene, type Scene } from '@tjt/core/map/scene';
 import type { Journey } from '@tjt/core/model/journey';
 import { buildCourse, type Course } from '@tjt/core/position/course';
 import { useMemo } from 'react';
-import { useStable } from './useStable';
+import { useStable } from '../../../hooks/useStable';
 
 /** A new reading gives a new course, but the same scene unless it changes which stops are served. */
 export function useScene(journey: Journey | null): { scene: Scene | null; course: Course | null } {
