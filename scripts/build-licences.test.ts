@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { directLibraries, LIST_FILE, readManifest } from './build-licences.ts';
+import { directLibraries, LIST_FILE } from './build-licences.ts';
+import { readManifest } from './libraries.ts';
 import { ROOT } from './paths.ts';
 
 const { libraries, paragraphs } = JSON.parse(readFileSync(LIST_FILE, 'utf8'));

@@ -1,29 +1,15 @@
 // Writes the list of libraries that About shows. Run it after changing the app's dependencies.
-import { existsSync, globSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, globSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Library, LibraryList } from '../apps/mobile/components/about/library-list.ts';
+import { librariesOf, licenceTexts, readManifest } from './libraries.ts';
 import { MOBILE, ROOT } from './paths.ts';
 import { EXPO_ENV, run } from './run.ts';
 
 export const LIST_FILE = path.join(MOBILE, 'components', 'about', 'libraries.generated.json');
 
 const NOT_SHIPPED = ['@tjt/core', 'expo-dev-client'];
-const LICENCE_FILE = /^(licen[cs]e|copying|notice)([.-]|$)/i;
-/** The innermost package of a path. */
-const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
-
-interface Manifest {
-  name: string;
-  version: string;
-  license: string;
-  author?: string | { name: string };
-  dependencies?: Record<string, string>;
-}
-
-export function readManifest(folder: string): Manifest {
-  return JSON.parse(readFileSync(path.join(folder, 'package.json'), 'utf8'));
-}
 
 /** Some of them are native code alone, and so in no bundle. */
 export function directLibraries(): string[] {
@@ -49,18 +35,15 @@ async function bundledLibraries(): Promise<string[]> {
   try {
     await run('expo', args, { cwd: MOBILE, env });
     const maps = globSync(path.join(output, '**/*.map')).map(file => JSON.parse(readFileSync(file, 'utf8')));
-    return maps
-      .flatMap(sourcesOf)
-      .flatMap(source => PACKAGE_FOLDER.exec(source)?.[0] ?? [])
-      .map(folder => path.join(ROOT, folder));
+    return librariesOf(maps.flatMap(sourcesOf));
   } finally {
     rmSync(output, { recursive: true });
   }
 }
 
 function licenceText(folder: string): string {
-  const files = readdirSync(folder).filter(name => LICENCE_FILE.test(name));
-  if (files.length > 0) return files.map(name => readFileSync(path.join(folder, name), 'utf8')).join('\n\n');
+  const texts = licenceTexts(folder);
+  if (texts.length > 0) return texts.join('\n\n');
   const { name, author, license } = readManifest(folder);
   // These are published without the licence file that Meta's and Expo's other packages have.
   if (/^(@react-native\/|metro-)/.test(name)) return licenceText(path.join(ROOT, 'node_modules', 'react-native'));

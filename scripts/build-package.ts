@@ -1,30 +1,24 @@
-import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 import { buildPreview } from './build-preview.ts';
+import { librariesOf, licenceTexts, readManifest } from './libraries.ts';
 import { PREVIEW, ROOT, TJT } from './paths.ts';
 
 const SOURCE_WORKER = path.join(ROOT, 'apps', 'api', 'realtime', 'source-worker.ts');
-const PACKAGE_FOLDER = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
-const LICENCE_FILE = /^(licen[cs]e|notice|copying)/i;
 
 /** The bundled CommonJS libraries call `require` for Node's own modules. */
 const REQUIRE = `import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`;
 
 function licenceNotice(folder: string): string {
-  const read = (name: string): string => readFileSync(path.join(ROOT, folder, name), 'utf8').trim();
-  const { name, version, license, licenses } = JSON.parse(read('package.json'));
-  const files = readdirSync(path.join(ROOT, folder), { withFileTypes: true });
-  const texts = files.filter(file => file.isFile() && LICENCE_FILE.test(file.name)).map(file => read(file.name));
-  return [`${name} ${version} (${license ?? licenses?.[0].type})`, ...texts].join('\n\n');
+  const { name, version, license, licenses } = readManifest(folder);
+  return [`${name} ${version} (${license ?? licenses?.[0].type})`, ...licenceTexts(folder)].join('\n\n');
 }
 
 function licenceNotices(bundledFiles: string[]): string {
-  const folders = new Set(bundledFiles.flatMap(file => PACKAGE_FOLDER.exec(file)?.[0] ?? []));
-  return [...folders]
-    .sort()
+  return librariesOf(bundledFiles)
     .map(licenceNotice)
     .join(`\n\n${'-'.repeat(80)}\n\n`);
 }
