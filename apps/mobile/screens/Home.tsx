@@ -16,6 +16,8 @@ import { Tabs } from './Tabs';
 export function Home(): ReactElement {
   const isCovered = useIsSheetOpen();
   const hasPainted = useHasPainted();
+  // At once, since a share that arrives while nothing listens is lost.
+  useSharedTicket();
   return (
     <>
       <View style={styles.tabs} aria-hidden={isCovered}>
@@ -31,7 +33,6 @@ export function Home(): ReactElement {
 /** What goes on beside the screens. The first map does not wait for it. */
 function Upkeep(): null {
   useAutoRefresh();
-  useSharedTicket();
   useGlances();
   useAlerts();
   useStoredPunctuality();
