@@ -20,7 +20,15 @@ test('ICE 598 moves on real track between Frankfurt and Fulda', { skip: withoutO
   assert.ok(segments.every(({ straight }) => !straight));
 
   await visibleText(page, 'Next stop Fulda');
-  const before = await dotPosition(page);
+  const points = segments.flatMap(segment => segment.points);
+  const before = await eventually(async () => {
+    const dot = await dotPosition(page);
+    const detours = points
+      .slice(1)
+      .map((to, i) => lengthMetres([points[i], [dot.lat, dot.lon], to]) - lengthMetres([points[i], to]));
+    assert.ok(Math.min(...detours) < 5, 'the dot is on the track');
+    return dot;
+  });
   assert.ok(before.lon > 8.67 && before.lon < 9.7 && before.lat > 50.1 && before.lat < 50.55, JSON.stringify(before));
   await page.clock.fastForward('02:00');
   await eventually(async () => assert.ok((await dotPosition(page)).lat > before.lat + 0.005));
