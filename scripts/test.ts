@@ -1,5 +1,5 @@
 import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { findBrowser, HOW_TO_GET_A_BROWSER } from './browser.ts';
 import { buildPreview } from './build-preview.ts';
@@ -38,7 +38,7 @@ const STEPS: Record<string, () => Promise<void>> = {
   format: () => run('prettier', ['--check', '.']),
   lint: () => run('eslint', ['--max-warnings', '0', '.']),
   types: checkTypes,
-  unit: () => runTests('{packages/core,apps/api,scripts}/**/*.test.ts'),
+  unit: () => runTests(`--test-concurrency=${availableParallelism()}`, '{packages/core,apps/api,scripts}/**/*.test.ts'),
   app: () => run('jest', [], { cwd: MOBILE }),
   bundles: exportPhoneBundles,
   browser: testInBrowser,

@@ -11,9 +11,10 @@ jest.mock('expo-network', () => ({
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-// The sheet library passes dependency lists that only the web needs, and Reanimated warns of each.
+// The sheet library passes dependency lists that only the web needs, and looks for native views that jest has not.
+const SHEET_WARNINGS = /Dependencies should only be used on the web|find the scrollable node handle id/;
 const warn = console.warn;
-console.warn = (...args) => String(args[0]).includes('Dependencies should only be used on the web') || warn(...args);
+console.warn = (...args) => SHEET_WARNINGS.test(String(args[0])) || warn(...args);
 
 // react-query forgets an unused answer after five minutes, and those timers would keep jest running.
 const inBackground = start => (callback, delay) => {
