@@ -57,7 +57,7 @@ test('a shutdown releases a long poll and lets a request finish', async t => {
   assert.equal(await exitCode, 0);
 });
 
-test('a session of look-ups, alerts and bad requests adds nothing to the log', async t => {
+test('look-ups, alerts and bad requests add nothing to the log', async t => {
   const server = await serve(t, { env: { TJT_ALERT_INTERVAL: '0.2' } });
   const atStart = server.output();
   const [run] = (await (await server.call(LOOK_UP)).json()).runs;
