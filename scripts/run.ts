@@ -28,7 +28,7 @@ export function run(command: string, args: string[], { cwd = ROOT, env, quiet }:
       process.off('exit', stopChild);
       if (code === 0) return resolve();
       process.stderr.write(Buffer.concat(output));
-      reject(new Error(`${command} ${args[0]} failed`));
+      reject(new Error(`${command} failed`));
     });
   });
 }
