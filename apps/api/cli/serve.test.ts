@@ -5,7 +5,7 @@ import { connect } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { test, type TestContext } from 'node:test';
 import { mirrorOn } from '../alerts/testing/crowd.ts';
-import { type ServerOptions, startServer } from '../testing/cli.ts';
+import { scratchDir, type ServerOptions, spawnTjt, startServer } from '../testing/cli.ts';
 import { flood } from '../testing/load.ts';
 
 const LOOK_UP = '/v1/runs?type=ICE&number=105&date=2030-03-14';
@@ -89,4 +89,13 @@ test('look-ups, alerts and bad requests add nothing to the log', async t => {
 
   assert.equal(await server.stop(), 0);
   assert.equal(server.output(), atStart);
+});
+
+test('a repeated Ctrl-C still ends the server cleanly', async () => {
+  const { child, ended, output } = spawnTjt(['serve', '--data', scratchDir(), '--port', '0']);
+  while (!output().includes('Listening')) await once(child.stdout, 'data');
+  const pressing = setInterval(() => child.kill('SIGINT'), 1);
+  const { code } = await ended;
+  clearInterval(pressing);
+  assert.equal(code, 0);
 });

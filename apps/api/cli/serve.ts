@@ -66,7 +66,11 @@ export async function serve({ data: dataDir, host, port, now, ...liveOptions }: 
     const cause = LISTEN_CAUSES[error.code ?? ''];
     throw cause ? new InputError(subject, cause) : asInputError(subject, error);
   });
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void app.close());
+  // Ctrl-C arrives twice, from the terminal and from the launcher. Node's own winding down would drop these handlers
+  // and let the second one kill the process, so we leave by `exit`.
+  let stopping: Promise<never> | undefined;
+  const stop = (): void => void (stopping ??= app.close().then(() => process.exit(0)));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
 
   if (timetable.current.demo) {
     log('Serving demo data: the trains and their delays are invented. For a real timetable:');
