@@ -25,16 +25,17 @@ async function exportPhoneBundles(): Promise<void> {
   );
 }
 
-async function testInBrowser(): Promise<void> {
+async function testInBrowser(): Promise<'SKIPPED' | void> {
   if (!findBrowser()) {
     if (process.env.CI) throw new Error(`CI needs a browser. ${HOW_TO_GET_A_BROWSER}`);
-    return console.log(`SKIPPED the browser tests: no browser was found. ${HOW_TO_GET_A_BROWSER}`);
+    console.log(`Skipped the browser tests: no browser was found. ${HOW_TO_GET_A_BROWSER}`);
+    return 'SKIPPED';
   }
   await buildPreview();
   await runTests('--test-concurrency=2', 'e2e/*.test.ts');
 }
 
-const STEPS: Record<string, () => Promise<void>> = {
+const STEPS: Record<string, () => Promise<'SKIPPED' | void>> = {
   format: () => run('prettier', ['--check', '.']),
   lint: () => run('eslint', ['--max-warnings', '0', '.']),
   types: checkTypes,
@@ -62,10 +63,10 @@ for (const name of wanted) {
   console.log(`\n▶ ${name}`);
   const start = performance.now();
   const outcome = await STEPS[name]().then(
-    () => 'ok',
+    result => result ?? 'ok',
     (error: Error) => `FAILED: ${error.message}`
   );
-  if (outcome !== 'ok') process.exitCode = 1;
+  if (outcome.startsWith('FAILED')) process.exitCode = 1;
   results.push(`${name.padEnd(8)} ${String(Math.round((performance.now() - start) / 1000)).padStart(4)} s  ${outcome}`);
 }
 console.log(`\n${results.join('\n')}`);
