@@ -1,4 +1,5 @@
 import { distanceMetres, RADIANS_PER_DEGREE, type LatLon } from '../geo/distance.ts';
+import { indexAt } from '../geo/index-at.ts';
 
 /** A line of at least one point, measured once so that every later question about it is a binary search. */
 export interface MeasuredPath {
@@ -23,22 +24,10 @@ export function measurePath(points: readonly LatLon[]): MeasuredPath {
   return { lats, lons, distances, length };
 }
 
-/** The last point at or before a distance; the first point for a distance before the start. */
-function indexAt({ distances }: MeasuredPath, distance: number): number {
-  let low = 0;
-  let high = distances.length - 1;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (distances[middle] <= distance) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
-
 /** The place so many metres along the path, or its nearer end. */
 export function pointAt(path: MeasuredPath, distance: number): LatLon {
   const { lats, lons, distances } = path;
-  const i = indexAt(path, distance);
+  const i = indexAt(distances, distance);
   if (distance <= distances[i] || i === distances.length - 1) return [lats[i], lons[i]];
   const share = (distance - distances[i]) / (distances[i + 1] - distances[i]);
   return [lats[i] + (lats[i + 1] - lats[i]) * share, lons[i] + (lons[i + 1] - lons[i]) * share];
@@ -46,7 +35,8 @@ export function pointAt(path: MeasuredPath, distance: number): LatLon {
 
 export function slicePath(path: MeasuredPath, from: number, to: number): LatLon[] {
   const points = [pointAt(path, from)];
-  for (let i = indexAt(path, from) + 1; path.distances[i] < to; i++) points.push([path.lats[i], path.lons[i]]);
+  for (let i = indexAt(path.distances, from) + 1; path.distances[i] < to; i++)
+    points.push([path.lats[i], path.lons[i]]);
   points.push(pointAt(path, to));
   return points;
 }
@@ -72,7 +62,7 @@ export function nearestOnPath(path: MeasuredPath, [lat, lon]: LatLon, from = 0, 
   const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
   let distance = from;
   let least = Infinity;
-  for (let i = indexAt(path, from); i < distances.length - 1 && distances[i] <= to; i++) {
+  for (let i = indexAt(distances, from); i < distances.length - 1 && distances[i] <= to; i++) {
     const span = distances[i + 1] - distances[i];
     if (span === 0) continue;
     const x = (lon - lons[i]) * narrowing;

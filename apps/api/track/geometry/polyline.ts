@@ -1,3 +1,4 @@
+import { indexAt } from '@tjt/core/geo/index-at';
 import simplify from 'simplify-js';
 import { heading, metresBetween, nearestFraction, type Point, pointBetween, unitsPerMetre } from './plane.ts';
 
@@ -12,14 +13,7 @@ export function simplified(points: Point[], metres: number): Point[] {
 
 /** Among ascending bounds, the index at which the interval holding `value` starts. The outer two are open-ended. */
 export function intervalAt(bounds: readonly number[], value: number): number {
-  let low = 0;
-  let high = bounds.length - 2;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (bounds[middle] <= value) low = middle;
-    else high = middle - 1;
-  }
-  return low;
+  return indexAt(bounds, value, bounds.length - 2);
 }
 
 /** A place on a polyline, `along` metres from its start and `offset` metres from the point that was asked for. */
