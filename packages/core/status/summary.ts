@@ -6,7 +6,7 @@ import { findLeg, type Leg } from './leg.ts';
 import { remember } from './remember.ts';
 import { asPlanned, hasLiveData, isExtraStop, isRunCancelled } from './stopovers.ts';
 import { expectedTimeline } from './timeline.ts';
-import { rideTimes, travelDay, type RideTimes } from './travel-day.ts';
+import { isTravelDay, rideTimes, travelDay, type RideTimes } from './travel-day.ts';
 
 export type TripStatus = 'scheduled' | 'live' | 'arrived' | 'cancelled' | 'unavailable';
 export type Phase = 'upcoming' | 'underWay' | 'over';
@@ -39,8 +39,8 @@ export interface JourneySummary {
 export function summarize(journey: Journey, now: number): JourneySummary {
   const { trip } = journey;
   const day = travelDay(journey);
-  const isTravelDay = now >= day.start && now < day.end;
-  const shown = isTravelDay ? journey : withoutLiveData(journey);
+  const isOnTravelDay = isTravelDay(journey, now);
+  const shown = isOnTravelDay ? journey : withoutLiveData(journey);
   const { stopovers } = shown;
   const leg = findLeg(stopovers, trip);
   const times = rideTimes(shown);
@@ -52,7 +52,7 @@ export function summarize(journey: Journey, now: number): JourneySummary {
   return {
     status,
     phase,
-    isTravelDay,
+    isTravelDay: isOnTravelDay,
     hasLiveData: hasLiveData(stopovers),
     stopovers,
     leg,
@@ -70,7 +70,7 @@ const withoutLiveData = remember((journey: Journey): Journey => ({
   stopovers: journey.stopovers.filter(stop => !isExtraStop(stop)).map(asPlanned),
 }));
 
-export function phaseAt({ departure, arrival }: RideTimes, travelDayEnd: number, now: number): Phase {
+function phaseAt({ departure, arrival }: RideTimes, travelDayEnd: number, now: number): Phase {
   if (now >= (arrival ?? travelDayEnd)) return 'over';
   return departure !== null && now >= departure ? 'underWay' : 'upcoming';
 }
