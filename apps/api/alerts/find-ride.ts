@@ -1,7 +1,7 @@
 import type { Mirror } from '@tjt/core/model/alerts';
 import type { Reading, Run } from '@tjt/core/model/run';
 import { trainKey } from '@tjt/core/model/train';
-import { findLeg, type Leg, matchRuns } from '@tjt/core/status/leg';
+import { findLeg, type Leg, matchRuns } from '@tjt/core/journey/leg';
 import { LRUCache } from 'lru-cache';
 import type { TrainService } from '../service/train-service.ts';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test, type TestContext } from 'node:test';
-import { matchRuns, planOf } from '@tjt/core/status/leg';
+import { matchRuns, planOf } from '@tjt/core/journey/leg';
 import { toIso } from '@tjt/core/time/instant';
 import { runImport, runTjt, scratchDir, type ServerOptions, startServer } from '../testing/cli.ts';
 import { type Files, serveOnLoopback, table, writeFolder, writeScratchFile, zipOf } from '../testing/feeds.ts';

@@ -12,8 +12,8 @@ import { ReadingTicket } from '../components/import/ReadingTicket';
 import { Sheet } from '../components/sheet/Sheet';
 import { closeSheet } from '../context/overlays';
 import { useClock } from '../context/ServicesContext';
-import { useAddSteps } from '../hooks/useAddSteps';
-import { useTripActions } from '../hooks/useTripActions';
+import { useAddSteps } from '../hooks/adding/useAddSteps';
+import { useTripActions } from '../hooks/trips/useTripActions';
 import { goToMap } from './navigation';
 
 export function AddSheet({ sharedFile }: { sharedFile?: string }): ReactElement {

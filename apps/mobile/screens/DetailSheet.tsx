@@ -15,11 +15,11 @@ import { trainAndDate } from '../components/trip/wording';
 import { Button } from '../components/ui/Button';
 import { colors, space } from '../constants/theme';
 import { openSheet, removeSheet } from '../context/overlays';
-import { useJourney } from '../hooks/useJourneys';
-import { useNow } from '../hooks/useNow';
-import { usePunctuality } from '../hooks/usePunctuality';
-import { useRefresh } from '../hooks/useRefresh';
-import { useStable } from '../hooks/useStable';
+import { useJourney } from '../hooks/trips/useJourneys';
+import { useNow } from '../hooks/ui/useNow';
+import { usePunctuality } from '../hooks/punctuality/usePunctuality';
+import { useRefresh } from '../hooks/sync/useRefresh';
+import { useStable } from '../hooks/ui/useStable';
 
 export function DetailSheet({ tripId }: { tripId: string }): ReactElement | null {
   const journey = useJourney(tripId);

@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { TripForm } from '../components/form/TripForm';
 import { Sheet } from '../components/sheet/Sheet';
 import { openSheet } from '../context/overlays';
-import { useJourney } from '../hooks/useJourneys';
-import { useTripActions } from '../hooks/useTripActions';
+import { useJourney } from '../hooks/trips/useJourneys';
+import { useTripActions } from '../hooks/trips/useTripActions';
 
 export function EditSheet({ tripId }: { tripId: string }): ReactElement {
   const journey = useJourney(tripId);

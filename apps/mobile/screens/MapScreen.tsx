@@ -6,12 +6,12 @@ import { HomeSheet, USUAL_SHEET_HEIGHT } from '../components/sheet/HomeSheet';
 import { NextTrip } from '../components/trip/NextTrip';
 import { useTopInset } from '../components/ui/Notices';
 import { openSheet, useIsSheetOpen } from '../context/overlays';
-import { useHasPainted } from '../hooks/useHasPainted';
-import { useIsForeground } from '../hooks/useIsForeground';
-import { useLocateMe } from '../hooks/useLocateMe';
-import { useNow } from '../hooks/useNow';
-import { useShownJourney } from '../hooks/useShownJourney';
-import { useStable } from '../hooks/useStable';
+import { useHasPainted } from '../hooks/ui/useHasPainted';
+import { useIsForeground } from '../hooks/ui/useIsForeground';
+import { useLocateMe } from '../hooks/map/useLocateMe';
+import { useNow } from '../hooks/ui/useNow';
+import { useShownJourney } from '../hooks/trips/useShownJourney';
+import { useStable } from '../hooks/ui/useStable';
 
 export function MapScreen(): ReactElement {
   const isFocused = useIsFocused();

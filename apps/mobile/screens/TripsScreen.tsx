@@ -12,8 +12,8 @@ import { IconButton } from '../components/ui/IconButton';
 import { useTopInset } from '../components/ui/Notices';
 import { colors, space } from '../constants/theme';
 import { openSheet } from '../context/overlays';
-import { useJourneys } from '../hooks/useJourneys';
-import { useNow } from '../hooks/useNow';
+import { useJourneys } from '../hooks/trips/useJourneys';
+import { useNow } from '../hooks/ui/useNow';
 
 type Item = Journey | string;
 

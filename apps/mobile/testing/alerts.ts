@@ -1,4 +1,4 @@
-import { MemoryPushService } from '@tjt/core/alerts/memory-push';
+import { MemoryPushService } from '@tjt/core/testing/memory-push';
 import { PLATFORM_CHANGE_TRAIN } from '@tjt/core/demo/fixtures';
 import type { Environment } from '../services/services';
 import { addDemoTrip, fakeNotifier, testServices } from './services';

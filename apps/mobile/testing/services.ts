@@ -1,5 +1,5 @@
-import { MemoryPushService } from '@tjt/core/alerts/memory-push';
-import { createDemoApi } from '@tjt/core/demo/demo-api';
+import { MemoryPushService } from '@tjt/core/testing/memory-push';
+import { createDemoApi } from '@tjt/core/testing/demo-api';
 import { choiceOf } from '@tjt/core/journey/create';
 import type { Train } from '@tjt/core/model/train';
 import { at, DATE } from '@tjt/core/testing/journeys';

@@ -1,7 +1,7 @@
 import type { Stopover } from '../model/run.ts';
 import { arrivalAt, departureAt } from '../status/call.ts';
 import { describeDisruption } from '../status/disruption.ts';
-import type { Leg } from '../status/leg.ts';
+import type { Leg } from '../journey/leg.ts';
 import { hasLiveData, isRunCancelled } from '../status/stopovers.ts';
 import type { Update } from './told.ts';
 

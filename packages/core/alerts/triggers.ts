@@ -2,7 +2,7 @@ import type { AlertKind } from '../model/alerts.ts';
 import type { Reading, Stopover } from '../model/run.ts';
 import { arrivalAt, departureAt, type Call } from '../status/call.ts';
 import { readingExpiry } from '../status/freshness.ts';
-import type { Leg } from '../status/leg.ts';
+import type { Leg } from '../journey/leg.ts';
 import { hasLiveData } from '../status/stopovers.ts';
 import { expectedTimeline, type TimedStop } from '../status/timeline.ts';
 import { AFTER_ARRIVAL } from '../status/travel-day.ts';

@@ -7,7 +7,7 @@ import { hasLiveData, isRunCancelled } from '../status/stopovers.ts';
 import { expectedTimeline } from '../status/timeline.ts';
 import { berlinInstant } from '../time/berlin.ts';
 import { MINUTE } from '../time/instant.ts';
-import { createDemoApi } from './demo-api.ts';
+import { createDemoApi } from '../testing/demo-api.ts';
 import * as fixtures from './fixtures.ts';
 import { DEMO_SERVICES } from './services.ts';
 import { demoRunsUnderWay } from './under-way.ts';

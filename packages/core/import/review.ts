@@ -3,7 +3,7 @@ import { checkPlan, draftOf, errorsAfter, type DraftErrors, type TripDraft } fro
 import { pickedRide, picksFor, type StopPicks } from '../journey/stop-picks.ts';
 import type { TripPlan } from '../model/journey.ts';
 import type { Run } from '../model/run.ts';
-import { planOf, type RunLeg } from '../status/leg.ts';
+import { planOf, type Ride } from '../journey/leg.ts';
 import { parseTypedTime } from '../time/parse.ts';
 
 /** An imported leg while the traveller checks it. */
@@ -34,7 +34,7 @@ export function picksOf({ draft, answer }: ReviewLeg, runs: readonly Run[]): Sto
   return answer ?? picksFor(runs, draft);
 }
 
-export function rideOf(leg: ReviewLeg, runs: readonly Run[]): RunLeg | null {
+export function rideOf(leg: ReviewLeg, runs: readonly Run[]): Ride | null {
   const picks = picksOf(leg, runs);
   return picks && pickedRide(picks);
 }

@@ -1,16 +1,16 @@
 import type { Journey, Trip, TripPlan } from '../model/journey.ts';
 import { trainKey } from '../model/train.ts';
 import { namesResemble, placeKey } from '../stations/names.ts';
-import { planOf, type RunLeg } from '../status/leg.ts';
+import { planOf, type Ride } from './leg.ts';
 import { parseInstant } from '../time/instant.ts';
 
 /** What a form or an import hands over: the plan, and its ride if the run is already known. */
 export interface TripChoice {
   plan: TripPlan;
-  ride: RunLeg | null;
+  ride: Ride | null;
 }
 
-export function choiceOf(ride: RunLeg): TripChoice {
+export function choiceOf(ride: Ride): TripChoice {
   return { plan: planOf(ride), ride };
 }
 
@@ -31,7 +31,7 @@ export function createJourney({ plan, ride }: TripChoice, details: TripDetails):
 }
 
 /** The journey on the given ride. A reading belongs to one run, so it does not survive a change of run. */
-export function withRide(journey: Journey, ride: RunLeg): Journey {
+export function withRide(journey: Journey, ride: Ride): Journey {
   const { id, serviceDate, stopovers, demo } = ride.run;
   return {
     ...journey,

@@ -2,7 +2,7 @@ import type { TripPlan } from '../model/journey.ts';
 import { parseTrainNumber, parseTrainType, UNSUPPORTED_TYPE_MESSAGE, type Train } from '../model/train.ts';
 import { stationByName } from '../stations/catalog.ts';
 import { placeKey } from '../stations/names.ts';
-import type { Boarding } from '../status/leg.ts';
+import type { Boarding } from './leg.ts';
 import { berlinInstant, berlinTime } from '../time/berlin.ts';
 import { parseInstant, toIso } from '../time/instant.ts';
 import { parseTypedDate, parseTypedTime, toTypedDate } from '../time/parse.ts';

@@ -1,6 +1,6 @@
 import type { Journey } from '../model/journey.ts';
 import type { TrainDataApi } from '../model/train-data-api.ts';
-import { findLeg, matchRuns } from '../status/leg.ts';
+import { findLeg, matchRuns } from './leg.ts';
 import { hasLiveData, routeStops } from '../status/stopovers.ts';
 import { isTravelDay, travelDay } from '../status/travel-day.ts';
 import type { Clock } from '../time/clock.ts';

@@ -1,5 +1,5 @@
 import type { Run } from '../model/run.ts';
-import { departureOf, matchOrigin, matchRuns, type RunLeg } from '../status/leg.ts';
+import { departureOf, matchOrigin, matchRuns, type Ride } from './leg.ts';
 import { berlinDate } from '../time/berlin.ts';
 import { formatDate } from '../time/format.ts';
 import { parseTypedDate } from '../time/parse.ts';
@@ -52,6 +52,6 @@ export function pickDestination(picks: StopPicks, index: number): PickResult {
   return index > (picks.from ?? 0) ? { picks: { ...picks, to: index } } : { error: DESTINATION_ORDER_MESSAGE };
 }
 
-export function pickedRide({ run, from, to }: StopPicks): RunLeg | null {
+export function pickedRide({ run, from, to }: StopPicks): Ride | null {
   return from === null || to === null ? null : { run, from, to };
 }

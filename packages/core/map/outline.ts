@@ -2,7 +2,7 @@ import type { LatLon } from '../geo/distance.ts';
 import type { Journey, TripPlan } from '../model/journey.ts';
 import type { Waypoint } from '../position/route.ts';
 import { stationByEva, stationByName } from '../stations/catalog.ts';
-import { findLeg, type Leg } from '../status/leg.ts';
+import { findLeg, type Leg } from '../journey/leg.ts';
 import { routeStops } from '../status/stopovers.ts';
 
 export interface OutlineStop extends Waypoint {

@@ -1,6 +1,6 @@
 import type { Stopover } from '../model/run.ts';
 import { arrivalAt, departureAt } from './call.ts';
-import type { Leg } from './leg.ts';
+import type { Leg } from '../journey/leg.ts';
 import { isRunCancelled } from './stopovers.ts';
 
 /** What keeps the traveller from boarding or from arriving, in their words; null if nothing does. */

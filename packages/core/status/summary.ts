@@ -2,7 +2,7 @@ import type { Journey } from '../model/journey.ts';
 import type { Stopover } from '../model/run.ts';
 import { arrivalAt, departureAt, plannedCall, type Call } from './call.ts';
 import { describeDisruption } from './disruption.ts';
-import { findLeg, type Leg } from './leg.ts';
+import { findLeg, type Leg } from '../journey/leg.ts';
 import { remember } from './remember.ts';
 import { asPlanned, hasLiveData, isExtraStop, isRunCancelled } from './stopovers.ts';
 import { expectedTimeline } from './timeline.ts';

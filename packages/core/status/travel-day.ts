@@ -1,13 +1,13 @@
 import type { Journey } from '../model/journey.ts';
 import { addDays, berlinInstant } from '../time/berlin.ts';
 import { MINUTE, parseInstant } from '../time/instant.ts';
-import { findLeg } from './leg.ts';
+import { findLeg } from '../journey/leg.ts';
 import { remember } from './remember.ts';
 import { expectedTimeline } from './timeline.ts';
 
 export const AFTER_ARRIVAL = 30 * MINUTE;
 
-type Ride = Pick<Journey, 'trip' | 'stopovers'>;
+type Travelled = Pick<Journey, 'trip' | 'stopovers'>;
 
 export interface RideTimes {
   departure: number | null;
@@ -15,7 +15,7 @@ export interface RideTimes {
 }
 
 /** The best guess of when the traveller leaves and arrives. At a cancelled stop that is the planned time. */
-export const rideTimes: (ride: Ride) => RideTimes = remember(({ trip, stopovers }) => {
+export const rideTimes: (ride: Travelled) => RideTimes = remember(({ trip, stopovers }) => {
   const leg = findLeg(stopovers, trip);
   const timeline = expectedTimeline(stopovers);
   return {
@@ -31,7 +31,7 @@ export interface TravelDay {
 }
 
 /** The boarding date in Berlin. A ride still under way at midnight keeps it until 30 minutes after arrival. */
-export const travelDay: (ride: Ride) => TravelDay = remember(ride => {
+export const travelDay: (ride: Travelled) => TravelDay = remember(ride => {
   const midnight = berlinInstant(addDays(ride.trip.boardingDate, 1));
   const { arrival } = rideTimes(ride);
   return {
@@ -40,7 +40,7 @@ export const travelDay: (ride: Ride) => TravelDay = remember(ride => {
   };
 });
 
-export function isTravelDay(ride: Ride, now: number): boolean {
+export function isTravelDay(ride: Travelled, now: number): boolean {
   const { start, end } = travelDay(ride);
   return now >= start && now < end;
 }

@@ -1,7 +1,7 @@
 import type { Journey } from '../model/journey.ts';
 import type { Run, Stopover } from '../model/run.ts';
 import { stopDelay } from '../status/delay.ts';
-import { planOf } from '../status/leg.ts';
+import { planOf } from '../journey/leg.ts';
 import { asPlanned } from '../status/stopovers.ts';
 import { berlinInstant } from '../time/berlin.ts';
 import { MINUTE, toIso } from '../time/instant.ts';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Mirror } from '@tjt/core/model/alerts';
 import type { Run } from '@tjt/core/model/run';
-import { planOf } from '@tjt/core/status/leg';
+import { planOf } from '@tjt/core/journey/leg';
 import { openAlertsFile } from '../alerts-file.ts';
 import { devicesIn } from '../devices.ts';
 import { subscriptionsIn } from '../subscriptions.ts';

@@ -4,7 +4,7 @@ import { STATIONS_CREDIT } from '@tjt/core/stations/catalog';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { useServerInfo } from '../../hooks/useServerInfo';
+import { useServerInfo } from '../../hooks/sync/useServerInfo';
 import { readKeptNotices } from '../../services/server-info';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';

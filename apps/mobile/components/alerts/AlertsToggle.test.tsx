@@ -2,8 +2,8 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { SubscriptionRefusedError } from '@tjt/core/model/push-service';
 import { useOverlays } from '../../context/overlays';
 import { ServicesProvider } from '../../context/ServicesProvider';
-import { useAlerts } from '../../hooks/useAlerts';
-import { useJourney } from '../../hooks/useJourneys';
+import { useAlerts } from '../../hooks/alerts/useAlerts';
+import { useJourney } from '../../hooks/trips/useJourneys';
 import type { Services } from '../../services/services';
 import { servicesWithSubscription, servicesWithTrip } from '../../testing/alerts';
 import { AlertsToggle } from './AlertsToggle';

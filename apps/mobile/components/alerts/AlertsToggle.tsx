@@ -2,7 +2,7 @@ import type { Journey } from '@tjt/core/model/journey';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
-import { useAlertSwitch } from '../../hooks/useAlertSwitch';
+import { useAlertSwitch } from '../../hooks/alerts/useAlertSwitch';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { Hint } from '../ui/Hint';

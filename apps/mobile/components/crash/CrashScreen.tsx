@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
-import { useJourneys } from '../../hooks/useJourneys';
+import { useJourneys } from '../../hooks/trips/useJourneys';
 import { AppText } from '../ui/AppText';
 import { useTopInset } from '../ui/Notices';
 import { CRASH_TITLE, Recovery } from './Recovery';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useOverlays } from '../../context/overlays';
-import { useJourneys } from '../../hooks/useJourneys';
+import { useJourneys } from '../../hooks/trips/useJourneys';
 import { Sheet } from '../sheet/Sheet';
 import { CRASH_TITLE, Recovery } from './Recovery';
 

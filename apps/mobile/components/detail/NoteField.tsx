@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, type Trip } from '@tjt/core/model/journey';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTripActions } from '../../hooks/useTripActions';
+import { useTripActions } from '../../hooks/trips/useTripActions';
 import { Field } from '../ui/Field';
 import { Hint } from '../ui/Hint';
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { confirm, openSheet, type Question } from '../../context/overlays';
-import { useTripActions } from '../../hooks/useTripActions';
+import { useTripActions } from '../../hooks/trips/useTripActions';
 import { Button } from '../ui/Button';
 
 export function deleteQuestion(trip: Trip): Question {

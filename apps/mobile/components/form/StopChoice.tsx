@@ -1,5 +1,5 @@
 import type { StopPicks } from '@tjt/core/journey/stop-picks';
-import { arrivalOf, departureOf } from '@tjt/core/status/leg';
+import { arrivalOf, departureOf } from '@tjt/core/journey/leg';
 import { berlinDate } from '@tjt/core/time/berlin';
 import { formatDate, formatTime } from '@tjt/core/time/format';
 import { parseInstant } from '@tjt/core/time/instant';

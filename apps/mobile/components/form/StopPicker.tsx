@@ -1,7 +1,7 @@
 import { pickDestination, pickOrigin, type StopPicks } from '@tjt/core/journey/stop-picks';
 import type { Run } from '@tjt/core/model/run';
 import { shortStationName } from '@tjt/core/stations/names';
-import { departureOf } from '@tjt/core/status/leg';
+import { departureOf } from '@tjt/core/journey/leg';
 import { formatDate, formatTime } from '@tjt/core/time/format';
 import { parseInstant } from '@tjt/core/time/instant';
 import { useState, type ReactElement } from 'react';

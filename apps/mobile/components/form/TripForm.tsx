@@ -3,7 +3,7 @@ import { parseTrainNumber, parseTrainType } from '@tjt/core/model/train';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useTripForm, type TripFormOptions } from '../../hooks/useTripForm';
+import { useTripForm, type TripFormOptions } from '../../hooks/adding/useTripForm';
 import { PunctualityCard } from '../punctuality/PunctualityCard';
 import { SheetBody } from '../sheet/SheetBody';
 import { Button } from '../ui/Button';

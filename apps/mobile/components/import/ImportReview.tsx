@@ -3,7 +3,7 @@ import type { TripChoice } from '@tjt/core/journey/create';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { useImportReview } from '../../hooks/useImportReview';
+import { useImportReview } from '../../hooks/adding/useImportReview';
 import { SheetBody } from '../sheet/SheetBody';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -4,7 +4,7 @@ import { shortStationName } from '@tjt/core/stations/names';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
-import type { ReviewRow } from '../../hooks/useImportReview';
+import type { ReviewRow } from '../../hooks/adding/useImportReview';
 import { DateField } from '../form/DateField';
 import { StationFields } from '../form/StationFields';
 import { TimeField } from '../form/TimeField';

@@ -1,10 +1,10 @@
 import { picksOf, rideOf, withPicks } from '@tjt/core/import/review';
 import { checkTrain } from '@tjt/core/journey/draft';
-import { planOf, type RunLeg } from '@tjt/core/status/leg';
+import { planOf, type Ride } from '@tjt/core/journey/leg';
 import { formatTime } from '@tjt/core/time/format';
 import { parseInstant } from '@tjt/core/time/instant';
 import type { ReactElement } from 'react';
-import type { ReviewRow } from '../../hooks/useImportReview';
+import type { ReviewRow } from '../../hooks/adding/useImportReview';
 import { StopPicker } from '../form/StopPicker';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -50,7 +50,7 @@ export function RunMatch({ row, onReject }: { row: ReviewRow; onReject(problem: 
   );
 }
 
-function describeRide(ride: RunLeg): string {
+function describeRide(ride: Ride): string {
   const { originName, destName, plannedDeparture, plannedArrival } = planOf(ride);
   const [departure, arrival] = [plannedDeparture, plannedArrival].map(time => formatTime(parseInstant(time)));
   const source = ride.run.demo ? 'Found in the demo data' : 'Found in the timetable';

@@ -5,12 +5,12 @@ import { at, cancelled, delayed, journeyOf, plannedStops, STATIONS } from '@tjt/
 import { curvedShape } from '@tjt/core/testing/tracks';
 import { MINUTE, SECOND, toIso } from '@tjt/core/time/instant';
 import { ServicesContext } from '../../context/ServicesContext';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useReducedMotion } from '../../hooks/ui/useReducedMotion';
 import { JourneyMap, type JourneyMapProps } from './JourneyMap';
 import { nativeMap } from '../../testing/native-map';
 
 jest.mock('react-native-maps', () => jest.requireActual('../../testing/native-map'));
-jest.mock('../../hooks/useReducedMotion', () => ({ useReducedMotion: jest.fn() }));
+jest.mock('../../hooks/ui/useReducedMotion', () => ({ useReducedMotion: jest.fn() }));
 jest.mock('../ui/Icon', () => ({ Icon: () => null }));
 
 const segments = curvedShape(plannedStops());

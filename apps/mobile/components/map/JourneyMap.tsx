@@ -9,12 +9,12 @@ import { colors } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import type { CanvasHandle } from './canvas';
 import { createDotStore } from './dot';
-import { useCamera } from './hooks/useCamera';
-import { useMovingDot } from './hooks/useMovingDot';
-import { useScene } from './hooks/useScene';
-import { useSize } from './hooks/useSize';
-import { useStable } from '../../hooks/useStable';
-import { useStopLayout } from './hooks/useStopLayout';
+import { useCamera } from '../../hooks/map/useCamera';
+import { useMovingDot } from '../../hooks/map/useMovingDot';
+import { useScene } from '../../hooks/map/useScene';
+import { useSize } from '../../hooks/map/useSize';
+import { useStable } from '../../hooks/ui/useStable';
+import { useStopLayout } from '../../hooks/map/useStopLayout';
 import { MapCanvas } from './MapCanvas';
 import { controlsBox, MapControls } from './MapControls';
 

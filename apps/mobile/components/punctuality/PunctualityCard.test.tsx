@@ -3,7 +3,7 @@ import { DELAYED_TRAIN, MISSING_TRAIN, NIGHT_TRAIN, ON_TIME_TRAIN } from '@tjt/c
 import { demoHistory } from '@tjt/core/demo/history';
 import type { ReactNode } from 'react';
 import { ServicesProvider } from '../../context/ServicesProvider';
-import { TYPING_PAUSE_MS, usePunctuality, useStoredPunctuality } from '../../hooks/usePunctuality';
+import { TYPING_PAUSE_MS, usePunctuality, useStoredPunctuality } from '../../hooks/punctuality/usePunctuality';
 import { fetchHistory } from '../../services/punctuality';
 import { addDemoTrip, testServices } from '../../testing/services';
 import { PunctualityCard } from './PunctualityCard';

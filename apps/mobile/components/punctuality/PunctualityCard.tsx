@@ -2,7 +2,7 @@ import { trainName, type Train } from '@tjt/core/model/train';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { usePunctuality } from '../../hooks/usePunctuality';
+import { usePunctuality } from '../../hooks/punctuality/usePunctuality';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Hint } from '../ui/Hint';

@@ -4,8 +4,8 @@ import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'reac
 import { colors, space } from '../../constants/theme';
 import { useInputGuard } from '../../context/interrupt';
 import { closeSheet, confirm, removeSheet, useOverlays } from '../../context/overlays';
-import { useBackButton } from '../../hooks/useBackButton';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useBackButton } from '../../hooks/ui/useBackButton';
+import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { haptics } from '../../services/haptics';
 import { useTopInset } from '../ui/Notices';
 import { SheetHeader, SheetHeaderContext, type SheetHeading } from './SheetHeader';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { colors } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
-import { useDemoTrip } from '../../hooks/useDemoTrip';
+import { useDemoTrip } from '../../hooks/adding/useDemoTrip';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
-import { useTripActions } from '../../hooks/useTripActions';
+import { useTripActions } from '../../hooks/trips/useTripActions';
 import { goToMap } from '../../screens/navigation';
 import { IconButton } from '../ui/IconButton';
 import { SwipeToDelete } from '../ui/SwipeToDelete';

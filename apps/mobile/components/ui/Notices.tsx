@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../constants/theme';
 import { useOverlays } from '../../context/overlays';
-import { useIsOffline, useOfflineText } from '../../hooks/useOffline';
+import { useIsOffline, useOfflineText } from '../../hooks/sync/useOffline';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 

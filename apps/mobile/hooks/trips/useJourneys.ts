@@ -1,0 +1,11 @@
+import type { Journey } from '@tjt/core/model/journey';
+import { useStore } from 'zustand';
+import { useServices } from '../../context/ServicesContext';
+
+export function useJourneys(): Journey[] {
+  return useStore(useServices().store.state, state => state.journeys);
+}
+
+export function useJourney(id: string): Journey | undefined {
+  return useStore(useServices().store.state, state => state.journeys.find(journey => journey.trip.id === id));
+}

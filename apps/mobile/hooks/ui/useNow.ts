@@ -1,0 +1,25 @@
+import { MINUTE } from '@tjt/core/time/instant';
+import { useEffect, useState } from 'react';
+import { useClock } from '../../context/ServicesContext';
+import { useIsForeground } from './useIsForeground';
+
+/** The time, renewed at each full minute while the caller is on screen. */
+export function useNow(isVisible = true): number {
+  const clock = useClock();
+  const isTicking = useIsForeground() && isVisible;
+  const [now, setNow] = useState(clock);
+
+  useEffect(() => {
+    if (!isTicking) return;
+    let timer: ReturnType<typeof setTimeout>;
+    const tick = (): void => {
+      const time = clock();
+      setNow(shown => (Math.floor(shown / MINUTE) === Math.floor(time / MINUTE) ? shown : time));
+      timer = setTimeout(tick, MINUTE - (time % MINUTE));
+    };
+    tick();
+    return () => clearTimeout(timer);
+  }, [clock, isTicking]);
+
+  return now;
+}
