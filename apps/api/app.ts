@@ -45,7 +45,7 @@ export async function buildApp({ service, clock, dataDir, previewDir, log }: App
   await app.register(
     async v1 => {
       v1.addHook('onRequest', shedOverload());
-      await v1.register(runRoutes, { service });
+      await v1.register(runRoutes, { service, clock });
       await v1.register(alertRoutes, { service, clock, dataDir, log });
       await v1.register(punctualityRoute, { history });
     },

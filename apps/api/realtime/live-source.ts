@@ -1,6 +1,6 @@
 import type { DataNotice } from '@tjt/core/model/api';
 import type { Reading, Run } from '@tjt/core/model/run';
-import { toIso } from '@tjt/core/time/instant';
+import { plannedReading } from '@tjt/core/status/stopovers';
 
 /** Where delays, platforms and cancellations come from. */
 export interface LiveSource {
@@ -12,5 +12,5 @@ export interface LiveSource {
 /** Every train follows its timetable, as far as anyone knows. */
 export const NO_LIVE_SOURCE: LiveSource = {
   notices: [],
-  read: (run, now) => ({ fetchedAt: toIso(now), demo: run.demo, stopovers: run.stopovers }),
+  read: plannedReading,
 };

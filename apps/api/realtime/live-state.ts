@@ -1,4 +1,5 @@
 import type { Reading, Run } from '@tjt/core/model/run';
+import { plannedReading } from '@tjt/core/status/stopovers';
 import { berlinDate, daysBetween } from '@tjt/core/time/berlin';
 import { toIso } from '@tjt/core/time/instant';
 import type { Snapshot } from './feed/snapshot.ts';
@@ -65,8 +66,9 @@ export class LiveState {
     }));
     const reportTimes = counterparts.flatMap(({ report }) => report?.asOf ?? []);
     return {
+      ...plannedReading(run, asOf),
+      isReported: reportTimes.length > 0,
       fetchedAt: toIso(reportTimes.length > 0 ? Math.max(...reportTimes) : asOf),
-      demo: false,
       stopovers: liveStopovers(run.stopovers, counterparts, alerts),
     };
   }

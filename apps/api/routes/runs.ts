@@ -1,6 +1,8 @@
 import { gunzipSync } from 'node:zlib';
 import { errorReplySchema, runParamsSchema, runQuerySchema, runsReplySchema } from '@tjt/core/model/api';
-import { readingSchema, shapeSchema } from '@tjt/core/model/run';
+import { liveReplySchema, shapeSchema } from '@tjt/core/model/run';
+import type { Clock } from '@tjt/core/time/clock';
+import { toIso } from '@tjt/core/time/instant';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { PackedShape } from '../service/shape-cache.ts';
@@ -20,7 +22,10 @@ async function sendShape({ headers }: FastifyRequest, reply: FastifyReply, shape
   return acceptsGzip ? reply.header('content-encoding', 'gzip').send(gzip) : reply.send(gunzipSync(gzip));
 }
 
-export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService }> = async (app, { service }) => {
+export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Clock }> = async (
+  app,
+  { service, clock }
+) => {
   // A cache on a phone would keep a record of trains that outlives their trips.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
@@ -49,12 +54,12 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService }> = async
       schema: {
         summary: 'The stops of a run, with live data',
         params: runParamsSchema,
-        response: { 200: readingSchema, ...errors },
+        response: { 200: liveReplySchema, ...errors },
       },
     },
     async ({ params }, reply) => {
       const reading = service.reading(params.id);
-      return reading ? reply.send(reading) : reply.code(404).send(NO_SUCH_RUN);
+      return reading ? reply.send({ ...reading, now: toIso(clock()) }) : reply.code(404).send(NO_SUCH_RUN);
     }
   );
 

@@ -1,6 +1,6 @@
 import { runsReplySchema, serverInfoSchema } from '@tjt/core/model/api';
 import { punctualitySchema } from '@tjt/core/model/punctuality';
-import { readingSchema, shapeSchema, type Run } from '@tjt/core/model/run';
+import { liveReplySchema, shapeSchema, type Run } from '@tjt/core/model/run';
 import type { TrainDataApi } from '@tjt/core/model/train-data-api';
 import { requestJson } from './http';
 
@@ -11,7 +11,7 @@ export function createHttpTrainData(serverUrl: string): TrainDataApi {
 
   return {
     lookupRun: (type, number, date) => runsAt(`/v1/runs?${new URLSearchParams({ type, number, date })}`),
-    getLive: id => requestJson(runUrl(id, 'live'), readingSchema),
+    getLive: id => requestJson(runUrl(id, 'live'), liveReplySchema),
     getShape: id => requestJson(runUrl(id, 'shape'), shapeSchema),
     getPunctuality: key => requestJson(`${base}/v1/punctuality/${encodeURIComponent(key)}`, punctualitySchema),
     getServerInfo: () => requestJson(`${base}/health`, serverInfoSchema),

@@ -1,3 +1,4 @@
+import { translate } from '../text/translate.ts';
 import { legNames } from '../journey/leg-names.ts';
 import type { Journey } from '../model/journey.ts';
 import { trainName } from '../model/train.ts';
@@ -45,7 +46,7 @@ export function glanceOf(journey: Journey, now: number): Glance {
   return {
     tripId: trip.id,
     train: trainName(trip),
-    date: formatDate(trip.boardingDate, berlinDate(now)),
+    date: formatDate(translate.en, trip.boardingDate, berlinDate(now)),
     leg: legNames(trip).join(' to '),
     calls: [...departure, describeCall(arrivalVerb(journey, summary), summary.arrival)],
     disruption: summary.disruption ?? '',
@@ -90,5 +91,5 @@ function describeAge({ match, fetchedAt, syncedAt }: Journey, { isTravelDay }: J
   // Answers that find no run leave the times as old as they were.
   const confirmedAt = match === 'found' ? syncedAt : null;
   const takenAt = parseInstant(isTravelDay ? (fetchedAt ?? confirmedAt) : confirmedAt);
-  return takenAt === null ? 'As saved' : `Updated ${formatMoment(takenAt, now)}`;
+  return takenAt === null ? 'As saved' : `Updated ${formatMoment(translate.en, takenAt, now)}`;
 }

@@ -1,3 +1,4 @@
+import { translate } from '../text/translate.ts';
 import type { Run } from '../model/run.ts';
 import { departureOf, matchOrigin, matchRuns, type Ride } from './leg.ts';
 import { berlinDate } from '../time/berlin.ts';
@@ -45,7 +46,9 @@ export function pickOrigin(picks: StopPicks, index: number, runs: readonly Run[]
     const from = run.stopovers.findIndex((stop, i) => stop.eva === eva && departureDate(run, i) === boardingDate);
     if (from >= 0) return { picks: { run, from, to: null } };
   }
-  return { error: `This train leaves ${name} on ${formatDate(date, boardingDate)}. Change the date to board there` };
+  return {
+    error: `This train leaves ${name} on ${formatDate(translate.en, date, boardingDate)}. Change the date to board there`,
+  };
 }
 
 export function pickDestination(picks: StopPicks, index: number): PickResult {

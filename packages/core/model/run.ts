@@ -5,7 +5,10 @@ export const instantSchema = z.iso.datetime({ offset: true });
 export const dateSchema = z.iso.date();
 export const runIdSchema = z.string().min(1).max(100);
 
-/** One call of a train at a station. Planned and live values are kept apart, and null is unknown. */
+/** No run lasts longer, from its service date's start to its last stop. */
+export const LONGEST_RUN_DAYS = 3;
+
+/** One stop of a train at a station. Planned and live values are kept apart, and null is unknown. */
 export const stopoverSchema = z.object({
   seq: z.int(),
   eva: z.string(),
@@ -19,6 +22,12 @@ export const stopoverSchema = z.object({
   delayMin: z.int().nullable().describe('Of the arrival, or else of the departure'),
   plannedPlatform: z.string().nullable(),
   platform: z.string().nullable().describe('The platform now expected; null if unknown'),
+  arrPlatform: z
+    .object({ planned: z.string().nullable(), expected: z.string().nullable() })
+    .nullable()
+    .describe("Null unless the arrival's platforms differ from the two above, which are then the departure's"),
+  canBoard: z.boolean().describe('False where the train only sets down'),
+  canAlight: z.boolean().describe('False where the train only picks up'),
   cancelled: z.boolean().describe('The train does not call here at all'),
   arrCancelled: z.boolean(),
   depCancelled: z.boolean(),
@@ -39,12 +48,28 @@ export const runSchema = z.object({
 });
 export type Run = z.infer<typeof runSchema>;
 
+const trainSchema = z.object({ trainType: z.enum(TRAIN_TYPES), trainNumber: z.string() });
+
+export const messageSchema = z.object({ header: z.string(), text: z.string().nullable() });
+export type Message = z.infer<typeof messageSchema>;
+
+/** All that the live source knows of a run. */
 export const readingSchema = z.object({
-  fetchedAt: instantSchema.describe('When the source took this reading; the time of the reply if there is no source'),
+  isReported: z.boolean().describe('The source has spoken of this train. If not, the stops are as planned'),
+  fetchedAt: instantSchema.describe('When the source last spoke of this train; if it never has, as sourceAt'),
+  sourceAt: instantSchema.describe('When the source last spoke of any train; the time of the reply if there is none'),
   demo: demoSchema,
   stopovers: z.array(stopoverSchema).min(2),
+  messages: z.array(messageSchema).describe("About the whole train. Each header is also among a stop's remarks"),
+  coupledWith: z.array(trainSchema),
+  replacement: trainSchema.extend({ runId: runIdSchema }).nullable().describe('The train that runs in its place'),
 });
 export type Reading = z.infer<typeof readingSchema>;
+
+export const liveReplySchema = readingSchema.extend({
+  now: instantSchema.describe("The server's clock, by which the reading's age is told"),
+});
+export type LiveReply = z.infer<typeof liveReplySchema>;
 
 export const segmentSchema = z.object({
   fromEva: z.string(),

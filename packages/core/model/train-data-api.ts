@@ -1,6 +1,6 @@
 import type { ServerInfo } from './api.ts';
 import type { Punctuality } from './punctuality.ts';
-import type { Reading, Run, Shape } from './run.ts';
+import type { LiveReply, Run, Shape } from './run.ts';
 import type { TrainType } from './train.ts';
 
 /**
@@ -10,7 +10,7 @@ import type { TrainType } from './train.ts';
 export interface TrainDataApi {
   /** Every run of that train that calls somewhere on that Berlin date. */
   lookupRun(type: TrainType, number: string, date: string): Promise<Run[]>;
-  getLive(runId: string): Promise<Reading | null>;
+  getLive(runId: string): Promise<LiveReply | null>;
   getShape(runId: string): Promise<Shape | null>;
   /** The history of a train such as "ICE-598". A train that is not in the data has no months. */
   getPunctuality(trainKey: string): Promise<Punctuality | null>;

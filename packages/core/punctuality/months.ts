@@ -1,4 +1,5 @@
-import { MONTHS } from '../time/format.ts';
+import { translate } from '../text/translate.ts';
+import { monthName as nameOfMonth } from '../time/format.ts';
 
 /** Months since the start of the year 0, of a month such as "2024-10". */
 export function monthNumber(month: string): number {
@@ -18,7 +19,7 @@ export function latestMonths<Entry extends { month: string }>(entries: Entry[], 
 
 /** "Oct" */
 export function monthName(month: string): string {
-  return MONTHS[monthNumber(month) % 12];
+  return nameOfMonth(translate.en, monthNumber(month) % 12);
 }
 
 /** "Oct 2024" */

@@ -1,9 +1,11 @@
-import type { Stopover } from '../model/run.ts';
+import type { Reading, Run, Stopover } from '../model/run.ts';
+import { toIso } from '../time/instant.ts';
 
 export type PlannedStop = Pick<
   Stopover,
   'seq' | 'eva' | 'name' | 'lat' | 'lon' | 'plannedArr' | 'plannedDep' | 'plannedPlatform'
->;
+> &
+  Partial<Pick<Stopover, 'arrPlatform' | 'canBoard' | 'canAlight'>>;
 
 /** The stop as the timetable has it, with no live data. */
 export function asPlanned(stop: PlannedStop): Stopover {
@@ -20,10 +22,28 @@ export function asPlanned(stop: PlannedStop): Stopover {
     delayMin: null,
     plannedPlatform: stop.plannedPlatform,
     platform: stop.plannedPlatform,
+    arrPlatform: stop.arrPlatform ? { planned: stop.arrPlatform.planned, expected: stop.arrPlatform.planned } : null,
+    canBoard: stop.canBoard ?? true,
+    canAlight: stop.canAlight ?? true,
     cancelled: false,
     arrCancelled: false,
     depCancelled: false,
     remarks: [],
+  };
+}
+
+/** The reading of a source that has said nothing of this run. */
+export function plannedReading({ demo, stopovers }: Pick<Run, 'demo' | 'stopovers'>, sourceAt: number): Reading {
+  const time = toIso(sourceAt);
+  return {
+    isReported: false,
+    fetchedAt: time,
+    sourceAt: time,
+    demo,
+    stopovers,
+    messages: [],
+    coupledWith: [],
+    replacement: null,
   };
 }
 

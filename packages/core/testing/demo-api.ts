@@ -28,7 +28,7 @@ function straightSegments(stops: Stopover[]): Segment[] {
 export function createDemoApi(clock: Clock): TrainDataApi {
   const getLive: TrainDataApi['getLive'] = async runId => {
     const run = demoRunById(runId);
-    return run && demoReading(run, clock());
+    return run && { ...demoReading(run, clock()), now: toIso(clock()) };
   };
   return {
     getLive,

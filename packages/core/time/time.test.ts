@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { translate } from '../text/translate.ts';
 import { checkProperty } from '../testing/property.ts';
 import { berlinDate, berlinInstant, berlinTime, serviceDayStart } from './berlin.ts';
 import { formatDate, timeLeft } from './format.ts';
@@ -50,8 +51,8 @@ test('dates and times are read as people type them', () => {
 });
 
 test('a date shows its year only when it is not this one', () => {
-  assert.equal(formatDate('2019-03-14', '2019-12-31'), 'Thu 14 Mar');
-  assert.equal(formatDate('2020-01-01', '2019-12-31'), 'Wed 1 Jan 2020');
+  assert.equal(formatDate(translate.en, '2019-03-14', '2019-12-31'), 'Thu 14 Mar');
+  assert.equal(formatDate(translate.en, '2020-01-01', '2019-12-31'), 'Wed 1 Jan 2020');
 });
 
 test('the time left is in minutes, hours or calendar days', () => {

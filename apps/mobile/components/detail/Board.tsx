@@ -3,6 +3,7 @@ import type { JourneySummary } from '@tjt/core/status/summary';
 import { formatMoment, formatTime } from '@tjt/core/time/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { CallArrow } from '../trip/CallArrow';
 import { CallTime } from '../trip/CallTime';
@@ -32,7 +33,7 @@ export function Board({ summary, now }: { summary: JourneySummary; now: number }
 
 /** Without a live time, nobody knows that the train has left. */
 function departedText({ station, expected, delayMin, platform }: Call, now: number): string {
-  const time = expected === null ? '' : ` ${formatMoment(expected, now)}`;
+  const time = expected === null ? '' : ` ${formatMoment(t, expected, now)}`;
   const verb = delayMin === null ? 'Was due to leave' : 'Left';
   return `${verb} ${station}${time}${platform === null ? '' : `, platform ${platform}`}`;
 }

@@ -5,6 +5,7 @@ import { formatDate, formatTime } from '@tjt/core/time/format';
 import { parseInstant } from '@tjt/core/time/instant';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { railAt, StopRail } from '../trip/StopRail';
 import { AppText } from '../ui/AppText';
@@ -39,7 +40,7 @@ export function StopChoice({ picks, index, boardingDate, onPress }: StopChoicePr
         <AppText bold={isPicked} color={color}>
           {formatTime(time)}
         </AppText>
-        {date !== boardingDate && <Hint size="caption">{formatDate(date, boardingDate)}</Hint>}
+        {date !== boardingDate && <Hint size="caption">{formatDate(t, date, boardingDate)}</Hint>}
       </View>
     </Touchable>
   );

@@ -6,6 +6,7 @@ import { formatDate, formatTime } from '@tjt/core/time/format';
 import { parseInstant } from '@tjt/core/time/instant';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { space } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { AppText } from '../ui/AppText';
@@ -90,7 +91,7 @@ export function StopPicker({ runs, picks, boardingDate, onPick, onReject }: Stop
 function describeRun({ stopovers, serviceDate }: Run, boardingDate: string): { caption: string; text: string } {
   const [first, last] = [stopovers[0], stopovers[stopovers.length - 1]];
   return {
-    caption: `Starts ${formatDate(serviceDate, boardingDate)}, ${formatTime(parseInstant(departureOf(first)))}`,
+    caption: `Starts ${formatDate(t, serviceDate, boardingDate)}, ${formatTime(parseInstant(departureOf(first)))}`,
     text: `${shortStationName(first.name)} to ${shortStationName(last.name)}`,
   };
 }

@@ -7,11 +7,12 @@ import type { JourneySummary, NextStop } from '@tjt/core/status/summary';
 import { berlinDate, berlinInstant, berlinTime } from '@tjt/core/time/berlin';
 import { formatDate, formatTime, timeLeft } from '@tjt/core/time/format';
 import { MINUTE } from '@tjt/core/time/instant';
+import { t } from '../../constants/language';
 import type { IconName } from '../ui/Icon';
 
 /** "ICE 598 · Thu 14 Mar" */
 export function trainAndDate(trip: Trip, now: number): string {
-  return `${trainName(trip)} · ${formatDate(trip.boardingDate, berlinDate(now))}`;
+  return `${trainName(trip)} · ${formatDate(t, trip.boardingDate, berlinDate(now))}`;
 }
 
 export type CountdownText = ({ value: string } | { icon: IconName }) & { caption: string; isAlarming?: boolean };

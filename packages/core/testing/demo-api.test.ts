@@ -7,10 +7,10 @@ import { hasLiveData, isRunCancelled } from '../status/stopovers.ts';
 import { expectedTimeline } from '../status/timeline.ts';
 import { berlinInstant } from '../time/berlin.ts';
 import { MINUTE } from '../time/instant.ts';
-import { createDemoApi } from '../testing/demo-api.ts';
-import * as fixtures from './fixtures.ts';
-import { DEMO_SERVICES } from './services.ts';
-import { demoRunsUnderWay } from './under-way.ts';
+import { createDemoApi } from './demo-api.ts';
+import * as fixtures from '../demo/fixtures.ts';
+import { DEMO_SERVICES } from '../demo/services.ts';
+import { demoRunsUnderWay } from '../demo/under-way.ts';
 
 const DATE = '2030-03-14';
 const NOW = berlinInstant(DATE, '15:00');

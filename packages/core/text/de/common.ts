@@ -1,0 +1,13 @@
+import type { Catalogue } from '../catalogue.ts';
+
+export const common: Catalogue['common'] = {
+  add: 'Hinzufügen',
+  addTrip: 'Reise hinzufügen',
+  back: 'Zurück',
+  close: 'Schließen',
+  delete: 'Löschen',
+  demoData: 'Demodaten',
+  edit: 'Bearbeiten',
+  save: 'Speichern',
+  tryAgain: 'Erneut versuchen',
+};

@@ -1,0 +1,11 @@
+export const common = {
+  add: 'Add',
+  addTrip: 'Add trip',
+  back: 'Back',
+  close: 'Close',
+  delete: 'Delete',
+  demoData: 'Demo data',
+  edit: 'Edit',
+  save: 'Save',
+  tryAgain: 'Try again',
+} as const;

@@ -1,0 +1,1 @@
+export const punctuality = {} as const;

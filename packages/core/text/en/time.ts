@@ -1,0 +1,8 @@
+export const time = {
+  weekdays: 'Sun Mon Tue Wed Thu Fri Sat',
+  months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+  date: '{{weekday}} {{day}} {{month}}',
+  minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+} as const;
