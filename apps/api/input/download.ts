@@ -1,9 +1,9 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { fetchBytes, type FetchOptions, isUrl } from './fetch-bytes.ts';
+import { type FetchOptions, fetchIfChanged, isUrl } from './fetch-bytes.ts';
 import { asInputError, InputError } from './input-error.ts';
 import type { InputLimits } from './limits.ts';
-import { type Log, type Progress, withProgress } from './progress.ts';
+import { type Log, withProgress } from './progress.ts';
 
 export type SourceOptions = InputLimits & Pick<FetchOptions, 'headers'>;
 
@@ -21,9 +21,10 @@ export async function download(address: string, target: string, log: Log, option
 
   log(`Downloading ${label}…`);
   const { headers, downloadBytes: maxBytes, silenceMs } = options;
-  const progress: Progress = { label: 'downloaded', size: null, log };
-  const bytes = fetchBytes(address, { headers, maxBytes, silenceMs, onSize: size => (progress.size = size) });
-  await pipeline(withProgress(bytes, progress), createWriteStream(target)).catch(error => {
+  try {
+    const { bytes, size } = (await fetchIfChanged(address, { headers, maxBytes, silenceMs }))!;
+    await pipeline(withProgress(bytes, { label: 'downloaded', size, log }), createWriteStream(target));
+  } catch (error) {
     throw asInputError(label, error);
-  });
+  }
 }

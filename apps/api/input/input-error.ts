@@ -1,7 +1,7 @@
 /** A fault in what the operator gave us. The command line shows its message as one line, without a stack. */
 export class InputError extends Error {
-  constructor(file: string, cause: string) {
-    super(`${file}: ${cause}`);
+  constructor(file: string, reason: string, options?: ErrorOptions) {
+    super(`${file}: ${reason}`, options);
     this.name = 'InputError';
   }
 }
@@ -19,9 +19,9 @@ const SYSTEM_CAUSES: Record<string, string> = {
   ERR_ENCODING_INVALID_ENCODED_DATA: 'the text is not UTF-8; save it as UTF-8',
 };
 
-/** Names the file in an error from the system or a library. */
+/** Names the file in an error from the system or a library, which stays as its `cause`. */
 export function asInputError(file: string, error: unknown): InputError {
   if (error instanceof InputError) return error;
   const { code, message } = error as NodeJS.ErrnoException;
-  return new InputError(file, SYSTEM_CAUSES[code ?? ''] ?? message);
+  return new InputError(file, SYSTEM_CAUSES[code ?? ''] ?? message, { cause: error });
 }

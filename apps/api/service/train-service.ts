@@ -57,6 +57,7 @@ export function createTrainService({ clock, timetable, track, live = NO_LIVE_SOU
       status: 'ok',
       now: toIso(clock()),
       demo: timetable.current.demo,
+      hasLiveSource: liveSource() !== NO_LIVE_SOURCE,
       notices: [
         ...timetable.current.notices,
         ...liveSource().notices,

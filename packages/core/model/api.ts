@@ -17,15 +17,25 @@ export const runQuerySchema = z.object({ type: trainTypeSchema, number: trainNum
 export const runParamsSchema = z.object({ id: runIdSchema });
 
 export const runsReplySchema = z.object({ demo: demoSchema, runs: z.array(runSchema) });
-export const errorReplySchema = z.object({ error: z.string() });
+export const errorReplySchema = z.object({
+  error: z.string(),
+  reason: z
+    .literal('outsideTimetable')
+    .optional()
+    .describe('The timetable does not cover that date, but a later one may'),
+});
 
 export const dataNoticeSchema = z.object({ subject: z.string(), credit: z.string() });
 export type DataNotice = z.infer<typeof dataNoticeSchema>;
 
 export const serverInfoSchema = z.object({
-  status: z.literal('ok'),
+  status: z.enum(['ok', 'degraded']),
   now: z.iso.datetime(),
   demo: demoSchema,
+  hasLiveSource: z
+    .boolean()
+    .default(true)
+    .describe('False if the server knows only the timetable, so no alert can come'),
   notices: z.array(dataNoticeSchema).describe('Source and licence of each data set that is loaded'),
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;

@@ -45,7 +45,13 @@ export function createDemoApi(clock: Clock): TrainDataApi {
       return train ? demoHistory(train, clock()) : null;
     },
     async getServerInfo() {
-      return { status: 'ok', now: toIso(clock()), demo: true, notices: [DEMO_NOTICE, DEMO_HISTORY_NOTICE] };
+      return {
+        status: 'ok',
+        now: toIso(clock()),
+        demo: true,
+        hasLiveSource: true,
+        notices: [DEMO_NOTICE, DEMO_HISTORY_NOTICE],
+      };
     },
     async getDemoRuns() {
       return demoRunsUnderWay(clock());
