@@ -10,6 +10,12 @@ export interface Question {
   cancelLabel: string;
 }
 
+/** A button on a toast, such as "Undo". */
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
 interface Overlays {
   sheet: OpenSheet | null;
   /** Counts the openings, so that each starts afresh. */
@@ -17,7 +23,7 @@ interface Overlays {
   /** The sheet is sliding out. */
   isClosing: boolean;
   /** An object, so that the same text shown twice starts its time again. */
-  toast: { text: string } | null;
+  toast: { text: string; action?: ToastAction } | null;
   question: (Question & { answer(isConfirmed: boolean): void }) | null;
 }
 
@@ -47,8 +53,12 @@ export function removeSheet(): void {
   useOverlays.setState({ sheet: null, isClosing: false });
 }
 
-export function showToast(text: string): void {
-  useOverlays.setState({ toast: { text } });
+export function showToast(text: string, action?: ToastAction): void {
+  useOverlays.setState({ toast: { text, action } });
+}
+
+export function hideToast(): void {
+  useOverlays.setState({ toast: null });
 }
 
 export function confirm(question: Question): Promise<boolean> {

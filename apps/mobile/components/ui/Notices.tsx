@@ -1,14 +1,18 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, space } from '../../constants/theme';
-import { useOverlays } from '../../context/overlays';
+import { colors, radius, space, TOUCH_TARGET } from '../../constants/theme';
+import { hideToast, useOverlays, type ToastAction } from '../../context/overlays';
 import { useIsOffline, useOfflineText } from '../../hooks/sync/useOffline';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 const TOAST_DURATION = 4000;
+const ACTION_TOAST_DURATION = 8000;
 const BANNER_HEIGHT = 40;
+/** Every screen and sheet has its buttons at the top right. A toast stays left of them. */
+const BUTTON_COLUMN = space.xl + TOUCH_TARGET + space.sm;
 
 /** How much of the screen's top the status bar and the offline banner take. */
 export function useTopInset(): number {
@@ -24,26 +28,41 @@ export function Notices(): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => useOverlays.setState({ toast: null }), TOAST_DURATION);
+    const timer = setTimeout(hideToast, toast.action ? ACTION_TOAST_DURATION : TOAST_DURATION);
     return () => clearTimeout(timer);
   }, [toast]);
 
   return (
     <View style={[styles.notices, { top: top + space.sm }]}>
       {offlineText && <Notice icon="cloud-offline-outline" text={offlineText} />}
-      {toast && <Notice icon="information-circle-outline" text={toast.text} />}
+      {toast && (
+        <View style={styles.toast}>
+          <Notice icon="information-circle-outline" {...toast} />
+        </View>
+      )}
     </View>
   );
 }
 
-function Notice({ icon, text }: { icon: IconName; text: string }): ReactElement {
+function Notice({ icon, text, action }: { icon: IconName; text: string; action?: ToastAction }): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  const act = (): void => {
+    hideToast();
+    action?.onPress();
+  };
   return (
-    <View role="status" style={styles.pill}>
-      <Icon name={icon} size={16} />
+    <View role="status" style={[styles.pill, !action && styles.untouchable]}>
+      {!action && <Icon name={icon} size={16} />}
       <AppText size="small" maxFontSizeMultiplier={1.2} style={styles.text}>
         {text}
       </AppText>
+      {action && (
+        <Touchable onPress={act} style={styles.action}>
+          <AppText size="small" bold maxFontSizeMultiplier={1.2}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -55,7 +74,13 @@ const styles = StyleSheet.create({
     right: space.sm,
     alignItems: 'center',
     gap: space.sm,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginRight: BUTTON_COLUMN - space.sm,
+    pointerEvents: 'box-none',
   },
   pill: {
     flexDirection: 'row',
@@ -63,11 +88,12 @@ const styles = StyleSheet.create({
     gap: space.sm,
     maxWidth: '100%',
     paddingHorizontal: space.md,
-    paddingVertical: 6,
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.strongHairline,
     backgroundColor: colors.field,
   },
-  text: { flexShrink: 1 },
+  untouchable: { pointerEvents: 'none' },
+  text: { flexShrink: 1, paddingVertical: 6 },
+  action: { justifyContent: 'center', paddingLeft: space.sm },
 });

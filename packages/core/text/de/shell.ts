@@ -1,3 +1,60 @@
 import type { Catalogue } from '../catalogue.ts';
 
-export const shell: Catalogue['shell'] = {};
+export const shell: Catalogue['shell'] = {
+  tabs: { Map: 'Karte', Trips: 'Reisen' },
+  trips: {
+    upcoming: 'Anstehend',
+    past: 'Vergangen',
+    none: 'Noch keine Reisen',
+    noneHint: 'Hier stehen die Reisen, die du hinzufügst.',
+  },
+  sheet: { expand: 'Ansicht vergrößern', shrink: 'Ansicht verkleinern', showDetail: 'Details zeigen' },
+  controls: {
+    fit: 'Meine Reise zeigen',
+    fitGermany: 'Ganz Deutschland zeigen',
+    about: 'Über die App',
+    follow: 'Dem Zug folgen',
+    stopFollowing: 'Dem Zug nicht mehr folgen',
+  },
+  location: {
+    show: 'Meinen Standort zeigen',
+    hide: 'Meinen Standort ausblenden',
+    marker: 'Dein Standort',
+    denied: 'Kein Zugriff auf deinen Standort',
+    notFound: 'Dein Standort wurde nicht gefunden',
+    permission: 'Dein Standort erscheint auf der Karte, wenn du es möchtest. Er bleibt auf diesem Handy.',
+  },
+  demoFailed: 'Der Demozug konnte nicht hinzugefügt werden',
+  discard: {
+    title: 'Eingaben verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    confirmLabel: 'Verwerfen',
+    cancelLabel: 'Weiter bearbeiten',
+  },
+  leaveForm: {
+    title: 'Formular verlassen?',
+    message: 'Was du nicht gespeichert hast, geht verloren.',
+    stay: 'Hier bleiben',
+    showTrip: 'Reise zeigen',
+  },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    safe: 'Deine gespeicherten Reisen sind sicher.',
+    hint: 'Passiert das wieder, kann es an einer Reise liegen. Lade ihre Halte und Strecke neu oder lösche sie.',
+    leg: '{{from}} nach {{to}}',
+    reload: '{{train}} neu laden',
+    delete: '{{train}} löschen',
+    reloadFailed: 'Die Reise konnte nicht neu geladen werden',
+  },
+  start: {
+    noServer: 'Dieser App fehlt ein nutzbarer Server',
+    noServerHint: '{{cause}}. Baue die App neu, mit einer Adresse, die mit https:// beginnt.',
+    otherTab: 'In einem anderen Tab geöffnet',
+    otherTabHint: 'Deine Reisen können nur in einem Tab geöffnet sein. Schließe den anderen.',
+    newerData: 'Aktualisiere die App',
+    newerDataHint: 'Eine neuere Version hat deine Reisen gespeichert. Sie sind sicher und lassen sich damit öffnen.',
+    notOpened: 'Deine Reisen konnten nicht geöffnet werden',
+    notOpenedHint: 'Es wurde nichts verändert. Ursache: {{cause}}',
+  },
+  widget: { name: 'Nächste Reise', description: 'Zeiten, Verspätung und Gleis deines nächsten Zuges.' },
+};
