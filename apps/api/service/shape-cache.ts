@@ -5,6 +5,7 @@ import type { Run, Shape, Stopover } from '@tjt/core/model/run';
 import { routeStops } from '@tjt/core/status/stopovers';
 import { LRUCache } from 'lru-cache';
 import type { Track } from '../track/track.ts';
+import { stationsPassed } from './stations-passed.ts';
 
 /** Of JSON, which takes a third of this once it is compressed. */
 const CACHE_BYTES = 200e6;
@@ -34,7 +35,8 @@ export function createShapeCache(): (track: Track, run: Run) => PackedShape {
     const key = `${track.version};${demo};${courseOf(stops)}`;
     let shape = cache.get(key);
     if (!shape) {
-      const json = JSON.stringify({ demo, segments: track.shapeOf(stops) } satisfies Shape);
+      const segments = track.shapeOf(stops).map(segment => ({ ...segment, passes: stationsPassed(segment) }));
+      const json = JSON.stringify({ demo, segments } satisfies Shape);
       // Weak, because the compressed and the plain reply share it.
       shape = { gzip: gzipInBackground(json), etag: `W/"${hash('sha1', json, 'base64url')}"` };
       cache.set(key, shape, { size: json.length + key.length });

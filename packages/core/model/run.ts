@@ -71,11 +71,19 @@ export const liveReplySchema = readingSchema.extend({
 });
 export type LiveReply = z.infer<typeof liveReplySchema>;
 
+const passSchema = z.object({
+  eva: z.string(),
+  name: z.string(),
+  metres: z.number().describe("Along the segment's points"),
+});
+export type Pass = z.infer<typeof passSchema>;
+
 export const segmentSchema = z.object({
   fromEva: z.string(),
   toEva: z.string(),
   points: z.array(z.tuple([z.number(), z.number()])).min(2),
   straight: z.boolean().describe('True where a gap in the track data is bridged by a straight line'),
+  passes: z.array(passSchema).optional().describe('The stations that the train passes without stopping, in order'),
 });
 export type Segment = z.infer<typeof segmentSchema>;
 

@@ -1,5 +1,5 @@
 import type { LatLon } from '../geo/distance.ts';
-import type { Segment } from '../model/run.ts';
+import type { Pass, Segment } from '../model/run.ts';
 import { measurePath, nearestOnPath, pointAt, slicePath, type MeasuredPath } from './path.ts';
 
 /** A station this close to the line counts as lying on it. */
@@ -7,22 +7,35 @@ export const ON_TRACK_METRES = 1500;
 
 export interface Waypoint {
   eva: string;
+  name: string;
   point: LatLon;
   /** Skipped on the way: the line does not bend to reach it. */
   bypassed: boolean;
 }
 
-export interface RouteStop {
-  /** Metres along the path; never less than the stop before. */
+export interface RouteStation {
+  eva: string;
+  name: string;
+  /** Metres along the path; never less than that of the station before. */
   distance: number;
-  /** On the path, except for a bypassed stop that the line does not come near. */
   point: LatLon;
+  /** False for a bypassed stop that the line does not come near. Its point is then the station's own. */
+  isOnLine: boolean;
 }
 
-/** A whole run as one line, with one entry in `stops` for each waypoint. */
+/** A whole run as one line. */
 export interface Route {
   path: MeasuredPath;
-  stops: RouteStop[];
+  /** One for each waypoint. */
+  stops: RouteStation[];
+  /** The stations that the train passes without stopping, in order. */
+  passes: RouteStation[];
+}
+
+/** The way from one stop to the next. */
+interface Hop {
+  points: LatLon[];
+  passes: Pass[];
 }
 
 /**
@@ -32,20 +45,31 @@ export interface Route {
 export function buildRoute(waypoints: readonly Waypoint[], segments: readonly Segment[]): Route {
   const joined = waypoints.filter(waypoint => !waypoint.bypassed);
   const hops = hopsBetween(joined, segments);
-  const { path, joints } = measureChain(hops);
+  const { path, joints } = measureChain(hops.map(hop => hop.points));
 
-  const stops: RouteStop[] = [];
+  const stops: RouteStation[] = [];
   let nextJoint = 0;
-  for (const { point, bypassed } of waypoints) {
+  for (const { eva, name, point, bypassed } of waypoints) {
     if (bypassed) {
       const { distance, offset } = nearestOnPath(path, point, stops.at(-1)?.distance, joints[nextJoint]);
-      stops.push({ distance, point: offset <= ON_TRACK_METRES ? pointAt(path, distance) : point });
+      const isOnLine = offset <= ON_TRACK_METRES;
+      stops.push({ eva, name, distance, point: isOnLine ? pointAt(path, distance) : point, isOnLine });
     } else {
       const distance = joints[nextJoint++];
-      stops.push({ distance, point: pointAt(path, distance) });
+      stops.push({ eva, name, distance, point: pointAt(path, distance), isOnLine: true });
     }
   }
-  return { path, stops };
+
+  const stopEvas = new Set(waypoints.map(waypoint => waypoint.eva));
+  const passes = passesAlong(hops, joints)
+    .filter(({ eva }) => !stopEvas.has(eva))
+    .map(({ eva, name, metres }) => ({ eva, name, distance: metres, point: pointAt(path, metres), isOnLine: true }));
+  return { path, stops, passes };
+}
+
+/** The passes of lines laid end to end, counted from the start of the first. */
+function passesAlong(lines: readonly { passes?: Pass[] }[], joints: readonly number[]): Pass[] {
+  return lines.flatMap(({ passes = [] }, i) => passes.map(pass => ({ ...pass, metres: joints[i] + pass.metres })));
 }
 
 /** Lines laid end to end, and the distances of their ends, beginning with 0. */
@@ -55,9 +79,12 @@ function measureChain(lines: readonly LatLon[][]): { path: MeasuredPath; joints:
   return { path, joints: [0, ...lines.map(line => path.distances[(last += line.length)])] };
 }
 
-/** The line from each stop to the next. */
-function hopsBetween(stops: readonly Waypoint[], segments: readonly Segment[]): LatLon[][] {
-  if (segments.length === 0) return stops.slice(1).map((stop, i) => [stops[i].point, stop.point]);
+function straightHop(from: LatLon, to: LatLon): Hop {
+  return { points: [from, to], passes: [] };
+}
+
+function hopsBetween(stops: readonly Waypoint[], segments: readonly Segment[]): Hop[] {
+  if (segments.length === 0) return stops.slice(1).map((stop, i) => straightHop(stops[i].point, stop.point));
 
   const { path, joints } = measureChain(segments.map(segment => segment.points));
   const jointEvas = [segments[0].fromEva, ...segments.map(segment => segment.toEva)];
@@ -73,9 +100,16 @@ function hopsBetween(stops: readonly Waypoint[], segments: readonly Segment[]): 
   });
 
   const places = anchors.map((anchor, i) => (anchor === null ? stops[i].point : pointAt(path, anchor)));
+  const passes = passesAlong(segments, joints);
   return anchors.slice(1).map((to, i) => {
     const from = anchors[i];
-    return from === null || to === null ? [places[i], places[i + 1]] : slicePath(path, from, to);
+    if (from === null || to === null) return straightHop(places[i], places[i + 1]);
+    return {
+      points: slicePath(path, from, to),
+      passes: passes
+        .filter(({ metres }) => metres > from && metres < to)
+        .map(pass => ({ ...pass, metres: pass.metres - from })),
+    };
   });
 }
 
