@@ -195,7 +195,7 @@ test('a failure names its cause, and leads to the manual form with what was foun
       .replace('IC 2037', 'ICE 105')
       .replace(/Oldenburg\S+Hbf/, 'Köln Hbf')
   );
-  await visibleText(page, 'Could not read this ticket');
+  await visibleText(page, 'Could not read this connection');
   await visibleText(page, 'omits the changes');
   await button(page, 'Enter manually').click();
   assert.equal(await field(page, 'Date').inputValue(), '11.03.2027');

@@ -62,10 +62,13 @@ describe('iOS', () => {
     }
   });
 
-  test('is offered only PDFs', () => {
+  test('is offered only PDFs and text', () => {
     const { NSExtension } = readPlist('ShareExtension/ShareExtension-Info.plist');
     const rule = NSExtension.NSExtensionAttributes.NSExtensionActivationRule;
-    assert.deepEqual(rule.match(/UTI-CONFORMS-TO "[^"]+"/g), ['UTI-CONFORMS-TO "com.adobe.pdf"']);
+    assert.deepEqual(rule.match(/UTI-CONFORMS-TO "[^"]+"/g), [
+      'UTI-CONFORMS-TO "com.adobe.pdf"',
+      'UTI-CONFORMS-TO "public.plain-text"',
+    ]);
   });
 
   test('takes the map key from the environment', () => {
@@ -119,12 +122,12 @@ describe('Android', () => {
     assert.ok(read(`${MAIN}/java/${nameOf(ours).replaceAll('.', '/')}.java`).includes(`extends ${nameOf(library)}`));
   });
 
-  test('is offered only PDFs', () => {
+  test('is offered only PDFs and text', () => {
     const filters = application.activity.flatMap(activity => activity['intent-filter']);
     const sharing = filters.filter(({ action }) => action.some(item => nameOf(item).includes('.SEND')));
     assert.deepEqual(
       sharing.flatMap(({ data }) => data.map(({ $ }) => $['android:mimeType'])),
-      ['application/pdf']
+      ['application/pdf', 'text/plain']
     );
   });
 

@@ -8,9 +8,13 @@ const APP_GROUP = `group.${APP_ID}`;
 
 const widget = { name: WIDGET_NAME, label: 'Next trip', description: 'Times, delay and platform of your next train.' };
 
-/** The share sheet offers the app for exactly one PDF. */
-const ONE_PDF = `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, $file,
-  ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "com.adobe.pdf").@count == 1).@count == 1`.replace(/\s+/g, ' ');
+/** The share sheet offers the app for exactly one PDF or one text. */
+const ONE_PDF_OR_TEXT = `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, $file,
+  ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "com.adobe.pdf" OR
+  ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "public.plain-text").@count == 1).@count == 1`.replace(
+  /\s+/g,
+  ' '
+);
 
 /** What the template and the libraries' own manifests ask for, and the app never uses. */
 const NEEDLESS_PERMISSIONS = [
@@ -97,7 +101,11 @@ const config: ExpoConfig = {
     ],
     [
       'expo-share-intent',
-      { iosAppGroupIdentifier: APP_GROUP, iosActivationRules: ONE_PDF, androidIntentFilters: ['application/pdf'] },
+      {
+        iosAppGroupIdentifier: APP_GROUP,
+        iosActivationRules: ONE_PDF_OR_TEXT,
+        androidIntentFilters: ['application/pdf', 'text/plain'],
+      },
     ],
     [
       'expo-widgets',

@@ -1,7 +1,12 @@
 import { create } from 'zustand';
 
-export type OpenSheet =
-  { kind: 'add'; sharedFile?: string } | { kind: 'about' } | { kind: 'detail' | 'edit'; tripId: string };
+/** What another app handed over: a PDF's URI, or a text. */
+export interface Shared {
+  sharedFile?: string;
+  sharedText?: string;
+}
+
+export type OpenSheet = ({ kind: 'add' } & Shared) | { kind: 'about' } | { kind: 'detail' | 'edit'; tripId: string };
 
 export interface Question {
   title: string;

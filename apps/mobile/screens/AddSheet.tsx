@@ -10,17 +10,17 @@ import { ImportReview } from '../components/import/ImportReview';
 import { PasteBox } from '../components/import/PasteBox';
 import { ReadingTicket } from '../components/import/ReadingTicket';
 import { Sheet } from '../components/sheet/Sheet';
-import { closeSheet } from '../context/overlays';
+import { closeSheet, type Shared } from '../context/overlays';
 import { useClock } from '../context/ServicesContext';
 import { useAddSteps } from '../hooks/adding/useAddSteps';
 import { useTripActions } from '../hooks/trips/useTripActions';
 import { goToMap } from './navigation';
 
-export function AddSheet({ sharedFile }: { sharedFile?: string }): ReactElement {
+export function AddSheet({ sharedFile, sharedText }: Shared): ReactElement {
   const clock = useClock();
   const trips = useTripActions();
-  const { step, goTo, importPdf, importText } = useAddSteps(sharedFile);
-  const [pasted, setPasted] = useState('');
+  const { step, goTo, importPdf, importText } = useAddSteps({ sharedFile, sharedText });
+  const [pasted, setPasted] = useState(sharedText ?? '');
   const [hasTyped, setHasTyped] = useState(false);
   const hasUnsavedInput = hasTyped || step.kind === 'review' || (step.kind === 'paste' && pasted !== '');
 
@@ -50,6 +50,7 @@ export function AddSheet({ sharedFile }: { sharedFile?: string }): ReactElement 
         return (
           <ImportFailed
             failure={step.failure}
+            source={step.source}
             onEnter={() => goTo({ kind: 'manual', found: step.failure.found })}
             onBack={() => goTo({ kind: step.source === 'paste' ? 'paste' : 'choose' })}
           />

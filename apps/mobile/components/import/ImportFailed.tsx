@@ -1,17 +1,19 @@
-import { describeFailure, type ImportFailure } from '@tjt/core/import/failure';
+import { describeFailure, type ImportFailure, type ImportSource } from '@tjt/core/import/failure';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { t } from '../../constants/language';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 interface ImportFailedProps {
   failure: ImportFailure;
+  source: ImportSource;
   onEnter(): void;
   onBack(): void;
 }
 
-export function ImportFailed({ failure, onEnter, onBack }: ImportFailedProps): ReactElement {
-  const { title, explanation } = describeFailure(failure);
+export function ImportFailed({ failure, source, onEnter, onBack }: ImportFailedProps): ReactElement {
+  const { title, explanation } = describeFailure(t, failure, source);
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <EmptyState icon="alert-circle-outline" title={title} message={explanation}>

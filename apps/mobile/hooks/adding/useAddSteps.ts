@@ -1,12 +1,11 @@
-import { failure, type ImportFailure } from '@tjt/core/import/failure';
+import { failure, type ImportFailure, type ImportSource } from '@tjt/core/import/failure';
 import { isFailure, type ImportResult, type Itinerary } from '@tjt/core/import/itinerary';
 import { parsePaste } from '@tjt/core/import/paste/parse-paste';
 import type { TripDraft } from '@tjt/core/journey/draft';
 import { useEffect, useState } from 'react';
+import type { Shared } from '../../context/overlays';
 import { importTicket } from '../../services/import/ticket-file';
 import { pickTicket, sharedTicket } from '../../services/import/ticket-sources';
-
-type ImportSource = 'pdf' | 'paste';
 
 export type AddStep =
   | { kind: 'choose' | 'paste' | 'reading' }
@@ -27,9 +26,12 @@ function stepAfter(result: ImportResult, source: ImportSource): AddStep {
     : { kind: 'review', source, itinerary: result };
 }
 
-/** The way through the Add sheet. A shared file is read at once. */
-export function useAddSteps(sharedFile: string | undefined): AddSteps {
-  const [step, goTo] = useState<AddStep>({ kind: sharedFile ? 'reading' : 'choose' });
+/** The way through the Add sheet. What was shared is read at once. */
+export function useAddSteps({ sharedFile, sharedText }: Shared): AddSteps {
+  const [step, goTo] = useState<AddStep>(() => {
+    if (sharedText) return stepAfter(parsePaste(sharedText), 'paste');
+    return { kind: sharedFile ? 'reading' : 'choose' };
+  });
 
   useEffect(() => {
     if (sharedFile) void importTicket(sharedTicket(sharedFile)).then(result => goTo(stepAfter(result, 'pdf')));

@@ -29,11 +29,14 @@ jest.mock('expo-share-intent/build/ExpoShareIntentModule', () => ({
       return { remove: () => mockPhone.listeners.delete(listener) };
     },
     getShareIntent: async () => mockPhone.waiting && mockPhone.send(mockPhone.waiting()),
+    hasShareIntent: () => false,
     clearShareIntent: () => (mockPhone.waiting = null),
   },
 }));
 
-const TICKET = readFileSync(`${__dirname}/../../../packages/core/import/testing/cases/ticket-new-direct.pdf`);
+const caseFile = (name: string) => readFileSync(`${__dirname}/../../../../packages/core/import/testing/cases/${name}`);
+const TICKET = caseFile('ticket-new-direct.pdf');
+const CONNECTION = caseFile('paste-app-de-direct.txt').toString();
 const appGroup = new Directory('file:///private/var/AppGroup/');
 const mimeType = 'application/pdf';
 
@@ -58,7 +61,7 @@ beforeEach(() => {
   removeSheet();
 });
 
-test('a start deletes the tickets that a crash left, and nothing else', async () => {
+test('a start deletes the tickets and the text that a crash left, and nothing else', async () => {
   jest.spyOn(Paths, 'cache', 'get').mockReturnValue(new Directory('file:///app/Library/Caches/'));
   const leftovers = await Promise.all(
     [
@@ -69,8 +72,10 @@ test('a start deletes the tickets that a crash left, and nothing else', async ()
     ].map(file => saved(file))
   );
   const other = await saved(new File(appGroup, 'widget.json'), new Uint8Array([123, 125]));
+  mockPhone.waiting = () => JSON.stringify({ text: CONNECTION });
   await start();
   await screen.findByText('No trips yet');
+  expect(mockPhone.waiting).toBeNull();
   expect(leftovers.filter(file => file.exists)).toEqual([]);
   expect(other.exists).toBe(true);
   jest.spyOn(Paths, 'cache', 'get').mockRestore();
@@ -102,6 +107,22 @@ test("the user's own file is read through its content URI, and stays", async () 
   await reviewShown();
   expect(useOverlays.getState().sheet).toEqual({ kind: 'add', sharedFile: own.uri });
   expect(own.exists).toBe(true);
+});
+
+test('a text that starts the app on iOS is reviewed, and taken out of the storage that it came through', async () => {
+  mockPhone.link = 'app://dataUrl=appShareKey#text';
+  mockPhone.waiting = () => JSON.stringify({ text: CONNECTION, type: 'text' });
+  await start();
+  await reviewShown();
+  expect(mockPhone.waiting).toBeNull();
+});
+
+test('a shared text that holds no connection says so, without a word of a ticket', async () => {
+  await start();
+  await screen.findByText('No trips yet');
+  await act(async () => mockPhone.send({ text: 'https://example.org/journey', type: 'text' }));
+  await screen.findByText('Could not read this connection');
+  expect(screen.getByText(/A link alone holds no trip/)).toBeTruthy();
 });
 
 async function startAndType() {

@@ -10,13 +10,31 @@ interface SharedEntry {
   contentUri?: string;
 }
 
+interface Share {
+  files?: SharedEntry[];
+  text?: string | null;
+  /** iOS sends these in place of the text where an app shares a link as a second item. */
+  weburls?: { url: string }[];
+}
+
+interface ShareListeners {
+  /** Says whether it took the file. */
+  onFile(uri: string): Promise<boolean>;
+  onText(text: string): void;
+}
+
 /**
- * Reports each shared file, and deletes leftovers. It takes the module's own event, because the library's hook drops
- * the content URI, and nothing else may read a file in Android's shared storage. `onFile` says whether it took the file.
+ * Reports each shared file or text, and deletes leftovers. It takes the module's own event, because the library's hook
+ * drops the content URI, and nothing else may read a file in Android's shared storage.
  */
-export function watchShares(onFile: (uri: string) => Promise<boolean>): () => void {
+export function watchShares({ onFile, onText }: ShareListeners): () => void {
+  const key = getShareExtensionKey();
   // iOS copies a file before it opens the app with this link. The sweep then waits to learn which file that is.
-  if (!getLinkingURL()?.includes('://dataUrl=')) sweepCopies();
+  if (!getLinkingURL()?.includes('://dataUrl=')) {
+    sweepCopies();
+    // iOS hands a text over on disk, where a crash can leave it. A share that waits on Android must stay.
+    if (!ShareIntentModule?.hasShareIntent(key)) ShareIntentModule?.clearShareIntent(key);
+  }
 
   let offers = 0;
   const offer = async (uri: string): Promise<void> => {
@@ -26,12 +44,14 @@ export function watchShares(onFile: (uri: string) => Promise<boolean>): () => vo
   };
 
   const subscription = ShareIntentModule?.addListener('onChange', ({ value }) => {
-    // Otherwise iOS would report the same file each time the app comes to the front.
-    ShareIntentModule?.clearShareIntent(getShareExtensionKey());
-    const { files = [] }: { files?: SharedEntry[] } = typeof value === 'string' ? JSON.parse(value) : value;
+    // Otherwise iOS would keep a text on disk, and report the same share each time the app comes to the front.
+    ShareIntentModule?.clearShareIntent(key);
+    const { files = [], text, weburls }: Share = typeof value === 'string' ? JSON.parse(value) : value;
     const uri = files.map(uriOf).find(Boolean);
+    const sharedText = text ?? weburls?.[0]?.url;
     sweepCopies(uri);
     if (uri) void offer(uri);
+    else if (sharedText) onText(sharedText);
   });
   return () => subscription?.remove();
 }
