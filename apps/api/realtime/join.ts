@@ -1,5 +1,5 @@
 import type { Run } from '@tjt/core/model/run';
-import { type DatedTrip, isSameCall, type Itinerary, type TripIndex } from './trip-index.ts';
+import { type DatedTrip, isSameStopTime, type Schedule, type TripIndex } from './trip-index.ts';
 
 /** Between their first and last shared call, two timetables may disagree on a third of the calls. */
 const LEAST_AGREEMENT = 2 / 3;
@@ -14,30 +14,30 @@ export interface Counterpart {
   likeness: number;
 }
 
-function itineraryOf({ trainType, trainNumber, stopovers }: Run): Itinerary {
-  const calls = stopovers.map(stop => ({
+function scheduleOf({ trainType, trainNumber, stopovers }: Run): Schedule {
+  const stopTimes = stopovers.map(stop => ({
     station: stop,
     arr: Date.parse((stop.plannedArr ?? stop.plannedDep)!),
     dep: Date.parse((stop.plannedDep ?? stop.plannedArr)!),
   }));
-  return { types: [trainType], number: trainNumber, calls };
+  return { types: [trainType], number: trainNumber, stopTimes };
 }
 
 /** Null if the two cannot be one train. */
-function compare(ours: Itinerary, trip: DatedTrip): Counterpart | null {
-  const positions = ours.calls.map(call => trip.calls.findIndex(other => isSameCall(call, other)));
+function compare(ours: Schedule, trip: DatedTrip): Counterpart | null {
+  const positions = ours.stopTimes.map(stopTime => trip.stopTimes.findIndex(other => isSameStopTime(stopTime, other)));
   const shared = positions.filter(position => position >= 0).length;
   if (shared < 2) return null;
   const [first, last] = [positions.findIndex(at => at >= 0), positions.findLastIndex(at => at >= 0)];
 
   // One may go on where the other ends, as feeds do at borders. If both go on, they are coupled trains that part.
   const meet = first > 0 && positions[first] > 0;
-  const part = last < ours.calls.length - 1 && positions[last] < trip.calls.length - 1;
+  const part = last < ours.stopTimes.length - 1 && positions[last] < trip.stopTimes.length - 1;
   const stretch = Math.max(last - first, positions[last] - positions[first]) + 1;
   if (meet || part || shared < stretch * LEAST_AGREEMENT) return null;
 
   const bonus = ours.types.some(type => trip.types.includes(type)) ? TYPE_BONUS : 0;
-  return { trip, positions, likeness: shared / (ours.calls.length + trip.calls.length - shared) + bonus };
+  return { trip, positions, likeness: shared / (ours.stopTimes.length + trip.stopTimes.length - shared) + bonus };
 }
 
 /** Whether no other numbered train is as like this trip as ours is. */
@@ -60,7 +60,7 @@ function overlap(a: Counterpart, b: Counterpart): boolean {
  * must have the run's. One without counts only if each of the two is the other's single best match.
  */
 export function counterpartsOf(run: Run, source: TripIndex, numbered: TripIndex): Counterpart[] {
-  const ours = itineraryOf(run);
+  const ours = scheduleOf(run);
   const candidates = source
     .meeting(ours)
     .filter(trip => trip.number === null || trip.number === run.trainNumber)

@@ -1,15 +1,15 @@
 import { distanceMetres } from '@tjt/core/geo/distance';
 import type { Stopover } from '@tjt/core/model/run';
 import type { Station } from '@tjt/core/stations/catalog';
+import { isSameStation } from '@tjt/core/stations/same-station';
 import { stopDelay } from '@tjt/core/status/delay';
 import { asPlanned, isRunCancelled } from '@tjt/core/status/stopovers';
 import { expectedTimeline } from '@tjt/core/status/timeline';
 import { toIso } from '@tjt/core/time/instant';
-import type { Alert } from './feed/snapshot.ts';
+import type { ServiceAlert } from './feed/snapshot.ts';
 import type { Counterpart } from './join.ts';
 import { remarksOf } from './remarks.ts';
-import { isSameStation } from './trip-index.ts';
-import type { ExtraCall, TripReport } from './trip-report.ts';
+import type { ExtraStop, TripReport } from './trip-report.ts';
 
 const MAX_REMARKS_PER_STOP = 5;
 /** An arbitrary stop_id can look like the number of a station anywhere, so an extra stop must lie near the way. */
@@ -24,7 +24,7 @@ function isoOf(instant: number | null): string | null {
 }
 
 /** Fills in what earlier counterparts have left unknown. */
-function overlay(stops: Stopover[], { trip, positions, report }: ReportedCounterpart, alerts: Alert[]): void {
+function overlay(stops: Stopover[], { trip, positions, report }: ReportedCounterpart, alerts: ServiceAlert[]): void {
   const remarks = remarksOf(
     alerts,
     trip,
@@ -34,11 +34,11 @@ function overlay(stops: Stopover[], { trip, positions, report }: ReportedCounter
   stops.forEach((stop, index) => {
     const position = positions[index];
     if (position < 0) return;
-    const { platform } = trip.trip.calls[position];
+    const { platform } = trip.trip.stopTimes[position];
     if (platform !== null && stop.plannedPlatform === null) stop.plannedPlatform = stop.platform = platform;
     stop.remarks = [...new Set([...stop.remarks, ...remarks[position]])].slice(0, MAX_REMARKS_PER_STOP);
 
-    const live = report?.calls[position];
+    const live = report?.stopTimes[position];
     if (!live) return;
     if (live.moved) stop.platform = live.moved.platform;
     // The trip may be only a section of the run, and then says nothing of the way into its first stop or out of its last.
@@ -46,13 +46,13 @@ function overlay(stops: Stopover[], { trip, positions, report }: ReportedCounter
       stop.arr = isoOf(live.arr);
       stop.arrCancelled = live.skipped;
     }
-    if (position < trip.calls.length - 1 && stop.plannedDep && !stop.dep && !stop.depCancelled) {
+    if (position < trip.stopTimes.length - 1 && stop.plannedDep && !stop.dep && !stop.depCancelled) {
       stop.dep = isoOf(live.dep);
       stop.depCancelled = live.skipped;
     }
   });
 
-  if (report?.calls.every(call => call.skipped)) {
+  if (report?.stopTimes.every(stopTime => stopTime.skipped)) {
     // Also the stops on that stretch that the source's timetable lacks.
     const between = stops.slice(
       positions.findIndex(at => at >= 0) + 1,
@@ -62,7 +62,7 @@ function overlay(stops: Stopover[], { trip, positions, report }: ReportedCounter
   }
 }
 
-function insertExtra(stops: Stopover[], { station, arr, dep, platform }: ExtraCall): void {
+function insertExtra(stops: Stopover[], { station, arr, dep, platform }: ExtraStop): void {
   const isNear = (stop: Station): boolean =>
     distanceMetres(stop.lat, stop.lon, station.lat, station.lon) < FARTHEST_EXTRA_METRES;
   if (!stops.some(isNear) || stops.some(stop => isSameStation(stop, station))) return;
@@ -90,7 +90,11 @@ function settleEnds(stops: Stopover[]): void {
 }
 
 /** A run's planned stops with all that the source says of its counterparts. */
-export function liveStopovers(planned: Stopover[], counterparts: ReportedCounterpart[], alerts: Alert[]): Stopover[] {
+export function liveStopovers(
+  planned: Stopover[],
+  counterparts: ReportedCounterpart[],
+  alerts: ServiceAlert[]
+): Stopover[] {
   const stops = planned.map(stop => ({ ...stop }));
   for (const counterpart of counterparts) overlay(stops, counterpart, alerts);
   for (const stop of stops) {

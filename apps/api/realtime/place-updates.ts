@@ -1,9 +1,10 @@
 import type { Station } from '@tjt/core/stations/catalog';
+import { isSameStation } from '@tjt/core/stations/same-station';
 import { HOUR } from '@tjt/core/time/instant';
 import { isServiceDate } from '@tjt/core/timetable/schedule';
 import { stationWithId } from '../timetable/match-station.ts';
 import type { StopUpdate, TripUpdate } from './feed/snapshot.ts';
-import { type DatedTrip, isSameStation, serviceDatesAround, tripKey, type TripIndex } from './trip-index.ts';
+import { type DatedTrip, serviceDatesAround, tripKey, type TripIndex } from './trip-index.ts';
 
 /** An update without start_date is not about a run that is further off than this. */
 const FARTHEST_UNDATED = 12 * HOUR;
@@ -27,25 +28,25 @@ function timeOf({ arrival, departure }: StopUpdate): number | null {
 }
 
 /** Of several calls at one station, the next one, unless the update's time says otherwise. */
-function callAt(station: Station, update: StopUpdate, { calls }: DatedTrip, after: number): number {
-  const all = [...calls.keys()].filter(index => isSameStation(calls[index].station, station));
+function callAt(station: Station, update: StopUpdate, { stopTimes }: DatedTrip, after: number): number {
+  const all = [...stopTimes.keys()].filter(index => isSameStation(stopTimes[index].station, station));
   const ahead = all.filter(index => index > after);
   const time = timeOf(update);
   if (ahead.length === 0) return all.at(-1) ?? -1;
   if (time === null) return ahead[0];
   const planned = time - (update.arrival.delay ?? update.departure.delay ?? 0);
-  return ahead.sort((a, b) => Math.abs(calls[a].arr - planned) - Math.abs(calls[b].arr - planned))[0];
+  return ahead.sort((a, b) => Math.abs(stopTimes[a].arr - planned) - Math.abs(stopTimes[b].arr - planned))[0];
 }
 
 function placeStop(update: StopUpdate, dated: DatedTrip, after: number): PlacedUpdate {
   const { sequence, stopId, assignedStopId } = update;
-  const { calls, passedStopIds } = dated.trip;
-  const before = sequence === null ? after : calls.findLastIndex(call => call.sequence <= sequence);
+  const { stopTimes, passedStopIds } = dated.trip;
+  const before = sequence === null ? after : stopTimes.findLastIndex(stopTime => stopTime.sequence <= sequence);
   const station = stopId === null ? null : (dated.feed.stops.get(stopId)?.station ?? stationWithId(stopId));
-  const isAtStation = before >= 0 && !!station && isSameStation(station, calls[before].station);
+  const isAtStation = before >= 0 && !!station && isSameStation(station, stopTimes[before].station);
 
   // Where sequence and stop_id disagree the stop counts, since an extra stop makes some feeds renumber the rest.
-  if (calls[before]?.sequence === sequence && (isAtStation || stopId === null || stopId === assignedStopId)) {
+  if (stopTimes[before]?.sequence === sequence && (isAtStation || stopId === null || stopId === assignedStopId)) {
     return { kind: 'call', update, index: before };
   }
   if (stopId === null || passedStopIds.includes(stopId)) return { kind: 'passing', update, index: before };
@@ -71,16 +72,17 @@ function fits({ trip, stops }: PlacedTrip): boolean {
   const agreeing = stops.filter(({ kind }) => kind !== 'extra' && kind !== 'unknown').length;
   const foreign = stops.filter(
     ({ kind, update }) =>
-      kind === 'unknown' || (kind === 'extra' && trip.trip.calls.some(call => call.sequence === update.sequence))
+      kind === 'unknown' ||
+      (kind === 'extra' && trip.trip.stopTimes.some(stopTime => stopTime.sequence === update.sequence))
   ).length;
   return foreign === 0 || agreeing > foreign;
 }
 
 /** How far the update's own times, or else the feed's, lie from the run. */
-function distanceInTime({ trip: { calls }, stops }: PlacedTrip, madeAt: number): number {
+function distanceInTime({ trip: { stopTimes }, stops }: PlacedTrip, madeAt: number): number {
   const timed = stops.find(({ kind, update }) => kind === 'call' && timeOf(update) !== null);
-  if (timed) return Math.abs(timeOf(timed.update)! - calls[timed.index].arr);
-  return Math.max(0, calls[0].dep - madeAt, madeAt - calls[calls.length - 1].arr);
+  if (timed) return Math.abs(timeOf(timed.update)! - stopTimes[timed.index].arr);
+  return Math.max(0, stopTimes[0].dep - madeAt, madeAt - stopTimes[stopTimes.length - 1].arr);
 }
 
 function nearestInTime(candidates: PlacedTrip[], madeAt: number): PlacedTrip[] {

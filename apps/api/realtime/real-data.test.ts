@@ -4,6 +4,7 @@ import path from 'node:path';
 import { test, type TestContext } from 'node:test';
 import type { Run } from '@tjt/core/model/run';
 import { addDays, serviceDayStart } from '@tjt/core/time/berlin';
+import { DAY_SECONDS } from '@tjt/core/timetable/schedule';
 import bindings from 'gtfs-realtime-bindings';
 import Papa from 'papaparse';
 import { openData, REAL_TIMETABLE, withoutOpenData } from '../../../scripts/open-data.ts';
@@ -57,8 +58,13 @@ async function shareMatched(t: TestContext, keepsTrip: (id: number) => boolean, 
     ]);
     await bed.take(liveFeed(at('00:00', date), ...entities));
 
-    for (const { tripId, types, number, calls } of running) {
-      const firstDay = addDays(date, Math.floor(calls[0].dep / 86_400));
+    for (const {
+      tripId,
+      types,
+      number,
+      stopTimes: [first],
+    } of running) {
+      const firstDay = addDays(date, Math.floor(first.dep / DAY_SECONDS));
       const runs = bed.timetable.runsOn({ trainType: types[0], trainNumber: number! }, firstDay);
       const readings = runs.filter(run => run.serviceDate === date).map(bed.readRun);
       const stops = readings.flatMap(reading => reading.stopovers);

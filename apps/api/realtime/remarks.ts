@@ -1,4 +1,4 @@
-import type { Alert, AlertScope } from './feed/snapshot.ts';
+import type { ServiceAlert, AlertScope } from './feed/snapshot.ts';
 import type { DatedTrip } from './trip-index.ts';
 import type { TripReport } from './trip-report.ts';
 
@@ -11,21 +11,28 @@ function concerns({ tripId, serviceDate, routeId }: AlertScope, dated: DatedTrip
 }
 
 /** The alerts' texts for each of a trip's calls. Those about the whole trip or its route stand at the call `lead`. */
-export function remarksOf(alerts: Alert[], dated: DatedTrip, report: TripReport | undefined, lead: number): string[][] {
-  const { calls, trip, feed } = dated;
-  const remarks = calls.map((): string[] => []);
-  const stopIds = trip.calls.map(({ stopId }, index) => [
-    report?.calls[index].moved?.stopId ?? stopId,
+export function remarksOf(
+  alerts: ServiceAlert[],
+  dated: DatedTrip,
+  report: TripReport | undefined,
+  lead: number
+): string[][] {
+  const { stopTimes, trip, feed } = dated;
+  const remarks = stopTimes.map((): string[] => []);
+  const stopIds = trip.stopTimes.map(({ stopId }, index) => [
+    report?.stopTimes[index].moved?.stopId ?? stopId,
     feed.stops.get(stopId)?.parentId,
   ]);
 
   for (const { text, scopes, periods } of alerts) {
     const isActive = (from: number, to: number): boolean =>
       periods.length === 0 ||
-      periods.some(({ start, end }) => start <= (report?.calls[to].dep ?? calls[to].dep) && end > calls[from].arr);
+      periods.some(
+        ({ start, end }) => start <= (report?.stopTimes[to].dep ?? stopTimes[to].dep) && end > stopTimes[from].arr
+      );
 
     for (const { stopId } of scopes.filter(scope => concerns(scope, dated))) {
-      if (stopId === null && isActive(0, calls.length - 1)) remarks[lead].push(text);
+      if (stopId === null && isActive(0, stopTimes.length - 1)) remarks[lead].push(text);
       stopIds.forEach((ids, index) => {
         if (stopId !== null && ids.includes(stopId) && isActive(index, index)) remarks[index].push(text);
       });

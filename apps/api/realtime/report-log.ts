@@ -2,7 +2,7 @@ import { READING_LIFETIME } from '@tjt/core/status/freshness';
 import { DAY, MINUTE } from '@tjt/core/time/instant';
 import type { PlacedTrip } from './place-updates.ts';
 import { type DatedTrip, tripKey } from './trip-index.ts';
-import { type LiveCall, reportOf, type TripReport } from './trip-report.ts';
+import { type LiveStopTime, reportOf, type TripReport } from './trip-report.ts';
 
 /** How long a trip that has vanished from the feed keeps its last report: as long as that can place the train. */
 const HOLD = READING_LIFETIME;
@@ -18,7 +18,7 @@ interface Entry extends DatedReport {
   endsAt: number;
 }
 
-function isBlank({ arr, dep, skipped, moved }: LiveCall): boolean {
+function isBlank({ arr, dep, skipped, moved }: LiveStopTime): boolean {
   return arr === null && dep === null && !skipped && moved === null;
 }
 
@@ -29,23 +29,23 @@ function withPassedStops(
   { trip, stops }: PlacedTrip,
   now: number
 ): TripReport {
-  const wasCancelled = earlier.calls.every(call => call.skipped);
-  if (wasCancelled || report.calls.every(call => call.skipped)) return report;
+  const wasCancelled = earlier.stopTimes.every(stopTime => stopTime.skipped);
+  if (wasCancelled || report.stopTimes.every(stopTime => stopTime.skipped)) return report;
   const firstNamed = stops.find(placed => placed.kind === 'call')?.index ?? Infinity;
   const isPast = (time: number | null): boolean => time !== null && time <= now + PASSING_SLACK;
 
-  const calls = report.calls.map((call, index) => {
-    const before = earlier.calls[index];
-    const isPassed = index < firstNamed && isPast(before.dep ?? before.arr ?? trip.calls[index].dep);
+  const stopTimes = report.stopTimes.map((stopTime, index) => {
+    const before = earlier.stopTimes[index];
+    const isPassed = index < firstNamed && isPast(before.dep ?? before.arr ?? trip.stopTimes[index].dep);
     if (isPassed && !isBlank(before)) return before;
-    const lacksArrival = index === firstNamed && call.arr === null && call.dep !== null;
-    return lacksArrival && isPast(before.arr) ? { ...call, arr: Math.min(before.arr!, call.dep!) } : call;
+    const lacksArrival = index === firstNamed && stopTime.arr === null && stopTime.dep !== null;
+    return lacksArrival && isPast(before.arr) ? { ...stopTime, arr: Math.min(before.arr!, stopTime.dep!) } : stopTime;
   });
   const passedExtras = earlier.extras.filter(
     extra =>
       extra.dep <= now && !stops.some(placed => placed.kind === 'extra' && placed.station.eva === extra.station.eva)
   );
-  return { calls, extras: [...passedExtras, ...report.extras] };
+  return { stopTimes, extras: [...passedExtras, ...report.extras] };
 }
 
 /** The latest report of each trip, across polls. */
@@ -57,7 +57,7 @@ export class ReportLog {
       const key = tripKey(placed.trip);
       const earlier = this.entries.get(key);
       const report = earlier ? withPassedStops(reportOf(placed), earlier, placed, asOf) : reportOf(placed);
-      const ends = report.calls.map((call, index) => call.arr ?? placed.trip.calls[index].arr);
+      const ends = report.stopTimes.map((stopTime, index) => stopTime.arr ?? placed.trip.stopTimes[index].arr);
       this.entries.set(key, { ...report, asOf, endsAt: Math.max(...ends) });
     }
     for (const [key, entry] of this.entries) {

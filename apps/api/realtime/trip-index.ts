@@ -1,5 +1,6 @@
-import { distanceMetres } from '@tjt/core/geo/distance';
+import { LONGEST_RUN_DAYS } from '@tjt/core/model/run';
 import type { Station } from '@tjt/core/stations/catalog';
+import { isSameStation } from '@tjt/core/stations/same-station';
 import { addDays, berlinDate, serviceDayStart } from '@tjt/core/time/berlin';
 import { DAY, MINUTE, SECOND } from '@tjt/core/time/instant';
 import { LRUCache } from 'lru-cache';
@@ -9,25 +10,21 @@ import type { NamedFeed } from '../timetable/named-feeds.ts';
 import { fingerprintOf } from '../timetable/run-id.ts';
 import type { WantedIds } from './feed/snapshot.ts';
 
-/** Two timetables may give a station's levels, or a station abroad, different ids. */
-const SAME_STATION_METRES = 500;
-/** The longest real trip ends 58 hours after its service day starts. */
-const LONGEST_TRIP = 3 * DAY;
 const CACHED_DAYS = 10;
 
 /** Planned instants. At either end of a trip, both are the same. */
-export interface DatedCall {
+export interface DatedStopTime {
   station: Station;
   arr: number;
   dep: number;
 }
 
 /** A train's planned way on one day. */
-export interface Itinerary extends TrainIdentity {
-  calls: DatedCall[];
+export interface Schedule extends TrainIdentity {
+  stopTimes: DatedStopTime[];
 }
 
-export interface DatedTrip extends Itinerary {
+export interface DatedTrip extends Schedule {
   serviceDate: string;
   trip: FeedTrip;
   feed: NamedFeed;
@@ -38,60 +35,56 @@ export interface TripIndex {
   wanted: WantedIds;
   /** The trips of that service date with that trip_id. Each feed may have one. */
   named(tripId: string, serviceDate: string): DatedTrip[];
-  /** The trips that share a call with the itinerary. */
-  meeting(itinerary: Itinerary): DatedTrip[];
-}
-
-export function isSameStation(a: Station, b: Station): boolean {
-  return a.eva === b.eva || distanceMetres(a.lat, a.lon, b.lat, b.lon) < SAME_STATION_METRES;
+  /** The trips that share a call with the schedule. */
+  meeting(schedule: Schedule): DatedTrip[];
 }
 
 const minuteOf = (instant: number): number => Math.floor(instant / MINUTE);
 
-export function isSameCall(a: DatedCall, b: DatedCall): boolean {
+export function isSameStopTime(a: DatedStopTime, b: DatedStopTime): boolean {
   const isSameTime = minuteOf(a.arr) === minuteOf(b.arr) || minuteOf(a.dep) === minuteOf(b.dep);
   return isSameTime && isSameStation(a.station, b.station);
 }
 
 /** Names a trip by its content, so that what is known of it outlives a change of ids. */
 export function tripKey({ types, number, serviceDate, trip }: DatedTrip): string {
-  return `${types} ${number} ${serviceDate} ${fingerprintOf(trip.calls)}`;
+  return `${types} ${number} ${serviceDate} ${fingerprintOf(trip.stopTimes)}`;
 }
 
 /** The service dates of all trips that may be under way between two instants. */
 export function serviceDatesAround(from: number, until: number): string[] {
-  const dates = [berlinDate(from - LONGEST_TRIP)];
+  const dates = [berlinDate(from - LONGEST_RUN_DAYS * DAY)];
   while (dates.at(-1)! <= berlinDate(until)) dates.push(addDays(dates.at(-1)!, 1));
   return dates;
 }
 
 function dated(trip: FeedTrip, feed: NamedFeed, serviceDate: string): DatedTrip {
   const start = serviceDayStart(serviceDate);
-  const calls = trip.calls.map(({ station, arr, dep }) => ({
+  const stopTimes = trip.stopTimes.map(({ station, arr, dep }) => ({
     station,
     arr: start + arr * SECOND,
     dep: start + dep * SECOND,
   }));
-  return { types: trip.types, number: trip.number, calls, serviceDate, trip, feed };
+  return { types: trip.types, number: trip.number, stopTimes, serviceDate, trip, feed };
 }
 
-type CallsByMinute = Map<number, { call: DatedCall; trip: DatedTrip }[]>;
+type StopTimesByMinute = Map<number, { stopTime: DatedStopTime; trip: DatedTrip }[]>;
 
-function minutesOf({ arr, dep }: DatedCall): number[] {
+function minutesOf({ arr, dep }: DatedStopTime): number[] {
   return arr === dep ? [minuteOf(arr)] : [minuteOf(arr), minuteOf(dep)];
 }
 
-function callsByMinute(feeds: NamedFeed[], serviceDate: string): CallsByMinute {
+function stopTimesByMinute(feeds: NamedFeed[], serviceDate: string): StopTimesByMinute {
   const day = dayNumber(serviceDate);
   const trips = feeds.flatMap(feed =>
     feed.trips.filter(trip => runsOnDay(trip.calendar, day)).map(trip => dated(trip, feed, serviceDate))
   );
-  const byMinute: CallsByMinute = new Map();
+  const byMinute: StopTimesByMinute = new Map();
   for (const trip of trips) {
-    for (const call of trip.calls) {
-      for (const minute of minutesOf(call)) {
+    for (const stopTime of trip.stopTimes) {
+      for (const minute of minutesOf(stopTime)) {
         if (!byMinute.has(minute)) byMinute.set(minute, []);
-        byMinute.get(minute)!.push({ call, trip });
+        byMinute.get(minute)!.push({ stopTime, trip });
       }
     }
   }
@@ -101,9 +94,9 @@ function callsByMinute(feeds: NamedFeed[], serviceDate: string): CallsByMinute {
 export function indexTrips(feeds: NamedFeed[]): TripIndex {
   const trips = feeds.flatMap(feed => feed.trips.map(trip => ({ trip, feed })));
   const byId = Map.groupBy(trips, ({ trip }) => trip.tripId);
-  const days = new LRUCache<string, CallsByMinute>({
+  const days = new LRUCache<string, StopTimesByMinute>({
     max: CACHED_DAYS,
-    memoMethod: date => callsByMinute(feeds, date),
+    memoMethod: date => stopTimesByMinute(feeds, date),
   });
 
   return {
@@ -117,13 +110,13 @@ export function indexTrips(feeds: NamedFeed[]): TripIndex {
       (byId.get(tripId) ?? [])
         .filter(({ trip }) => runsOnDay(trip.calendar, dayNumber(serviceDate)))
         .map(({ trip, feed }) => dated(trip, feed, serviceDate)),
-    meeting({ calls }) {
+    meeting({ stopTimes }) {
       const met = new Set<DatedTrip>();
-      for (const date of serviceDatesAround(calls[0].dep, calls[calls.length - 1].arr)) {
+      for (const date of serviceDatesAround(stopTimes[0].dep, stopTimes[stopTimes.length - 1].arr)) {
         const byMinute = days.memo(date);
-        for (const call of calls) {
-          for (const other of minutesOf(call).flatMap(minute => byMinute.get(minute) ?? [])) {
-            if (isSameCall(call, other.call)) met.add(other.trip);
+        for (const stopTime of stopTimes) {
+          for (const other of minutesOf(stopTime).flatMap(minute => byMinute.get(minute) ?? [])) {
+            if (isSameStopTime(stopTime, other.stopTime)) met.add(other.trip);
           }
         }
       }

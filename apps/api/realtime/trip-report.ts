@@ -9,7 +9,7 @@ const EARLIEST = -20 * MINUTE;
 const LATEST = DAY;
 
 /** Live instants; null is unknown. */
-export interface LiveCall {
+export interface LiveStopTime {
   arr: number | null;
   dep: number | null;
   skipped: boolean;
@@ -17,7 +17,7 @@ export interface LiveCall {
   moved: { stopId: string; platform: string | null } | null;
 }
 
-export interface ExtraCall {
+export interface ExtraStop {
   station: Station;
   arr: number;
   dep: number;
@@ -27,8 +27,8 @@ export interface ExtraCall {
 /** What the source says of one trip on one day. */
 export interface TripReport {
   /** One for each of the trip's calls. */
-  calls: LiveCall[];
-  extras: ExtraCall[];
+  stopTimes: LiveStopTime[];
+  extras: ExtraStop[];
 }
 
 function believable(delay: number | null): number | null {
@@ -39,29 +39,33 @@ function statedDelay({ time, delay }: EventUpdate, planned: number): number | nu
   return believable(time === null ? delay : time - planned);
 }
 
-function movedTo({ assignedStopId, stopId }: StopUpdate, { trip, feed }: DatedTrip, index: number): LiveCall['moved'] {
+function movedTo(
+  { assignedStopId, stopId }: StopUpdate,
+  { trip, feed }: DatedTrip,
+  index: number
+): LiveStopTime['moved'] {
   const platformOf = (id: string): string | null => feed.stops.get(id)?.platform ?? null;
   // Some feeds just name the new platform as the stop. Naming the station as a whole moves nothing.
   const target = assignedStopId ?? (stopId !== null && platformOf(stopId) !== null ? stopId : null);
-  return target === null || target === trip.calls[index].stopId
+  return target === null || target === trip.stopTimes[index].stopId
     ? null
     : { stopId: target, platform: platformOf(target) };
 }
 
 /** A delay that was only carried forward gives way to a time that the source states further on. */
-function capCarriedTimes(calls: LiveCall[], stated: Set<string>): void {
+function capCarriedTimes(stopTimes: LiveStopTime[], stated: Set<string>): void {
   let nextStated = Infinity;
-  for (const [index, call] of [...calls.entries()].reverse()) {
+  for (const [index, stopTime] of [...stopTimes.entries()].reverse()) {
     for (const side of ['dep', 'arr'] as const) {
-      const time = call[side];
+      const time = stopTime[side];
       if (time === null) continue;
       if (stated.has(`${side}${index}`)) nextStated = time;
-      else call[side] = Math.min(time, nextStated);
+      else stopTime[side] = Math.min(time, nextStated);
     }
   }
 }
 
-function liveCalls({ trip, update, stops }: PlacedTrip): LiveCall[] {
+function liveStopTimes({ trip, update, stops }: PlacedTrip): LiveStopTime[] {
   const byIndex = Map.groupBy(stops, placed => placed.index);
   const updateOf = (kind: PlacedUpdate['kind'], index: number): StopUpdate | undefined =>
     byIndex.get(index)?.find(placed => placed.kind === kind)?.update;
@@ -70,7 +74,7 @@ function liveCalls({ trip, update, stops }: PlacedTrip): LiveCall[] {
   let carried = believable(update.delay);
 
   function expected(side: 'arr' | 'dep', index: number, event: EventUpdate | undefined): number | null {
-    const planned = trip.calls[index][side];
+    const planned = trip.stopTimes[index][side];
     const delay = event ? statedDelay(event, planned) : null;
     // A train that is early waits for its time at the next stop, so only lateness carries forward.
     if (delay === null) return carried === null ? null : planned + Math.max(0, carried);
@@ -87,7 +91,7 @@ function liveCalls({ trip, update, stops }: PlacedTrip): LiveCall[] {
     }
   }
 
-  const calls = trip.calls.map((_, index): LiveCall => {
+  const stopTimes = trip.stopTimes.map((_, index): LiveStopTime => {
     passPointsAfter(index - 1);
     const stop = updateOf('call', index);
     const isLeftOut = update.status === 'replaced' && !stop && index > firstNamed;
@@ -103,14 +107,14 @@ function liveCalls({ trip, update, stops }: PlacedTrip): LiveCall[] {
     const dep = expected('dep', index, (updateOf('secondHalf', index) ?? stop)?.departure);
     return { arr, dep, skipped: false, moved };
   });
-  capCarriedTimes(calls, stated);
-  return calls;
+  capCarriedTimes(stopTimes, stated);
+  return stopTimes;
 }
 
-function extraCalls({ trip: { calls, feed }, update, stops }: PlacedTrip): ExtraCall[] {
+function extraStops({ trip: { stopTimes, feed }, update, stops }: PlacedTrip): ExtraStop[] {
   if (update.status === 'cancelled') return [];
   const isOnTheWay = (time: number | null): time is number =>
-    time !== null && time > calls[0].dep - DAY && time < calls[calls.length - 1].arr + LATEST;
+    time !== null && time > stopTimes[0].dep - DAY && time < stopTimes[stopTimes.length - 1].arr + LATEST;
 
   return stops.flatMap(placed => {
     const { arrival, departure, status, stopId, assignedStopId } = placed.update;
@@ -122,5 +126,5 @@ function extraCalls({ trip: { calls, feed }, update, stops }: PlacedTrip): Extra
 
 /** Reads a trip update by the rules of the GTFS-Realtime reference. */
 export function reportOf(placed: PlacedTrip): TripReport {
-  return { calls: liveCalls(placed), extras: extraCalls(placed) };
+  return { stopTimes: liveStopTimes(placed), extras: extraStops(placed) };
 }

@@ -3,6 +3,7 @@ import { distanceMetres, type LatLon } from '@tjt/core/geo/distance';
 import list from '@tjt/core/stations/all-rail.generated.json' with { type: 'json' };
 import type { Station } from '@tjt/core/stations/catalog';
 import { placeKey } from '@tjt/core/stations/names';
+import { PLATFORM_METRES } from '@tjt/core/stations/same-station';
 
 /** A stop or parent station as a feed describes it. */
 export interface StopPlace {
@@ -18,9 +19,7 @@ export interface StationMatch {
 
 /** An id or a name counts only this close to the listed station: arbitrary ids can look like EVA numbers. */
 const SAME_TOWN_METRES = 3000;
-/** With nothing else to go by, a stop must lie within about a platform's length. */
-const SAME_STATION_METRES = 400;
-const SAME_STATION_DEGREES_NORTH = 0.004;
+const METRES_PER_DEGREE_NORTH = 111_000;
 const SWISS_EVA_BASE = 8_500_000;
 
 const rows = list.stations as [eva: string, name: string, lat: number, lon: number, ifoptId?: string][];
@@ -57,7 +56,8 @@ function withName({ name }: StopPlace): Station[] {
 function nearest([lat, lon]: LatLon): Station | undefined {
   const metresTo = (station: Station): number => distanceMetres(lat, lon, station.lat, station.lon);
   const near = stations.filter(
-    station => Math.abs(station.lat - lat) < SAME_STATION_DEGREES_NORTH && metresTo(station) <= SAME_STATION_METRES
+    station =>
+      Math.abs(station.lat - lat) * METRES_PER_DEGREE_NORTH <= PLATFORM_METRES && metresTo(station) <= PLATFORM_METRES
   );
   const [closest] = near.toSorted((a, b) => metresTo(a) - metresTo(b));
   return closest && near.find(station => placeKey(station.name) === placeKey(closest.name));

@@ -1,6 +1,6 @@
 import type { Run, Stopover } from '@tjt/core/model/run';
 
-function isSameCall(part: Stopover, whole: Stopover): boolean {
+function isSameStopTime(part: Stopover, whole: Stopover): boolean {
   return (
     part.eva === whole.eva &&
     (part.plannedArr === null || part.plannedArr === whole.plannedArr) &&
@@ -9,7 +9,7 @@ function isSameCall(part: Stopover, whole: Stopover): boolean {
 }
 
 function isPartOf(part: Run, whole: Run): boolean {
-  return part.stopovers.every(stop => whole.stopovers.some(other => isSameCall(stop, other)));
+  return part.stopovers.every(stop => whole.stopovers.some(other => isSameStopTime(stop, other)));
 }
 
 function departure(run: Run): string {

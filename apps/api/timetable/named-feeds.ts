@@ -3,7 +3,7 @@ import type { Station } from '@tjt/core/stations/catalog';
 import type { Database } from 'better-sqlite3';
 import type { Calendar } from './calendar.ts';
 import type { FeedStop, FeedTrip } from './gtfs/feed.ts';
-import type { StoredCall } from './timetable-file.ts';
+import type { StoredStopTime } from './timetable-file.ts';
 
 export type NamedStop = Pick<FeedStop, 'station' | 'platform' | 'parentId'>;
 
@@ -43,7 +43,7 @@ function toTrip(row: TripRow, stations: Station[]): FeedTrip {
     number: row.number,
     types: row.types.split(',') as TrainType[],
     calendar: JSON.parse(row.calendar) as Calendar,
-    calls: (JSON.parse(row.calls) as StoredCall[]).map(([station, arr, dep, platform], index) => {
+    stopTimes: (JSON.parse(row.calls) as StoredStopTime[]).map(([station, arr, dep, platform], index) => {
       return { station: stations[station], arr, dep, platform, stopId: stopIds[index], sequence: sequences[index] };
     }),
     passedStopIds: JSON.parse(row.passed_stop_ids) as string[],

@@ -3,7 +3,7 @@ import type { Run } from '@tjt/core/model/run';
 import { type Train, trainKey } from '@tjt/core/model/train';
 import type { Station } from '@tjt/core/stations/catalog';
 import { addDays } from '@tjt/core/time/berlin';
-import { callsOnDate, plannedStopovers, type ScheduledCall } from '@tjt/core/timetable/schedule';
+import { callsOnDate, DAY_SECONDS, plannedStopovers, type StopTime } from '@tjt/core/timetable/schedule';
 import type { Database } from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { openDataFile } from '../db/data-file.ts';
@@ -12,18 +12,17 @@ import { type Calendar, dayNumber, runsOnDay } from './calendar.ts';
 import { mergeRuns } from './merge-runs.ts';
 import { readNamedFeeds } from './named-feeds.ts';
 import { formatRunId, parseRunId } from './run-id.ts';
-import { type StoredCall, TIMETABLE_FILE } from './timetable-file.ts';
+import { type StoredStopTime, TIMETABLE_FILE } from './timetable-file.ts';
 import type { ImportedTimetable } from './timetable.ts';
 
 // Germany has about 1,500 long-distance runs a day, so these hold every train that is being followed.
 const CACHED_TRAINS = 3000;
 const CACHED_RUNS = 5000;
-const DAY_SECONDS = 86_400;
 
-interface Trip {
+interface StoredTrip {
   fingerprint: string;
   calendar: Calendar;
-  calls: ScheduledCall[];
+  stopTimes: StopTime[];
 }
 
 interface TripRow {
@@ -33,23 +32,23 @@ interface TripRow {
   calls: string;
 }
 
-function platformCount({ calls }: Trip): number {
-  return calls.filter(call => call.platform !== null).length;
+function platformCount({ stopTimes }: StoredTrip): number {
+  return stopTimes.filter(stopTime => stopTime.platform !== null).length;
 }
 
 /** Gives a train's trips; of two copies of one trip, that with more platforms comes first. */
-function tripReader(db: Database, stations: Station[]): (train: Train) => Trip[] {
+function tripReader(db: Database, stations: Station[]): (train: Train) => StoredTrip[] {
   const select = db.prepare<[string], TripRow>(
     'SELECT types, fingerprint, calendar, calls FROM trips WHERE number = ?'
   );
-  const toTrip = ({ fingerprint, calendar, calls }: TripRow): Trip => ({
+  const toTrip = ({ fingerprint, calendar, calls }: TripRow): StoredTrip => ({
     fingerprint,
     calendar: JSON.parse(calendar) as Calendar,
-    calls: (JSON.parse(calls) as StoredCall[]).map(([id, arr, dep, platform]) => {
+    stopTimes: (JSON.parse(calls) as StoredStopTime[]).map(([id, arr, dep, platform]) => {
       return { station: stations[id], arr, dep, platform };
     }),
   });
-  const cache = new LRUCache<string, Trip[], Train>({
+  const cache = new LRUCache<string, StoredTrip[], Train>({
     max: CACHED_TRAINS,
     memoMethod: (_key, _stale, { context: { trainType, trainNumber } }) =>
       select
@@ -62,15 +61,15 @@ function tripReader(db: Database, stations: Station[]): (train: Train) => Trip[]
 }
 
 /** The service dates on which a trip may have set out to call on that date. */
-function serviceDatesFor({ calendar, calls }: Trip, date: string): string[] {
+function serviceDatesFor({ calendar, stopTimes }: StoredTrip, date: string): string[] {
   const day = dayNumber(date);
   // One day more at each end, because a service day starts an hour off midnight when the clocks change.
-  const mostDaysBack = Math.floor(calls[calls.length - 1].arr / DAY_SECONDS) + 1;
+  const mostDaysBack = Math.floor(stopTimes[stopTimes.length - 1].arr / DAY_SECONDS) + 1;
   const dates: string[] = [];
   for (let back = mostDaysBack; back >= -1; back--) {
     if (runsOnDay(calendar, day - back)) dates.push(addDays(date, -back));
   }
-  return dates.filter(serviceDate => callsOnDate(calls, serviceDate, date));
+  return dates.filter(serviceDate => callsOnDate(stopTimes, serviceDate, date));
 }
 
 function readTimetable(db: Database): ImportedTimetable {
@@ -79,11 +78,18 @@ function readTimetable(db: Database): ImportedTimetable {
   const tripsOf = tripReader(db, stations);
   const runs = new LRUCache<string, Run>({ max: CACHED_RUNS });
 
-  function runOf({ trainType, trainNumber }: Train, { fingerprint, calls }: Trip, serviceDate: string): Run {
+  function runOf({ trainType, trainNumber }: Train, { fingerprint, stopTimes }: StoredTrip, serviceDate: string): Run {
     const id = formatRunId({ trainType, trainNumber, serviceDate, fingerprint });
     let run = runs.get(id);
     if (!run) {
-      run = { id, trainType, trainNumber, serviceDate, demo: false, stopovers: plannedStopovers(calls, serviceDate) };
+      run = {
+        id,
+        trainType,
+        trainNumber,
+        serviceDate,
+        demo: false,
+        stopovers: plannedStopovers(stopTimes, serviceDate),
+      };
       runs.set(id, run);
     }
     return run;

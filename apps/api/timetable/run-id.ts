@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { parseTrainType, type Train, trainKey } from '@tjt/core/model/train';
-import { isServiceDate, type ScheduledCall } from '@tjt/core/timetable/schedule';
+import { isServiceDate, type StopTime } from '@tjt/core/timetable/schedule';
 
 /** Everything in a run's id comes from the run itself, so no later import can give the id to another train. */
 export interface RunKey extends Train {
@@ -9,8 +9,8 @@ export interface RunKey extends Train {
 }
 
 /** Platforms are left out: a new one does not make another run. */
-export function fingerprintOf(calls: readonly ScheduledCall[]): string {
-  return hash('sha1', calls.map(({ station, arr, dep }) => `${station.eva} ${arr} ${dep}`).join()).slice(0, 12);
+export function fingerprintOf(stopTimes: readonly StopTime[]): string {
+  return hash('sha1', stopTimes.map(({ station, arr, dep }) => `${station.eva} ${arr} ${dep}`).join()).slice(0, 12);
 }
 
 /** "ICE-598-2019-03-14-1a2b3c4d5e6f" */

@@ -1,7 +1,7 @@
 import type { DataFile } from '../db/data-file.ts';
 
 /** One element of `trips.calls`: a row of `stations`, seconds from the start of the service day, and the platform. */
-export type StoredCall = [station: number, arr: number, dep: number, platform: string | null];
+export type StoredStopTime = [station: number, arr: number, dep: number, platform: string | null];
 
 export const TIMETABLE_FILE: DataFile = {
   name: 'timetable.sqlite',
@@ -19,7 +19,7 @@ export const TIMETABLE_FILE: DataFile = {
       types TEXT NOT NULL,       -- "ICE", or all that it may be: "IC,EC"
       fingerprint TEXT NOT NULL, -- of its stations and times; part of a run's id
       calendar TEXT NOT NULL,    -- JSON: Calendar
-      calls TEXT NOT NULL        -- JSON: StoredCall[]
+      calls TEXT NOT NULL        -- JSON: StoredStopTime[]
     );
     CREATE INDEX trips_by_number ON trips (number);
 

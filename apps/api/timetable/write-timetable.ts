@@ -2,7 +2,7 @@ import type { Station } from '@tjt/core/stations/catalog';
 import type { Database } from 'better-sqlite3';
 import type { Feed } from './gtfs/feed.ts';
 import { fingerprintOf } from './run-id.ts';
-import type { StoredCall } from './timetable-file.ts';
+import type { StoredStopTime } from './timetable-file.ts';
 
 type StationId = (station: Station) => number;
 
@@ -21,12 +21,12 @@ function stationWriter(db: Database): StationId {
 
 function writeStopPairs(db: Database, feeds: Feed[], stationId: StationId): void {
   const pairs = new Map<string, { from: number; to: number; seconds: number[] }>();
-  for (const { calls } of feeds.flatMap(feed => feed.trips)) {
-    for (let i = 1; i < calls.length; i++) {
-      const [from, to] = [stationId(calls[i - 1].station), stationId(calls[i].station)];
+  for (const { stopTimes } of feeds.flatMap(feed => feed.trips)) {
+    for (let i = 1; i < stopTimes.length; i++) {
+      const [from, to] = [stationId(stopTimes[i - 1].station), stationId(stopTimes[i].station)];
       const key = from < to ? `${from} ${to}` : `${to} ${from}`;
       if (!pairs.has(key)) pairs.set(key, { from, to, seconds: [] });
-      pairs.get(key)!.seconds.push(calls[i].arr - calls[i - 1].dep);
+      pairs.get(key)!.seconds.push(stopTimes[i].arr - stopTimes[i - 1].dep);
     }
   }
   const insert = db.prepare('INSERT INTO stop_pairs VALUES (?, ?, ?)');
@@ -48,11 +48,16 @@ export function writeTimetable(db: Database, feeds: Feed[]): void {
     for (const [stopId, { station, platform, parentId, isBorderPoint }] of stops) {
       if (!isBorderPoint) insertStop.run(feedId, stopId, stationId(station), platform, parentId);
     }
-    for (const { tripId, routeId, number, types, calendar, calls, passedStopIds } of trips) {
-      const stored = calls.map((call): StoredCall => [stationId(call.station), call.arr, call.dep, call.platform]);
-      insertTrip.run(number, types.join(), fingerprintOf(calls), JSON.stringify(calendar), JSON.stringify(stored));
-      const stopIds = JSON.stringify(calls.map(call => call.stopId));
-      const sequences = JSON.stringify(calls.map(call => call.sequence));
+    for (const { tripId, routeId, number, types, calendar, stopTimes, passedStopIds } of trips) {
+      const stored = stopTimes.map((stopTime): StoredStopTime => [
+        stationId(stopTime.station),
+        stopTime.arr,
+        stopTime.dep,
+        stopTime.platform,
+      ]);
+      insertTrip.run(number, types.join(), fingerprintOf(stopTimes), JSON.stringify(calendar), JSON.stringify(stored));
+      const stopIds = JSON.stringify(stopTimes.map(stopTime => stopTime.stopId));
+      const sequences = JSON.stringify(stopTimes.map(stopTime => stopTime.sequence));
       insertFeedTrip.run(feedId, tripId, routeId, stopIds, sequences, JSON.stringify(passedStopIds));
     }
   });

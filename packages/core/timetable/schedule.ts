@@ -2,10 +2,12 @@ import { dateSchema, type Stopover } from '../model/run.ts';
 import type { Station } from '../stations/catalog.ts';
 import { asPlanned } from '../status/stopovers.ts';
 import { addDays, berlinInstant, serviceDayStart } from '../time/berlin.ts';
-import { SECOND, toIso } from '../time/instant.ts';
+import { DAY, SECOND, toIso } from '../time/instant.ts';
+
+export const DAY_SECONDS = DAY / SECOND;
 
 /** A stop in a timetable, on no day in particular. Times are seconds from the start of the service day. */
-export interface ScheduledCall {
+export interface StopTime {
   station: Station;
   arr: number;
   dep: number;
@@ -18,9 +20,9 @@ export function isServiceDate(text: string): boolean {
 }
 
 /** The calls as the stopovers of one service date, with no live data. */
-export function plannedStopovers(calls: readonly ScheduledCall[], serviceDate: string): Stopover[] {
+export function plannedStopovers(stopTimes: readonly StopTime[], serviceDate: string): Stopover[] {
   const start = serviceDayStart(serviceDate);
-  return calls.map(({ station, arr, dep, platform }, seq) =>
+  return stopTimes.map(({ station, arr, dep, platform }, seq) =>
     asPlanned({
       seq,
       eva: station.eva,
@@ -28,18 +30,20 @@ export function plannedStopovers(calls: readonly ScheduledCall[], serviceDate: s
       lat: station.lat,
       lon: station.lon,
       plannedArr: seq === 0 ? null : toIso(start + arr * SECOND),
-      plannedDep: seq === calls.length - 1 ? null : toIso(start + dep * SECOND),
+      plannedDep: seq === stopTimes.length - 1 ? null : toIso(start + dep * SECOND),
       plannedPlatform: platform,
     })
   );
 }
 
 /** Whether the run of that service date is planned to arrive or depart anywhere on a Berlin date. */
-export function callsOnDate(calls: readonly ScheduledCall[], serviceDate: string, date: string): boolean {
+export function callsOnDate(stopTimes: readonly StopTime[], serviceDate: string, date: string): boolean {
   if (!isServiceDate(serviceDate)) return false;
   const start = serviceDayStart(serviceDate);
   const from = (berlinInstant(date) - start) / SECOND;
   const until = (berlinInstant(addDays(date, 1)) - start) / SECOND;
   const isOnDate = (time: number): boolean => time >= from && time < until;
-  return calls.some((call, i) => (i > 0 && isOnDate(call.arr)) || (i < calls.length - 1 && isOnDate(call.dep)));
+  return stopTimes.some(
+    (stopTime, i) => (i > 0 && isOnDate(stopTime.arr)) || (i < stopTimes.length - 1 && isOnDate(stopTime.dep))
+  );
 }

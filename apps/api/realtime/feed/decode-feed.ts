@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
 import { formatCount } from '../../input/progress.ts';
-import { instantOf, toAlert, toTripUpdate } from './entities.ts';
+import { instantOf, toServiceAlert, toTripUpdate } from './entities.ts';
 import { FieldSplitter, MalformedFeedError } from './field-splitter.ts';
 import { FEED_LIMITS } from './limits.ts';
 import type { Snapshot, WantedIds } from './snapshot.ts';
@@ -29,7 +29,7 @@ function keep(entity: Gtfs.FeedEntity, wanted: WantedIds, { trips, alerts, credi
   if (trip) trips.push(trip);
   const tripItems = trip ? 1 + trip.stops.length : 0;
 
-  const alert = entity.alert && toAlert(entity.alert, wanted);
+  const alert = entity.alert && toServiceAlert(entity.alert, wanted);
   if (!alert) return tripItems;
   if (CREDIT_LINE.test(alert.text)) {
     if (credits.length < MAX_CREDITS && !credits.includes(alert.text)) credits.push(alert.text);

@@ -2,7 +2,7 @@ import { SECOND } from '@tjt/core/time/instant';
 import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
 import { isRailRoute } from '../../timetable/gtfs/train-identity.ts';
 import { FEED_LIMITS } from './limits.ts';
-import type { Alert, AlertScope, EventUpdate, StopUpdate, TripUpdate, WantedIds } from './snapshot.ts';
+import type { ServiceAlert, AlertScope, EventUpdate, StopUpdate, TripUpdate, WantedIds } from './snapshot.ts';
 
 const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 const StopRelationship = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
@@ -88,7 +88,7 @@ function textOf(translated: Gtfs.ITranslatedString | null | undefined): string {
 }
 
 /** Null unless it has a text and concerns our trains. */
-export function toAlert(alert: Gtfs.IAlert, wanted: WantedIds): Alert | null {
+export function toServiceAlert(alert: Gtfs.IAlert, wanted: WantedIds): ServiceAlert | null {
   const scopes = (alert.informedEntity ?? []).flatMap(selector => toScope(selector, wanted));
   const text = scopes.length > 0 && (textOf(alert.headerText) || textOf(alert.descriptionText));
   if (!text || (alert.activePeriod?.length ?? 0) > FEED_LIMITS.periodsPerAlert) return null;

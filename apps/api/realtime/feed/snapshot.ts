@@ -32,7 +32,7 @@ export interface AlertScope {
   stopId: string | null;
 }
 
-export interface Alert {
+export interface ServiceAlert {
   text: string;
   scopes: AlertScope[];
   /** Empty means always. */
@@ -46,7 +46,7 @@ export interface Snapshot {
   /** Of the whole feed, ours or not. */
   entityCount: number;
   trips: TripUpdate[];
-  alerts: Alert[];
+  alerts: ServiceAlert[];
   credits: string[];
 }
 

@@ -1,6 +1,6 @@
 import type { TrainType } from '@tjt/core/model/train';
 import type { Station } from '@tjt/core/stations/catalog';
-import type { ScheduledCall } from '@tjt/core/timetable/schedule';
+import type { StopTime } from '@tjt/core/timetable/schedule';
 import type { Calendar } from '../calendar.ts';
 
 /** A stop of the feed: a station, or one of its platforms. */
@@ -13,7 +13,7 @@ export interface FeedStop {
   hasEva: boolean;
 }
 
-export interface FeedCall extends ScheduledCall {
+export interface FeedStopTime extends StopTime {
   /** The feed's own stop_id and stop_sequence, by which live data names this call. */
   stopId: string;
   sequence: number;
@@ -30,7 +30,7 @@ export interface FeedTrip extends TrainIdentity {
   tripId: string;
   routeId: string;
   calendar: Calendar;
-  calls: FeedCall[];
+  stopTimes: FeedStopTime[];
   /** The stop_ids of border points and other places where nobody gets on or off, which live data may still name. */
   passedStopIds: string[];
 }

@@ -11,7 +11,7 @@ import { readCalendars } from './read-calendars.ts';
 import { checkTimeZone, readCredit } from './read-publisher.ts';
 import { readStops } from './read-stops.ts';
 import { readStopTimes, readTrips } from './read-trips.ts';
-import { tripCalls } from './trip-calls.ts';
+import { tripStopTimes } from './trip-stop-times.ts';
 
 export interface ReadOptions {
   /** Keeps long-distance trips that have only a line, such as those of a live source's own timetable. */
@@ -33,14 +33,14 @@ async function readFeed(files: FeedFiles, { keepUnnumbered = false }: ReadOption
   const stops = await readStops(files, await readStopTimes(files, listed, tally));
 
   const trips: FeedTrip[] = [];
-  for (const { serviceId, stopTimes, ...trip } of listed.values()) {
+  for (const { serviceId, rows, ...trip } of listed.values()) {
     const calendar = calendars.get(serviceId)!;
-    const calls = calendarSpan(calendar) ? tripCalls(stopTimes, stops, tally) : 'no day of service';
-    if (typeof calls === 'string') {
-      tally.count(`trips left out: ${calls}`);
+    const stopTimes = calendarSpan(calendar) ? tripStopTimes(rows, stops, tally) : 'no day of service';
+    if (typeof stopTimes === 'string') {
+      tally.count(`trips left out: ${stopTimes}`);
     } else {
-      trip.passedStopIds.push(...stopTimes.map(({ stopId }) => stopId).filter(id => stops.get(id)!.isBorderPoint));
-      trips.push({ ...trip, types: narrowTypes(trip, calls), calendar, calls });
+      trip.passedStopIds.push(...rows.map(({ stopId }) => stopId).filter(id => stops.get(id)!.isBorderPoint));
+      trips.push({ ...trip, types: narrowTypes(trip, stopTimes), calendar, stopTimes });
     }
     listed.delete(trip.tripId);
   }

@@ -4,7 +4,7 @@ import type { Tally, TrainIdentity } from './feed.ts';
 import { identifyTrain, isRailRoute, type RouteNames } from './train-identity.ts';
 import { integerIn, textIn, timeIn } from './values.ts';
 
-export interface StopTime {
+export interface StopTimeRow {
   stopId: string;
   sequence: number;
   arr: number | null;
@@ -16,7 +16,7 @@ export interface ListedTrip extends TrainIdentity {
   tripId: string;
   routeId: string;
   serviceId: string;
-  stopTimes: StopTime[];
+  rows: StopTimeRow[];
   passedStopIds: string[];
 }
 
@@ -77,7 +77,7 @@ export async function readTrips(
         tripId: textIn(row, 'trip_id'),
         routeId: textIn(row, 'route_id'),
         serviceId: textIn(row, 'service_id'),
-        stopTimes: [],
+        rows: [],
         passedStopIds: [],
       };
       const earlier = trips.get(trip.tripId);
@@ -116,7 +116,7 @@ export async function readStopTimes(
 
       let stopId = stopIds.get(row.get('stop_id'));
       if (stopId === undefined) stopIds.set((stopId = textIn(row, 'stop_id')), stopId);
-      trip.stopTimes.push({ stopId, sequence, arr: timeIn(row, 'arrival_time'), dep: timeIn(row, 'departure_time') });
+      trip.rows.push({ stopId, sequence, arr: timeIn(row, 'arrival_time'), dep: timeIn(row, 'departure_time') });
     }
   );
   return new Set(stopIds.keys());
