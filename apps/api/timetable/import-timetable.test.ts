@@ -170,8 +170,8 @@ test("ÖBB's conventions beside DELFI's: one run, with the stops of the longer a
 
 test("the reader can keep unnumbered trips, and keeps the feed's own ids", async () => {
   const [{ trips, stops: feedStops }] = await readFeeds(feed(DELFI_STYLE), () => {}, { keepUnnumbered: true });
-  const { tripId, number, calls } = trips[1];
-  assert.deepEqual([tripId, number, calls[0].stopId, calls[1].sequence], ['f', null, 'de:06412:10:1:7', 9]);
+  const { tripId, number, stopTimes: [first, second] } = trips[1];
+  assert.deepEqual([tripId, number, first.stopId, second.sequence], ['f', null, 'de:06412:10:1:7', 9]);
   assert.equal(feedStops.get('de:06412:10:1:8')?.platform, '8');
 });
 
