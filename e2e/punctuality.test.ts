@@ -21,8 +21,9 @@ test('the form shows the card as soon as type and number are valid, also on a sm
   assert.equal(await card.count(), 0);
 
   await field(page, 'Train number').fill(DELAYED_TRAIN.trainNumber);
-  for (const text of ['Often late', '9 min late on average', 'Trend flat', 'Demo data']) await visibleText(card, text);
-  await visibleText(card, 'History of Dec 2026 to Feb 2027, not a forecast. On time means under 6 minutes late.');
+  for (const text of ['Often late', '55 % on time', '9 min late on average', 'Trend flat', 'Demo data'])
+    await visibleText(card, text);
+  await visibleText(card, /^History of \d+ arrivals in Dec 2026 to Feb 2027, not a forecast\. On time means under 6/);
   await card.getByRole('img', { name: /Feb 2027: 8\.8$/ }).waitFor();
   await eventually(async () => {
     const [trend, save] = [await card.getByText('Trend flat').boundingBox(), await button(page, 'Save').boundingBox()];

@@ -1,17 +1,18 @@
 import type { Punctuality } from '@tjt/core/model/punctuality';
 import { trainKey } from '@tjt/core/model/train';
 import { agendaAt } from '@tjt/core/status/agenda';
+import { logger } from './logger';
 import type { Environment, Services } from './services';
 import { dropUnusedHistories, keepHistory } from './storage/punctuality-table';
 
-/** Each start asks for the histories of so many upcoming trips. A later one's is stored when it is opened. */
+/** Histories are fetched ahead for this many upcoming trips. For any other, that happens when it is opened. */
 const TRIPS_AHEAD = 20;
 
 /** Asks the server, and keeps the answer for offline use if a saved trip is on that train. */
 export async function fetchHistory({ api, database }: Environment, key: string): Promise<Punctuality | null> {
   const history = await api.getPunctuality(key);
   // A full disk is no reason to hide the answer.
-  if (history) await keepHistory(database, history).catch(() => {});
+  if (history) await keepHistory(database, history).catch(error => logger.error('Storing a history failed', error));
   return history;
 }
 
@@ -28,7 +29,8 @@ export function followSavedTrains(services: Services): () => void {
       asked.add(key);
       try {
         await fetchHistory(services, key);
-      } catch {
+      } catch (error) {
+        logger.warn('Fetching a history failed', error);
         asked.delete(key);
         return;
       }
@@ -39,9 +41,10 @@ export function followSavedTrains(services: Services): () => void {
     const keys = new Set(store.all.map(({ trip }) => trainKey(trip)));
     if (keys.size === saved?.size && [...saved].every(key => keys.has(key))) return;
     saved = keys;
-    for (const key of asked) if (!keys.has(key)) asked.delete(key);
-    // What a failure leaves goes with the next change or start.
-    dropUnusedHistories(database).catch(() => {});
+    for (const key of asked) {
+      if (!keys.has(key)) asked.delete(key);
+    }
+    dropUnusedHistories(database).catch(error => logger.error('Dropping unused histories failed', error));
     void fetchUpcoming();
   }
 

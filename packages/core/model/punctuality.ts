@@ -2,12 +2,13 @@ import * as z from 'zod';
 import { trainNumberSchema, trainTypeSchema } from './api.ts';
 import { demoSchema, instantSchema } from './run.ts';
 
-/** One train's arrivals at all its stops in one month. Cancelled ones are left out, and early counts as 0. */
+/** One train's arrivals at all its stops in one month. */
 export const monthHistorySchema = z.object({
   month: z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/),
-  avgDelayMin: z.number().min(0),
-  onTimeShare: z.number().min(0).max(1),
-  arrivals: z.int().min(1),
+  avgDelayMin: z.number().min(0).nullable().describe('Of the arrivals that took place, early as 0; null if none did'),
+  onTimeShare: z.number().min(0).max(1).describe('Of all arrivals; a cancelled one is not on time'),
+  arrivals: z.int().min(1).describe('Including the cancelled ones'),
+  cancelled: z.int().min(0).nullish().describe('Null or absent for a month imported by 0.1.0, which left them out'),
 });
 export type MonthHistory = z.infer<typeof monthHistorySchema>;
 

@@ -7,6 +7,7 @@ import { TYPING_PAUSE_MS, usePunctuality, useStoredPunctuality } from '../../hoo
 import { fetchHistory } from '../../services/punctuality';
 import { addDemoTrip, testServices } from '../../testing/services';
 import { PunctualityCard } from './PunctualityCard';
+import { PunctualityLine } from './PunctualityLine';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -36,7 +37,7 @@ test('typing a number asks once, and stores nothing', async () => {
   expect(await screen.findByText('Often late')).toBeTruthy();
   expect(screen.getByText('9 min late on average')).toBeTruthy();
   expect(screen.getByText('Demo data')).toBeTruthy();
-  expect(screen.getByLabelText(/^Average delay in minutes by month\. \w+ \d+: 6\.5, /)).toBeTruthy();
+  expect(screen.getByLabelText(/^Average delay in minutes by month\. \w+ \d+: 6\.5; /)).toBeTruthy();
   expect(getPunctuality.mock.calls).toEqual([['ICE-105']]);
   expect(await storedKeys()).toEqual([]);
 });
@@ -58,6 +59,23 @@ test("a saved trip's history shows offline", async () => {
   getPunctuality.mockRejectedValue(new Error('offline'));
   await render(<PunctualityCard train={NIGHT_TRAIN} />, { wrapper });
   expect(await screen.findByText('Too few months for a trend')).toBeTruthy();
+});
+
+test('a history that 0.1.0 cached shows offline, and says that it leaves cancellations out', async () => {
+  const { services, wrapper, getPunctuality } = await setUp();
+  await addDemoTrip(services, NIGHT_TRAIN);
+  const cached = `{"trainKey":"NJ-403","demo":true,"demoNamesake":false,"perStop":{},"loadedAt":"2024-11-02T09:00:00.000Z",
+    "months":[{"month":"2024-10","avgDelayMin":3.5,"onTimeShare":0.8,"arrivals":310}]}`;
+  await services.database.runAsync('INSERT INTO punctuality VALUES (?, ?)', ['NJ-403', cached]);
+  getPunctuality.mockRejectedValue(new Error('offline'));
+  await render(<PunctualityCard train={NIGHT_TRAIN} />, { wrapper });
+  expect(await screen.findByText('80 % on time, not counting cancellations')).toBeTruthy();
+});
+
+test('the one-line form labels demo history', async () => {
+  const { wrapper } = await setUp();
+  await render(<PunctualityLine train={DELAYED_TRAIN} />, { wrapper });
+  expect(await screen.findByText('Often late · 55 % on time · Demo data')).toBeTruthy();
 });
 
 test('the stored histories follow the saved trips, also after an outage', async () => {

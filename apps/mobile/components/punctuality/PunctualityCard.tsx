@@ -1,6 +1,7 @@
 import { trainName, type Train } from '@tjt/core/model/train';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { space } from '../../constants/theme';
 import { usePunctuality } from '../../hooks/punctuality/usePunctuality';
 import { AppText } from '../ui/AppText';
@@ -17,23 +18,23 @@ export function PunctualityCard({ train }: { train: Train }): ReactElement {
     <View testID="punctuality" style={styles.card}>
       <View style={styles.heading}>
         <AppText role="heading" size="section" bold>
-          Punctuality
+          {t('punctuality.title')}
         </AppText>
-        {history?.demo && <Tag text="Demo data" />}
+        {history?.demo && <Tag text={t('common.demoData')} />}
       </View>
       {history && <HistoryFigures months={history.months} />}
-      {history?.demoNamesake && <Hint>This is the history of the real {name}, not of the demo train.</Hint>}
-      {state === 'loading' && <Hint>Loading the history…</Hint>}
+      {history?.demoNamesake && <Hint>{t('punctuality.namesake', { train: name })}</Hint>}
+      {state === 'loading' && <Hint>{t('punctuality.loading')}</Hint>}
       {state === 'missing' && (
         <View testID="punctuality-empty" style={styles.message}>
-          <AppText bold>No history for {name}</AppText>
-          <Hint>This train is not in the punctuality data.</Hint>
+          <AppText bold>{t('punctuality.missing', { train: name })}</AppText>
+          <Hint>{t('punctuality.missingHint')}</Hint>
         </View>
       )}
       {state === 'offline' && (
         <>
-          <Hint>The history could not be loaded. Check your connection.</Hint>
-          <Button label="Load history" kind="secondary" onPress={refresh} />
+          <Hint>{t('punctuality.failed')}</Hint>
+          <Button label={t('punctuality.load')} kind="secondary" onPress={refresh} />
         </>
       )}
     </View>

@@ -1,3 +1,39 @@
 import type { Catalogue } from '../catalogue.ts';
 
-export const punctuality: Catalogue['punctuality'] = {};
+export const punctuality: Catalogue['punctuality'] = {
+  title: 'Pünktlichkeit',
+  tendency: {
+    mostlyOnTime: 'Meist pünktlich',
+    oftenLate: 'Oft verspätet',
+    allCancelled: 'Alle Ankünfte ausgefallen',
+    tooFewArrivals: 'Zu wenige Daten für eine Tendenz',
+  },
+  tooFewBriefly: 'Zu wenige Daten zur Pünktlichkeit',
+  onTime: '{{percent}} % pünktlich',
+  onTimeSomeCancellations: '{{percent}} % pünktlich, nicht alle Ausfälle gezählt',
+  onTimeNoCancellations: '{{percent}} % pünktlich, Ausfälle nicht gezählt',
+  cancelled_one: '{{cancelled}} von {{count}} Ankunft ausgefallen',
+  cancelled_other: '{{cancelled}} von {{count}} Ankünften ausgefallen',
+  averageDelay: 'Im Schnitt {{minutes}} Min. später',
+  trend: {
+    up: 'Trend: mehr Verspätung',
+    flat: 'Trend: unverändert',
+    down: 'Trend: weniger Verspätung',
+    unknown: 'Zu wenige Monate für einen Trend',
+  },
+  basis_one: 'Rückblick auf {{count}} Ankunft ({{months}}), keine Prognose.',
+  basis_other: 'Rückblick auf {{count}} Ankünfte ({{months}}), keine Prognose.',
+  onTimeRule: 'Pünktlich heißt: weniger als {{minutes}} Minuten Verspätung.',
+  cancelledRule: 'Ein Ausfall gilt als unpünktlich und zählt nicht zum Schnitt.',
+  cancelledUnknown: 'In den Zahlen für {{months}} fehlen die Ausfälle.',
+  twoMonths: '{{first}} und {{last}}',
+  monthSpan: '{{first}} bis {{last}}',
+  decimal: '{{whole}},{{tenths}}',
+  chart: 'Durchschnittliche Verspätung in Minuten je Monat. {{values}}',
+  namesake: 'Das sind die Zahlen des echten {{train}}, nicht die des Demozugs.',
+  loading: 'Pünktlichkeit wird geladen …',
+  missing: 'Keine Daten zu {{train}}',
+  missingHint: 'Dieser Zug kommt in den Pünktlichkeitsdaten nicht vor.',
+  failed: 'Die Daten konnten nicht geladen werden. Prüfe deine Internetverbindung.',
+  load: 'Daten laden',
+};
