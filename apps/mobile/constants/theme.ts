@@ -18,6 +18,8 @@ export const colors = {
   amber: '#F59E0B',
   red: '#EF4444',
   grey: '#9A9AA0',
+  /** Only for the user's own position. */
+  location: '#3B82F6',
 } as const;
 
 export const delayColors: Record<DelayLevel, string> = {

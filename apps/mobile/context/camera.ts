@@ -17,6 +17,10 @@ export function showLeg(): void {
   aimCamera({ at: 'leg' });
 }
 
+export function releaseCamera(): void {
+  aimCamera({ at: 'hand' });
+}
+
 /** Flies to the train and follows it. While the train has no dot, the map shows the leg. */
 export function showTrain(): void {
   aimCamera({ at: 'train' });

@@ -14,7 +14,7 @@ import { closeSheet, type Shared } from '../context/overlays';
 import { useClock } from '../context/ServicesContext';
 import { useAddSteps } from '../hooks/adding/useAddSteps';
 import { useTripActions } from '../hooks/trips/useTripActions';
-import { goToMap } from './navigation';
+import { goToMap } from '../context/navigation';
 
 export function AddSheet({ sharedFile, sharedText }: Shared): ReactElement {
   const clock = useClock();

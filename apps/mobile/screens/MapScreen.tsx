@@ -8,7 +8,7 @@ import { useTopInset } from '../components/ui/Notices';
 import { openSheet, useIsSheetOpen } from '../context/overlays';
 import { useHasPainted } from '../hooks/ui/useHasPainted';
 import { useIsForeground } from '../hooks/ui/useIsForeground';
-import { useLocateMe } from '../hooks/map/useLocateMe';
+import { useUserLocation } from '../hooks/map/useLocateMe';
 import { useNow } from '../hooks/ui/useNow';
 import { useShownJourney } from '../hooks/trips/useShownJourney';
 import { useStable } from '../hooks/ui/useStable';
@@ -23,7 +23,7 @@ export function MapScreen(): ReactElement {
   const shown = useShownJourney(now);
   // Neither map nor sheet shows the note, so typing one leaves both alone.
   const journey = useStable(shown.journey && { ...shown.journey, trip: { ...shown.journey.trip, note: '' } });
-  const { location, locate } = useLocateMe();
+  const location = useUserLocation(isVisible);
   const top = useTopInset();
   const [sheetHeight, setSheetHeight] = useState(USUAL_SHEET_HEIGHT);
 
@@ -38,7 +38,7 @@ export function MapScreen(): ReactElement {
       />
       {hasPainted && (
         <HomeSheet onHeightChange={setSheetHeight}>
-          <NextTrip journey={journey} isNext={shown.isNext} now={now} onLocate={locate} />
+          <NextTrip journey={journey} isNext={shown.isNext} now={now} />
         </HomeSheet>
       )}
     </View>

@@ -6,7 +6,7 @@ import { CrashBoundary } from '../components/crash/CrashBoundary';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { colors, fontSize } from '../constants/theme';
 import { MapScreen } from './MapScreen';
-import { navigationRef, type TabParams } from './navigation';
+import { navigationRef, type TabParams } from '../context/navigation';
 import { TripsScreen } from './TripsScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();

@@ -4,6 +4,7 @@ import { measurePath, nearestOnPath } from '@tjt/core/position/path';
 import { at, cancelled, delayed, journeyOf, plannedStops, STATIONS } from '@tjt/core/testing/journeys';
 import { curvedShape } from '@tjt/core/testing/tracks';
 import { MINUTE, SECOND, toIso } from '@tjt/core/time/instant';
+import { aimCamera, showLeg } from '../../context/camera';
 import { ServicesContext } from '../../context/ServicesContext';
 import { useReducedMotion } from '../../hooks/ui/useReducedMotion';
 import { JourneyMap, type JourneyMapProps } from './JourneyMap';
@@ -46,12 +47,21 @@ const dot = () => screen.queryByTestId('train-dot');
 const dotPoint = (): LatLon => [dot()!.props.coordinate.latitude, dot()!.props.coordinate.longitude];
 const dotDistance = () => nearestOnPath(track, dotPoint()).distance;
 const cameraCommands = () => nativeMap.setCamera.mock.calls.length + nativeMap.animateCamera.mock.calls.length;
-const drag = () =>
-  fireEvent(map(), 'regionChangeStart', { latitude: 50, longitude: 9, longitudeDelta: 2 }, { isGesture: true });
+
+/** A gesture that starts at zoom 11. */
+async function moveByHand(endZoom: number) {
+  const center = { latitude: 50, longitude: 9 };
+  await fireEvent(map(), 'regionChangeStart', { ...center, longitudeDelta: 0.2678 }, { isGesture: true });
+  nativeMap.getCamera.mockResolvedValue({ center, zoom: endZoom });
+  await fireEvent(map(), 'regionChangeComplete');
+}
+const drag = () => moveByHand(11);
+const lastFlight = () => nativeMap.animateCamera.mock.lastCall[0];
 
 beforeEach(() => {
   jest.useFakeTimers({ now: at('14:00'), doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   jest.mocked(useReducedMotion).mockReturnValue(false);
+  showLeg();
 });
 afterEach(() => jest.useRealTimers());
 
@@ -187,11 +197,39 @@ describe('the camera', () => {
     expect(cameraCommands()).toBe(0);
   });
 
-  test('goes to the user on every "locate me"', async () => {
+  test('keeps following at the zoom that a pinch chose, also when the sheet moves', async () => {
     const update = await showMap();
-    await update({ userLocation: [52.5, 13.4] });
+    await fireEvent.press(dot()!);
+    await moveByHand(8);
+    await update({ insets: { top: 50, bottom: 400 } });
+    expect(lastFlight()).toMatchObject({ zoom: 8 });
+    await pass(20 * SECOND);
+    expect(nativeMap.setCamera).toHaveBeenLastCalledWith({ center: dot()!.props.coordinate });
+  });
+
+  test('shows the leg while a followed train has no dot, and follows again with the next reading', async () => {
+    const update = await showMap();
+    await fireEvent.press(screen.getByLabelText('Fit my trip'));
+    const fitted = lastFlight();
+    await fireEvent.press(dot()!);
+    await pass(11 * MINUTE);
+    expect(lastFlight()).toEqual(fitted);
+    await update({ journey: reading(12) });
+    expect(lastFlight()).toMatchObject({ center: dot()!.props.coordinate, zoom: 11 });
+  });
+
+  test('leaves the hand for an edited leg', async () => {
+    const update = await showMap();
+    await moveByHand(14);
+    await update({ journey: reading(12, { from: 0, to: 1 }) });
+    expect(lastFlight().zoom).toBeLessThan(10);
+  });
+
+  test('goes to the user on every "locate me"', async () => {
+    await showMap({ userLocation: [52.5, 13.4] });
+    await act(() => aimCamera({ at: 'user' }));
     await drag();
-    await update({ userLocation: [52.5, 13.4] });
+    await act(() => aimCamera({ at: 'user' }));
     const center = { latitude: 52.5, longitude: 13.4 };
     expect(nativeMap.animateCamera.mock.calls.map(([camera]) => camera.center)).toEqual([center, center]);
     expect(screen.getByTestId('user-location').props.coordinate).toEqual(center);

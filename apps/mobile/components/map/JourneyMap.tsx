@@ -6,6 +6,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { colors } from '../../constants/theme';
+import { showTrain } from '../../context/camera';
 import { haptics } from '../../services/haptics';
 import type { CanvasHandle } from './canvas';
 import { createDotStore } from './dot';
@@ -22,7 +23,6 @@ export interface JourneyMapProps {
   journey: Journey | null;
   /** What the status bar and notices, and the sheet, cover. */
   insets: { top: number; bottom: number };
-  /** Each new array moves the camera there. */
   userLocation: LatLon | null;
   /** False while nobody can see the map; then it runs no timers and asks for no frames. */
   active: boolean;
@@ -39,6 +39,11 @@ export function JourneyMap(props: JourneyMapProps): ReactElement {
   );
 }
 
+function pressDot(): void {
+  haptics.tap();
+  showTrain();
+}
+
 function SizedMap({
   journey,
   insets,
@@ -52,7 +57,7 @@ function SizedMap({
   const { scene, course } = useScene(journey);
   const [dot] = useState(createDotStore);
   const hasDot = useStore(dot, state => state !== null);
-  const camera = useCamera({ canvas, tripId: journey?.trip.id, scene, viewport, dot, userLocation, active });
+  const camera = useCamera({ canvas, trip: journey?.trip, scene, viewport, dot, userLocation, active });
   const stops = useStopLayout(scene, camera.seen, viewport);
   useMovingDot(dot, course, camera.seen.zoom, active);
 
@@ -68,19 +73,14 @@ function SizedMap({
         viewport={viewport}
         camera={camera.seen}
         onCameraChange={camera.report}
-        onGesture={camera.release}
-        onPressDot={() => {
-          haptics.tap();
-          camera.follow();
-        }}
+        onGesture={camera.grab}
+        onPressDot={pressDot}
       />
       <MapControls
         box={viewport.controls}
         hasRoute={scene !== null}
         hasDot={hasDot}
         following={camera.following}
-        onFit={camera.fit}
-        onToggleFollow={camera.following ? camera.release : camera.follow}
         onOpenAbout={onOpenAbout}
       />
     </>

@@ -36,8 +36,9 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
   }));
 
   const reportMotion = ({ latitude, longitude, longitudeDelta }: Region, { isGesture }: Details): void => {
-    if (isGesture) onGesture();
-    onCameraChange({ center: [latitude, longitude], zoom: zoomForSpan(longitudeDelta, viewport.width) }, false);
+    const zoom = zoomForSpan(longitudeDelta, viewport.width);
+    if (isGesture) onGesture(zoom);
+    onCameraChange({ center: [latitude, longitude], zoom }, false);
   };
 
   // A region's centre is the mean of its latitudes, which on a Mercator map is some points off the camera's.

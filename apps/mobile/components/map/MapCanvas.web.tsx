@@ -20,7 +20,7 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
     (element: HTMLElement) =>
       new LeafletView(element, viewport, camera, {
         onCameraChange: (seen, atRest) => onCameraChange(seen, atRest),
-        onGesture: () => onGesture(),
+        onGesture: zoom => onGesture(zoom),
       })
   );
 

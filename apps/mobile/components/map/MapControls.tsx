@@ -1,7 +1,9 @@
 import type { Box } from '@tjt/core/map/geometry';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, radius, space } from '../../constants/theme';
+import { releaseCamera, showLeg, showTrain } from '../../context/camera';
 import { IconButton } from '../ui/IconButton';
 
 const WIDTH = 48;
@@ -16,18 +18,20 @@ interface MapControlsProps {
   hasRoute: boolean;
   hasDot: boolean;
   following: boolean;
-  onFit(): void;
-  onToggleFollow(): void;
   onOpenAbout(): void;
 }
 
-export function MapControls(props: MapControlsProps): ReactElement {
-  const { box, hasRoute, hasDot, following, onFit, onToggleFollow, onOpenAbout } = props;
+export function MapControls({ box, hasRoute, hasDot, following, onOpenAbout }: MapControlsProps): ReactElement {
   return (
     <View style={[styles.controls, { left: box.x, top: box.y }]}>
       <View style={[styles.pill, styles.tall]}>
-        <IconButton bare icon="scan-outline" label={hasRoute ? 'Fit my trip' : 'Show all of Germany'} onPress={onFit} />
-        <IconButton bare icon="information-circle-outline" label="About" onPress={onOpenAbout} />
+        <IconButton
+          bare
+          icon="scan-outline"
+          label={t(hasRoute ? 'shell.controls.fit' : 'shell.controls.fitGermany')}
+          onPress={showLeg}
+        />
+        <IconButton bare icon="information-circle-outline" label={t('shell.controls.about')} onPress={onOpenAbout} />
       </View>
       {/* The dot itself may be off the screen, and a screen reader cannot reach a native map's markers. */}
       {hasDot && (
@@ -35,8 +39,8 @@ export function MapControls(props: MapControlsProps): ReactElement {
           <IconButton
             bare
             icon={following ? 'train' : 'train-outline'}
-            label={following ? 'Stop following the train' : 'Follow the train'}
-            onPress={onToggleFollow}
+            label={t(following ? 'shell.controls.stopFollowing' : 'shell.controls.follow')}
+            onPress={following ? releaseCamera : showTrain}
           />
         </View>
       )}

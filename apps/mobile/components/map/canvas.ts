@@ -25,6 +25,7 @@ export interface CanvasProps {
   /** The camera as last reported. The map starts there, and afterwards moves only through its handle. */
   camera: Camera;
   onCameraChange(camera: Camera, atRest: boolean): void;
-  onGesture(): void;
+  /** The hand has started to move the map, from this zoom. A report at rest ends the gesture. */
+  onGesture(zoom: number): void;
   onPressDot(): void;
 }

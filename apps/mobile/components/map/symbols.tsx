@@ -28,10 +28,11 @@ export function DotSymbol({ level, moving }: { level: DelayLevel; moving: boolea
   );
 }
 
+/** The blue dot of every phone's map, which no station or train resembles. */
 export function UserSymbol(): ReactElement {
   return (
-    <View style={circle(USER_SIZE, colors.faint)}>
-      <View style={[circle(14, colors.text), styles.userRing]} />
+    <View style={circle(USER_SIZE, `${colors.location}40`)}>
+      <View style={[circle(16, colors.location), styles.userRing]} />
     </View>
   );
 }
@@ -95,7 +96,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.inverse,
   },
   notch: { top: 10, borderBottomWidth: 3 },
-  userRing: { borderWidth: 3, borderColor: mapColors.casing },
+  userRing: { borderWidth: 2, borderColor: colors.text },
   casing: { borderWidth: 2, borderColor: mapColors.casing },
   bar: { position: 'absolute', height: 1.5, backgroundColor: colors.text },
   name: { textShadowColor: mapColors.land, textShadowRadius: 3 },

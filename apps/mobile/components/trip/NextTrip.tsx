@@ -6,6 +6,7 @@ import { space } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
 import { useJourneys } from '../../hooks/trips/useJourneys';
 import { useTripActions } from '../../hooks/trips/useTripActions';
+import { LocateButton } from '../map/LocateButton';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
@@ -18,7 +19,6 @@ interface NextTripProps {
   journey: Journey | null;
   isNext: boolean;
   now: number;
-  onLocate(): void;
 }
 
 function titleOf(summary: JourneySummary | null, isNext: boolean, hasTrips: boolean): string {
@@ -28,7 +28,7 @@ function titleOf(summary: JourneySummary | null, isNext: boolean, hasTrips: bool
 }
 
 /** What the map's sheet holds. */
-export function NextTrip({ journey, isNext, now, onLocate }: NextTripProps): ReactElement {
+export function NextTrip({ journey, isNext, now }: NextTripProps): ReactElement {
   const trips = useTripActions();
   const hasTrips = useJourneys().length > 0;
   const summary = journey && summarize(journey, now);
@@ -40,7 +40,7 @@ export function NextTrip({ journey, isNext, now, onLocate }: NextTripProps): Rea
         <AppText role="heading" size={isNext ? 'title' : 'section'} bold style={styles.title}>
           {titleOf(summary, isNext, hasTrips)}
         </AppText>
-        <IconButton icon="locate-outline" label="Locate me" onPress={onLocate} />
+        <LocateButton />
         <IconButton icon="add" label="Add trip" onPress={() => openSheet({ kind: 'add' })} />
       </View>
       {journey && summary ? (

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
 import { useTripActions } from '../../hooks/trips/useTripActions';
-import { goToMap } from '../../screens/navigation';
+import { goToMap } from '../../context/navigation';
 import { IconButton } from '../ui/IconButton';
 import { SwipeToDelete } from '../ui/SwipeToDelete';
 import { TripCard } from './TripCard';

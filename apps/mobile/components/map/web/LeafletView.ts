@@ -9,8 +9,6 @@ import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas'
 const DRIFT = 40;
 /** While zooming Leaflet scales the picture. After this many levels it is drawn afresh, before lines swell. */
 const STRETCH = 1;
-const GESTURES = ['dragstart', 'dblclick', 'boxzoomstart'];
-const CAMERA_KEYS = /^(Arrow|[-+=_]$)/;
 
 type Listeners = Pick<CanvasProps, 'onCameraChange' | 'onGesture'>;
 
@@ -21,6 +19,8 @@ export class LeafletView implements CanvasHandle {
   private viewport: Viewport;
   private drawnZoom: number;
   private drift = 0;
+  /** True while a move of ours starts. Leaflet's events do not say who caused them. */
+  private isSteering = false;
   private readonly disposal = new AbortController();
 
   constructor(element: HTMLElement, viewport: Viewport, camera: Camera, listeners: Listeners) {
@@ -46,17 +46,22 @@ export class LeafletView implements CanvasHandle {
   }
 
   setViewport(viewport: Viewport): void {
+    const isMoved = viewport !== this.viewport;
     const isResized = viewport.width !== this.viewport.width || viewport.height !== this.viewport.height;
     this.viewport = viewport;
     if (isResized) this.map.invalidateSize();
+    // The picture stays, so another place now lies in the middle of the free area.
+    else if (isMoved) this.listeners.onCameraChange(this.camera(), true);
   }
 
   moveTo(camera: Camera, animated: boolean): void {
     const centre = this.leafletCentre(camera);
     const isThere = this.offsetOf(camera.center).distanceTo([0, 0]) < 1.5 && this.map.getZoom() === camera.zoom;
+    this.isSteering = true;
     if (isThere) this.map.stop();
     else if (animated) this.flyTo(centre, camera);
     else this.map.setView(centre, camera.zoom, { animate: false });
+    this.isSteering = false;
   }
 
   /** Leaflet's own pans round to whole pixels and redraw every line. This only shifts the finished picture. */
@@ -118,12 +123,10 @@ export class LeafletView implements CanvasHandle {
     });
   }
 
-  /** Leaflet's move events do not say who caused them, so the hand is recognised by its input. */
   private watchHand(element: HTMLElement, { onGesture }: Listeners): void {
     const options = { signal: this.disposal.signal, passive: true, capture: true };
-    for (const gesture of GESTURES) this.map.on(gesture, () => onGesture());
-    element.addEventListener('wheel', () => onGesture(), options);
-    element.addEventListener('touchstart', event => event.touches.length > 1 && onGesture(), options);
-    element.addEventListener('keydown', event => CAMERA_KEYS.test(event.key) && onGesture(), options);
+    const grab = (): void => onGesture(this.map.getZoom());
+    this.map.on('dragstart zoomstart', () => !this.isSteering && grab());
+    element.addEventListener('keydown', event => event.key.startsWith('Arrow') && grab(), options);
   }
 }

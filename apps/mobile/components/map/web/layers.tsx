@@ -4,6 +4,7 @@ import { DomEvent, type Map } from 'leaflet';
 import { memo, useLayoutEffect, useRef, type CSSProperties, type ReactElement, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { useStore } from 'zustand';
+import { t } from '../../../constants/language';
 import type { CanvasProps } from '../canvas';
 import { markerOrder, strokesOf } from '../look';
 import { DOT_SIZE, DotSymbol, StopName, StopSymbol, USER_SIZE, UserSymbol } from '../symbols';
@@ -63,7 +64,12 @@ export const StopMarker = memo(function StopMarker({ map, stop }: { map: Map; st
 export function UserMarker({ map, point }: { map: Map; point: LatLon }): ReactElement {
   return (
     <Pinned map={map} point={point} order={markerOrder.user}>
-      <div data-testid="user-location" role="img" aria-label="Your location" style={cornerAt(-USER_SIZE / 2)}>
+      <div
+        data-testid="user-location"
+        role="img"
+        aria-label={t('shell.location.marker')}
+        style={cornerAt(-USER_SIZE / 2)}
+      >
         <UserSymbol />
       </div>
     </Pinned>
