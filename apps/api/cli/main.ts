@@ -1,8 +1,10 @@
 import { Command } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
+import { withoutAddresses } from '../input/address.ts';
 import { InputError } from '../input/input-error.ts';
 import { importCommand } from './import-command.ts';
 import { serveCommand } from './serve-command.ts';
+import { printError } from './terminal.ts';
 
 // Each command loads its code when it runs, so that none waits for another's libraries.
 const program = new Command('tjt')
@@ -11,9 +13,17 @@ const program = new Command('tjt')
   .addCommand(serveCommand)
   .addCommand(importCommand);
 
+/** Commander's complaints quote what was typed, which may be an address with a key. */
+function hideAddresses(command: Command): void {
+  command.configureOutput({ outputError: (message, write) => write(withoutAddresses(message)) });
+  command.commands.forEach(hideAddresses);
+}
+
 try {
+  hideAddresses(program);
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof InputError)) throw error;
-  program.error(`error: ${error.message}`);
+  printError(`error: ${error.message}`);
+  process.exit(1);
 }

@@ -1,6 +1,7 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { dataOption, parseNow, parsePort } from './options.ts';
 import type { ServeOptions } from './serve.ts';
+import { print } from './terminal.ts';
 
 function parseInterval(text: string): number {
   const seconds = Number(text);
@@ -22,5 +23,5 @@ export const serveCommand = new Command('serve')
   .option('--realtime-credit <text>', 'how the app credits the feed, with its licence')
   .action(async (options: ServeOptions) => {
     const { serve } = await import('./serve.ts');
-    await serve(options, console.log);
+    await serve(options, print);
   });

@@ -7,16 +7,16 @@ import { followDataFile } from '../db/follow.ts';
 import { prepareDataDir } from '../db/replace.ts';
 import { DEMO_TIMETABLE } from '../demo/stand-in.ts';
 import { asInputError, InputError } from '../input/input-error.ts';
-import { sweepDownloads } from '../input/local-path.ts';
+import { sweepDownloads } from '../input/download.ts';
 import type { Log } from '../input/progress.ts';
 import { COMMAND, PREVIEW_DIR } from '../installation.ts';
 import { type LiveOptions, startLiveSource } from '../realtime/start-live-source.ts';
 import { createTrainService } from '../service/train-service.ts';
 import { warmUp } from '../service/warm-up.ts';
-import { openTimetable } from '../timetable/open-timetable.ts';
+import { NO_TIMETABLE, openServedTimetable } from '../sources/served-timetable.ts';
 import { TIMETABLE_FILE } from '../timetable/timetable-file.ts';
 import type { Timetable } from '../timetable/timetable.ts';
-import { GERMAN_TRACK_URL, openTrack, TRACK_FILE } from '../track/track.ts';
+import { builtInTrack, GERMAN_TRACK_URL, openTrack, TRACK_FILE } from '../track/track.ts';
 
 /** A source that answers this soon is part of the first reply; a slower one does not hold the server up. */
 const FIRST_POLL_WAIT_MS = 10_000;
@@ -44,11 +44,18 @@ export async function serve({ data: dataDir, host, port, now, ...liveOptions }: 
   const timetable = await followDataFile<Timetable>({
     dataDir,
     fileName: TIMETABLE_FILE.name,
-    open: () => openTimetable(dataDir) ?? DEMO_TIMETABLE,
+    open: () => openServedTimetable(dataDir) ?? DEMO_TIMETABLE,
+    fallback: () => NO_TIMETABLE,
     close: earlier => earlier.close(),
     log,
   });
-  const track = await followDataFile({ dataDir, fileName: TRACK_FILE, open: () => openTrack(dataDir), log });
+  const track = await followDataFile({
+    dataDir,
+    fileName: TRACK_FILE,
+    open: () => openTrack(dataDir),
+    fallback: builtInTrack,
+    log,
+  });
   const clock = now === undefined ? systemClock : clockStartingAt(now);
   const live = startLiveSource(liveOptions, { timetable, clock, log });
   const service = createTrainService({ clock, timetable, track, live });

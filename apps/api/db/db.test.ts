@@ -50,13 +50,13 @@ test('a newer or damaged file is refused by name', async () => {
   await save(dataDir, 'new', { ...FILE, formatVersion: 2 });
   assert.throws(() => load(dataDir), /words\.sqlite: a newer release wrote this file/);
   writeFileSync(path.join(dataDir, FILE.name), 'not a database, but long enough to have a header');
-  assert.throws(() => load(dataDir), /words\.sqlite: file is not a database/);
+  assert.throws(() => load(dataDir), /words\.sqlite: the file is damaged .file is not a database/);
 });
 
 test('a follower takes up a new file, and keeps the old data if it cannot', async t => {
   const dataDir = scratchDir();
   const log: string[] = [];
-  const options = { dataDir, fileName: FILE.name, open: () => load(dataDir), intervalMs: 5 };
+  const options = { dataDir, fileName: FILE.name, open: () => load(dataDir), fallback: () => 'none', intervalMs: 5 };
   const followed = await followDataFile({ ...options, log: line => log.push(line) });
   t.after(() => followed.close());
   assert.equal(followed.current, undefined);

@@ -6,10 +6,18 @@ export class InputError extends Error {
   }
 }
 
+/** A release that could be read, but is worse than the data that it would replace. */
+export class RefusedError extends InputError {
+  constructor(source: string, reason: string) {
+    super(source, `refused, because ${reason}. Nothing was changed; "import … --force" takes it anyway`);
+  }
+}
+
 const SYSTEM_CAUSES: Record<string, string> = {
   ENOENT: 'there is no such file or folder',
   ENOTDIR: 'a part of this path is a file, not a folder',
   EEXIST: 'this is a file, not a folder',
+  EISDIR: 'this is a folder, not a file',
   EACCES: 'permission denied',
   EPERM: 'permission denied',
   EROFS: 'the file system is read-only',

@@ -35,6 +35,7 @@ export async function followHistory(sources: HistorySources): Promise<HistorySer
     dataDir,
     fileName: HISTORY_FILE.name,
     open: () => openHistory(dataDir),
+    fallback: () => null,
     close: earlier => earlier?.close(),
     log,
   });

@@ -54,7 +54,7 @@ async function stageFile(file: LocalFile, tally: FileTally, log: Log): Promise<C
 
 /** Adds the months that those Parquet files hold, or replaces them. Any fault leaves the stored history as it was. */
 export async function importPunctuality(sources: string[], dataDir: string, log: Log): Promise<void> {
-  const stored = storedMonths(dataDir);
+  const stored = storedMonths(dataDir, log);
   using staging = new Staging();
   const files: Counts[] = [];
   for (const [index, source] of sources.entries()) {

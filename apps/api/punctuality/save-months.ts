@@ -1,28 +1,27 @@
 import path from 'node:path';
 import { toIso } from '@tjt/core/time/instant';
-import Database from 'better-sqlite3';
-import { openDataFile } from '../db/data-file.ts';
+import type Database from 'better-sqlite3';
+import { openToExtend } from '../db/data-file.ts';
+import { takeLock } from '../db/lock.ts';
 import { replaceDataFile } from '../db/replace.ts';
-import { asInputError } from '../input/input-error.ts';
+import { InputError } from '../input/input-error.ts';
+import type { Log } from '../input/progress.ts';
 import { HISTORY_FILE, type StopRow } from './history-file.ts';
 import type { Counts } from './own-months.ts';
 
 const LOCK_FILE = 'punctuality.lock';
 const LOCK_WAIT_MS = 120_000;
 
-/** Two imports at once would each drop the other's month. The system lifts this lock even after a kill. */
-function lock(dataDir: string): Database.Database {
-  const location = path.join(dataDir, LOCK_FILE);
-  try {
-    return new Database(location, { timeout: LOCK_WAIT_MS }).exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
-  } catch (error) {
-    throw asInputError(location, error);
-  }
+/** Two imports at once would each drop the other's month. */
+function lock(dataDir: string): Disposable {
+  const held = takeLock(path.join(dataDir, LOCK_FILE), LOCK_WAIT_MS);
+  if (!held) throw new InputError(dataDir, 'another import of history is still saving. Try again later');
+  return held;
 }
 
 /** The number of arrivals in each stored month. */
-export function storedMonths(dataDir: string): Counts {
-  const db = openDataFile(dataDir, HISTORY_FILE);
+export function storedMonths(dataDir: string, log: Log): Counts {
+  const db = openToExtend(dataDir, HISTORY_FILE, log);
   try {
     return new Map(db?.prepare<[], [string, number]>('SELECT month, arrivals FROM months').raw().all());
   } finally {
@@ -39,8 +38,8 @@ function copyRows(from: Database.Database, to: Database.Database, table: string,
 /** Replaces those months with their rows and keeps all others. Returns the arrivals saved for each. */
 export async function saveMonths(dataDir: string, months: Set<string>, rows: Iterable<StopRow>): Promise<Counts> {
   using cleanUp = new DisposableStack();
-  cleanUp.adopt(lock(dataDir), held => held.close());
-  const earlier = cleanUp.adopt(openDataFile(dataDir, HISTORY_FILE), db => db?.close());
+  cleanUp.use(lock(dataDir));
+  const earlier = cleanUp.adopt(openToExtend(dataDir, HISTORY_FILE), db => db?.close());
 
   return await replaceDataFile(dataDir, HISTORY_FILE, db => {
     if (earlier) for (const table of ['months', 'stops']) copyRows(earlier, db, table, months);

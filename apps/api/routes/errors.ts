@@ -14,7 +14,7 @@ function refusal(error: FastifyError): string {
 /** Where an error arose, without its message, which could quote a request. */
 export function origin(error: FastifyError): string {
   const frames = (error.stack ?? '').split('\n').filter(line => /^\s+at /.test(line));
-  return [error.code ?? error.name, ...frames].join('\n');
+  return [error.code ?? error.name, ...frames.map(frame => frame.trim())].join(' ');
 }
 
 /** The app takes any 4xx for "not found", so whatever is not the request's fault is a 503. */

@@ -38,8 +38,13 @@ function logSummary(feed: Feed, log: Log): void {
   }
 }
 
-/** Replaces the timetable with the long-distance trains of those feeds. Any fault leaves the earlier one whole. */
-export async function importTimetable(sources: string[], dataDir: string, log: Log): Promise<void> {
+/** Replaces the timetable with the long-distance trains of those feeds. Any fault, also of `check`, leaves the earlier one whole. */
+export async function importTimetable(
+  sources: string[],
+  dataDir: string,
+  log: Log,
+  check?: (feeds: Feed[]) => void
+): Promise<void> {
   const feeds: Feed[] = [];
   for (const source of sources) {
     for (const feed of await readFeeds(source, log)) {
@@ -51,6 +56,7 @@ export async function importTimetable(sources: string[], dataDir: string, log: L
       feeds.push(feed);
     }
   }
+  check?.(feeds);
   await replaceDataFile(dataDir, TIMETABLE_FILE, db => writeTimetable(db, feeds));
   log(`Saved the timetable in ${dataDir}.`);
 }

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import type { Run } from '@tjt/core/model/run';
 import { type Train, trainKey } from '@tjt/core/model/train';
 import type { Station } from '@tjt/core/stations/catalog';
@@ -6,8 +5,7 @@ import { addDays } from '@tjt/core/time/berlin';
 import { callsOnDate, DAY_SECONDS, plannedStopovers, type StopTime } from '@tjt/core/timetable/schedule';
 import type { Database } from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
-import { openDataFile } from '../db/data-file.ts';
-import { asInputError } from '../input/input-error.ts';
+import { readDataFile } from '../db/data-file.ts';
 import { type Calendar, dayNumber, runsOnDay } from './calendar.ts';
 import { mergeRuns } from './merge-runs.ts';
 import { readNamedFeeds } from './named-feeds.ts';
@@ -122,11 +120,5 @@ function readTimetable(db: Database): ImportedTimetable {
 
 /** Null if no timetable was imported. */
 export function openTimetable(dataDir: string): ImportedTimetable | null {
-  const db = openDataFile(dataDir, TIMETABLE_FILE);
-  try {
-    return db && readTimetable(db);
-  } catch (error) {
-    db?.close();
-    throw asInputError(path.join(dataDir, TIMETABLE_FILE.name), error);
-  }
+  return readDataFile(dataDir, TIMETABLE_FILE, readTimetable);
 }

@@ -40,8 +40,12 @@ export function trackOn({ network, credits }: CreditedNetwork, builtIn = false):
   };
 }
 
+export async function builtInTrack(): Promise<Track> {
+  return trackOn(await builtInNetwork(), true);
+}
+
 /** The imported network, or else the built-in one. */
 export async function openTrack(dataDir: string): Promise<Track> {
   const imported = readNetworkFile(dataDir);
-  return imported ? trackOn(imported) : trackOn(await builtInNetwork(), true);
+  return imported ? trackOn(imported) : builtInTrack();
 }

@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
-import path from 'node:path';
 import type { DataNotice } from '@tjt/core/model/api';
-import { type DataFile, openDataFile } from '../../db/data-file.ts';
+import { type DataFile, readDataFile } from '../../db/data-file.ts';
 import { replaceDataFile } from '../../db/replace.ts';
-import { InputError } from '../../input/input-error.ts';
 import type { Network } from './network.ts';
 
 export const NETWORK_FILE: DataFile = {
@@ -52,9 +50,7 @@ export function writeNetworkFile(dataDir: string, { network, credits }: Credited
 
 /** Null if no track was imported. */
 export function readNetworkFile(dataDir: string): CreditedNetwork | null {
-  const db = openDataFile(dataDir, NETWORK_FILE);
-  if (!db) return null;
-  try {
+  return readDataFile(dataDir, NETWORK_FILE, db => {
     const column = db.prepare<[string], Buffer>('SELECT bytes FROM columns WHERE name = ?').pluck();
     // The copy gives each column a buffer of its own, aligned for its type.
     const entries = COLUMNS.map(name => [name, new COLUMN_TYPES[name](new Uint8Array(column.get(name) ?? []).buffer)]);
@@ -62,11 +58,8 @@ export function readNetworkFile(dataDir: string): CreditedNetwork | null {
     if (db.prepare('SELECT sha256 FROM checksum').pluck().get() !== checksumOf(network)) {
       throw new Error('its checksum does not match');
     }
-    return { network, credits: db.prepare<[], string>('SELECT credit FROM credits ORDER BY rowid').pluck().all() };
-  } catch (error) {
-    const cause = `the file is damaged (${(error as Error).message}). Import the track again`;
-    throw new InputError(path.join(dataDir, NETWORK_FILE.name), cause);
-  } finally {
+    const credits = db.prepare<[], string>('SELECT credit FROM credits ORDER BY rowid').pluck().all();
     db.close();
-  }
+    return { network, credits };
+  });
 }

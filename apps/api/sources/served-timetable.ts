@@ -1,0 +1,34 @@
+import path from 'node:path';
+import { DamagedFileError } from '../db/data-file.ts';
+import { openTimetable } from '../timetable/open-timetable.ts';
+import { TIMETABLE_FILE } from '../timetable/timetable-file.ts';
+import type { Timetable } from '../timetable/timetable.ts';
+import { type Period, periodOf, trainsByDay } from './timetable-period.ts';
+
+export interface ServedTimetable extends Timetable {
+  /** Null unless it was imported. */
+  period: Period | null;
+}
+
+/** Stands where real trains are wanted, but no timetable is there. */
+export const NO_TIMETABLE: ServedTimetable = {
+  demo: false,
+  period: null,
+  notices: [],
+  runsOn: () => [],
+  runById: () => null,
+  feeds: () => [],
+  close() {},
+};
+
+/** Null if no timetable was imported. It reads every trip, so damage that SQLite cannot see shows now. */
+export function openServedTimetable(dataDir: string): ServedTimetable | null {
+  const timetable = openTimetable(dataDir);
+  if (!timetable) return null;
+  try {
+    return { ...timetable, period: periodOf(trainsByDay(timetable.feeds().flatMap(feed => feed.trips))) };
+  } catch {
+    timetable.close();
+    throw new DamagedFileError(path.join(dataDir, TIMETABLE_FILE.name), 'a trip cannot be read');
+  }
+}
