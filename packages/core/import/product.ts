@@ -1,23 +1,32 @@
 import { parseTrainNumber, parseTrainType, type Train } from '../model/train.ts';
 
-/** "ICE 1621", or a line with the train's number in brackets: "FLX 10 (1236)". */
 const TYPE_AND_NUMBER = /^([a-z]{2,3}) ?(?:sprinter )?(\d{1,5})\b(?: ?\((\d{1,5})\))?/i;
+/** Between two names of one train: "RE 87, IC 2385", or "RE 56 (52436)" above "IC 2436". */
+const NAME_BREAK = /[,/]|(?<=\))|(?<=\d[a-z]?) (?=[a-z])/i;
 
-/** The supported train that a printed product names. One train can run under two names: "RE 87, IC 2385". */
+/** A bus is no train, even where it bears the number of the one that it replaces. */
+export function isBus(product: string): boolean {
+  return /^(ic )?(bus|sev)\b/i.test(product);
+}
+
+/** The supported train that a printed product names. */
 export function trainOf(product: string): Train | null {
-  for (const name of product.split(/[,/]/)) {
-    const [, type = '', first = '', bracketed] = TYPE_AND_NUMBER.exec(name.trim()) ?? [];
+  if (isBus(product)) return null;
+  for (const name of product.split(NAME_BREAK)) {
+    const [, type = '', number = '', bracketed] = TYPE_AND_NUMBER.exec(name.trim()) ?? [];
     const trainType = parseTrainType(type);
-    const trainNumber = parseTrainNumber(bracketed ?? first);
+    // "ICE 585 (1185)" is ICE 585. Only FlixTrain names its lines as if they were trains: "FLX 10 (1236)".
+    const isLine = trainType === 'FLX' && number.length <= 2;
+    const trainNumber = parseTrainNumber(isLine && bracketed ? bracketed : number);
     if (trainType && trainNumber) return { trainType, trainNumber };
   }
   return null;
 }
 
-/** True also where the number is missing. An "IC Bus" is no train. */
+/** True also where the number is missing. */
 export function isLongDistance(product: string): boolean {
-  if (/^ic bus\b/i.test(product)) return false;
-  return trainOf(product) !== null || parseTrainType(product.split(' ', 1)[0]) !== null;
+  if (isBus(product)) return false;
+  return product.split(NAME_BREAK).some(name => parseTrainType(name.trim().split(/[ \d]/, 1)[0]) !== null);
 }
 
 export function isWalk(product: string): boolean {

@@ -6,6 +6,9 @@ const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 /** Stands on a line of its own where a pasted text has a bullet, a link or its closing words. */
 export const BARRIER = '•';
 
+/** Between the ends of a connection, in its heading. */
+export const ARROW = '→';
+
 /** One line with single, plain spaces. */
 export function oneLine(text: string): string {
   return text.replace(/\s+/g, ' ').trim();

@@ -14,10 +14,10 @@ export function parseTrainType(text: string): TrainType | null {
   return type === 'RJX' ? 'RJ' : (TRAIN_TYPES.find(supported => supported === type) ?? null);
 }
 
-/** One to five digits without their padding, or null. */
+/** One to five digits without their padding, or null. No train has the number 0. */
 export function parseTrainNumber(text: string): string | null {
   const digits = text.trim();
-  return /^\d{1,5}$/.test(digits) ? String(Number(digits)) : null;
+  return /^\d{1,5}$/.test(digits) && Number(digits) > 0 ? String(Number(digits)) : null;
 }
 
 /** "ICE 598" */

@@ -42,10 +42,12 @@ test('a service day starts at noon minus 12 hours', () => {
 });
 
 test('dates and times are read as people type them', () => {
-  for (const text of ['14.03.2019', '14.3.19', ' 14. 3. 2019 ', '14/03/2019', '2019-03-14']) {
+  const named = ['14 Mar 2019', 'Do., 14. März 2019', '14. Mrz. 2019', '14-MAR-2019', 'Thursday, March 14th, 2019'];
+  for (const text of ['14.03.2019', '14.3.19', ' 14. 3. 2019 ', '14/03/2019', '2019-03-14', ...named]) {
     assert.equal(parseTypedDate(text), '2019-03-14', text);
   }
-  for (const text of ['30.02.2019', '03/14/2019', '14.03.', '']) assert.equal(parseTypedDate(text), null, text);
+  for (const text of ['30.02.2019', '03/14/2019', '14.03.', '', '14.03.9999', '14.03.0019', '14 Mars 2019'])
+    assert.equal(parseTypedDate(text), null, text);
   for (const text of ['09:05', '9:05', '9.05', '0905']) assert.equal(parseTypedTime(text), '09:05', text);
   for (const text of ['24:00', '9:5', 'nine']) assert.equal(parseTypedTime(text), null, text);
 });

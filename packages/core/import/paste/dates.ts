@@ -1,14 +1,48 @@
 import { addDays, berlinInstant } from '../../time/berlin.ts';
 import { DAY } from '../../time/instant.ts';
-import { parseTypedDate } from '../../time/parse.ts';
+import { calendarDate, DAY_MONTH_YEAR, MONTH_DAY_YEAR, parseTypedDate } from '../../time/parse.ts';
 
-/** A date with a time behind it is a messenger's time stamp. Slashes are not read: they may put the month first. */
-const DATE = /\b(?:\d\d?\. ?\d\d?\. ?(?:\d{4}|\d\d)|\d{4}-\d\d-\d\d)\b(?!,? (?:um |at )?\d\d?:\d\d)/g;
+const IN_FIGURES = String.raw`\d\d?(?:\. ?\d\d?\. ?|/\d\d?/|-\d\d?-)(?:\d{4}|\d\d)|\d{4}[./-]\d\d[./-]\d\d`;
+const DATE = new RegExp(String.raw`\b(?:${IN_FIGURES}|${DAY_MONTH_YEAR}|${MONTH_DAY_YEAR})\b(?!:\d)`, 'gi');
+/** With a time beside it, a date is the stamp of a message: "[06.01.27, 10:15]" or "[10:15, 06.01.2027]". */
+const TIME_AFTER = /^,? (?:um |at )?\d\d?:\d\d/i;
+const TIME_BEFORE = /\d:\d\d(?: ?[ap]m)?, $/i;
+const SLASHED = /^(\d+)\/(\d+)\/(\d+)$/;
+const WEEKDAY_BEFORE = /\b([a-z]{2})[a-z]*\.?,? $/i;
+/** How each weekday begins in English and German, from Sunday on. */
+const WEEKDAYS = ['su so', 'mo', 'tu di', 'we mi', 'th do', 'fr', 'sa'];
+/** Enough characters for a time or a weekday. */
+const NEARBY = 16;
 
-/** The last date in a text, null if there is no such day, and the text behind it. */
-export function lastDateIn(text: string): { date: string | null; rest: string } | null {
-  const match = [...text.matchAll(DATE)].pop();
-  return match ? { date: parseTypedDate(match[0]), rest: text.slice(match.index + match[0].length) } : null;
+export interface PrintedDate {
+  /** Null if there is no such day, or if it could be either of two. */
+  date: string | null;
+  isAmbiguous: boolean;
+  start: number;
+  end: number;
+}
+
+/** The dates in a text, without the time stamps of messages. */
+export function datesIn(text: string): PrintedDate[] {
+  // A line may have been broken inside a date.
+  const line = text.replace(/\n/g, ' ');
+  return [...line.matchAll(DATE)].flatMap(({ 0: printed, index: start }) => {
+    const end = start + printed.length;
+    const before = line.slice(Math.max(0, start - NEARBY), start);
+    if (TIME_BEFORE.test(before) || TIME_AFTER.test(line.slice(end, end + NEARBY))) return [];
+    const readings = readingsOf(printed, before);
+    return { date: readings.length === 1 ? readings[0] : null, isAmbiguous: readings.length > 1, start, end };
+  });
+}
+
+/** With slashes, the day or the month may come first. Where both give a date, only the weekday can decide. */
+function readingsOf(printed: string, before: string): string[] {
+  const [, month, day, year] = SLASHED.exec(printed) ?? [];
+  const monthFirst = year ? calendarDate(year, month, day) : null;
+  const readings = [...new Set([parseTypedDate(printed), monthFirst])].filter(date => date !== null);
+  const weekday = WEEKDAY_BEFORE.exec(before)?.[1].toLowerCase();
+  const onWeekday = readings.filter(date => weekday && WEEKDAYS[new Date(date).getUTCDay()].includes(weekday));
+  return onWeekday.length > 0 ? onWeekday : readings;
 }
 
 /** Gives each of a connection's times its date: a time earlier than the one before it is on the next day. */

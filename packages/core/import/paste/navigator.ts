@@ -1,94 +1,119 @@
-import { parseTypedTime } from '../../time/parse.ts';
+import { placeKey } from '../../stations/names.ts';
 import { NO_STOP, type PrintedLeg } from '../itinerary.ts';
-import { MAX_NAME_LENGTH } from '../limits.ts';
-import { trainOf } from '../product.ts';
-import { BARRIER, oneLine } from '../text.ts';
-import { datesFrom, lastDateIn } from './dates.ts';
+import { isLongDistance } from '../product.ts';
+import { ARROW, BARRIER, oneLine } from '../text.ts';
+import { datesFrom, datesIn } from './dates.ts';
+import { legOpeningAtEnd, type LegOpening } from './leg-opening.ts';
+import { PLATFORM, stationAtStart, stationText } from './station-name.ts';
+import { timeMarksIn, type TimeMark } from './time-marks.ts';
 
-// Messengers join and break lines, so the text is cut at its times, and line ends serve only as hints.
-const TIME_MARK = /(?:^|\s)(?:(ab|an)\s(\d\d?[:.]\d\d)(?:\suhr)?|(from|to)\s(\d\d?:\d\d)(?:\s?([ap])m)?)(?=\s|$)/gi;
-const DIRECTION = /(?:^|\s)(?:nach|richtung|to|towards)\s/gi;
-const PLATFORM = /,\s?(?:gleis|gl\.|platform|pl\.|(?:bahn|bus)?steig)(?:\s|\d|$)/i;
-const PRODUCT_AT_END = /(?:^| )((?:bus (?:sev )?)?(?:[a-z]{1,4} ?)?[a-z]{1,3}\d{0,3} ?\d{1,6}(?: ?\(\d{1,6}\))?)$/i;
+const WEEKDAY_AT_END = /\s(?:mo|di|mi|do|fr|sa|so|mon|tue|wed|thu|fri|sat|sun|\p{L}+(?:tag|day|woch))\.?,?\s?$/iu;
 
-interface Mark {
-  isDeparture: boolean;
-  time: string | null;
-  /** The text back to the mark before, and on to the next one. */
-  before: string;
-  after: string;
+/** What opens a connection: "A → B" and a date, or one of the two. */
+interface Heading {
+  destination: string;
+  date: string | null;
 }
 
-/** The legs of a connection shared from DB Navigator, in German or English. */
+/** A departure with what stands around it. It may turn out to be chat: "bin ab 18:00 frei". */
+interface Candidate {
+  heading: Heading | null;
+  opening: LegOpening;
+  origin: string;
+  departure: TimeMark;
+  arrival: TimeMark | null;
+}
+
+interface Connection {
+  destination: string;
+  dateOf(time: string | null): string | null;
+  hasArrived: boolean;
+}
+
+/** The legs of the connections shared from DB Navigator, in German or English. */
 export function navigatorLegs(text: string): PrintedLeg[] {
-  const marks = marksIn(text);
+  const candidates = candidatesIn(text);
   const legs: PrintedLeg[] = [];
-  let dateOf = datesFrom(null);
+  const strays: PrintedLeg[] = [];
+  let connection: Connection | null = null;
 
-  marks.forEach((mark, index) => {
-    if (!mark.isDeparture) return;
-    // A later date starts another connection, such as the way back.
-    const dated = lastDateIn(mark.before);
-    if (dated) dateOf = datesFrom(dated.date);
+  for (const [index, candidate] of candidates.entries()) {
+    if (candidate.heading) connection = connectionFrom(candidate.heading);
+    else if (connection && !continues(connection, candidate)) connection = null;
 
-    const { product, hasDirection } = trainBefore(dated?.rest ?? mark.before);
+    const next = candidates[index + 1];
+    if (connection && isLeg(candidate, connection)) {
+      const leg = legOf(candidate, next, connection);
+      connection.hasArrived = placeKey(leg.to.station) === placeKey(connection.destination);
+      legs.push(leg);
+    } else if (!connection && isLongDistance(candidate.opening.product)) {
+      // Outside a connection a train has no date. That fails the import, unless it may be a chat's mention.
+      const leg = legOf(candidate, next, connectionFrom({ destination: '', date: null }));
+      (isInFullForm(candidate) ? legs : strays).push(leg);
+    }
+  }
+  return legs.length > 0 ? legs : strays;
+}
+
+function candidatesIn(text: string): Candidate[] {
+  const marks = timeMarksIn(text);
+  return marks.flatMap((departure, index) => {
+    if (!departure.isDeparture) return [];
+    const { heading, rest } = headingIn(departure.before);
     const arrival = marks[index + 1]?.isDeparture === false ? marks[index + 1] : null;
-    const isLeg = arrival
-      ? hasDirection || PLATFORM.test(mark.after) || trainOf(product)
-      : hasDirection && trainOf(product);
-    if (!isLeg) return;
-
-    const origin = arrival ? oneLine(mark.after.split(PLATFORM, 1)[0]) : stationAtStart(mark.after);
-    legs.push({
-      product,
-      from: { station: origin, date: dateOf(mark.time), time: mark.time },
-      to: arrival
-        ? { station: stationAtStart(arrival.after), date: dateOf(arrival.time), time: arrival.time }
-        : NO_STOP,
-    });
-  });
-  return legs;
-}
-
-function marksIn(text: string): Mark[] {
-  const matches = [...text.matchAll(TIME_MARK)];
-  const endOf = (index: number): number => (index < 0 ? 0 : matches[index].index + matches[index][0].length);
-  return matches.map((match, index) => {
-    const [, germanWord, germanTime, englishWord, englishTime, half] = match;
-    return {
-      isDeparture: /ab|from/i.test(germanWord ?? englishWord),
-      time: parseTypedTime(germanTime ?? to24Hours(englishTime, half)),
-      before: text.slice(endOf(index - 1), match.index),
-      after: text.slice(endOf(index), matches[index + 1]?.index),
-    };
+    const origin = arrival ? oneLine(stationText(departure.after)) : stationAtStart(departure.after, '');
+    return { heading, opening: legOpeningAtEnd(rest), origin, departure, arrival };
   });
 }
 
-function to24Hours(time: string, half: string | undefined): string {
-  if (!half) return time;
-  const [hours, minutes] = time.split(':');
-  return `${(Number(hours) % 12) + (half.toLowerCase() === 'p' ? 12 : 0)}:${minutes}`;
+/** After an arrow the next date counts. Any date before it is the chat's. */
+function headingIn(text: string): { heading: Heading | null; rest: string } {
+  const dates = datesIn(text);
+  const lastDate = dates[dates.length - 1];
+  const arrow = text.lastIndexOf(ARROW);
+  if (arrow < 0) {
+    return { heading: lastDate ? { destination: '', date: lastDate.date } : null, rest: text.slice(lastDate?.end) };
+  }
+  const date = dates.find(({ start }) => start > arrow);
+  const destination = oneLine(stationText(text.slice(arrow + 1, date?.start)).replace(WEEKDAY_AT_END, ''));
+  return { heading: { destination, date: date?.date ?? null }, rest: text.slice(date?.end ?? arrow + 1) };
 }
 
-/** A leg opens with its product, and then says where that train ends. */
-function trainBefore(text: string): { product: string; hasDirection: boolean; rest: string } {
-  const end = text.slice(-3 * MAX_NAME_LENGTH);
-  const direction = [...end.matchAll(DIRECTION)].pop();
-  const head = end.slice(0, direction?.index).trim();
-  const lastLine = head.slice(head.lastIndexOf('\n') + 1);
-
-  const unwrapped = PRODUCT_AT_END.exec(oneLine(head))?.[1] ?? '';
-  const product = [lastLine, unwrapped].find(trainOf) ?? PRODUCT_AT_END.exec(lastLine)?.[1] ?? lastLine;
-  return { product, hasDirection: direction !== undefined, rest: head.slice(0, head.length - product.length) };
+function connectionFrom({ destination, date }: Heading): Connection {
+  return { destination, dateOf: datesFrom(date), hasArrived: false };
 }
 
-/** A name ends at its platform. Without one it ends with its line, or where the next leg begins. */
-function stationAtStart(text: string): string {
-  const [beforeBarrier] = text.slice(0, 3 * MAX_NAME_LENGTH).split(BARRIER, 1);
-  const start = beforeBarrier.trim();
-  const platform = start.search(PLATFORM);
-  if (platform >= 0) return oneLine(start.slice(0, platform));
-  const [line] = start.split('\n', 1);
-  const next = trainBefore(line);
-  return next.hasDirection ? next.rest.trim() : line;
+/** With a direction or a platform, which no chat adds by chance. */
+function isInFullForm({ opening, departure }: Candidate): boolean {
+  return opening.hasDirection || PLATFORM.test(departure.after);
+}
+
+/** A connection ends at its link. At its destination it ends too, unless what follows is plainly a leg. */
+function continues({ hasArrived }: Connection, candidate: Candidate): boolean {
+  if (candidate.departure.before.includes(BARRIER)) return false;
+  return !hasArrived || isInFullForm(candidate) || candidate.opening.startsLine;
+}
+
+function isLeg(candidate: Candidate, { destination }: Connection): boolean {
+  const { opening, origin, arrival } = candidate;
+  const isTrain = isLongDistance(opening.product);
+  const isMarked = isInFullForm(candidate) || destination !== '';
+  if (!arrival) return isTrain && (isMarked || opening.startsLine);
+  return isTrain || (origin !== '' && (isMarked || /\d/.test(opening.product) || opening.startsLine));
+}
+
+function legOf(candidate: Candidate, next: Candidate | undefined, connection: Connection): PrintedLeg {
+  const { opening, origin, departure, arrival } = candidate;
+  const from = { station: origin, date: connection.dateOf(departure.time), time: departure.time };
+  if (!arrival) return { product: opening.product, from, to: NO_STOP };
+  const station = destinationOf(arrival, next, connection);
+  return { product: opening.product, from, to: { station, date: connection.dateOf(arrival.time), time: arrival.time } };
+}
+
+/** The next leg mostly begins where this one ends, and the heading names the end of the last. */
+function destinationOf({ after }: TimeMark, next: Candidate | undefined, connection: Connection): string {
+  const isChange = next?.departure.before === after && !after.includes(BARRIER) && !next.heading;
+  if (!isChange || !isLeg(next, connection)) return stationAtStart(after, connection.destination);
+  if (PLATFORM.test(after)) return oneLine(stationText(after));
+  return stationAtStart(after, next.origin, after.length - next.opening.length);
 }

@@ -10,6 +10,7 @@ import { cases, caseText } from '../testing/cases.ts';
 import { parsePaste } from './parse-paste.ts';
 
 const direct = caseText('paste-app-de-direct.txt');
+const bare = caseText('paste-bare-one-line.txt');
 const failureOf = (text: string) => parsePaste(text) as ImportFailure;
 const plansOf = (text: string) => (parsePaste(text) as Itinerary).plans;
 
@@ -39,7 +40,7 @@ for (const { name, expected } of cases('.txt')) {
 }
 
 test('lines that a mail program broke are read whole', () => {
-  for (const text of [direct, caseText('paste-app-de-three-legs.txt'), caseText('paste-web-de-direct.txt')]) {
+  for (const text of [direct, bare, caseText('paste-app-de-three-legs.txt'), caseText('paste-web-de-direct.txt')]) {
     for (let width = 20; width < 80; width++) {
       const wrapped = text.replaceAll('\n', ' ').replace(new RegExp(`(.{1,${width}}) `, 'g'), '$1\n');
       assert.deepEqual(parsePaste(wrapped), parsePaste(text), wrapped);
@@ -78,6 +79,33 @@ test('a last stop without a platform does not run on into the chat', () => {
   for (const pasted of [text, text.replaceAll('\n', ' ')]) assert.equal(plansOf(pasted)[0].destName, 'Mannheim Hbf');
 });
 
+test('the date is read in each way of writing it', () => {
+  const dates = ['15/01/2027', '1/15/27', '15 Jan 2027', '15. Januar 2027', 'Jan 15, 2027', '2027-01-15', '15-01-2027'];
+  for (const date of dates) assert.deepEqual(plansOf(direct.replace('15.01.2027', date)), plansOf(direct), date);
+  assert.equal(plansOf(direct.replace('Fr. 15.01.2027', 'Sa. 03/04/2027'))[0].boardingDate, '2027-04-03');
+  assert.equal(plansOf(direct.replace('Fr. 15.01.2027', 'Thu, 03/04/2027'))[0].boardingDate, '2027-03-04');
+});
+
+test("a second connection without a date does not take the first one's", () => {
+  const undated = direct.replace('15.01.2027', '').replace('598', '599');
+  for (const second of [undated, undated.slice(undated.indexOf('ICE'))]) {
+    assert.equal(failureOf(`${direct}\n${second}`).cause, 'no-date');
+  }
+});
+
+test('a name with no heading to vouch for it is cut from the chat too', () => {
+  for (const name of ['Fulda', 'Berlin Hbf (tief)', 'Freiburg(Brsg)Hbf', 'Praha hl.n.', 'Nirgendwo Hbf']) {
+    for (const chat of [' am Freitag', ', bis dann', '! 🙂', ' (hoffentlich)']) {
+      assert.equal(plansOf(`15.01.2027 ICE 598 Ab 08:28 Ulm Hbf An 11:29 ${name}${chat}`)[0].destName, name);
+    }
+  }
+});
+
+test('a regional summary with chat behind it is still one train', () => {
+  const summary = caseText('paste-web-de-direct.txt').replaceAll('ICE 76', 'RE 5').split('\nVerbindung')[0];
+  assert.equal(failureOf(`${summary} bis dann`).cause, 'regional-only');
+});
+
 test('a replacement bus is not the train whose number it bears', () => {
   assert.equal(failureOf(direct.replace('ICE 598', 'Bus IC 598')).cause, 'regional-only');
 });
@@ -100,8 +128,18 @@ test('each failure names its cause, and no date is guessed', () => {
   const causes = {
     'link-only': [caseText('paste-link-only.txt')],
     'no-connection': ['', 'See you at 10:00'],
-    'no-date': ['', '31.02.2027', '03/04/2027'].map(date => `[06.01.27, 10:15] ${direct.replace('15.01.2027', date)}`),
-    incomplete: [direct.slice(0, direct.indexOf('An 11')), direct.replace('08:28', '28:08')],
+    'no-date': ['', '31.02.2027', '15.01.9999', '15.01.'].flatMap(date =>
+      ['[06.01.27, 10:15]', '[10:15, 06.01.2027]', 'Nicht am 02.02.2027:'].map(
+        chat => `${chat} ${direct.replace('15.01.2027', date)}`
+      )
+    ),
+    'ambiguous-date': [direct.replace('15.01.2027', '03/04/2027')],
+    incomplete: [
+      direct.slice(0, direct.indexOf('An 11')),
+      direct.replace('08:28', '28:08'),
+      direct.replace('ICE 598', 'ICE 0'),
+      bare.slice(0, bare.indexOf('An 13')),
+    ],
     'too-much-text': [direct.padEnd(MAX_CHARACTERS + 1)],
   };
   for (const [cause, texts] of Object.entries(causes)) {
@@ -120,7 +158,7 @@ test('no text makes the parser throw, or gives a trip without stations', () => {
     const result = parsePaste(parts.join(''));
     assert.ok(isFailure(result) || result.plans.every(plan => plan.originName && plan.destName));
   });
-  checkProperty(property, 2000);
+  return checkProperty(property, 2000);
 });
 
 // A pattern that backtracks takes minutes at this length, so the runner's time limit is the check.
@@ -129,5 +167,5 @@ test('no text of the greatest length makes the parser run long', { timeout: 60_0
     const result = parsePaste(''.padEnd(MAX_CHARACTERS, parts.join('')));
     assert.ok(!isFailure(result) || result.cause !== 'too-much-text');
   });
-  checkProperty(property, 60);
+  return checkProperty(property, 60);
 });

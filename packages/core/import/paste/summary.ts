@@ -5,7 +5,7 @@ import { foundIn, NO_STOP, type PrintedLeg } from '../itinerary.ts';
 import { MAX_NAME_LENGTH } from '../limits.ts';
 import { trainOf } from '../product.ts';
 import { oneLine } from '../text.ts';
-import { datesFrom, lastDateIn } from './dates.ts';
+import { datesFrom, datesIn } from './dates.ts';
 
 const END = /,\s?(abfahrt|departure|ankunft|arrival)\s(\d\d?[:.]\d\d)\b/gi;
 const STATION_LEAD = /(?:^|\s)(?:von|from|nach|to)\s/gi;
@@ -25,7 +25,7 @@ export function summaryLegs(text: string): PrintedLeg[] | ImportFailure {
   const legs: PrintedLeg[] = [];
   for (const [index, start] of ends.entries()) {
     if (!start.isDeparture) continue;
-    const dateOf = datesFrom(lastDateIn(start.before)?.date ?? null);
+    const dateOf = datesFrom(datesIn(start.before).pop()?.date ?? null);
     const from = { station: start.station, date: dateOf(start.time), time: start.time };
     const firstTrain = { product: start.product, from, to: NO_STOP };
 
@@ -37,9 +37,10 @@ export function summaryLegs(text: string): PrintedLeg[] | ImportFailure {
   return legs;
 }
 
+/** A product ends with its number, and what follows on the line may be chat. */
 function identity(product: string): string {
   const train = trainOf(product);
-  return train ? trainKey(train) : product.toUpperCase();
+  return train ? trainKey(train) : (/^\D*\d+/.exec(product)?.[0] ?? product).toUpperCase();
 }
 
 function endsIn(text: string): End[] {

@@ -141,5 +141,5 @@ test('no arrangement of text makes the parser throw', () => {
     );
     assert.ok(isFailure(result) || result.plans.every(plan => plan.originName && plan.destName));
   });
-  checkProperty(property, 1000);
+  return checkProperty(property, 1000);
 });
