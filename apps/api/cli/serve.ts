@@ -57,11 +57,11 @@ export async function serve({ data: dataDir, host, port, now, ...liveOptions }: 
     log,
   });
   const clock = now === undefined ? systemClock : clockStartingAt(now);
-  const live = startLiveSource(liveOptions, { timetable, clock, log });
+  const live = startLiveSource(liveOptions, { timetable, dataDir, clock, log });
   const service = createTrainService({ clock, timetable, track, live });
   const app = await buildApp({ service, clock, dataDir, previewDir: PREVIEW_DIR, log });
   app.addHook('onClose', async () => {
-    live?.close();
+    await live?.close();
     timetable.close();
     track.close();
   });

@@ -1,15 +1,26 @@
 import type { Run } from '@tjt/core/model/run';
-import { type DatedTrip, isSameStopTime, type Schedule, type TripIndex } from './trip-index.ts';
+import { isSameStation } from '@tjt/core/stations/same-station';
+import { HOUR } from '@tjt/core/time/instant';
+import {
+  type DatedStopTime,
+  type DatedTrip,
+  isSameStopTime,
+  type Schedule,
+  type TripIndex,
+  type TripSchedule,
+} from './trip-index.ts';
 
-/** Between their first and last shared call, two timetables may disagree on a third of the calls. */
+/** Between their first and last shared stop, two timetables may disagree on a third of the stops. */
 const LEAST_AGREEMENT = 2 / 3;
-/** Worth less than any call, so the type only decides between trains with the same stops, such as NJ and its IC seats. */
+/** Worth less than any stop, so the type only decides between trains with the same stops, such as NJ and its IC seats. */
 const TYPE_BONUS = 1e-6;
+/** How far a new edition may move a train of the same number. */
+const RETIMING = HOUR;
 
 /** A trip of the live source's timetable that is a run, or a section of it. */
-export interface Counterpart {
-  trip: DatedTrip;
-  /** For each of the run's stops, its position among the trip's calls, or -1. */
+export interface Counterpart<Trip extends TripSchedule = TripSchedule> {
+  trip: Trip;
+  /** For each of the run's stops, its position among the trip's stop times, or -1. */
   positions: number[];
   likeness: number;
 }
@@ -19,13 +30,18 @@ function scheduleOf({ trainType, trainNumber, stopovers }: Run): Schedule {
     station: stop,
     arr: Date.parse((stop.plannedArr ?? stop.plannedDep)!),
     dep: Date.parse((stop.plannedDep ?? stop.plannedArr)!),
+    platform: stop.plannedPlatform,
   }));
   return { types: [trainType], number: trainNumber, stopTimes };
 }
 
 /** Null if the two cannot be one train. */
-function compare(ours: Schedule, trip: DatedTrip): Counterpart | null {
-  const positions = ours.stopTimes.map(stopTime => trip.stopTimes.findIndex(other => isSameStopTime(stopTime, other)));
+function compare<Trip extends TripSchedule>(
+  ours: Schedule,
+  trip: Trip,
+  isSame = isSameStopTime
+): Counterpart<Trip> | null {
+  const positions = ours.stopTimes.map(stopTime => trip.stopTimes.findIndex(other => isSame(stopTime, other)));
   const shared = positions.filter(position => position >= 0).length;
   if (shared < 2) return null;
   const [first, last] = [positions.findIndex(at => at >= 0), positions.findLastIndex(at => at >= 0)];
@@ -41,7 +57,7 @@ function compare(ours: Schedule, trip: DatedTrip): Counterpart | null {
 }
 
 /** Whether no other numbered train is as like this trip as ours is. */
-function belongsTo(number: string, trip: DatedTrip, numbered: TripIndex): boolean {
+function belongsTo(number: string, trip: TripSchedule, numbered: TripIndex): boolean {
   const claims = numbered.meeting(trip).map(claimant => ({
     number: claimant.number,
     likeness: compare(claimant, trip)?.likeness ?? 0,
@@ -51,7 +67,7 @@ function belongsTo(number: string, trip: DatedTrip, numbered: TripIndex): boolea
 }
 
 /** Sections of one train share at most the stop at which they meet. */
-function overlap(a: Counterpart, b: Counterpart): boolean {
+export function overlap(a: Counterpart, b: Counterpart): boolean {
   return a.positions.filter((position, index) => position >= 0 && b.positions[index] >= 0).length > 1;
 }
 
@@ -59,7 +75,7 @@ function overlap(a: Counterpart, b: Counterpart): boolean {
  * Finds a run in the live source's timetable by stations and planned times, the best match first. A trip with a number
  * must have the run's. One without counts only if each of the two is the other's single best match.
  */
-export function counterpartsOf(run: Run, source: TripIndex, numbered: TripIndex): Counterpart[] {
+export function counterpartsOf(run: Run, source: TripIndex, numbered: TripIndex): Counterpart<DatedTrip>[] {
   const ours = scheduleOf(run);
   const candidates = source
     .meeting(ours)
@@ -72,4 +88,18 @@ export function counterpartsOf(run: Run, source: TripIndex, numbered: TripIndex)
   return candidates.filter(
     each => each.trip.number !== null || (!hasRival(each) && belongsTo(run.trainNumber, each.trip, numbered))
   );
+}
+
+function isRetimed(a: DatedStopTime, b: DatedStopTime): boolean {
+  return Math.abs(a.arr - b.arr) <= RETIMING && isSameStation(a.station, b.station);
+}
+
+/** Finds a run among the trips of earlier editions. One with the run's number may have had other times. */
+export function formerCounterpartsOf(run: Run, trips: TripSchedule[], numbered: TripIndex): Counterpart[] {
+  const ours = scheduleOf(run);
+  return trips.flatMap(trip => {
+    if (trip.number !== null) return trip.number === run.trainNumber ? (compare(ours, trip, isRetimed) ?? []) : [];
+    const counterpart = compare(ours, trip);
+    return counterpart && belongsTo(run.trainNumber, trip, numbered) ? counterpart : [];
+  });
 }

@@ -1,55 +1,109 @@
-import type { Reading, Run } from '@tjt/core/model/run';
+import { LONGEST_RUN_DAYS, type Reading, type Run } from '@tjt/core/model/run';
 import { plannedReading } from '@tjt/core/status/stopovers';
 import { berlinDate, daysBetween } from '@tjt/core/time/berlin';
-import { toIso } from '@tjt/core/time/instant';
-import type { Snapshot } from './feed/snapshot.ts';
-import { counterpartsOf } from './join.ts';
-import { liveStopovers } from './live-stopovers.ts';
-import { placeUpdate } from './place-updates.ts';
-import { ReportLog } from './report-log.ts';
-import type { TripIndex } from './trip-index.ts';
+import { HOUR, toIso } from '@tjt/core/time/instant';
+import type { ServiceAlert, Snapshot } from './feed/snapshot.ts';
+import { counterpartsOf, formerCounterpartsOf, overlap } from './join.ts';
+import { type LastReport, LastReports } from './last-reports.ts';
+import { liveStopovers, messagesOf, type ReportedCounterpart } from './live-stopovers.ts';
+import { placeUpdates } from './place-updates.ts';
+import { alertsByTrip, textsOf } from './service-alerts.ts';
+import type { TripIndex, TripSchedule } from './trip-index.ts';
 
-/** Runs whose service date lies further from the feed's have no live data, and are not searched for. */
-const DAYS_BACK = 3;
+/** Runs that set out further ahead of the feed have no live data, and are not searched for. */
 const DAYS_AHEAD = 1;
+/** Saved data that lies further in the future is from another setting of the clock, as with `--now`. */
+const CLOCK_SLACK = HOUR;
 
-interface Poll extends Pick<Snapshot, 'digest' | 'alerts'> {
+/** What outlives a restart. */
+export interface SavedState {
+  /** The time and the digest of the last feed. */
   asOf: number;
-  /** The timetable whose ids it uses. */
-  source: TripIndex;
+  digest: string;
+  reports: LastReport[];
+}
+
+interface Poll extends Omit<SavedState, 'reports'> {
+  /** The timetable whose ids the feed uses; null if the poll was before a restart. */
+  source: TripIndex | null;
+  alerts: ServiceAlert[];
+  tripAlerts: Map<string, ServiceAlert[]>;
   tripCount: number;
-  readings: WeakMap<Run, Reading>;
+  /** Reported trips that `source` does not have, since they are from an earlier edition. */
+  formerTrips: TripSchedule[];
+  readings: WeakMap<Run, Reading | null>;
+}
+
+function isCurrent(serviceDate: string, asOf: number): boolean {
+  const daysAhead = daysBetween(berlinDate(asOf), serviceDate);
+  return daysAhead >= -LONGEST_RUN_DAYS && daysAhead <= DAYS_AHEAD;
+}
+
+function reportTime({ report }: ReportedCounterpart): number {
+  return report?.asOf ?? -Infinity;
 }
 
 /** Everything that the polls so far have said. */
 export class LiveState {
-  private readonly reports = new ReportLog();
+  private readonly reports: LastReports;
   private latest: Poll | null = null;
 
-  /** Returns how many of our trains the snapshot names. Throws, and changes nothing, if it cannot be trusted. */
-  take(snapshot: Snapshot, source: TripIndex, now: number): number {
-    const { latest } = this;
-    const isRepeat = snapshot.digest === latest?.digest;
-    if (isRepeat && source === latest.source) return latest.tripCount;
-    // The same bytes are no fresher for being read again, whatever their clock says.
-    const asOf = isRepeat ? latest.asOf : Math.min(snapshot.madeAt ?? now, now);
-    if (latest && asOf < latest.asOf) throw new Error('the feed is older than the one before');
+  constructor(saved: SavedState | null = null, now = Infinity) {
+    const isUsable = saved !== null && saved.asOf <= now + CLOCK_SLACK;
+    this.reports = new LastReports(isUsable ? saved.reports : []);
+    if (!isUsable) return;
 
-    const placed = snapshot.trips.map(update => placeUpdate(update, source, asOf));
-    const trips = placed.filter(each => each !== null && each !== 'misfit');
-    // Updates that name no stop, such as cancellations, fit any trip, and so are no evidence.
-    const confirmed = trips.filter(({ stops }) => stops.some(({ update }) => update.stopId !== null));
-    if (placed.filter(each => each === 'misfit').length > confirmed.length) {
-      throw new Error("its ids are those of another timetable; give the source's own with --realtime-timetable");
-    }
-
-    this.reports.record(trips, asOf);
-    const { digest, alerts } = snapshot;
-    this.latest = { asOf, source, digest, alerts, tripCount: trips.length, readings: new WeakMap() };
-    return trips.length;
+    this.reports.forgetPastTrips(now);
+    this.latest = {
+      asOf: saved.asOf,
+      digest: saved.digest,
+      source: null,
+      alerts: [],
+      tripAlerts: new Map(),
+      tripCount: 0,
+      formerTrips: this.reports.all().map(report => report.trip),
+      readings: new WeakMap(),
+    };
   }
 
-  /** Null before the first snapshot. `numbered` is the timetable that the run is from. */
+  /** When the source last spoke of any train. */
+  get asOf(): number | null {
+    return this.latest?.asOf ?? null;
+  }
+
+  /** How many of our trains the last feed named. */
+  get tripCount(): number {
+    return this.latest?.tripCount ?? 0;
+  }
+
+  /** Returns what to save; null if the snapshot is a repeat. Throws, and changes nothing, if it cannot be trusted. */
+  take({ digest, madeAt, trips, alerts }: Snapshot, source: TripIndex, now: number): SavedState | null {
+    const { latest } = this;
+    const isRepeat = digest === latest?.digest;
+    if (isRepeat && source === latest.source) return null;
+    // The same bytes are no fresher for being read again, whatever their clock says.
+    const asOf = Math.min(isRepeat ? latest.asOf : (madeAt ?? now), now);
+    if (latest?.source && asOf < latest.asOf) throw new Error('the feed is older than the one before');
+
+    const placed = placeUpdates(trips, source, asOf).filter(({ trip }) => isCurrent(trip.serviceDate, asOf));
+    const tripAlerts = alertsByTrip(alerts);
+    for (const each of placed) {
+      const { tripId, madeAt: updatedAt } = each.update;
+      this.reports.record(each, tripAlerts.get(tripId) ?? [], Math.min(updatedAt ?? asOf, asOf), now);
+    }
+    this.reports.forgetPastTrips(asOf);
+
+    const reports = this.reports.all();
+    const formerTrips = reports.map(report => report.trip).filter(trip => !source.has(trip));
+    const tripCount = placed.length;
+    this.latest = { asOf, digest, source, alerts, tripAlerts, tripCount, formerTrips, readings: new WeakMap() };
+    return { asOf, digest, reports };
+  }
+
+  /**
+   * Null until the source has answered, unless the run's report was saved before a restart.
+   * `numbered` is the timetable that the run is from.
+   */
   read(run: Run, numbered: () => TripIndex): Reading | null {
     const { latest } = this;
     if (!latest) return null;
@@ -57,19 +111,37 @@ export class LiveState {
     return latest.readings.get(run)!;
   }
 
-  private compose(run: Run, { asOf, source, alerts }: Poll, numbered: () => TripIndex): Reading {
-    const daysAhead = daysBetween(berlinDate(asOf), run.serviceDate);
-    const isCurrent = daysAhead >= -DAYS_BACK && daysAhead <= DAYS_AHEAD;
-    const counterparts = (isCurrent ? counterpartsOf(run, source, numbered()) : []).map(counterpart => ({
-      ...counterpart,
-      report: this.reports.get(counterpart.trip),
-    }));
-    const reportTimes = counterparts.flatMap(({ report }) => report?.asOf ?? []);
+  private compose(run: Run, poll: Poll, numbered: () => TripIndex): Reading | null {
+    const counterparts = isCurrent(run.serviceDate, poll.asOf) ? this.counterpartsOf(run, poll, numbered()) : [];
+    const isReported = counterparts.some(({ report }) => report);
+    if (!isReported && !poll.source) return null;
     return {
-      ...plannedReading(run, asOf),
-      isReported: reportTimes.length > 0,
-      fetchedAt: toIso(reportTimes.length > 0 ? Math.max(...reportTimes) : asOf),
-      stopovers: liveStopovers(run.stopovers, counterparts, alerts),
+      ...plannedReading(run, poll.asOf),
+      isReported,
+      fetchedAt: toIso(isReported ? Math.max(...counterparts.map(reportTime)) : poll.asOf),
+      stopovers: liveStopovers(run.stopovers, counterparts),
+      messages: messagesOf(counterparts),
     };
+  }
+
+  private counterpartsOf(run: Run, poll: Poll, numbered: TripIndex): ReportedCounterpart[] {
+    const current = (poll.source ? counterpartsOf(run, poll.source, numbered) : []).map(counterpart => {
+      const { trip } = counterpart;
+      const report = this.reports.get(trip);
+      const texts = [textsOf(poll.alerts, trip, report)];
+      // A trip's own alerts often leave the feed together with its updates.
+      if (report && !poll.tripAlerts.has(trip.trip.tripId)) texts.push(report.texts);
+      return { ...counterpart, report, texts };
+    });
+    const former = formerCounterpartsOf(run, poll.formerTrips, numbered).map(counterpart => {
+      const report = this.reports.get(counterpart.trip)!;
+      return { ...counterpart, report, texts: [report.texts] };
+    });
+
+    // Of two editions of one trip, the newer word counts.
+    const all: ReportedCounterpart[] = [...current, ...former];
+    const isReplaced = (old: ReportedCounterpart): boolean =>
+      all.some(other => other !== old && overlap(old, other) && reportTime(other) > reportTime(old));
+    return [...current, ...former.filter(each => !isReplaced(each))];
   }
 }

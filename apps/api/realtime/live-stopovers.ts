@@ -1,22 +1,24 @@
 import { distanceMetres } from '@tjt/core/geo/distance';
-import type { Stopover } from '@tjt/core/model/run';
+import type { Message, Stopover } from '@tjt/core/model/run';
 import type { Station } from '@tjt/core/stations/catalog';
 import { isSameStation } from '@tjt/core/stations/same-station';
 import { stopDelay } from '@tjt/core/status/delay';
+import { expectTimes } from '@tjt/core/status/expected-times';
 import { asPlanned, isRunCancelled } from '@tjt/core/status/stopovers';
-import { expectedTimeline } from '@tjt/core/status/timeline';
-import { toIso } from '@tjt/core/time/instant';
-import type { ServiceAlert } from './feed/snapshot.ts';
+import { parseInstant, toIso } from '@tjt/core/time/instant';
 import type { Counterpart } from './join.ts';
-import { remarksOf } from './remarks.ts';
-import type { ExtraStop, TripReport } from './trip-report.ts';
+import type { LastReport } from './last-reports.ts';
+import type { TripTexts } from './service-alerts.ts';
+import { type ExtraStop, isCancelled } from './trip-report.ts';
 
-const MAX_REMARKS_PER_STOP = 5;
+/** Of a stop's remarks, and of a train's messages. */
+const MAX_TEXTS = 5;
 /** An arbitrary stop_id can look like the number of a station anywhere, so an extra stop must lie near the way. */
 const FARTHEST_EXTRA_METRES = 150_000;
 
 export interface ReportedCounterpart extends Counterpart {
-  report: TripReport | undefined;
+  report: LastReport | undefined;
+  texts: TripTexts[];
 }
 
 function isoOf(instant: number | null): string | null {
@@ -24,19 +26,17 @@ function isoOf(instant: number | null): string | null {
 }
 
 /** Fills in what earlier counterparts have left unknown. */
-function overlay(stops: Stopover[], { trip, positions, report }: ReportedCounterpart, alerts: ServiceAlert[]): void {
-  const remarks = remarksOf(
-    alerts,
-    trip,
-    report,
-    positions.find(position => position >= 0)!
-  );
+function overlay(stops: Stopover[], { trip, positions, report, texts }: ReportedCounterpart): void {
+  const first = positions.findIndex(position => position >= 0);
+  const last = positions.findLastIndex(position => position >= 0);
+  stops[first].remarks.push(...texts.flatMap(({ messages }) => messages.map(message => message.header)));
+
   stops.forEach((stop, index) => {
     const position = positions[index];
     if (position < 0) return;
-    const { platform } = trip.trip.stopTimes[position];
+    const { platform } = trip.stopTimes[position];
     if (platform !== null && stop.plannedPlatform === null) stop.plannedPlatform = stop.platform = platform;
-    stop.remarks = [...new Set([...stop.remarks, ...remarks[position]])].slice(0, MAX_REMARKS_PER_STOP);
+    stop.remarks.push(...texts.flatMap(({ remarks }) => remarks[position]));
 
     const live = report?.stopTimes[position];
     if (!live) return;
@@ -52,13 +52,11 @@ function overlay(stops: Stopover[], { trip, positions, report }: ReportedCounter
     }
   });
 
-  if (report?.stopTimes.every(stopTime => stopTime.skipped)) {
+  if (report && isCancelled(report)) {
     // Also the stops on that stretch that the source's timetable lacks.
-    const between = stops.slice(
-      positions.findIndex(at => at >= 0) + 1,
-      positions.findLastIndex(at => at >= 0)
-    );
-    for (const stop of between.filter(each => !each.arr)) stop.arrCancelled = stop.depCancelled = true;
+    for (const stop of stops.slice(first + 1, last).filter(each => !each.arr)) {
+      stop.arrCancelled = stop.depCancelled = true;
+    }
   }
 }
 
@@ -67,9 +65,14 @@ function insertExtra(stops: Stopover[], { station, arr, dep, platform }: ExtraSt
     distanceMetres(stop.lat, stop.lon, station.lat, station.lon) < FARTHEST_EXTRA_METRES;
   if (!stops.some(isNear) || stops.some(stop => isSameStation(stop, station))) return;
 
-  const previous = expectedTimeline(stops).findLast(timed => timed.arr <= arr);
+  const times = expectTimes(
+    stops.map(stop => ({
+      planned: stop.cancelled ? null : parseInstant(stop.plannedArr ?? stop.plannedDep),
+      live: parseInstant(stop.arr ?? stop.dep),
+    }))
+  );
+  const position = times.findLastIndex(expected => expected !== null && expected.time <= arr) + 1;
   const stop = asPlanned({ ...station, seq: 0, plannedArr: null, plannedDep: null, plannedPlatform: platform });
-  const position = previous ? previous.index + 1 : 0;
   stops.splice(position, 0, { ...stop, arr: toIso(arr), dep: toIso(dep) });
 }
 
@@ -90,17 +93,21 @@ function settleEnds(stops: Stopover[]): void {
 }
 
 /** A run's planned stops with all that the source says of its counterparts. */
-export function liveStopovers(
-  planned: Stopover[],
-  counterparts: ReportedCounterpart[],
-  alerts: ServiceAlert[]
-): Stopover[] {
-  const stops = planned.map(stop => ({ ...stop }));
-  for (const counterpart of counterparts) overlay(stops, counterpart, alerts);
+export function liveStopovers(planned: Stopover[], counterparts: ReportedCounterpart[]): Stopover[] {
+  const stops = planned.map(stop => ({ ...stop, remarks: [...stop.remarks] }));
+  for (const counterpart of counterparts) overlay(stops, counterpart);
   for (const stop of stops) {
+    stop.remarks = [...new Set(stop.remarks)].slice(0, MAX_TEXTS);
     stop.cancelled = (stop.arrCancelled || !stop.plannedArr) && (stop.depCancelled || !stop.plannedDep);
   }
   for (const extra of counterparts.flatMap(({ report }) => report?.extras ?? [])) insertExtra(stops, extra);
   settleEnds(stops);
   return stops.map((stop, seq) => ({ ...stop, seq, delayMin: stopDelay(stop) }));
+}
+
+/** What the source says of the whole train, each header once. */
+export function messagesOf(counterparts: ReportedCounterpart[]): Message[] {
+  const messages = counterparts.flatMap(({ texts }) => texts.flatMap(each => each.messages));
+  const byHeader = Map.groupBy(messages, message => message.header);
+  return [...byHeader.values()].map(([first]) => first).slice(0, MAX_TEXTS);
 }

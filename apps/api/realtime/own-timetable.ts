@@ -1,22 +1,25 @@
 import type { Clock } from '@tjt/core/time/clock';
 import { HOUR } from '@tjt/core/time/instant';
 import { sourceLabel } from '../input/download.ts';
+import type { Validators } from '../input/fetch-bytes.ts';
 import { InputError } from '../input/input-error.ts';
 import { formatCount, type Log } from '../input/progress.ts';
 import { type FeedAddress, headersFor } from './feed/address.ts';
-import { runJob } from './run-job.ts';
+import { askedPauseMs, runJob } from './run-job.ts';
 import { indexTrips, type TripIndex } from './trip-index.ts';
 
 const RENEWAL = 6 * HOUR;
 /** When the feed stops fitting, its timetable is read again after this many polls, and no more often. */
-const DOUBTS_BEFORE_RENEWAL = 5;
+const MISMATCHES_BEFORE_RENEWAL = 5;
 
 /** The timetable that a live source brings along. Its ids change with each edition. */
 export interface OwnTimetable {
   /** Reads it again when that is due. If this fails, the earlier edition stays; without one, it rejects. */
   current(): Promise<TripIndex>;
-  /** Notes that a feed did not fit it. */
-  doubt(): void;
+  /** Notes that a feed named none of its trips. */
+  noteMismatch(): void;
+  /** Why the last renewal failed. */
+  readonly fault: string | null;
 }
 
 export function ownTimetable(
@@ -26,31 +29,44 @@ export function ownTimetable(
   log: Log,
   stopped: AbortSignal
 ): OwnTimetable {
-  let edition: TripIndex | null = null;
-  let readAt = -Infinity;
-  let doubts = 0;
+  let edition: { index: TripIndex; validators?: Validators } | null = null;
+  let fault: string | null = null;
+  let dueAt = -Infinity;
+  let pausedUntil = -Infinity;
+  let mismatches = 0;
 
-  async function read(): Promise<TripIndex> {
-    const index = indexTrips(await runJob({ kind: 'timetable', source, headers: headersFor(source, feed) }, stopped));
+  async function renew(): Promise<void> {
+    const headers = headersFor(source, feed);
+    const answer = await runJob({ kind: 'timetable', source, headers, validators: edition?.validators }, stopped);
+    if (!answer) return;
+    const index = indexTrips(answer.content);
     const { size } = index.wanted.trips;
     if (size === 0) throw new InputError(sourceLabel(source), 'it has no long-distance train');
-    if (size !== edition?.wanted.trips.size) log(`The live source's timetable has ${formatCount(size)} trips.`);
-    return index;
+    if (size !== edition?.index.wanted.trips.size) log(`The live source's timetable has ${formatCount(size)} trips.`);
+    edition = { index, validators: answer.validators };
   }
 
   return {
     async current() {
-      if (edition && clock() - readAt < RENEWAL && doubts < DOUBTS_BEFORE_RENEWAL) return edition;
-      readAt = clock();
-      doubts = 0;
+      const isDue = clock() >= dueAt || mismatches >= MISMATCHES_BEFORE_RENEWAL;
+      if (edition && (!isDue || clock() < pausedUntil)) return edition.index;
+      mismatches = 0;
       try {
-        edition = await read();
+        await renew();
+        fault = null;
+        dueAt = clock() + RENEWAL;
       } catch (error) {
         if (!edition || stopped.aborted) throw error;
-        log(`Keeping the live source's earlier timetable. ${(error as Error).message}`);
+        fault = (error as Error).message;
+        log(`Keeping the live source's earlier timetable. ${fault}`);
+        pausedUntil = clock() + askedPauseMs(error);
+        dueAt = clock() + HOUR;
       }
-      return edition;
+      return edition!.index;
     },
-    doubt: () => void doubts++,
+    noteMismatch: () => void mismatches++,
+    get fault() {
+      return fault;
+    },
   };
 }

@@ -7,6 +7,7 @@ import { toIso } from '@tjt/core/time/instant';
 import { runImport, runTjt, scratchDir, type ServerOptions, startServer } from '../testing/cli.ts';
 import { type Files, serveOnLoopback, table, writeFolder, writeScratchFile, zipOf } from '../testing/feeds.ts';
 import { liveFeed, serveLiveFeed, tripUpdate } from '../testing/live-feed.ts';
+import { STATE_FILE } from './state-file.ts';
 import { at, DATE, PLATFORM_FEED } from './testing/live-bed.ts';
 
 const late = (delayMin: number, madeAt = '10:05', tripId = 't') =>
@@ -21,8 +22,8 @@ function withTripId(tripId: string): Files {
 }
 
 async function serve(t: TestContext, options: ServerOptions) {
-  const dataDir = scratchDir();
-  await runImport('timetable', [writeFolder(PLATFORM_FEED)], dataDir);
+  const dataDir = options.dataDir ?? scratchDir();
+  if (!options.dataDir) await runImport('timetable', [writeFolder(PLATFORM_FEED)], dataDir);
   const server = await startServer({ dataDir, now: toIso(at('10:10')), ...options });
   t.after(server.stop);
   const get = (address: string) => fetch(server.url + address);
@@ -57,6 +58,23 @@ test('a failed, empty, damaged or older poll keeps the last reading with its age
     credit: 'Test Live, CC0',
   });
   assert.equal(await server.stop(), 0);
+});
+
+test('after a restart with the source down, a known train keeps its reading; a damaged file is dropped', async t => {
+  const source = await serveLiveFeed(t, late(12));
+  const first = await serve(t, { args: source.args });
+  await source.publish(500);
+  await first.stop();
+
+  const again = { args: source.args, dataDir: first.dataDir };
+  const second = await serve(t, again);
+  assert.deepEqual(await second.delayAndAge(), [12, at('10:05')]);
+  await second.stop();
+
+  truncateSync(path.join(first.dataDir, STATE_FILE), 100);
+  const third = await serve(t, again);
+  assert.match(third.output(), /Dropping the saved live data.*live-reports/);
+  assert.equal((await third.get(`/v1/runs/${third.id}/live`)).status, 503);
 });
 
 test('a source that has never answered leaves look-up and shape working, and gives no reading', async t => {

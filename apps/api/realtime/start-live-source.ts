@@ -15,7 +15,7 @@ export interface LiveOptions {
 /** Undefined if the operator has named no source. */
 export function startLiveSource(
   { realtime, realtimeTimetable, realtimeInterval, realtimeCredit }: LiveOptions,
-  server: Pick<PollOptions, 'timetable' | 'clock' | 'log'>
+  server: Pick<PollOptions, 'timetable' | 'dataDir' | 'clock' | 'log'>
 ): PolledSource | undefined {
   if (realtimeTimetable !== undefined) {
     if (!realtime) throw new InputError('--realtime-timetable', 'it needs a feed; name that with --realtime');

@@ -17,6 +17,7 @@ export interface DatedStopTime {
   station: Station;
   arr: number;
   dep: number;
+  platform: string | null;
 }
 
 /** A train's planned way on one day. */
@@ -24,8 +25,13 @@ export interface Schedule extends TrainIdentity {
   stopTimes: DatedStopTime[];
 }
 
-export interface DatedTrip extends Schedule {
+export interface TripSchedule extends Schedule {
+  /** Names the trip by its content, so that what is known of it outlives a change of ids. */
+  key: string;
   serviceDate: string;
+}
+
+export interface DatedTrip extends TripSchedule {
   trip: FeedTrip;
   feed: NamedFeed;
 }
@@ -35,7 +41,8 @@ export interface TripIndex {
   wanted: WantedIds;
   /** The trips of that service date with that trip_id. Each feed may have one. */
   named(tripId: string, serviceDate: string): DatedTrip[];
-  /** The trips that share a call with the schedule. */
+  has(trip: TripSchedule): boolean;
+  /** The trips that share a station and a planned minute with the schedule. */
   meeting(schedule: Schedule): DatedTrip[];
 }
 
@@ -46,11 +53,6 @@ export function isSameStopTime(a: DatedStopTime, b: DatedStopTime): boolean {
   return isSameTime && isSameStation(a.station, b.station);
 }
 
-/** Names a trip by its content, so that what is known of it outlives a change of ids. */
-export function tripKey({ types, number, serviceDate, trip }: DatedTrip): string {
-  return `${types} ${number} ${serviceDate} ${fingerprintOf(trip.stopTimes)}`;
-}
-
 /** The service dates of all trips that may be under way between two instants. */
 export function serviceDatesAround(from: number, until: number): string[] {
   const dates = [berlinDate(from - LONGEST_RUN_DAYS * DAY)];
@@ -59,27 +61,34 @@ export function serviceDatesAround(from: number, until: number): string[] {
 }
 
 function dated(trip: FeedTrip, feed: NamedFeed, serviceDate: string): DatedTrip {
+  const { types, number } = trip;
   const start = serviceDayStart(serviceDate);
-  const stopTimes = trip.stopTimes.map(({ station, arr, dep }) => ({
+  const stopTimes = trip.stopTimes.map(({ station, arr, dep, platform }) => ({
     station,
     arr: start + arr * SECOND,
     dep: start + dep * SECOND,
+    platform,
   }));
-  return { types: trip.types, number: trip.number, stopTimes, serviceDate, trip, feed };
+  const key = `${types} ${number} ${serviceDate} ${fingerprintOf(trip.stopTimes)}`;
+  return { key, types, number, stopTimes, serviceDate, trip, feed };
 }
 
-type StopTimesByMinute = Map<number, { stopTime: DatedStopTime; trip: DatedTrip }[]>;
+/** The trips of one service date. */
+interface ServiceDay {
+  keys: Set<string>;
+  byMinute: Map<number, { stopTime: DatedStopTime; trip: DatedTrip }[]>;
+}
 
 function minutesOf({ arr, dep }: DatedStopTime): number[] {
   return arr === dep ? [minuteOf(arr)] : [minuteOf(arr), minuteOf(dep)];
 }
 
-function stopTimesByMinute(feeds: NamedFeed[], serviceDate: string): StopTimesByMinute {
+function serviceDay(feeds: NamedFeed[], serviceDate: string): ServiceDay {
   const day = dayNumber(serviceDate);
   const trips = feeds.flatMap(feed =>
     feed.trips.filter(trip => runsOnDay(trip.calendar, day)).map(trip => dated(trip, feed, serviceDate))
   );
-  const byMinute: StopTimesByMinute = new Map();
+  const byMinute: ServiceDay['byMinute'] = new Map();
   for (const trip of trips) {
     for (const stopTime of trip.stopTimes) {
       for (const minute of minutesOf(stopTime)) {
@@ -88,15 +97,15 @@ function stopTimesByMinute(feeds: NamedFeed[], serviceDate: string): StopTimesBy
       }
     }
   }
-  return byMinute;
+  return { keys: new Set(trips.map(trip => trip.key)), byMinute };
 }
 
 export function indexTrips(feeds: NamedFeed[]): TripIndex {
   const trips = feeds.flatMap(feed => feed.trips.map(trip => ({ trip, feed })));
   const byId = Map.groupBy(trips, ({ trip }) => trip.tripId);
-  const days = new LRUCache<string, StopTimesByMinute>({
+  const days = new LRUCache<string, ServiceDay>({
     max: CACHED_DAYS,
-    memoMethod: date => stopTimesByMinute(feeds, date),
+    memoMethod: date => serviceDay(feeds, date),
   });
 
   return {
@@ -110,10 +119,11 @@ export function indexTrips(feeds: NamedFeed[]): TripIndex {
       (byId.get(tripId) ?? [])
         .filter(({ trip }) => runsOnDay(trip.calendar, dayNumber(serviceDate)))
         .map(({ trip, feed }) => dated(trip, feed, serviceDate)),
+    has: ({ key, serviceDate }) => days.memo(serviceDate).keys.has(key),
     meeting({ stopTimes }) {
       const met = new Set<DatedTrip>();
       for (const date of serviceDatesAround(stopTimes[0].dep, stopTimes[stopTimes.length - 1].arr)) {
-        const byMinute = days.memo(date);
+        const { byMinute } = days.memo(date);
         for (const stopTime of stopTimes) {
           for (const other of minutesOf(stopTime).flatMap(minute => byMinute.get(minute) ?? [])) {
             if (isSameStopTime(stopTime, other.stopTime)) met.add(other.trip);

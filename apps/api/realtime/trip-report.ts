@@ -1,4 +1,5 @@
 import type { Station } from '@tjt/core/stations/catalog';
+import { expectTimes, type TimedEvent } from '@tjt/core/status/expected-times';
 import { DAY, MINUTE } from '@tjt/core/time/instant';
 import type { EventUpdate, StopUpdate } from './feed/snapshot.ts';
 import type { PlacedTrip, PlacedUpdate } from './place-updates.ts';
@@ -26,7 +27,7 @@ export interface ExtraStop {
 
 /** What the source says of one trip on one day. */
 export interface TripReport {
-  /** One for each of the trip's calls. */
+  /** One for each of the trip's stop times. */
   stopTimes: LiveStopTime[];
   extras: ExtraStop[];
 }
@@ -35,79 +36,71 @@ function believable(delay: number | null): number | null {
   return delay !== null && delay >= EARLIEST && delay <= LATEST ? delay : null;
 }
 
-function statedDelay({ time, delay }: EventUpdate, planned: number): number | null {
-  return believable(time === null ? delay : time - planned);
+function eventOf(planned: number, update: EventUpdate | undefined): TimedEvent {
+  const delay = update ? believable(update.time === null ? update.delay : update.time - planned) : null;
+  return { planned, live: delay === null ? null : planned + delay };
 }
 
-function movedTo(
-  { assignedStopId, stopId }: StopUpdate,
-  { trip, feed }: DatedTrip,
-  index: number
-): LiveStopTime['moved'] {
+function movedTo(update: StopUpdate, { trip, feed }: DatedTrip, index: number): LiveStopTime['moved'] {
+  const { assignedStopId, stopId } = update;
   const platformOf = (id: string): string | null => feed.stops.get(id)?.platform ?? null;
   // Some feeds just name the new platform as the stop. Naming the station as a whole moves nothing.
   const target = assignedStopId ?? (stopId !== null && platformOf(stopId) !== null ? stopId : null);
-  return target === null || target === trip.stopTimes[index].stopId
-    ? null
-    : { stopId: target, platform: platformOf(target) };
+  if (target === null || target === trip.stopTimes[index].stopId) return null;
+  return { stopId: target, platform: platformOf(target) };
 }
 
-/** A delay that was only carried forward gives way to a time that the source states further on. */
-function capCarriedTimes(stopTimes: LiveStopTime[], stated: Set<string>): void {
-  let nextStated = Infinity;
-  for (const [index, stopTime] of [...stopTimes.entries()].reverse()) {
-    for (const side of ['dep', 'arr'] as const) {
-      const time = stopTime[side];
-      if (time === null) continue;
-      if (stated.has(`${side}${index}`)) nextStated = time;
-      else stopTime[side] = Math.min(time, nextStated);
-    }
-  }
+/** Consecutive stops over which a delay carries forward. NO_DATA ends a stretch, and so does a delay between stops. */
+interface Stretch {
+  /** The delay with which the train enters it. */
+  delay: number | null;
+  stops: { live: LiveStopTime; arrival: TimedEvent; departure: TimedEvent }[];
+}
+
+function fillInTimes({ delay, stops }: Stretch): void {
+  // The delay has no time of its own, so it goes in as an event long before the others.
+  const entry = { planned: 0, live: delay };
+  const [, ...times] = expectTimes([entry, ...stops.flatMap(stop => [stop.arrival, stop.departure])]).map(expected =>
+    expected && expected.basis !== 'planned' ? expected.time : null
+  );
+  stops.forEach(({ live }, index) => {
+    live.arr = times[2 * index];
+    live.dep = times[2 * index + 1];
+  });
 }
 
 function liveStopTimes({ trip, update, stops }: PlacedTrip): LiveStopTime[] {
   const byIndex = Map.groupBy(stops, placed => placed.index);
-  const updateOf = (kind: PlacedUpdate['kind'], index: number): StopUpdate | undefined =>
-    byIndex.get(index)?.find(placed => placed.kind === kind)?.update;
-  const firstNamed = stops.find(placed => placed.kind === 'call')?.index ?? Infinity;
-  const stated = new Set<string>();
-  let carried = believable(update.delay);
+  const updatesAt = (kind: PlacedUpdate['kind'], index: number): StopUpdate[] =>
+    (byIndex.get(index) ?? []).filter(placed => placed.kind === kind).map(placed => placed.update);
+  const listsAllStops = update.status === 'replaced' && stops.length > 0;
+  const stretches: Stretch[] = [{ delay: believable(update.delay), stops: [] }];
 
-  function expected(side: 'arr' | 'dep', index: number, event: EventUpdate | undefined): number | null {
-    const planned = trip.stopTimes[index][side];
-    const delay = event ? statedDelay(event, planned) : null;
-    // A train that is early waits for its time at the next stop, so only lateness carries forward.
-    if (delay === null) return carried === null ? null : planned + Math.max(0, carried);
-    stated.add(`${side}${index}`);
-    carried = delay;
-    return planned + delay;
-  }
-
-  function passPointsAfter(index: number): void {
-    for (const { kind, update: point } of byIndex.get(index) ?? []) {
-      if (kind !== 'passing' || point.status === 'skipped') continue;
-      carried =
-        point.status === 'noData' ? null : (believable(point.departure.delay ?? point.arrival.delay) ?? carried);
+  const stopTimes = trip.stopTimes.map((planned, index): LiveStopTime => {
+    for (const { status, arrival, departure } of updatesAt('passing', index - 1)) {
+      const delay = status === 'served' ? believable(departure.delay ?? arrival.delay) : null;
+      if (delay !== null || status === 'noData') stretches.push({ delay, stops: [] });
     }
-  }
 
-  const stopTimes = trip.stopTimes.map((_, index): LiveStopTime => {
-    passPointsAfter(index - 1);
-    const stop = updateOf('call', index);
-    const isLeftOut = update.status === 'replaced' && !stop && index > firstNamed;
-    if (update.status === 'cancelled' || stop?.status === 'skipped' || isLeftOut) {
+    // Some feeds change a platform by listing the stop twice: skipped at the old platform, served at the new one.
+    const listed = updatesAt('planned', index);
+    const served = listed.filter(stop => stop.status !== 'skipped');
+    if (update.status === 'cancelled' || (served.length === 0 && (listed.length > 0 || listsAllStops))) {
       return { arr: null, dep: null, skipped: true, moved: null };
     }
-    const moved = stop ? movedTo(stop, trip, index) : null;
-    if (stop?.status === 'noData') {
-      carried = null;
-      return { arr: null, dep: null, skipped: false, moved };
+
+    const live = { arr: null, dep: null, skipped: false, moved: served[0] ? movedTo(served[0], trip, index) : null };
+    const timed = served.filter(stop => stop.status !== 'noData');
+    if (served.length > 0 && timed.length === 0) {
+      stretches.push({ delay: null, stops: [] });
+    } else {
+      const arrival = eventOf(planned.arr, timed.at(0)?.arrival);
+      const departure = eventOf(planned.dep, timed.at(-1)?.departure);
+      stretches.at(-1)!.stops.push({ live, arrival, departure });
     }
-    const arr = expected('arr', index, stop?.arrival);
-    const dep = expected('dep', index, (updateOf('secondHalf', index) ?? stop)?.departure);
-    return { arr, dep, skipped: false, moved };
+    return live;
   });
-  capCarriedTimes(stopTimes, stated);
+  stretches.forEach(fillInTimes);
   return stopTimes;
 }
 
@@ -127,4 +120,8 @@ function extraStops({ trip: { stopTimes, feed }, update, stops }: PlacedTrip): E
 /** Reads a trip update by the rules of the GTFS-Realtime reference. */
 export function reportOf(placed: PlacedTrip): TripReport {
   return { stopTimes: liveStopTimes(placed), extras: extraStops(placed) };
+}
+
+export function isCancelled({ stopTimes }: TripReport): boolean {
+  return stopTimes.every(stopTime => stopTime.skipped);
 }

@@ -28,6 +28,8 @@ export interface TripChange {
   date?: string;
   status?: 'CANCELED' | 'DELETED' | 'REPLACEMENT' | 'ADDED' | 'DUPLICATED';
   delayMin?: number;
+  /** The update's own timestamp. */
+  madeAt?: Instant;
 }
 
 function event(time: Instant | undefined, delayMin: number | undefined) {
@@ -36,10 +38,12 @@ function event(time: Instant | undefined, delayMin: number | undefined) {
 }
 
 /** Such as `tripUpdate('t', [{ sequence: 2, delayMin: 12 }], { date: '2030-03-14' })`. */
-export function tripUpdate(tripId: string, stops: StopChange[], { date, status, delayMin }: TripChange = {}): Entity {
+export function tripUpdate(tripId: string, stops: StopChange[], trip: TripChange = {}): Entity {
+  const { date, status, delayMin, madeAt } = trip;
   return {
     tripUpdate: {
       trip: { tripId, startDate: date?.replaceAll('-', ''), scheduleRelationship: status },
+      timestamp: madeAt && posix(madeAt),
       delay: delayMin && delayMin * 60,
       stopTimeUpdate: stops.map(stop => ({
         stopSequence: stop.sequence,
@@ -53,12 +57,19 @@ export function tripUpdate(tripId: string, stops: StopChange[], { date, status, 
   };
 }
 
-export function alert(text: string, about: Gtfs.IEntitySelector, period?: [from: Instant, until: Instant]): Entity {
+/** The text is a header, or a header and a description. */
+export function alert(
+  text: string | [string, string],
+  about: Gtfs.IEntitySelector,
+  period?: [from: Instant, until: Instant]
+): Entity {
+  const [headerText, descriptionText] = [text].flat().map(each => ({ translation: [{ text: each }] }));
   return {
     alert: {
       informedEntity: [about],
       activePeriod: period && [{ start: posix(period[0]), end: posix(period[1]) }],
-      headerText: { translation: [{ text }] },
+      headerText,
+      descriptionText,
     },
   };
 }

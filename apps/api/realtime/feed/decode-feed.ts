@@ -31,8 +31,9 @@ function keep(entity: Gtfs.FeedEntity, wanted: WantedIds, { trips, alerts, credi
 
   const alert = entity.alert && toServiceAlert(entity.alert, wanted);
   if (!alert) return tripItems;
-  if (CREDIT_LINE.test(alert.text)) {
-    if (credits.length < MAX_CREDITS && !credits.includes(alert.text)) credits.push(alert.text);
+  const { header } = alert.message;
+  if (CREDIT_LINE.test(header)) {
+    if (credits.length < MAX_CREDITS && !credits.includes(header)) credits.push(header);
     return tripItems;
   }
   alerts.push(alert);

@@ -7,18 +7,21 @@ import type { ServiceAlert, AlertScope, EventUpdate, StopUpdate, TripUpdate, Wan
 const TripRelationship = bindings.transit_realtime.TripDescriptor.ScheduleRelationship;
 const StopRelationship = bindings.transit_realtime.TripUpdate.StopTimeUpdate.ScheduleRelationship;
 
-/** The other kinds (added, duplicated, unscheduled) are trips that no timetable has, whatever id they carry. */
+/**
+ * Added, duplicated and unscheduled trips are in no timetable, whatever id they carry. A deleted trip is one that the
+ * reference says must not be shown as cancelled, mostly because another trip stands for it.
+ */
 const TRIP_STATUSES: Record<number, TripUpdate['status']> = {
   [TripRelationship.SCHEDULED]: 'running',
   [TripRelationship.CANCELED]: 'cancelled',
-  [TripRelationship.DELETED]: 'cancelled',
   [TripRelationship.REPLACEMENT]: 'replaced',
 };
 const STOP_STATUSES: Record<number, StopUpdate['status']> = {
   [StopRelationship.SKIPPED]: 'skipped',
   [StopRelationship.NO_DATA]: 'noData',
 };
-const MAX_REMARK_LENGTH = 500;
+const MAX_HEADER_LENGTH = 500;
+const MAX_TEXT_LENGTH = 2000;
 
 /** An absent field reads as its default, so a delay of 0 and no delay differ only in this. */
 function given<Message extends object, Key extends keyof Message>(
@@ -64,7 +67,8 @@ export function toTripUpdate(update: Gtfs.ITripUpdate, wanted: WantedIds): TripU
   if (!tripId || !status || !wanted.trips.has(tripId)) return null;
   const stops = (update.stopTimeUpdate ?? []).map(toStopUpdate);
   if (stops.length > FEED_LIMITS.stopsPerTrip) return null;
-  return { tripId, serviceDate: serviceDateOf(update.trip), status, delay: delayOf(update), stops };
+  const madeAt = instantOf(update.timestamp);
+  return { tripId, serviceDate: serviceDateOf(update.trip), status, madeAt, delay: delayOf(update), stops };
 }
 
 function toScope(selector: Gtfs.IEntitySelector, wanted: WantedIds): AlertScope | [] {
@@ -87,13 +91,19 @@ function textOf(translated: Gtfs.ITranslatedString | null | undefined): string {
   return (chosen ?? texts.at(0))?.text.replace(/\s+/g, ' ').trim() ?? '';
 }
 
+function shortened(text: string, length: number): string {
+  return text.length > length ? `${text.slice(0, length - 1).toWellFormed()}…` : text;
+}
+
 /** Null unless it has a text and concerns our trains. */
 export function toServiceAlert(alert: Gtfs.IAlert, wanted: WantedIds): ServiceAlert | null {
   const scopes = (alert.informedEntity ?? []).flatMap(selector => toScope(selector, wanted));
-  const text = scopes.length > 0 && (textOf(alert.headerText) || textOf(alert.descriptionText));
-  if (!text || (alert.activePeriod?.length ?? 0) > FEED_LIMITS.periodsPerAlert) return null;
+  if (scopes.length === 0 || (alert.activePeriod?.length ?? 0) > FEED_LIMITS.periodsPerAlert) return null;
+  const description = textOf(alert.descriptionText);
+  const header = shortened(textOf(alert.headerText) || description, MAX_HEADER_LENGTH);
+  if (!header) return null;
   return {
-    text: text.length > MAX_REMARK_LENGTH ? `${text.slice(0, MAX_REMARK_LENGTH - 1).toWellFormed()}…` : text,
+    message: { header, text: description && description !== header ? shortened(description, MAX_TEXT_LENGTH) : null },
     scopes,
     periods: (alert.activePeriod ?? []).map(({ start, end }) => ({
       start: instantOf(start) ?? -Infinity,

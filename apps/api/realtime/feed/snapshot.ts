@@ -1,6 +1,8 @@
 // What one poll of a GTFS-Realtime feed says of our trains, still in the feed's own ids.
 // Times and delays are in milliseconds, and null is "not given".
 
+import type { Message } from '@tjt/core/model/run';
+
 export interface EventUpdate {
   time: number | null;
   delay: number | null;
@@ -20,6 +22,8 @@ export interface TripUpdate {
   serviceDate: string | null;
   /** A replaced trip lists all the stops that it now has. */
   status: 'running' | 'cancelled' | 'replaced';
+  /** When the train's progress was last measured. */
+  madeAt: number | null;
   delay: number | null;
   stops: StopUpdate[];
 }
@@ -33,7 +37,7 @@ export interface AlertScope {
 }
 
 export interface ServiceAlert {
-  text: string;
+  message: Message;
   scopes: AlertScope[];
   /** Empty means always. */
   periods: { start: number; end: number }[];

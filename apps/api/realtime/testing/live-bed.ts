@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { type Reading, readingSchema, type Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
 import { berlinInstant, berlinTime } from '@tjt/core/time/berlin';
@@ -7,7 +8,8 @@ import { readFeeds } from '../../timetable/gtfs/read-feed.ts';
 import { importTimetable } from '../../timetable/import-timetable.ts';
 import { openTimetable } from '../../timetable/open-timetable.ts';
 import { decodeFeed } from '../feed/decode-feed.ts';
-import { LiveState } from '../live-state.ts';
+import { LiveState, type SavedState } from '../live-state.ts';
+import { loadState, saveState } from '../state-file.ts';
 import { indexTrips } from '../trip-index.ts';
 
 export const DATE = '2030-03-14';
@@ -38,27 +40,42 @@ export const PLATFORM_FEED: Files = {
   ),
 };
 
+const folderOf = (feed: Files | string) => (typeof feed === 'string' ? feed : writeFolder(feed));
+
 /** The live data's path from bytes to readings, without threads or a server. */
 export async function liveBed(imports: (Files | string)[] = [PLATFORM_FEED], own?: Files | string) {
-  const folderOf = (feed: Files | string) => (typeof feed === 'string' ? feed : writeFolder(feed));
   const dataDir = scratchDir();
-  await importTimetable(imports.map(folderOf), dataDir, () => {});
-  const timetable = openTimetable(dataDir)!;
-  const numbered = indexTrips(timetable.feeds());
-  const source = own ? indexTrips(await readFeeds(folderOf(own), () => {}, { keepUnnumbered: true })) : numbered;
-  const state = new LiveState();
-  const readRun = (run: Run) => readingSchema.parse(state.read(run, () => numbered));
+  let state = new LiveState();
+  let saved: SavedState | null = null;
 
-  return {
-    timetable,
-    numbered,
-    source,
-    readRun,
-    take: async (feed: Uint8Array, now = at('23:59')) =>
-      state.take(await decodeFeed([feed], source.wanted), source, now),
-    read: (train = ICE_71, date = DATE) =>
-      readRun(timetable.runsOn(train, date).find(run => run.serviceDate === date)!),
+  async function timetables(feeds: (Files | string)[], ownFeed?: Files | string) {
+    const folder = scratchDir();
+    await importTimetable(feeds.map(folderOf), folder, () => {});
+    const timetable = openTimetable(folder)!;
+    const numbered = indexTrips(timetable.feeds());
+    if (!ownFeed) return { timetable, numbered, source: numbered };
+    const source = indexTrips(await readFeeds(folderOf(ownFeed), () => {}, { keepUnnumbered: true }));
+    return { timetable, numbered, source };
+  }
+
+  const bed = {
+    ...(await timetables(imports, own)),
+    async swap(feeds: Files[], ownFeed?: Files) {
+      Object.assign(bed, await timetables(feeds, ownFeed));
+    },
+    async take(feed: Uint8Array, now = at('23:59')) {
+      saved = state.take(await decodeFeed([feed], bed.source.wanted), bed.source, now) ?? saved;
+    },
+    async restart(now: number) {
+      await saveState(dataDir, saved!);
+      state = new LiveState(loadState(dataDir, assert.fail), now);
+    },
+    run: (train = ICE_71, date = DATE): Run => bed.timetable.runsOn(train, date).find(run => run.serviceDate === date)!,
+    tryToRead: (run: Run): Reading | null => state.read(run, () => bed.numbered),
+    readRun: (run: Run): Reading => readingSchema.parse(bed.tryToRead(run)),
+    read: (train = ICE_71, date = DATE): Reading => bed.readRun(bed.run(train, date)),
   };
+  return bed;
 }
 
 /** "10:43/10:46" for each stop: "?" is unknown, "x" cancelled, and nothing is where nothing was planned. */
