@@ -1,6 +1,6 @@
 import type { Clock } from '@tjt/core/time/clock';
 import { HOUR } from '@tjt/core/time/instant';
-import { sourceLabel } from '../input/download.ts';
+import { sourceLabel } from '../input/address.ts';
 import type { Validators } from '../input/fetch-bytes.ts';
 import { InputError } from '../input/input-error.ts';
 import { formatCount, type Log } from '../input/progress.ts';

@@ -129,7 +129,11 @@ test('a mistyped header or address is refused without being quoted', async t => 
   const { url } = await serveLiveFeed(t, 404);
   const start = (source: string, header: string) =>
     runTjt(['serve', '--data', scratchDir(), '--port', '0', '--realtime', source], { TJT_REALTIME_HEADER: header });
-  for (const { code, output } of await Promise.all([start(url, 'secret'), start('https://[?key=secret', '')])) {
+  for (const { code, output } of await Promise.all([
+    start(url, 'secret'),
+    start('https://[?key=secret', ''),
+    start('host/live.pb?key=secret', ''),
+  ])) {
     assert.equal(code, 1);
     assert.match(output, /^error: (TJT_REALTIME_HEADER|--realtime): /);
     assert.doesNotMatch(output, /secret/);

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { MINUTE } from '@tjt/core/time/instant';
-import { sourceLabel } from '../input/download.ts';
+import { sourceLabel } from '../input/address.ts';
 import type { Validators } from '../input/fetch-bytes.ts';
 import { asInputError, InputError } from '../input/input-error.ts';
 import { SOURCE_WORKER } from '../installation.ts';

@@ -1,6 +1,7 @@
 import { SECOND } from '@tjt/core/time/instant';
+import { checkSource } from '../input/address.ts';
 import { InputError } from '../input/input-error.ts';
-import { checkSource, feedAddress, HEADER_VARIABLE } from './feed/address.ts';
+import { feedAddress, HEADER_VARIABLE } from './feed/address.ts';
 import { type PolledSource, type PollOptions, pollSource } from './polled-source.ts';
 
 /** The `--realtime` options of `tjt serve`. */

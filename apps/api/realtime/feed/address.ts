@@ -1,6 +1,6 @@
 import { validateHeaderName, validateHeaderValue } from 'node:http';
 import { unescape } from 'node:querystring';
-import { sourceLabel } from '../../input/download.ts';
+import { checkSource, sourceLabel } from '../../input/address.ts';
 import { isUrl } from '../../input/fetch-bytes.ts';
 import { InputError } from '../../input/input-error.ts';
 
@@ -25,13 +25,6 @@ function parseHeader(line: string): Record<string, string> {
     throw new InputError(HEADER_VARIABLE, 'give one header, written as "Name: value"');
   }
   return { [name.toLowerCase()]: value };
-}
-
-/** Refuses a mistyped address without quoting it, since it may hold a key. */
-export function checkSource(option: string, source: string): void {
-  if (source.includes('://') && !(isUrl(source) && URL.canParse(source))) {
-    throw new InputError(option, 'this is not a valid http or https address');
-  }
 }
 
 /** The feed's keys, if that other source lies on the feed's origin. */

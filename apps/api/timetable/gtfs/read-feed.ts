@@ -1,4 +1,4 @@
-import { sourceLabel } from '../../input/download.ts';
+import { sourceLabel } from '../../input/address.ts';
 import type { InputFile } from '../../input/input-file.ts';
 import { withInputFiles } from '../../input/input-files.ts';
 import { INPUT_LIMITS } from '../../input/limits.ts';
