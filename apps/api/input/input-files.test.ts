@@ -51,7 +51,7 @@ test('a download that is refused, endless or silent fails without showing its ke
     if (request.url?.startsWith('/gone')) response.writeHead(404).end();
     else response.write('x'.repeat(2000));
   });
-  await assert.rejects(contents(`${url}/gone?key=secret`), { message: `${url}/gone: the server answered 404` });
+  await assert.rejects(contents(`${url}/gone?key=secret`), { message: `${url}/…: the server answered 404` });
   await assert.rejects(contents(`${url}/a`, { downloadBytes: 1000 }), /larger than 1 kB/);
   await assert.rejects(contents(`${url}/a`, { silenceMs: 100 }), /sent nothing for 0.1 s/);
 });
