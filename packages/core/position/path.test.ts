@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lengthMetres } from '../geo/distance.ts';
+import { type LatLon, lengthMetres } from '../geo/distance.ts';
 import { placeInGermany } from '../testing/places.ts';
-import { headingAt, measurePath, nearestOnPath, pointAt, slicePath } from './path.ts';
+import { headingAt, measurePath, nearestOnPath, nearestOnStep, pointAt, slicePath } from './path.ts';
 
 const corner = measurePath([
   [50, 8],
@@ -58,6 +58,19 @@ test('every point along any path lies on it', async () => {
     fc.property(line, fc.nat(1000), (points, permille) => {
       const path = measurePath(points);
       assert.ok(nearestOnPath(path, pointAt(path, (path.length * permille) / 1000)).offset < 0.01);
+    }),
+    { seed: 1 }
+  );
+});
+
+test('skipping steps does not miss the nearest place', () => {
+  const offset = fc.integer({ min: -200, max: 200 }).map(thousandths => thousandths / 1000);
+  const place = fc.tuple(offset, offset).map(([north, east]): LatLon => [50 + north, 8 + east]);
+  fc.assert(
+    fc.property(fc.array(place, { minLength: 2, maxLength: 60, size: 'max' }), place, (points, target) => {
+      const path = measurePath(points);
+      const least = Math.min(...points.slice(1).map((_, step) => nearestOnStep(path, step, target).offset));
+      assert.ok(Math.abs(nearestOnPath(path, target).offset - least) < 1);
     }),
     { seed: 1 }
   );

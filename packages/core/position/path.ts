@@ -1,44 +1,44 @@
-import { distanceMetres, RADIANS_PER_DEGREE, type LatLon } from '../geo/distance.ts';
+import { RADIANS_PER_DEGREE, type LatLon } from '../geo/distance.ts';
 import { indexAt } from '../geo/index-at.ts';
+import { GLOBE, type Surface } from '../geo/surface.ts';
 
-/** A line of at least one point, measured once so that every later question about it is a binary search. */
-export interface MeasuredPath {
-  lats: Float64Array;
-  lons: Float64Array;
+/** A line of at least one point, measured once so that a place on it is found by a binary search. */
+export interface MeasuredPath<Point = LatLon> {
+  surface: Surface<Point>;
+  points: readonly Point[];
   /** Metres from the start to each point. */
-  distances: Float64Array;
+  distances: readonly number[];
+  /** In metres. */
   length: number;
 }
 
-export function measurePath(points: readonly LatLon[]): MeasuredPath {
-  const lats = new Float64Array(points.length);
-  const lons = new Float64Array(points.length);
-  const distances = new Float64Array(points.length);
+export function measurePathOn<Point>(surface: Surface<Point>, points: readonly Point[]): MeasuredPath<Point> {
+  const distances = [0];
   let length = 0;
-  for (let i = 0; i < points.length; i++) {
-    lats[i] = points[i][0];
-    lons[i] = points[i][1];
-    if (i > 0) length += distanceMetres(lats[i - 1], lons[i - 1], lats[i], lons[i]);
-    distances[i] = length;
+  for (let i = 1; i < points.length; i++) {
+    length += surface.metresBetween(points[i - 1], points[i]);
+    distances.push(length);
   }
-  return { lats, lons, distances, length };
+  return { surface, points, distances, length };
+}
+
+export function measurePath(points: readonly LatLon[]): MeasuredPath {
+  return measurePathOn(GLOBE, points);
 }
 
 /** The place so many metres along the path, or its nearer end. */
-export function pointAt(path: MeasuredPath, distance: number): LatLon {
-  const { lats, lons, distances } = path;
+export function pointAt<Point>({ surface, points, distances }: MeasuredPath<Point>, distance: number): Point {
   const i = indexAt(distances, distance);
-  if (distance <= distances[i] || i === distances.length - 1) return [lats[i], lons[i]];
-  const share = (distance - distances[i]) / (distances[i + 1] - distances[i]);
-  return [lats[i] + (lats[i + 1] - lats[i]) * share, lons[i] + (lons[i + 1] - lons[i]) * share];
+  if (distance <= distances[i] || i === points.length - 1) return points[i];
+  return surface.pointBetween(points[i], points[i + 1], (distance - distances[i]) / (distances[i + 1] - distances[i]));
 }
 
-export function slicePath(path: MeasuredPath, from: number, to: number): LatLon[] {
-  const points = [pointAt(path, from)];
-  for (let i = indexAt(path.distances, from) + 1; path.distances[i] < to; i++)
-    points.push([path.lats[i], path.lons[i]]);
-  points.push(pointAt(path, to));
-  return points;
+export function slicePath<Point>(path: MeasuredPath<Point>, from: number, to: number): Point[] {
+  const { points, distances } = path;
+  const slice = [pointAt(path, from)];
+  for (let i = indexAt(distances, from) + 1; i < points.length - 1 && distances[i] < to; i++) slice.push(points[i]);
+  slice.push(pointAt(path, to));
+  return slice;
 }
 
 /** Degrees clockwise from north, taken over `reach` metres either side so that small bends do not count. */
@@ -49,34 +49,48 @@ export function headingAt(path: MeasuredPath, distance: number, reach: number): 
   return (Math.atan2(east, toLat - fromLat) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
-export interface Foot {
+/** The place on a path that is nearest to a target. */
+export interface NearestPlace {
   /** Metres along the path. */
   distance: number;
-  /** Metres from there to the place that was asked for. */
+  /** Metres from there to the target. */
   offset: number;
 }
 
-/** Where the part of the path between two distances comes closest to a place. */
-export function nearestOnPath(path: MeasuredPath, [lat, lon]: LatLon, from = 0, to = path.length): Foot {
-  const { lats, lons, distances } = path;
-  const narrowing = Math.cos(lat * RADIANS_PER_DEGREE);
-  let distance = from;
-  let least = Infinity;
-  for (let i = indexAt(distances, from); i < distances.length - 1 && distances[i] <= to; i++) {
-    const span = distances[i + 1] - distances[i];
-    if (span === 0) continue;
-    const x = (lon - lons[i]) * narrowing;
-    const y = lat - lats[i];
-    const dx = (lons[i + 1] - lons[i]) * narrowing;
-    const dy = lats[i + 1] - lats[i];
-    const square = distances[i] + (span * (x * dx + y * dy)) / (dx * dx + dy * dy);
-    const candidate = Math.min(Math.max(square, distances[i], from), distances[i + 1], to);
-    const share = (candidate - distances[i]) / span;
-    const gap = (x - dx * share) ** 2 + (y - dy * share) ** 2;
-    if (gap < least) {
-      least = gap;
-      distance = candidate;
-    }
+/** Looks only at the step from the point with that index to the next, and only between the two distances. */
+export function nearestOnStep<Point>(
+  { surface, points, distances }: MeasuredPath<Point>,
+  step: number,
+  target: Point,
+  from = 0,
+  to = Infinity
+): NearestPlace {
+  const start = distances[step];
+  const end = distances[step + 1];
+  if (start === end) return { distance: start, offset: surface.metresBetween(points[step], target) };
+
+  const unbounded = start + (end - start) * surface.nearestFraction(points[step], points[step + 1], target);
+  const distance = Math.min(Math.max(unbounded, start, from), end, to);
+  const place = surface.pointBetween(points[step], points[step + 1], (distance - start) / (end - start));
+  return { distance, offset: surface.metresBetween(place, target) };
+}
+
+/** Where the part of the path between two distances comes closest to the target. */
+export function nearestOnPath<Point>(
+  path: MeasuredPath<Point>,
+  target: Point,
+  from = 0,
+  to = path.length
+): NearestPlace {
+  const { surface, distances } = path;
+  let nearest = { distance: from, offset: surface.metresBetween(pointAt(path, from), target) };
+  let step = indexAt(distances, from);
+  while (step < distances.length - 1 && distances[step] <= to) {
+    const candidate = nearestOnStep(path, step, target, from, to);
+    if (candidate.offset < nearest.offset) nearest = candidate;
+    // Each metre along the path leads at most a metre nearer, so the steps that cannot get near enough are skipped.
+    const surplus = candidate.offset - nearest.offset;
+    step = Math.max(step + 1, indexAt(distances, candidate.distance + surplus));
   }
-  return { distance, offset: distanceMetres(lat, lon, ...pointAt(path, distance)) };
+  return nearest;
 }

@@ -1,4 +1,5 @@
 import { EARTH_RADIUS_METRES, type LatLon, RADIANS_PER_DEGREE } from '@tjt/core/geo/distance';
+import type { Surface } from '@tjt/core/geo/surface';
 
 /** A place on the Mercator plane, where angles are true and a straight line is what the map draws. */
 export interface Point {
@@ -37,13 +38,13 @@ export function pointBetween(a: Point, b: Point, fraction: number): Point {
   return { x: a.x + (b.x - a.x) * fraction, y: a.y + (b.y - a.y) * fraction };
 }
 
-/** How far from `a` to `b`, between 0 and 1, lies the place nearest to `target`. */
-export function nearestFraction(a: Point, b: Point, target: Point): number {
+function nearestFraction(a: Point, b: Point, target: Point): number {
   const dx = b.x - a.x;
   const dy = b.y - a.y;
-  const fraction = ((target.x - a.x) * dx + (target.y - a.y) * dy) / (dx * dx + dy * dy);
-  return fraction > 0 ? Math.min(fraction, 1) : 0;
+  return ((target.x - a.x) * dx + (target.y - a.y) * dy) / (dx * dx + dy * dy);
 }
+
+export const PLANE: Surface<Point> = { metresBetween, pointBetween, nearestFraction };
 
 /** In degrees. */
 export function heading(from: Point, to: Point): number {

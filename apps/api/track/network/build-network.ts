@@ -1,5 +1,7 @@
+import { indexAt } from '@tjt/core/geo/index-at';
+import { pointAt, slicePath } from '@tjt/core/position/path';
 import { metresBetween, type Point, turnDegrees } from '../geometry/plane.ts';
-import { intervalAt } from '../geometry/polyline.ts';
+import { trackHeading } from '../geometry/polyline.ts';
 import type { Line } from './line.ts';
 import { findLinks, type Link, type Place } from './links.ts';
 import { arcOf, edgeOf, type Network } from './network.ts';
@@ -32,17 +34,17 @@ function placeJunctions(lines: readonly Line[], links: readonly Link[]): Junctio
   return lines.map(({ path }, line) => {
     const kept = [0];
     for (const along of cuts[line].sort((a, b) => a - b)) {
-      if (Math.min(along - kept[kept.length - 1], path.metres - along) >= SHORTEST_EDGE_METRES) kept.push(along);
+      if (Math.min(along - kept[kept.length - 1], path.length - along) >= SHORTEST_EDGE_METRES) kept.push(along);
     }
-    kept.push(path.metres);
-    return kept.map(along => ({ along, point: path.pointAt(along), arriving: [], leaving: [], linked: [] }));
+    kept.push(path.length);
+    return kept.map(along => ({ along, point: pointAt(path, along), arriving: [], leaving: [], linked: [] }));
   });
 }
 
 function linkJunctions(junctions: Junction[][], links: readonly Link[]): void {
   const distances = junctions.map(ofLine => ofLine.map(({ along }) => along));
   function junctionAt({ line, along }: Place): Junction {
-    const step = intervalAt(distances[line], along);
+    const step = indexAt(distances[line], along, distances[line].length - 2);
     const before = junctions[line][step];
     const after = junctions[line][step + 1];
     return along - before.along <= after.along - along ? before : after;
@@ -69,7 +71,7 @@ function cutEdges(lines: readonly Line[], junctions: Junction[][]): Edges {
 
   let edge = 0;
   lines.forEach(({ path, kmh, traits }, line) => {
-    const headings = junctions[line].map(({ along }) => path.headingAt(along));
+    const headings = junctions[line].map(({ along }) => trackHeading(path, along));
     for (let i = 1; i < headings.length; i++, edge++) {
       const from = junctions[line][i - 1];
       const to = junctions[line][i];
@@ -78,7 +80,7 @@ function cutEdges(lines: readonly Line[], junctions: Junction[][]): Edges {
       to.leaving.push({ arc: arcOf(edge, true), heading: headings[i] + 180 });
       from.arriving.push({ arc: arcOf(edge, true), heading: headings[i - 1] + 180 });
 
-      for (const point of path.slice(from.along, to.along)) {
+      for (const point of slicePath(path, from.along, to.along)) {
         x.push(point.x);
         y.push(point.y);
       }

@@ -1,5 +1,6 @@
+import { pointAt } from '@tjt/core/position/path';
 import { heading, toPoint, turnDegrees } from '../geometry/plane.ts';
-import { Polyline, simplified } from '../geometry/polyline.ts';
+import { measureOnPlane, type PlanePath, simplified } from '../geometry/polyline.ts';
 
 /** What a source says of a line, as bits. They are stored, so their values never change. */
 export const TRAIT = {
@@ -20,7 +21,7 @@ export interface LineAttributes {
 
 /** One line of a source, ready to be joined with the others. */
 export interface Line {
-  path: Polyline;
+  path: PlanePath;
   kmh: number;
   traits: number;
 }
@@ -37,20 +38,20 @@ const SLOWEST_GUESS_KMH = 70;
 const KMH_PER_ROOT_RADIUS = 2.8;
 const CURVE_SAMPLE_METRES = 400;
 /** A shorter line may be straight by chance. */
-const TELLING_LENGTH_METRES = 20_000;
-const TOO_SHORT_TO_TELL_KMH = 130;
+const SHORTEST_HIGH_SPEED_LINE_METRES = 20_000;
+const SHORT_LINE_KMH = 130;
 
 /** Lines are built as straight as their speed needs, so the mean radius tells the speed where the source does not. */
-function guessKmh(path: Polyline): number {
-  const samples = Math.floor(path.metres / CURVE_SAMPLE_METRES);
-  if (samples < 4) return TOO_SHORT_TO_TELL_KMH;
-  const spacing = path.metres / samples;
+function guessKmh(path: PlanePath): number {
+  const samples = Math.floor(path.length / CURVE_SAMPLE_METRES);
+  if (samples < 4) return SHORT_LINE_KMH;
+  const spacing = path.length / samples;
   const headings = Array.from({ length: samples }, (_, i) =>
-    heading(path.pointAt(i * spacing), path.pointAt((i + 1) * spacing))
+    heading(pointAt(path, i * spacing), pointAt(path, (i + 1) * spacing))
   );
   const degrees = headings.slice(1).reduce((sum, next, i) => sum + turnDegrees(headings[i], next), 0);
-  const radius = (path.metres - spacing) / ((degrees * Math.PI) / 180);
-  const fastest = path.metres >= TELLING_LENGTH_METRES ? HIGH_SPEED_KMH : CONVENTIONAL_KMH;
+  const radius = (path.length - spacing) / ((degrees * Math.PI) / 180);
+  const fastest = path.length >= SHORTEST_HIGH_SPEED_LINE_METRES ? HIGH_SPEED_KMH : CONVENTIONAL_KMH;
   return Math.round(Math.min(fastest, Math.max(SLOWEST_GUESS_KMH, KMH_PER_ROOT_RADIUS * Math.sqrt(radius))));
 }
 
@@ -58,8 +59,8 @@ function guessKmh(path: Polyline): number {
 export function toLine(positions: readonly (readonly number[])[], attributes: LineAttributes): Line | null {
   if (positions.length < 2) return null;
   const points = positions.map(position => toPoint(position[1], position[0]));
-  const path = new Polyline(simplified(points, TOLERANCE_METRES));
-  if (path.metres < SHORTEST_METRES) return null;
+  const path = measureOnPlane(simplified(points, TOLERANCE_METRES));
+  if (path.length < SHORTEST_METRES) return null;
   const kmh = attributes.kmh ?? guessKmh(path);
   const isHighSpeed = kmh > FASTEST_UPGRADE_KMH;
   const traits = attributes.traits | (isHighSpeed ? TRAIT.highSpeed : 0) | (attributes.kmh ? 0 : TRAIT.speedGuessed);

@@ -1,6 +1,7 @@
+import { nearestOnStep, pointAt } from '@tjt/core/position/path';
 import Flatbush from 'flatbush';
 import { boxAround, heading, type Point, toRoundedLatLon, turnDegrees } from '../geometry/plane.ts';
-import type { Projection } from '../geometry/polyline.ts';
+import { trackHeading } from '../geometry/polyline.ts';
 import type { Line } from './line.ts';
 
 /** Junctions lie in the middle of lines, and sources draw them only roughly. Lines that merely cross are bridges. */
@@ -34,7 +35,10 @@ interface LineEnd extends Place {
   outward: number;
 }
 
-type Neighbour = Place & Projection;
+interface Neighbour extends Place {
+  /** Metres from the end whose neighbour it is. */
+  offset: number;
+}
 
 /** Finds, for each line within reach of an end, its nearest place. */
 function neighbourFinder(lines: readonly Line[]): (end: LineEnd, metres: number) => Neighbour[] {
@@ -63,7 +67,7 @@ function neighbourFinder(lines: readonly Line[]): (end: LineEnd, metres: number)
     }
     for (const step of steps) {
       const line = lineOf[step];
-      const { along, offset } = lines[line].path.projectOnStep(step - firstStepOf[line], end.point);
+      const { distance: along, offset } = nearestOnStep(lines[line].path, step - firstStepOf[line], end.point);
       if (line === end.line && Math.abs(along - end.along) < SHORTEST_LOOP_METRES) continue;
       if (offset <= (nearest.get(line)?.offset ?? metres)) nearest.set(line, { line, along, offset });
     }
@@ -73,8 +77,8 @@ function neighbourFinder(lines: readonly Line[]): (end: LineEnd, metres: number)
 
 function endsOf({ path }: Line, line: number): LineEnd[] {
   return [
-    { line, along: 0, point: path.pointAt(0), outward: path.headingAt(0) + 180 },
-    { line, along: path.metres, point: path.pointAt(path.metres), outward: path.headingAt(path.metres) },
+    { line, along: 0, point: pointAt(path, 0), outward: trackHeading(path, 0) + 180 },
+    { line, along: path.length, point: pointAt(path, path.length), outward: trackHeading(path, path.length) },
   ];
 }
 
@@ -84,23 +88,23 @@ export function findLinks(lines: readonly Line[]): Link[] {
   /** The least turn with which a train leaving by `end` can travel on along the neighbour. */
   function onwardTurn(end: LineEnd, { line, along }: Neighbour): number {
     const { path } = lines[line];
-    const turn = turnDegrees(end.outward, path.headingAt(along));
-    return Math.min(along < path.metres - 1 ? turn : 180, along > 1 ? 180 - turn : 180);
+    const turn = turnDegrees(end.outward, trackHeading(path, along));
+    return Math.min(along < path.length - 1 ? turn : 180, along > 1 ? 180 - turn : 180);
   }
 
   function isParallel(end: LineEnd, { line, along }: Neighbour): boolean {
-    const turn = turnDegrees(end.outward, lines[line].path.headingAt(along));
+    const turn = turnDegrees(end.outward, trackHeading(lines[line].path, along));
     return Math.min(turn, 180 - turn) <= PARALLEL_DEGREES;
   }
 
   function isAhead(end: LineEnd, { line, along }: Neighbour): boolean {
-    return turnDegrees(end.outward, heading(end.point, lines[line].path.pointAt(along))) <= 120;
+    return turnDegrees(end.outward, heading(end.point, pointAt(lines[line].path, along))) <= 120;
   }
 
   function partnersOf(end: LineEnd): Neighbour[] {
     const near = neighboursOf(end, JUNCTION_METRES);
     const onward = near.filter(other => onwardTurn(end, other) <= ONWARD_DEGREES);
-    // Such an end is only a cut in a longer line. If it happens to lie on a bridge, it must not join the line below.
+    // An end that touches its continuation is only a cut in a longer line. On a bridge it must not join the line below.
     if (onward.some(other => other.offset <= TOUCHING_METRES)) {
       return near.filter(other => other.offset <= TOUCHING_METRES || isParallel(end, other));
     }

@@ -1,3 +1,4 @@
+import { pointAt } from '@tjt/core/position/path';
 import { formatCount } from '../../input/progress.ts';
 import { type Line, toLine } from '../network/line.ts';
 import { attributesOf, reasonToDrop, type Tags } from './attributes.ts';
@@ -45,8 +46,8 @@ function linesIn(geometry: unknown, depth = 0): number[][][] {
 
 /** The same for a line given twice, in either direction. */
 function fingerprint({ path, kmh, traits }: Line): string {
-  const { points, metres } = path;
-  const middle = path.pointAt(metres / 2);
+  const { points, length: metres } = path;
+  const middle = pointAt(path, metres / 2);
   const first = points[0];
   const last = points[points.length - 1];
   return [first.x + last.x, first.y + last.y, middle.x, middle.y, metres, kmh, traits].map(Math.round).join();

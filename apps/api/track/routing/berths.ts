@@ -1,6 +1,7 @@
+import { nearestOnPath, pointAt } from '@tjt/core/position/path';
 import Flatbush from 'flatbush';
 import { boxAround, type Point, turnDegrees } from '../geometry/plane.ts';
-import { Polyline } from '../geometry/polyline.ts';
+import { measureOnPlane, trackHeading } from '../geometry/polyline.ts';
 import { JUNCTION_METRES, ONWARD_DEGREES } from '../network/links.ts';
 import { arcOf, arcPoints, edgeOf, type Network } from '../network/network.ts';
 
@@ -26,15 +27,15 @@ export interface Berth {
   offset: number;
 }
 
-/** A berth that a route may start or end at, and what that costs. */
-export interface Option {
+/** A berth at which a way may start or end, and the cost of using it. */
+export interface BerthCost {
   berth: Berth;
   seconds: number;
 }
 
-export interface Station {
-  departures: Option[];
-  arrivals: Option[];
+export interface StationBerths {
+  departures: BerthCost[];
+  arrivals: BerthCost[];
 }
 
 function indexEdges({ x, y, edgeFirstPoint, edgeMetres }: Network): Flatbush {
@@ -55,14 +56,14 @@ function indexEdges({ x, y, edgeFirstPoint, edgeMetres }: Network): Flatbush {
 
 /** One berth in each direction, where the edge comes nearest to the station. */
 function berthsOn(network: Network, edge: number, station: Point, reachMetres: number): Berth[] {
-  const path = new Polyline(arcPoints(network, arcOf(edge, false)));
-  const { along, offset } = path.project(station);
+  const path = measureOnPlane(arcPoints(network, arcOf(edge, false)));
+  const { distance: along, offset } = nearestOnPath(path, station);
   if (offset > reachMetres) return [];
-  const point = path.pointAt(along);
-  const heading = path.headingAt(along);
+  const point = pointAt(path, along);
+  const heading = trackHeading(path, along);
   return [
     { arc: arcOf(edge, false), along, point, heading, offset },
-    { arc: arcOf(edge, true), along: path.metres - along, point, heading: heading + 180, offset },
+    { arc: arcOf(edge, true), along: path.length - along, point, heading: heading + 180, offset },
   ];
 }
 
@@ -74,28 +75,28 @@ function facesBuffers(network: Network, { arc, along, offset }: Berth): boolean 
   return true;
 }
 
-function toStation(network: Network, berths: Berth[]): Station {
+function withCosts(network: Network, berths: Berth[]): StationBerths {
   const buffers = berths.filter(berth => facesBuffers(network, berth));
   const isPastBuffers = (heading: number): boolean =>
     buffers.filter(buffer => turnDegrees(buffer.heading, heading) < 90).length >= TERMINUS.lines;
-  const option = (berth: Berth, outward: number): Option => ({
+  const withCost = (berth: Berth, outward: number): BerthCost => ({
     berth,
     seconds: SECONDS_PER_METRE_OFF * berth.offset + (isPastBuffers(outward) ? PAST_BUFFERS_SECONDS : 0),
   });
   return {
-    departures: berths.map(berth => option(berth, berth.heading)),
-    arrivals: berths.map(berth => option(berth, berth.heading + 180)),
+    departures: berths.map(berth => withCost(berth, berth.heading)),
+    arrivals: berths.map(berth => withCost(berth, berth.heading + 180)),
   };
 }
 
 /** Attaches a station to every edge in reach, since its levels and wings share one coordinate. */
-export function stationFinder(network: Network): (point: Point) => Station {
+export function berthFinder(network: Network): (point: Point) => StationBerths {
   const index = indexEdges(network);
   const berthsWithin = (point: Point, metres: number): Berth[] =>
     index.search(...boxAround(point, metres)).flatMap(edge => berthsOn(network, edge, point, metres));
 
   return point => {
     const close = berthsWithin(point, STATION_WIDTH_METRES);
-    return toStation(network, close.length > 0 ? close : berthsWithin(point, FURTHEST_BERTH_METRES));
+    return withCosts(network, close.length > 0 ? close : berthsWithin(point, FURTHEST_BERTH_METRES));
   };
 }

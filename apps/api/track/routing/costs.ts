@@ -1,10 +1,10 @@
 import { TRAIT } from '../network/line.ts';
 import { JUNCTION_METRES } from '../network/links.ts';
 
-// Every cost is in seconds: running time, plus the time that a train would spend to avoid something.
+// Every cost is in seconds: running time, plus penalties.
 
 /** Long-distance trains avoid such lines, but none is ruled out: Sylt has no wires. */
-const RELUCTANCE: [trait: number, factor: number][] = [
+const TIME_FACTORS: [trait: number, factor: number][] = [
   [TRAIT.unelectrified, 1.3],
   [TRAIT.branch, 1.3],
   [TRAIT.freight, 1.4],
@@ -12,22 +12,22 @@ const RELUCTANCE: [trait: number, factor: number][] = [
   [TRAIT.siding, 2],
 ];
 
-/** How a train regards the network on one stretch between stops. */
+/** The weights of a search from one stop to the next. */
 export interface Pace {
   topKmh: number;
   /** The factor on running time, for each combination of traits. */
-  reluctance: Float64Array;
+  timeFactors: Float64Array;
 }
 
-function reluctanceTable(factors: typeof RELUCTANCE): Float64Array {
+function factorTable(factors: typeof TIME_FACTORS): Float64Array {
   return Float64Array.from({ length: 256 }, (_, traits) =>
     factors.reduce((product, [trait, factor]) => (traits & trait ? product * factor : product), 1)
   );
 }
 
-export const ANY_LINE = reluctanceTable(RELUCTANCE);
-export const CONVENTIONAL_LINES = reluctanceTable([...RELUCTANCE, [TRAIT.highSpeed, 3]]);
-export const FULL_SPEED: Pace = { topKmh: 300, reluctance: ANY_LINE };
+export const ANY_LINE = factorTable(TIME_FACTORS);
+export const CONVENTIONAL_LINES = factorTable([...TIME_FACTORS, [TRAIT.highSpeed, 3]]);
+export const FULL_SPEED: Pace = { topKmh: 300, timeFactors: ANY_LINE };
 
 export function secondsPerMetre(kmh: number): number {
   return 3.6 / kmh;

@@ -1,10 +1,11 @@
+import { slicePath } from '@tjt/core/position/path';
 import { cornerDegrees, metresBetween, type Point, pointBetween } from '../geometry/plane.ts';
-import { Polyline, simplified } from '../geometry/polyline.ts';
+import { measureOnPlane, simplified } from '../geometry/polyline.ts';
 import { arcPoints, type Network } from '../network/network.ts';
 import type { Way } from './search.ts';
 
 const TOLERANCE_METRES = 5;
-/** Simplifying irons out a step this small. */
+/** A gap this small disappears when the line is simplified. */
 const SEAMLESS_METRES = 2;
 const CROSSOVER_DEGREES = 15;
 /** A crossover leaves the track at most this many times the width of its gap before the gap. */
@@ -53,7 +54,7 @@ function stretchesOf(network: Network, { arcs, departure, arrival }: Way): Point
     const isFirst = index === 0;
     const isLast = index === arcs.length - 1;
     if (isFirst || isLast) {
-      points = new Polyline(points).slice(isFirst ? departure.along : 0, isLast ? arrival.along : Infinity);
+      points = slicePath(measureOnPlane(points), isFirst ? departure.along : 0, isLast ? arrival.along : Infinity);
     }
     const stretch = stretches.at(-1);
     if (!stretch || metresBetween(stretch[stretch.length - 1], points[0]) > SEAMLESS_METRES) stretches.push(points);

@@ -1,5 +1,5 @@
 import { metresBetween, turnDegrees } from '../geometry/plane.ts';
-import type { Berth } from './station.ts';
+import type { Berth } from './berths.ts';
 
 const PARALLEL_DEGREES = 35;
 /** A driver needs about this long to change ends. */
@@ -10,9 +10,9 @@ const HASTY_REVERSAL_SECONDS = 900;
 const CROSSING_SECONDS = 1800;
 const SECONDS_PER_METRE_APART = 1;
 
-/** What a train does at a stop between two routes. */
+/** What a train does at a stop between two hops. */
 export interface Joint {
-  /** The berth of the route on the stop's other side. */
+  /** The berth of the way on the stop's other side. */
   berth: Berth;
   canReverse: boolean;
 }

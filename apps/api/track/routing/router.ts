@@ -11,27 +11,27 @@ import {
   isTooSlow,
   latenessSeconds,
   longestOldLineMetres,
-  onlyLooksFast,
+  reliesOnGuessedSpeeds,
   suggestsOldLine,
   timeWay,
   topKmh,
 } from './schedule.ts';
 import { type Query, Search, type Way } from './search.ts';
-import { type Berth, type Option, type Station, stationFinder } from './station.ts';
+import { type Berth, type BerthCost, type StationBerths, berthFinder } from './berths.ts';
 
 /** About 50 MB, and several times what a national timetable needs. */
 const CACHED_POINTS = 1_000_000;
-/** What a cached route takes besides its points, in points. */
-const ROUTE_OVERHEAD = 20;
+/** The memory of a cached way without its points, counted in points. */
+const WAY_OVERHEAD = 20;
 const CACHED_STATIONS = 2000;
 
-/** How a route has to fit the ones before and after it. */
+/** How a hop's way has to fit the ones before and after it. */
 export interface Joints {
   start?: Joint;
   end?: Joint;
 }
 
-export interface Route {
+export interface DrawnWay {
   departure: Berth;
   arrival: Berth;
   /** Its cost, without that of its joints. */
@@ -43,49 +43,49 @@ function jointKey(joint: Joint | undefined): string {
   return joint ? `${joint.berth.arc}:${joint.canReverse}` : '';
 }
 
-/** Finds and remembers the route of one hop. */
+/** Finds and remembers the way of one hop. */
 export class Router {
   private readonly network: Network;
   private readonly search: Search;
-  private readonly findStation: (point: Point) => Station;
-  private readonly stations = new LRUCache<string, Station>({ max: CACHED_STATIONS });
-  private readonly routes = new LRUCache<string, { route: Route | null }>({
+  private readonly findBerths: (point: Point) => StationBerths;
+  private readonly stations = new LRUCache<string, StationBerths>({ max: CACHED_STATIONS });
+  private readonly ways = new LRUCache<string, { drawn: DrawnWay | null }>({
     maxSize: CACHED_POINTS,
-    sizeCalculation: ({ route }) => ROUTE_OVERHEAD + (route?.points.length ?? 0),
+    sizeCalculation: ({ drawn }) => WAY_OVERHEAD + (drawn?.points.length ?? 0),
   });
 
   constructor(network: Network) {
     this.network = network;
     this.search = new Search(network);
-    this.findStation = stationFinder(network);
+    this.findBerths = berthFinder(network);
   }
 
-  /** Null where the network has no plausible route. */
-  route(hop: Hop, joints: Joints = {}): Route | null {
+  /** Null where the network has no plausible way. */
+  route(hop: Hop, joints: Joints = {}): DrawnWay | null {
     const { from, to, minutes } = hop;
     const key = [from.x, from.y, to.x, to.y, minutes, jointKey(joints.start), jointKey(joints.end)].join();
-    let cached = this.routes.get(key);
+    let cached = this.ways.get(key);
     if (!cached) {
       const way = this.choose(hop, joints);
-      cached = { route: way && this.toRoute(way, hop, joints) };
-      this.routes.set(key, cached);
+      cached = { drawn: way && this.draw(way, hop, joints) };
+      this.ways.set(key, cached);
     }
-    return cached.route;
+    return cached.drawn;
   }
 
   private choose(hop: Hop, joints: Joints): Way | null {
     const query: Query = {
-      departures: withJoint(this.stationAt(hop.from).departures, joints.start),
-      arrivals: withJoint(this.stationAt(hop.to).arrivals, joints.end),
+      departures: withJoint(this.berthsAt(hop.from).departures, joints.start),
+      arrivals: withJoint(this.berthsAt(hop.to).arrivals, joints.end),
       destination: hop.to,
-      pace: { topKmh: topKmh(hop), reluctance: ANY_LINE },
+      pace: { topKmh: topKmh(hop), timeFactors: ANY_LINE },
       maxMetres: longestPlausibleMetres(metresBetween(hop.from, hop.to), hop.minutes),
     };
-    const natural = this.sharesAnIsland(query) ? this.search.cheapest(query) : null;
-    const scheduled = natural && this.alternativeByTimetable(natural, query, hop, joints);
-    if (!scheduled) return natural;
-    // Costs at different paces cannot be compared, and being the timetable's choice must not count against a way.
-    const seconds = natural.seconds + jointsSeconds(scheduled, joints) - jointsSeconds(natural, joints);
+    const cheapest = this.sharesAnIsland(query) ? this.search.cheapest(query) : null;
+    const scheduled = cheapest && this.alternativeByTimetable(cheapest, query, hop, joints);
+    if (!scheduled) return cheapest;
+    // The alternative was found with other weights, so its cost is not comparable. It takes over the first way's.
+    const seconds = cheapest.seconds + jointsSeconds(scheduled, joints) - jointsSeconds(cheapest, joints);
     return { ...scheduled, seconds };
   }
 
@@ -96,36 +96,36 @@ export class Router {
     if (!suggestsOldLine(timing, hop)) return null;
     const old = this.search.cheapest({
       ...query,
-      pace: { ...query.pace, reluctance: CONVENTIONAL_LINES },
+      pace: { ...query.pace, timeFactors: CONVENTIONAL_LINES },
       maxMetres: Math.min(query.maxMetres, longestOldLineMetres(timing, hop)),
     });
     if (!old || !confirmsOldLine(timeWay(this.network, old), timing, hop)) return null;
-    // A straight line may be the old one itself, which is likelier than a detour that takes a reversal as well.
+    // A line whose speed is guessed may itself be the old line. That is likelier than a detour with a reversal.
     const takesReversal = jointsSeconds(old, joints) - jointsSeconds(way, joints) >= REVERSAL_SECONDS / 2;
-    return takesReversal && onlyLooksFast(timing) ? null : old;
+    return takesReversal && reliesOnGuessedSpeeds(timing) ? null : old;
   }
 
-  private stationAt(point: Point): Station {
+  private berthsAt(point: Point): StationBerths {
     const key = `${point.x},${point.y}`;
-    const station = this.stations.get(key) ?? this.findStation(point);
+    const station = this.stations.get(key) ?? this.findBerths(point);
     this.stations.set(key, station);
     return station;
   }
 
   private sharesAnIsland({ departures, arrivals }: Query): boolean {
-    const islandOf = ({ berth }: Option): number => this.network.edgeIsland[edgeOf(berth.arc)];
+    const islandOf = ({ berth }: BerthCost): number => this.network.edgeIsland[edgeOf(berth.arc)];
     const islands = new Set(departures.map(islandOf));
     return arrivals.some(option => islands.has(islandOf(option)));
   }
 
-  private toRoute(way: Way, hop: Hop, joints: Joints): Route {
+  private draw(way: Way, hop: Hop, joints: Joints): DrawnWay {
     const { departure, arrival } = way;
     const seconds = way.seconds - jointsSeconds(way, joints) + latenessSeconds(timeWay(this.network, way), hop);
     return { departure, arrival, seconds, points: drawWay(this.network, way) };
   }
 }
 
-function withJoint(options: Option[], joint: Joint | undefined): Option[] {
+function withJoint(options: BerthCost[], joint: Joint | undefined): BerthCost[] {
   return joint
     ? options.map(({ berth, seconds }) => ({ berth, seconds: seconds + jointSeconds(joint, berth) }))
     : options;

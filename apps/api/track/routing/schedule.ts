@@ -12,20 +12,20 @@ export interface Hop {
   minutes: number | null;
 }
 
-/** The speed that a train needs, over its average in a straight line. */
+/** A train needs a top speed of this many times its average along the straight line. */
 const TOP_SPEED_FACTOR = 1.3;
 const SLOWEST_TOP_KMH = 120;
 const UNSCHEDULED_TOP_KMH = 200;
-/** With these two, the estimate is what the tightest tenth of real timetabled hops take. */
+/** These two are fitted so that the estimate matches the tightest tenth of real timetabled hops. */
 const RUNNING_SUPPLEMENT = 1.1;
 const STARTING_AND_STOPPING_MINUTES = 3;
-/** A timetable this much slower than a high-speed route may mean the old line. */
+/** A timetable this much slower than a high-speed way may mean the old line. */
 const SLACK_FACTOR = 1.2;
-const TELLING_HIGH_SPEED_METRES = 15_000;
-/** Timetables cannot tell routes apart whose running times differ by less. */
-const TELLING_MINUTES = 8;
-/** A way is this much slower without its guessed speeds if it owes its pace to them. */
-const GUESSWORK_FACTOR = 1.1;
+const LEAST_HIGH_SPEED_METRES = 15_000;
+/** Timetables cannot tell ways apart whose running times differ by less. */
+const LEAST_DIFFERENCE_MINUTES = 8;
+/** A way relies on its guessed speeds if it takes this much longer without them. */
+const GUESSED_SPEED_FACTOR = 1.1;
 const SECONDS_PER_MINUTE_LATE = 300;
 
 /** A train gains nothing from a line faster than its timetable needs, so it does not go out of its way for one. */
@@ -39,7 +39,7 @@ export interface Timing {
   metres: number;
   /** The least that a timetable would allow. */
   minutes: number;
-  /** The same if the lines that only look fast are not: old lines across a plain are straight too. */
+  /** The same with guessed speeds capped, since old lines across a plain are as straight as high-speed ones. */
   cautiousMinutes: number;
   highSpeedMetres: number;
 }
@@ -52,9 +52,10 @@ export function timeWay({ edgeMetres, edgeKmh, edgeTraits }: Network, way: Way):
   arcs.forEach((arc, index) => {
     const edge = edgeOf(arc);
     const metres = (index === arcs.length - 1 ? arrival.along : edgeMetres[edge]) - (index === 0 ? departure.along : 0);
-    const surestKmh = edgeTraits[edge] & TRAIT.speedGuessed ? Math.min(edgeKmh[edge], CONVENTIONAL_KMH) : edgeKmh[edge];
+    const cautiousKmh =
+      edgeTraits[edge] & TRAIT.speedGuessed ? Math.min(edgeKmh[edge], CONVENTIONAL_KMH) : edgeKmh[edge];
     seconds += metres * secondsPerMetre(edgeKmh[edge]);
-    cautiousSeconds += metres * secondsPerMetre(surestKmh);
+    cautiousSeconds += metres * secondsPerMetre(cautiousKmh);
     if (edgeTraits[edge] & TRAIT.highSpeed) highSpeedMetres += metres;
   });
   const scheduled = (running: number): number => (running / 60) * RUNNING_SUPPLEMENT + STARTING_AND_STOPPING_MINUTES;
@@ -70,29 +71,29 @@ export function isTooSlow(timing: Timing, { minutes }: Hop): boolean {
   return minutes !== null && timing.minutes > minutes;
 }
 
-/** The cost of a way on which the train cannot keep time. It stops a neat joint from being bought with a detour. */
+/** The penalty for a way on which the train cannot keep time, so that no detour is taken just to smooth a joint. */
 export function latenessSeconds(timing: Timing, { minutes }: Hop): number {
   return minutes === null ? 0 : SECONDS_PER_MINUTE_LATE * Math.max(0, timing.cautiousMinutes - minutes);
 }
 
 /** Whether the timetable is too slow for a train that takes the high-speed line. */
 export function suggestsOldLine(fast: Timing, { minutes }: Hop): boolean {
-  const isHighSpeed = fast.highSpeedMetres >= TELLING_HIGH_SPEED_METRES;
+  const isHighSpeed = fast.highSpeedMetres >= LEAST_HIGH_SPEED_METRES;
   return minutes !== null && isHighSpeed && minutes >= SLACK_FACTOR * fast.cautiousMinutes;
 }
 
 /** Whether it is only the way's straightness that suggests a high-speed line. */
-export function onlyLooksFast({ minutes, cautiousMinutes }: Timing): boolean {
-  return cautiousMinutes > GUESSWORK_FACTOR * minutes;
+export function reliesOnGuessedSpeeds({ minutes, cautiousMinutes }: Timing): boolean {
+  return cautiousMinutes > GUESSED_SPEED_FACTOR * minutes;
 }
 
-/** A train may just have time to spare, so the further round the old line goes, the more slack it takes to believe. */
+/** The limit on the old line's length. It grows with the slack in the timetable, which may just be spare time. */
 export function longestOldLineMetres(fast: Timing, { minutes }: Hop): number {
   return fast.metres * Math.sqrt((minutes ?? 0) / fast.cautiousMinutes);
 }
 
 /** Whether the old line explains the timetable: it is clearly slower, and the train can still keep time on it. */
 export function confirmsOldLine(old: Timing, fast: Timing, { minutes }: Hop): boolean {
-  if (minutes === null || old.highSpeedMetres >= TELLING_HIGH_SPEED_METRES) return false;
-  return old.minutes - fast.minutes >= TELLING_MINUTES && old.cautiousMinutes <= minutes;
+  if (minutes === null || old.highSpeedMetres >= LEAST_HIGH_SPEED_METRES) return false;
+  return old.minutes - fast.minutes >= LEAST_DIFFERENCE_MINUTES && old.cautiousMinutes <= minutes;
 }

@@ -3,11 +3,11 @@ import { type Point, unitsPerMetre } from '../geometry/plane.ts';
 import { edgeOf, type Network } from '../network/network.ts';
 import { type Pace, secondsPerMetre } from './costs.ts';
 import { type Graph, toGraph } from './graph.ts';
-import type { Berth, Option } from './station.ts';
+import type { Berth, BerthCost } from './berths.ts';
 
 export interface Query {
-  departures: Option[];
-  arrivals: Option[];
+  departures: BerthCost[];
+  arrivals: BerthCost[];
   destination: Point;
   pace: Pace;
   /** The search does not follow a way that could only end up longer. */
@@ -121,9 +121,9 @@ export class Search {
   }
 
   /** Seconds per metre. */
-  private rate(arc: number, { topKmh, reluctance }: Pace): number {
+  private rate(arc: number, { topKmh, timeFactors }: Pace): number {
     const edge = edgeOf(arc);
-    return secondsPerMetre(Math.min(this.network.edgeKmh[edge], topKmh)) * reluctance[this.network.edgeTraits[edge]];
+    return secondsPerMetre(Math.min(this.network.edgeKmh[edge], topKmh)) * timeFactors[this.network.edgeTraits[edge]];
   }
 
   /** Queues every arc that follows `arc`, whose end was reached with these seconds and metres. */

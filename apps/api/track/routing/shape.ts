@@ -5,10 +5,10 @@ import { MINUTE } from '@tjt/core/time/instant';
 import { type Point, toPoint, toRoundedLatLon } from '../geometry/plane.ts';
 import { endingAt, startingAt } from './draw.ts';
 import { type Joint, jointSeconds, leavesTimeToReverse } from './joint.ts';
-import type { Route, Router } from './router.ts';
+import type { DrawnWay, Router } from './router.ts';
 import type { Hop } from './schedule.ts';
 
-/** Routes that meet as well as this are left as they are. */
+/** A joint that costs no more than this is left as it is. */
 const SEAMLESS_SECONDS = 5;
 
 function minutesBetween(earlier: string | null, later: string | null): number | null {
@@ -25,40 +25,42 @@ function runningMinutes(from: Stopover, to: Stopover): number | null {
  * Routes each hop by itself, then mends every stop at which the train would arrive on one line and leave on another,
  * by routing either side again to fit the other.
  */
-function routeRun(router: Router, stops: readonly Stopover[], hops: readonly Hop[]): (Route | null)[] {
-  const routes = hops.map(hop => router.route(hop));
+function routeRun(router: Router, stops: readonly Stopover[], hops: readonly Hop[]): (DrawnWay | null)[] {
+  const ways = hops.map(hop => router.route(hop));
   const canReverse = stops.map(stop => leavesTimeToReverse(minutesBetween(stop.plannedArr, stop.plannedDep)));
-  const jointAt = (stop: number, berth: Route['arrival'] | undefined): Joint | undefined =>
+  const jointAt = (stop: number, berth: DrawnWay['arrival'] | undefined): Joint | undefined =>
     berth && { berth, canReverse: canReverse[stop] };
 
   for (let stop = 1; stop < hops.length; stop++) {
-    const inbound = routes[stop - 1];
-    const outbound = routes[stop];
+    const inbound = ways[stop - 1];
+    const outbound = ways[stop];
     if (!inbound || !outbound) continue;
-    const meeting = (a: Route, b: Route): number => jointSeconds(jointAt(stop, a.arrival), b.departure);
-    if (meeting(inbound, outbound) <= SEAMLESS_SECONDS) continue;
+    const jointCost = (a: DrawnWay, b: DrawnWay): number => jointSeconds(jointAt(stop, a.arrival), b.departure);
+    if (jointCost(inbound, outbound) <= SEAMLESS_SECONDS) continue;
 
-    const start = jointAt(stop - 1, routes[stop - 2]?.arrival);
-    const toFit = (b: Route): Route =>
+    const start = jointAt(stop - 1, ways[stop - 2]?.arrival);
+    const rerouteInbound = (b: DrawnWay): DrawnWay =>
       router.route(hops[stop - 1], { start, end: jointAt(stop, b.departure) }) ?? inbound;
-    const fromFit = (a: Route): Route => router.route(hops[stop], { start: jointAt(stop, a.arrival) }) ?? outbound;
-    const cost = ([a, b]: Route[]): number => jointSeconds(start, a.departure) + a.seconds + meeting(a, b) + b.seconds;
-    const newInbound = toFit(outbound);
-    const newOutbound = fromFit(inbound);
+    const rerouteOutbound = (a: DrawnWay): DrawnWay =>
+      router.route(hops[stop], { start: jointAt(stop, a.arrival) }) ?? outbound;
+    const cost = ([a, b]: DrawnWay[]): number =>
+      jointSeconds(start, a.departure) + a.seconds + jointCost(a, b) + b.seconds;
+    const newInbound = rerouteInbound(outbound);
+    const newOutbound = rerouteOutbound(inbound);
     const candidates = [
       [inbound, outbound],
       [inbound, newOutbound],
       [newInbound, outbound],
-      [newInbound, fromFit(newInbound)],
-      [toFit(newOutbound), newOutbound],
+      [newInbound, rerouteOutbound(newInbound)],
+      [rerouteInbound(newOutbound), newOutbound],
     ];
-    [routes[stop - 1], routes[stop]] = candidates.reduce((a, b) => (cost(b) < cost(a) ? b : a));
+    [ways[stop - 1], ways[stop]] = candidates.reduce((a, b) => (cost(b) < cost(a) ? b : a));
   }
-  return routes;
+  return ways;
 }
 
 /** Where two segments meet: on the track if either has any, and as near to the station as can be. */
-function meetingPoint(station: Point, inbound?: Route | null, outbound?: Route | null): Point {
+function meetingPoint(station: Point, inbound?: DrawnWay | null, outbound?: DrawnWay | null): Point {
   const berths = [inbound?.arrival, outbound?.departure].filter(berth => berth !== undefined);
   return berths.sort((a, b) => a.offset - b.offset)[0]?.point ?? station;
 }
@@ -81,12 +83,12 @@ export function shapeRun(router: Router, stopovers: readonly Stopover[]): Segmen
     to: stations[i + 1],
     minutes: runningMinutes(stops[i], to),
   }));
-  const routes = routeRun(router, stops, hops);
-  const meetings = stations.map((station, i) => meetingPoint(station, routes[i - 1], routes[i]));
+  const ways = routeRun(router, stops, hops);
+  const meetings = stations.map((station, i) => meetingPoint(station, ways[i - 1], ways[i]));
 
-  return routes.map((route, i) => {
+  return ways.map((way, i) => {
     const [start, end] = [meetings[i], meetings[i + 1]];
-    const points = route ? endingAt(startingAt(route.points, start), end) : [start, end];
-    return { fromEva: stops[i].eva, toEva: stops[i + 1].eva, points: toLatLons(points), straight: !route };
+    const points = way ? endingAt(startingAt(way.points, start), end) : [start, end];
+    return { fromEva: stops[i].eva, toEva: stops[i + 1].eva, points: toLatLons(points), straight: !way };
   });
 }

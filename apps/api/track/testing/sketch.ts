@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { type LatLon, lengthMetres } from '@tjt/core/geo/distance';
 import type { Segment, Stopover } from '@tjt/core/model/run';
+import { nearestOnPath } from '@tjt/core/position/path';
 import { asPlanned } from '@tjt/core/status/stopovers';
 import { MINUTE, toIso } from '@tjt/core/time/instant';
 import { heading, toPoint, turnDegrees } from '../geometry/plane.ts';
-import { Polyline } from '../geometry/polyline.ts';
+import { measureOnPlane } from '../geometry/polyline.ts';
 import { buildNetwork } from '../network/build-network.ts';
 import { collectGeoJson } from '../read/geojson.ts';
 import { LineCollector } from '../read/line-collector.ts';
@@ -79,5 +80,5 @@ export function sharpestTurn(...segments: Segment[]) {
 }
 
 export function metresFrom(path: LatLon[], point: LatLon) {
-  return new Polyline(path.map(p => toPoint(...p))).project(toPoint(...point)).offset;
+  return nearestOnPath(measureOnPlane(path.map(p => toPoint(...p))), toPoint(...point)).offset;
 }
