@@ -8,43 +8,46 @@ export interface Spot {
   box: Box;
 }
 
-interface Limits {
-  legible: Box;
+/** A label lies wholly inside `area`, and off the controls. */
+export interface Limits {
+  area: Box;
   controls: Box;
 }
 
-/** Wide enough that the train's dot, standing at the stop, leaves the name readable. */
-const GAP = 14;
-const CORNER_GAP = 9;
 const CONTROLS_GAP = 4;
+/** A row of text has this much air above and below its letters. */
+const LEADING = 2;
 
 /**
- * Where a name can stand round its stop, the best-looking first. Those above and below slide sideways to stay within
- * `limits`, so a stop at the screen's edge still has a place for a long name.
+ * Where a label can stand round its marker, `gap` from its centre, the best-looking first. Those straight beside, above
+ * and below it slide along to stay within the limits, so a marker at the screen's edge still has room for a long name.
  */
-export function spotsAround({ x, y }: Point, { width, height }: Size, limits: Limits | null): Spot[] {
+export function spotsAround({ x, y }: Point, gap: number, { width, height }: Size, limits: Limits): Spot[] {
   const spot = (side: string, align: Align, left: number, top: number): Spot => ({
     side,
     align,
     box: { x: left, y: top, width, height },
   });
+  const { area } = limits;
+  const middle = Math.max(area.y, Math.min(y - height / 2, area.y + area.height - height));
+  const [below, above] = [y + gap - LEADING, y - gap + LEADING - height];
+  const corner = Math.round(gap * 0.65);
+  const [belowCorner, aboveCorner] = [y + corner - LEADING, y - corner + LEADING - height];
   return [
-    spot('east', 'left', x + GAP, y - height / 2),
-    spot('west', 'right', x - GAP - width, y - height / 2),
-    slid(spot('south', 'center', x - width / 2, y + GAP - 2), limits),
-    slid(spot('north', 'center', x - width / 2, y - GAP + 2 - height), limits),
-    spot('south-east', 'left', x + CORNER_GAP, y + CORNER_GAP - 2),
-    spot('north-east', 'left', x + CORNER_GAP, y - CORNER_GAP + 2 - height),
-    spot('south-west', 'right', x - CORNER_GAP - width, y + CORNER_GAP - 2),
-    spot('north-west', 'right', x - CORNER_GAP - width, y - CORNER_GAP + 2 - height),
+    spot('east', 'left', x + gap, middle),
+    spot('west', 'right', x - gap - width, middle),
+    slid(spot('south', 'center', x - width / 2, below), limits),
+    slid(spot('north', 'center', x - width / 2, above), limits),
+    spot('south-east', 'left', x + corner, belowCorner),
+    spot('north-east', 'left', x + corner, aboveCorner),
+    spot('south-west', 'right', x - corner - width, belowCorner),
+    spot('north-west', 'right', x - corner - width, aboveCorner),
   ];
 }
 
-function slid(spot: Spot, limits: Limits | null): Spot {
-  if (!limits) return spot;
-  const { legible, controls } = limits;
+function slid(spot: Spot, { area, controls }: Limits): Spot {
   const { box } = spot;
   const isBesideControls = overlaps({ ...box, x: controls.x }, controls) && box.x < controls.x;
-  const right = isBesideControls ? controls.x - CONTROLS_GAP : legible.x + legible.width;
-  return { ...spot, box: { ...box, x: Math.max(legible.x, Math.min(box.x, right - box.width)) } };
+  const right = isBesideControls ? controls.x - CONTROLS_GAP : area.x + area.width;
+  return { ...spot, box: { ...box, x: Math.max(area.x, Math.min(box.x, right - box.width)) } };
 }

@@ -1,36 +1,29 @@
 import type { LatLon } from '../geo/distance.ts';
 import type { Segment } from '../model/run.ts';
-import { slicePath } from '../position/path.ts';
-import { buildRoute, type Route } from '../position/route.ts';
+import { slicePath, type MeasuredPath } from '../position/path.ts';
+import { buildRoute, type Route, type RouteStation } from '../position/route.ts';
 import { shortStationName } from '../stations/names.ts';
 import type { Outline } from './outline.ts';
+import { byImportance, type Place, type PlaceRole } from './place.ts';
 
 export interface SceneLine {
+  /** Changes with the points, since Android can draw a line again with the first that it had. */
   key: string;
   onLeg: boolean;
   cancelled: boolean;
   points: LatLon[];
 }
 
-/** In order of importance: an end of the leg, a stop on it, an end of the run, any other stop. */
-export const STOP_ROLES = ['legEnd', 'onLeg', 'runEnd', 'offLeg'] as const;
-export type StopRole = (typeof STOP_ROLES)[number];
-
-export interface SceneStop {
-  eva: string;
-  name: string;
-  shortName: string;
-  point: LatLon;
-  role: StopRole;
-  cancelled: boolean;
-}
-
 /** What a journey looks like on any platform's map, at any zoom. */
 export interface Scene {
   route: Route;
   lines: SceneLine[];
+  /** What names keep clear of. */
+  paths: MeasuredPath[];
   /** One for each station, the most important first. */
-  stops: SceneStop[];
+  stops: Place[];
+  /** The stations that the train passes without stopping. */
+  passes: Place[];
   /** What the camera fits. */
   focus: LatLon[];
   description: string;
@@ -43,7 +36,9 @@ export function buildScene(outline: Outline, segments: readonly Segment[]): Scen
   return {
     route,
     lines: linesOf(outline, route),
+    paths: [route.path],
     stops: stopsOf(outline, route),
+    passes: route.passes.map(pass => placeOf(pass, 'nonStop')),
     focus: [route.stops[from].point, ...line, route.stops[to].point],
     description: `Map of the route from ${outline.stops[from].name} to ${outline.stops[to].name}`,
   };
@@ -59,42 +54,35 @@ function linesOf({ stops, leg }: Outline, route: Route): SceneLine[] {
     if (last?.onLeg === onLeg && last.cancelled === cancelled) last.to = i + 1;
     else stretches.push({ from: i, to: i + 1, onLeg, cancelled });
   }
-  return stretches.map(({ from, to, onLeg, cancelled }) => ({
-    key: `${from}-${to}`,
-    onLeg,
-    cancelled,
-    points: slicePath(route.path, route.stops[from].distance, route.stops[to].distance),
-  }));
+  return stretches.map(({ from, to, onLeg, cancelled }) => {
+    const points = slicePath(route.path, route.stops[from].distance, route.stops[to].distance);
+    return { key: `${from}-${to} ${checksumOf(points)}`, onLeg, cancelled, points };
+  });
+}
+
+function checksumOf(points: readonly LatLon[]): number {
+  return points.reduce((sum, [lat, lon], i) => sum + (i + 1) * (lat + Math.PI * lon), 0);
 }
 
 function isUnreached(stop: Outline['stops'][number]): boolean {
   return stop.arrCancelled && !stop.bypassed;
 }
 
-function roleOf(index: number, { stops, leg }: Outline): StopRole {
+function roleOf(index: number, { stops, leg }: Outline): PlaceRole {
   if (index === leg?.from || index === leg?.to) return 'legEnd';
   if (leg && index > leg.from && index < leg.to) return 'onLeg';
   return index === 0 || index === stops.length - 1 ? 'runEnd' : 'offLeg';
 }
 
-function stopsOf(outline: Outline, route: Route): SceneStop[] {
-  const { leg } = outline;
-  const stops = outline.stops.map((stop, index) => ({
-    eva: stop.eva,
-    name: stop.name,
-    shortName: shortStationName(stop.name),
-    point: route.stops[index].point,
-    role: roleOf(index, outline),
-    cancelled: stop.cancelled || (index === leg?.from && stop.depCancelled) || (index === leg?.to && stop.arrCancelled),
-  }));
-  return stops.sort(byImportance).filter((stop, index) => stops.findIndex(({ eva }) => eva === stop.eva) === index);
+function placeOf({ eva, name, point }: RouteStation, role: PlaceRole, cancelled = false): Place {
+  return { id: eva, name, shortName: shortStationName(name), point, role, cancelled };
 }
 
-function byImportance(a: SceneStop, b: SceneStop): number {
-  const isMain = (stop: SceneStop): number => Number(/Hbf\b/.test(stop.name));
-  return (
-    STOP_ROLES.indexOf(a.role) - STOP_ROLES.indexOf(b.role) ||
-    Number(b.cancelled) - Number(a.cancelled) ||
-    isMain(b) - isMain(a)
-  );
+function stopsOf(outline: Outline, route: Route): Place[] {
+  const { leg } = outline;
+  const stops = outline.stops.map(({ cancelled, depCancelled, arrCancelled }, index) => {
+    const isLost = cancelled || (index === leg?.from && depCancelled) || (index === leg?.to && arrCancelled);
+    return placeOf(route.stops[index], roleOf(index, outline), isLost);
+  });
+  return stops.sort(byImportance).filter((stop, index) => stops.findIndex(({ id }) => id === stop.id) === index);
 }

@@ -15,7 +15,7 @@ import { useMovingDot } from '../../hooks/map/useMovingDot';
 import { useScene } from '../../hooks/map/useScene';
 import { useSize } from '../../hooks/map/useSize';
 import { useStable } from '../../hooks/ui/useStable';
-import { useStopLayout } from '../../hooks/map/useStopLayout';
+import { useMarkers } from '../../hooks/map/useMarkers';
 import { MapCanvas } from './MapCanvas';
 import { controlsBox, MapControls } from './MapControls';
 
@@ -58,7 +58,7 @@ function SizedMap({
   const [dot] = useState(createDotStore);
   const hasDot = useStore(dot, state => state !== null);
   const camera = useCamera({ canvas, trip: journey?.trip, scene, viewport, dot, userLocation, active });
-  const stops = useStopLayout(scene, camera.seen, viewport);
+  const { markers, select } = useMarkers({ scene, camera: camera.seen, viewport });
   useMovingDot(dot, course, camera.seen.zoom, active);
 
   return (
@@ -67,13 +67,14 @@ function SizedMap({
         ref={canvas}
         description={scene?.description ?? 'Map of Germany'}
         lines={scene?.lines}
-        stops={stops}
+        markers={markers}
         dot={dot}
         userLocation={userLocation}
         viewport={viewport}
         camera={camera.seen}
         onCameraChange={camera.report}
         onGesture={camera.grab}
+        onPress={select}
         onPressDot={pressDot}
       />
       <MapControls

@@ -1,20 +1,20 @@
 import { freeArea, MAX_ZOOM, MIN_ZOOM, zoomForSpan, type Camera } from '@tjt/core/map/camera';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { PROVIDER_GOOGLE, type Details, type Region } from 'react-native-maps';
+import MapView, { PROVIDER_GOOGLE, type Details, type MapPressEvent, type Region } from 'react-native-maps';
 import { useStore } from 'zustand';
 import { FLIGHT_DURATION, type CanvasProps } from './canvas';
 import { mapColors, markerOrder } from './look';
 import { toLatLng, toNativeCamera } from './native/coordinates';
 import { googleStyle } from './native/googleStyle';
-import { DotMarker, RouteLines, StopMarker } from './native/layers';
+import { DotMarker, PlaceMarker, RouteLines } from './native/layers';
 import { ViewMarker } from './native/ViewMarker';
 import { UserSymbol } from './symbols';
 
 /** The phone's map: Google's, through react-native-maps. */
 export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
-  const { description, lines, stops, dot, userLocation, viewport, camera } = props;
-  const { onCameraChange, onGesture, onPressDot } = props;
+  const { description, lines, markers, dot, userLocation, viewport, camera } = props;
+  const { onCameraChange, onGesture, onPress, onPressDot } = props;
   const map = useRef<MapView>(null);
   const [initialCamera] = useState(() => toNativeCamera(camera));
   const dotDescription = useStore(dot, state => state?.description);
@@ -47,6 +47,11 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
     if (rest?.zoom) onCameraChange({ center: [rest.center.latitude, rest.center.longitude], zoom: rest.zoom }, true);
   };
 
+  // A marker's press bubbles up to the map.
+  const reportPress = ({ nativeEvent: { action, coordinate } }: MapPressEvent): void => {
+    if (action !== 'marker-press') onPress([coordinate.latitude, coordinate.longitude]);
+  };
+
   const free = freeArea(viewport);
   return (
     <>
@@ -71,13 +76,14 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
         showsIndoors={false}
         showsMyLocationButton={false}
         onMapReady={start}
+        onPress={reportPress}
         onRegionChangeStart={reportMotion}
         onRegionChange={reportMotion}
         onRegionChangeComplete={reportRest}
       >
         <RouteLines lines={lines} />
-        {stops.map(stop => (
-          <StopMarker key={stop.eva} stop={stop} />
+        {markers.map(marker => (
+          <PlaceMarker key={marker.id} marker={marker} onPress={onPress} />
         ))}
         {userLocation && (
           <ViewMarker testID="user-location" point={userLocation} zIndex={markerOrder.user}>

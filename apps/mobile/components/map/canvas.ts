@@ -1,7 +1,7 @@
 import type { LatLon } from '@tjt/core/geo/distance';
 import type { Camera, Viewport } from '@tjt/core/map/camera';
+import type { Marker } from '@tjt/core/map/markers';
 import type { SceneLine } from '@tjt/core/map/scene';
-import type { PlacedStop } from '@tjt/core/map/stop-layout';
 import type { Ref } from 'react';
 import type { DotStore } from './dot';
 
@@ -18,7 +18,7 @@ export interface CanvasProps {
   ref: Ref<CanvasHandle>;
   description: string;
   lines: SceneLine[] | undefined;
-  stops: PlacedStop[];
+  markers: Marker[];
   dot: DotStore;
   userLocation: LatLon | null;
   viewport: Viewport;
@@ -27,5 +27,7 @@ export interface CanvasProps {
   onCameraChange(camera: Camera, atRest: boolean): void;
   /** The hand has started to move the map, from this zoom. A report at rest ends the gesture. */
   onGesture(zoom: number): void;
+  /** A tap anywhere but on the dot. */
+  onPress(point: LatLon): void;
   onPressDot(): void;
 }

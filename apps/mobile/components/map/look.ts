@@ -1,10 +1,12 @@
 import type { LatLon } from '@tjt/core/geo/distance';
+import type { Place } from '@tjt/core/map/place';
 import type { SceneLine } from '@tjt/core/map/scene';
 import { colors } from '../../constants/theme';
 
 export const mapColors = {
   land: colors.map,
   water: '#08080A',
+  river: '#1D2631',
   border: '#303036',
   casing: '#000000',
   leg: colors.text,
@@ -13,9 +15,17 @@ export const mapColors = {
   cancelledRest: '#8A3436',
   legName: '#C9C9CE',
   restName: colors.grey,
+  passed: '#8E8E94',
+  minorName: '#86868C',
+  /** Darker than the grey of text, to stand out from its white ring and the white line. */
+  unknownDot: '#5E5E66',
 } as const;
 
-export const markerOrder = { stop: 1, label: 2, user: 3, dot: 4 } as const;
+export const markerOrder = { label: 1, place: 2, user: 3, dot: 4, card: 5 } as const;
+
+export function markerTestID({ role }: Place): string {
+  return role === 'nonStop' || role === 'town' ? `${role}-marker` : 'stop-marker';
+}
 
 export interface Stroke {
   key: string;

@@ -1,7 +1,7 @@
-import type { PlacedStop, Label } from '@tjt/core/map/stop-layout';
+import type { Marker } from '@tjt/core/map/markers';
 import type { DelayLevel } from '@tjt/core/status/delay';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, delayColors, TOUCH_TARGET } from '../../constants/theme';
 import { mapColors } from './look';
 
@@ -15,14 +15,17 @@ function circle(diameter: number, backgroundColor: string): ViewStyle {
   return { ...centred, width: diameter, height: diameter, borderRadius: diameter / 2, backgroundColor };
 }
 
-/** It points north; its marker is turned to the train's heading. */
+/** It points north; its marker is turned to the train's heading. A dark casing parts its ring from the white line. */
 export function DotSymbol({ level, moving }: { level: DelayLevel; moving: boolean }): ReactElement {
-  const color = delayColors[level];
+  const color = level === 'unknown' ? mapColors.unknownDot : delayColors[level];
+  const arrowColor = level === 'unknown' ? colors.text : colors.inverse;
   return (
-    <View style={circle(DOT_SIZE, `${color}38`)}>
-      <View style={[circle(22, color), styles.dotRing]}>
-        {moving && <View style={styles.arrow} />}
-        {moving && <View style={[styles.arrow, styles.notch, { borderBottomColor: color }]} />}
+    <View style={circle(DOT_SIZE, `${delayColors[level]}38`)}>
+      <View style={circle(27, mapColors.casing)}>
+        <View style={[circle(22, color), styles.dotRing]}>
+          {moving && <View style={[styles.arrow, { borderBottomColor: arrowColor }]} />}
+          {moving && <View style={[styles.arrow, styles.notch, { borderBottomColor: color }]} />}
+        </View>
       </View>
     </View>
   );
@@ -37,51 +40,42 @@ export function UserSymbol(): ReactElement {
   );
 }
 
-export function StopSymbol({ stop: { role, radius, cancelled } }: { stop: PlacedStop }): ReactElement {
-  const size = 2 * radius;
-  const onLeg = role === 'legEnd' || role === 'onLeg';
-  if (cancelled) {
-    const bar = [styles.bar, { width: radius }];
-    return (
-      <View style={[circle(size, onLeg ? mapColors.cancelledLeg : mapColors.cancelledRest), styles.casing]}>
-        <View style={[bar, { transform: [{ rotate: '45deg' }] }]} />
-        <View style={[bar, { transform: [{ rotate: '-45deg' }] }]} />
-      </View>
-    );
-  }
-  if (role === 'legEnd') return <View style={[circle(size, mapColors.leg), styles.casing]} />;
-  const ring = { borderWidth: 2, borderColor: onLeg ? mapColors.leg : mapColors.rest };
-  return <View style={[circle(size, role === 'runEnd' ? mapColors.rest : mapColors.casing), ring]} />;
-}
+export function PlaceSymbol({ marker }: { marker: Marker }): ReactElement {
+  const { role, radius, cancelled } = marker;
+  if (!cancelled) return <View style={discOf(marker)} />;
 
-const NAME_COLORS = {
-  legEnd: colors.text,
-  onLeg: mapColors.legName,
-  runEnd: mapColors.restName,
-  offLeg: mapColors.restName,
-};
-
-const ALIGN_ITEMS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
-
-export function StopName({ stop, label }: { stop: PlacedStop; label: Label }): ReactElement {
-  const { width, height, lines, font, align } = label;
-  const type = {
-    color: stop.cancelled ? colors.red : NAME_COLORS[stop.role],
-    fontSize: font.size,
-    fontWeight: font.bold ? '700' : '500',
-    lineHeight: height / lines.length,
-    textDecorationLine: stop.cancelled ? 'line-through' : 'none',
-  } as const;
+  const isOffLeg = role === 'runEnd' || role === 'offLeg';
+  const bar = [styles.bar, { width: radius }];
   return (
-    <View testID="stop-name" style={{ width, height, alignItems: ALIGN_ITEMS[align] }}>
-      {lines.map(line => (
-        // The layout has already applied the user's text size.
-        <Text key={line} allowFontScaling={false} adjustsFontSizeToFit numberOfLines={1} style={[styles.name, type]}>
-          {line}
-        </Text>
-      ))}
+    <View style={[circle(2 * radius, isOffLeg ? mapColors.cancelledRest : mapColors.cancelledLeg), styles.casing]}>
+      <View style={[bar, { transform: [{ rotate: '45deg' }] }]} />
+      <View style={[bar, { transform: [{ rotate: '-45deg' }] }]} />
     </View>
   );
+}
+
+/** As in the run list, a stop that is still to come is a ring, and a passed one is filled. */
+function discOf({ role, radius, state, label }: Marker): ViewStyle {
+  const disc = (fill: string, borderColor: string, borderWidth = 2): ViewStyle => ({
+    ...circle(2 * radius, fill),
+    borderColor,
+    borderWidth,
+  });
+  if (label?.isCard) return disc(mapColors.casing, mapColors.leg, 3);
+  switch (role) {
+    case 'town':
+      return circle(2 * radius, mapColors.rest);
+    case 'nonStop':
+      return disc(mapColors.casing, mapColors.passed, 1.5);
+    case 'runEnd':
+      return circle(2 * radius, mapColors.rest);
+    case 'offLeg':
+      return disc(state?.isPassed ? mapColors.rest : mapColors.casing, mapColors.rest);
+    case 'onLeg':
+      return state?.isPassed ? disc(mapColors.passed, mapColors.casing, 1.5) : disc(mapColors.casing, mapColors.leg);
+    default:
+      return disc(state?.isPassed ? mapColors.passed : mapColors.leg, mapColors.casing);
+  }
 }
 
 const styles = StyleSheet.create({
@@ -93,11 +87,9 @@ const styles = StyleSheet.create({
     borderRightWidth: 4,
     borderBottomWidth: 10,
     borderColor: 'transparent',
-    borderBottomColor: colors.inverse,
   },
   notch: { top: 10, borderBottomWidth: 3 },
   userRing: { borderWidth: 2, borderColor: colors.text },
   casing: { borderWidth: 2, borderColor: mapColors.casing },
   bar: { position: 'absolute', height: 1.5, backgroundColor: colors.text },
-  name: { textShadowColor: mapColors.land, textShadowRadius: 3 },
 });

@@ -1,3 +1,5 @@
 import type { Catalogue } from '../catalogue.ts';
 
-export const map: Catalogue['map'] = {};
+export const map: Catalogue['map'] = {
+  credit: '© OpenStreetMap, GeoNames u. a.',
+};

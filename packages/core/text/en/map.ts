@@ -1,1 +1,3 @@
-export const map = {} as const;
+export const map = {
+  credit: '© OpenStreetMap, GeoNames, others',
+} as const;

@@ -1,12 +1,13 @@
 import { boundsOf, grow } from '@tjt/core/map/geometry';
-import type { Label, PlacedStop } from '@tjt/core/map/stop-layout';
+import type { Label, Marker } from '@tjt/core/map/markers';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Polyline } from 'react-native-maps';
 import { useStore } from 'zustand';
 import type { CanvasProps } from '../canvas';
-import { markerOrder, strokesOf } from '../look';
-import { DotSymbol, StopName, StopSymbol } from '../symbols';
+import { markerOrder, markerTestID, strokesOf } from '../look';
+import { PlaceLabel, TEXT_SLACK } from '../PlaceLabel';
+import { DotSymbol, PlaceSymbol } from '../symbols';
 import { toLatLng } from './coordinates';
 import { ViewMarker } from './ViewMarker';
 
@@ -23,26 +24,37 @@ export const RouteLines = memo(function RouteLines({ lines }: Pick<CanvasProps, 
   ));
 });
 
-export const StopMarker = memo(function StopMarker({ stop }: { stop: PlacedStop }): ReactElement {
-  const look = `${stop.role} ${stop.cancelled}`;
+type PlaceMarkerProps = { marker: Marker } & Pick<CanvasProps, 'onPress'>;
+
+/** On iOS a tap goes through to the map. On Android every marker takes it, and so has to hand it on. */
+export const PlaceMarker = memo(function PlaceMarker({ marker, onPress }: PlaceMarkerProps): ReactElement {
+  const { point, role, cancelled, state, label } = marker;
+  const look = JSON.stringify([role, cancelled, state?.isPassed, state?.isNext, label?.isCard]);
+  const press = (): void => onPress(point);
   return (
     <>
-      <ViewMarker key={look} testID="stop-marker" point={stop.point} zIndex={markerOrder.stop}>
-        <StopSymbol stop={stop} />
+      <ViewMarker key={look} testID={markerTestID(marker)} point={point} zIndex={markerOrder.place} onPress={press}>
+        <PlaceSymbol marker={marker} />
       </ViewMarker>
-      {stop.label && <NameMarker key={look + JSON.stringify(stop.label)} stop={stop} label={stop.label} />}
+      {label && <LabelMarker key={look + JSON.stringify(label)} marker={marker} label={label} onPress={press} />}
     </>
   );
 });
 
-/** An anchor has to lie within its marker, so the marker spans both the name and the stop. */
-function NameMarker({ stop, label }: { stop: PlacedStop; label: Label }): ReactElement {
-  const corner = { x: label.x + label.width, y: label.y + label.height };
-  const { x, y, width, height } = grow(boundsOf([{ x: 0, y: 0 }, label, corner]), 2);
+/** An anchor has to lie within its marker, so the marker spans both the label and the place. */
+function LabelMarker({ marker, label, onPress }: { marker: Marker; label: Label; onPress(): void }): ReactElement {
+  const topLeft = { x: label.x - TEXT_SLACK, y: label.y };
+  const bottomRight = { x: label.x + label.width + TEXT_SLACK, y: label.y + label.height };
+  const { x, y, width, height } = grow(boundsOf([{ x: 0, y: 0 }, topLeft, bottomRight]), 2);
   return (
-    <ViewMarker point={stop.point} anchor={{ x: -x / width, y: -y / height }} zIndex={markerOrder.label}>
+    <ViewMarker
+      point={marker.point}
+      anchor={{ x: -x / width, y: -y / height }}
+      zIndex={label.isCard ? markerOrder.card : markerOrder.label}
+      onPress={onPress}
+    >
       <View style={{ width, height, paddingLeft: label.x - x, paddingTop: label.y - y }}>
-        <StopName stop={stop} label={label} />
+        <PlaceLabel marker={marker} label={label} />
       </View>
     </ViewMarker>
   );

@@ -1,13 +1,14 @@
 import type { LatLon } from '@tjt/core/geo/distance';
-import type { PlacedStop } from '@tjt/core/map/stop-layout';
+import type { Marker } from '@tjt/core/map/markers';
 import { DomEvent, type Map } from 'leaflet';
 import { memo, useLayoutEffect, useRef, type CSSProperties, type ReactElement, type ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 import { useStore } from 'zustand';
 import { t } from '../../../constants/language';
 import type { CanvasProps } from '../canvas';
-import { markerOrder, strokesOf } from '../look';
-import { DOT_SIZE, DotSymbol, StopName, StopSymbol, USER_SIZE, UserSymbol } from '../symbols';
+import { markerOrder, markerTestID, strokesOf } from '../look';
+import { PlaceLabel } from '../PlaceLabel';
+import { DOT_SIZE, DotSymbol, PlaceSymbol, USER_SIZE, UserSymbol } from '../symbols';
 import { drawFigures } from './drawing';
 import { pin } from './pin';
 
@@ -44,17 +45,22 @@ function Pinned({ map, point, order, children }: PinnedProps): ReactElement {
   );
 }
 
-export const StopMarker = memo(function StopMarker({ map, stop }: { map: Map; stop: PlacedStop }): ReactElement {
-  const { point, radius, label } = stop;
+export const PlaceMarker = memo(function PlaceMarker({ map, marker }: { map: Map; marker: Marker }): ReactElement {
+  const { point, name, cancelled, radius, state, label } = marker;
   return (
-    // Only the names of the leg's ends may lie over another stop.
-    <Pinned map={map} point={point} order={stop.role === 'legEnd' ? markerOrder.label : markerOrder.stop}>
-      <div data-testid="stop-marker" data-name={stop.name} data-cancelled={stop.cancelled} style={cornerAt(-radius)}>
-        <StopSymbol stop={stop} />
+    <Pinned map={map} point={point} order={label?.isCard ? markerOrder.card : markerOrder.place}>
+      <div
+        data-testid={markerTestID(marker)}
+        data-name={name}
+        data-cancelled={cancelled}
+        data-passed={state?.isPassed}
+        style={cornerAt(-radius)}
+      >
+        <PlaceSymbol marker={marker} />
       </div>
       {label && (
         <div style={cornerAt(label.x, label.y)}>
-          <StopName stop={stop} label={label} />
+          <PlaceLabel marker={marker} label={label} />
         </div>
       )}
     </Pinned>
@@ -105,7 +111,7 @@ export function DotMarker({ map, dot: store, onPressDot }: DotMarkerProps): Reac
         <DotSymbol level={level} moving={moving} />
       </div>
     </button>,
-    map.getPane('popupPane')!
+    map.getPane('markerPane')!
   );
 }
 
@@ -140,6 +146,7 @@ const PIN_STYLE = { ...cornerAt(0), pointerEvents: 'none', userSelect: 'none', w
 
 const DOT_STYLE = {
   ...cornerAt(-DOT_SIZE / 2),
+  zIndex: markerOrder.dot,
   padding: 0,
   border: 0,
   borderRadius: '50%',

@@ -1,0 +1,147 @@
+import {
+  centreOf,
+  contains,
+  distanceBetween,
+  distanceToBox,
+  encloses,
+  grow,
+  overlaps,
+  squareAround,
+  type Box,
+  type Point,
+} from './geometry.ts';
+import { spotsAround, type Limits, type Spot } from './label-spots.ts';
+import type { LabelText } from './label-text.ts';
+
+/** A marker on the screen. */
+export interface Circle {
+  at: Point;
+  radius: number;
+  /** It is never hidden. */
+  isRequired: boolean;
+}
+
+export interface LabelRequest {
+  /** The ways to set the label, the best first. */
+  settings: LabelText[];
+  /** From the marker's centre. */
+  gap: number;
+  lastSide: string | undefined;
+  /** It may cross the line and hide lesser markers. Any other label waits for a closer zoom. */
+  isUrgent: boolean;
+}
+
+export interface LabelChoice extends Spot {
+  text: LabelText;
+}
+
+export interface Surroundings extends Limits {
+  /** Points along the route, `LINE_STEP` apart. */
+  line: Point[];
+  train: Point | null;
+}
+
+export const LINE_STEP = 3;
+/** Two names side by side need a wide space, or they read as one. */
+const NAME_MARGIN = { x: 14, y: 4 };
+/** Any other marker is at least this much further from a name than its own. */
+const NEARER_BY = 4;
+const TRAIN_RADIUS = 16;
+
+/** A spot's cost is its rank in `spotsAround`, plus these. */
+const COST = { newSide: 8, onLine: 20, perCrossing: 4, tighterSetting: 30, hiddenMarker: 45, underTrain: 120 };
+
+/** Whether a name could be taken for that of another marker, going by its nearest edge or by its middle. */
+function isAmbiguous(name: Box, own: Point, other: Point): boolean {
+  const middle = centreOf(name);
+  return (
+    distanceToBox(name, other) < distanceToBox(name, own) + NEARER_BY ||
+    distanceBetween(middle, other) < distanceBetween(middle, own) + 1
+  );
+}
+
+/**
+ * Collects the markers and labels of one view, the most important first, and keeps the rule for names: each is nearer
+ * to its own marker than to any other, apart from other names, and wholly within the limits. What would break the rule
+ * is left out.
+ */
+export class Labeller<Marker extends Circle> {
+  readonly markers = new Set<Marker>();
+  readonly labels = new Map<Marker, LabelChoice>();
+  private readonly surroundings: Surroundings;
+
+  constructor(surroundings: Surroundings) {
+    this.surroundings = surroundings;
+  }
+
+  /** Leaves out a lesser marker that would touch another, or come too near a name. */
+  addMarker(marker: Marker): boolean {
+    if (!marker.isRequired) {
+      for (const other of this.markers) {
+        if (distanceBetween(other.at, marker.at) < other.radius + marker.radius + 1) return false;
+      }
+      for (const [owner, { box }] of this.labels) {
+        if (isAmbiguous(box, owner.at, marker.at)) return false;
+      }
+    }
+    this.markers.add(marker);
+    return true;
+  }
+
+  /** Takes the cheapest spot, if there is any. */
+  addLabel(marker: Marker, { settings, gap, lastSide, isUrgent }: LabelRequest): boolean {
+    const reach = squareAround(
+      marker.at,
+      gap + LINE_STEP + Math.max(...settings.map(text => text.width + text.height))
+    );
+    const line = this.surroundings.line.filter(point => contains(reach, point));
+
+    let best: { choice: LabelChoice; rivals: Marker[] } | null = null;
+    let least = isUrgent ? Infinity : COST.onLine;
+    for (const [setting, text] of settings.entries()) {
+      for (const [rank, spot] of spotsAround(marker.at, gap, text, this.surroundings).entries()) {
+        const box = snapped(spot.box, marker.at);
+        const base = (spot.side === lastSide ? 0 : rank + COST.newSide) + setting * COST.tighterSetting;
+        if (base >= least || !this.isFree(box)) continue;
+
+        const rivals = [...this.markers].filter(other => other !== marker && isAmbiguous(box, marker.at, other.at));
+        // A card's marker is highlighted, so that it cannot be mistaken.
+        if (!text.isCard && !rivals.every(rival => this.canHide(rival))) continue;
+
+        const cost = base + rivals.length * COST.hiddenMarker + this.clutterUnder(box, line);
+        if (cost >= least) continue;
+        least = cost;
+        best = { choice: { ...spot, box, text }, rivals: text.isCard ? [] : rivals };
+      }
+    }
+    if (!best) return false;
+    this.labels.set(marker, best.choice);
+    for (const rival of best.rivals) this.markers.delete(rival);
+    return true;
+  }
+
+  private canHide(marker: Marker): boolean {
+    return !marker.isRequired && !this.labels.has(marker);
+  }
+
+  private isFree(box: Box): boolean {
+    const { area, controls } = this.surroundings;
+    if (!encloses(grow(area, 1), box) || overlaps(box, controls)) return false;
+    const { x, y } = NAME_MARGIN;
+    const surround = { x: box.x - x, y: box.y - y, width: box.width + 2 * x, height: box.height + 2 * y };
+    return ![...this.labels.values()].some(label => overlaps(label.box, surround));
+  }
+
+  private clutterUnder(box: Box, line: readonly Point[]): number {
+    const { train } = this.surroundings;
+    const surround = grow(box, LINE_STEP);
+    const crossings = line.filter(point => contains(surround, point)).length;
+    const lineCost = crossings > 0 ? COST.onLine + crossings * COST.perCrossing : 0;
+    return lineCost + (train && distanceToBox(box, train) < TRAIN_RADIUS ? COST.underTrain : 0);
+  }
+}
+
+/** A whole number of points from its marker, so that its text is sharp and a small pan does not redraw it. */
+function snapped(box: Box, marker: Point): Box {
+  return { ...box, x: marker.x + Math.round(box.x - marker.x), y: marker.y + Math.round(box.y - marker.y) };
+}

@@ -1,0 +1,198 @@
+import type { LatLon } from '../geo/distance.ts';
+import { pointAt, type MeasuredPath } from '../position/path.ts';
+import { freeArea, metresPerPoint, screenProjection, toWorld, type Camera, type Viewport } from './camera.ts';
+import { contains, distanceBetween, distanceToBox, grow, type Box, type Point } from './geometry.ts';
+import { cardSettings, nameSettings } from './label-settings.ts';
+import type { Align } from './label-spots.ts';
+import type { LabelText, MeasureText } from './label-text.ts';
+import { Labeller, LINE_STEP, type Circle, type LabelChoice } from './labeller.ts';
+import type { Place, PlaceRole, StopState, StopStates } from './place.ts';
+import type { Scene } from './scene.ts';
+import { townsIn, type Town } from './towns.ts';
+
+/** `x` and `y` lead from the marker to the top left corner. */
+export interface Label extends LabelText, Point {
+  side: string;
+  align: Align;
+}
+
+/** A place as one view shows it. */
+export interface Marker extends Place {
+  radius: number;
+  state: StopState | null;
+  label: Label | null;
+}
+
+export interface LayoutOptions {
+  camera: Camera;
+  viewport: Viewport;
+  fontScale: number;
+  measure: MeasureText;
+  states?: StopStates;
+  /** The stop whose card is open. */
+  selectedId?: string | null;
+  train?: LatLon | null;
+  towns?: readonly Town[] | null;
+  /** The layout now on screen. Names keep their side where they can, so that they do not hop about. */
+  previous?: readonly Marker[];
+}
+
+interface Candidate extends Circle {
+  place: Place;
+}
+
+/** `gap` leads from a marker's centre to its name. At a stop it leaves room for the train's dot to stand there. */
+const ROLES: Record<PlaceRole, { radius: number; gap: number; namedFromZoom: number }> = {
+  change: { radius: 11, gap: 16, namedFromZoom: 0 },
+  legEnd: { radius: 8, gap: 15, namedFromZoom: 0 },
+  onLeg: { radius: 5.5, gap: 13, namedFromZoom: 4.5 },
+  runEnd: { radius: 4.5, gap: 11, namedFromZoom: 4.5 },
+  offLeg: { radius: 4, gap: 11, namedFromZoom: 7 },
+  nonStop: { radius: 3.5, gap: 10, namedFromZoom: 8.5 },
+  town: { radius: 1.5, gap: 6, namedFromZoom: 0 },
+};
+/** The least radius of a cancelled or a tapped stop. */
+const MARKED_RADIUS = 7.5;
+const CARD_GAP = 18;
+const EDGE_MARGIN = 6;
+/** Along the bottom stand Google's logo, or the preview's credit and scale. */
+const FOOT_HEIGHT = 20;
+/** Minor places keep this far from each other, so that the map stays calm. */
+const MINOR_SPACING = { nonStop: 36, town: 64 };
+
+/** The markers and labels to draw in one view, by the rule that `Labeller` keeps. */
+export function layOutMarkers(scene: Scene | null, options: LayoutOptions): Marker[] {
+  const view = new View(scene, options);
+  const roomy = view.placeStops(false);
+  // One required name may have taken the room that the next one needs.
+  const tight = view.countLost(roomy) > 0 ? view.placeStops(true) : roomy;
+  const labeller = view.countLost(tight) < view.countLost(roomy) ? tight : roomy;
+  view.placeMinors(labeller);
+
+  return [...labeller.markers].map(candidate => {
+    const { place, radius, at } = candidate;
+    const choice = labeller.labels.get(candidate);
+    return { ...place, radius, state: options.states?.[place.id] ?? null, label: choice ? labelOf(choice, at) : null };
+  });
+}
+
+function labelOf({ text, side, align, box }: LabelChoice, marker: Point): Label {
+  return { ...text, side, align, x: Math.round(box.x - marker.x), y: Math.round(box.y - marker.y) };
+}
+
+/** A scene as one camera sees it. */
+class View {
+  private readonly scene: Scene | null;
+  private readonly options: LayoutOptions;
+  private readonly toScreen: (place: LatLon) => Point;
+  private readonly free: Box;
+  private readonly line: Point[];
+
+  constructor(scene: Scene | null, options: LayoutOptions) {
+    this.scene = scene;
+    this.options = options;
+    this.toScreen = screenProjection(options.camera, options.viewport);
+    this.free = freeArea(options.viewport);
+    this.line = scene?.paths.flatMap(path => this.trace(path)) ?? [];
+  }
+
+  /** All stops get a marker that can, also beyond the edge, so that a pan uncovers them. */
+  placeStops(isTight: boolean): Labeller<Candidate> {
+    const { viewport, train, selectedId, states } = this.options;
+    const inner = grow(this.free, -EDGE_MARGIN);
+    const labeller = new Labeller<Candidate>({
+      area: { ...inner, height: inner.height - FOOT_HEIGHT },
+      controls: viewport.controls,
+      line: this.line,
+      train: train ? this.toScreen(train) : null,
+    });
+
+    const urgency = ({ place, isRequired }: Candidate): number => {
+      if (place.id === selectedId) return 3;
+      if (isRequired) return 2;
+      return states?.[place.id]?.isNext ? 1 : 0;
+    };
+    const stops = (this.scene?.stops ?? []).map(stop => this.candidateOf(stop)).sort((a, b) => urgency(b) - urgency(a));
+    for (const stop of stops) labeller.addMarker(stop);
+    for (const stop of stops) {
+      if (labeller.markers.has(stop) && this.isToBeNamed(stop)) this.name(labeller, stop, isTight);
+    }
+    return labeller;
+  }
+
+  countLost({ markers, labels }: Labeller<Candidate>): number {
+    return [...markers].filter(marker => marker.isRequired && this.isToBeNamed(marker) && !labels.has(marker)).length;
+  }
+
+  /** Passed stations and towns fill what room is left, and show only with their name. */
+  placeMinors(labeller: Labeller<Candidate>): void {
+    const { camera, towns, previous = [] } = this.options;
+    const { stops = [], passes = [] } = this.scene ?? {};
+    const nonStops = camera.zoom >= ROLES.nonStop.namedFromZoom ? passes : [];
+    const isShown = (place: Place): number => Number(previous.some(({ id }) => id === place.id));
+    const places = [
+      ...[...nonStops].sort((a, b) => isShown(b) - isShown(a)),
+      ...townsIn(towns ?? [], this.worldInView(), camera.zoom, [...stops, ...nonStops]),
+    ];
+
+    for (const place of places) {
+      const minor = this.candidateOf(place);
+      if (!contains(this.free, minor.at)) continue;
+      const spacing = MINOR_SPACING[place.role === 'town' ? 'town' : 'nonStop'];
+      const isCrowded = [...labeller.labels.keys()].some(({ at }) => distanceBetween(at, minor.at) < spacing);
+      if (isCrowded || !labeller.addMarker(minor)) continue;
+      if (!this.name(labeller, minor, false)) labeller.markers.delete(minor);
+    }
+  }
+
+  private candidateOf(place: Place): Candidate {
+    const { id, role, cancelled, point } = place;
+    const isSelected = id === this.options.selectedId;
+    return {
+      place,
+      at: this.toScreen(point),
+      radius: Math.max(ROLES[role].radius, cancelled || isSelected ? MARKED_RADIUS : 0),
+      isRequired: role === 'legEnd' || role === 'change' || isSelected,
+    };
+  }
+
+  private isToBeNamed({ place, at, isRequired }: Candidate): boolean {
+    return contains(this.free, at) && (isRequired || this.options.camera.zoom >= ROLES[place.role].namedFromZoom);
+  }
+
+  private name(labeller: Labeller<Candidate>, candidate: Candidate, isTight: boolean): boolean {
+    const { camera, viewport, fontScale, measure, states, selectedId, previous } = this.options;
+    const { place } = candidate;
+    const state = states?.[place.id];
+    const typesetting = { zoom: camera.zoom, screenWidth: viewport.width, fontScale, measure };
+    const lastSide = previous?.find(({ id }) => id === place.id)?.label?.side;
+    if (place.id === selectedId) {
+      const settings = cardSettings(place, state?.details ?? [], typesetting);
+      return labeller.addLabel(candidate, { settings, gap: CARD_GAP, lastSide, isUrgent: true });
+    }
+    const settings = nameSettings(place, state, typesetting).slice(isTight ? -1 : 0);
+    const isUrgent = candidate.isRequired || Boolean(state?.isNext);
+    return labeller.addLabel(candidate, { settings, gap: ROLES[place.role].gap, lastSide, isUrgent });
+  }
+
+  private worldInView(): Box {
+    const { center, zoom } = this.options.camera;
+    const { x, y } = toWorld(center);
+    const [width, height] = [this.free.width / 2 ** zoom, this.free.height / 2 ** zoom];
+    return { x: x - width / 2, y: y - height / 2, width, height };
+  }
+
+  /** Closely spaced screen points along a path. Outside the view the steps grow with the distance to it. */
+  private trace(path: MeasuredPath): Point[] {
+    const points: Point[] = [];
+    let distance = 0;
+    while (distance <= path.length) {
+      const place = pointAt(path, distance);
+      const point = this.toScreen(place);
+      const gap = distanceToBox(this.free, point);
+      if (gap === 0) points.push(point);
+      distance += Math.max(LINE_STEP, gap * 0.8) * metresPerPoint({ center: place, zoom: this.options.camera.zoom });
+    }
+    return points;
+  }
+}
