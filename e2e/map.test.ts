@@ -38,7 +38,7 @@ async function drag(page: Page, dx: number, dy: number) {
 }
 
 async function assertNamesApart(page: Page) {
-  const names = await boxesOf(page.getByTestId('stop-name'));
+  const names = await boxesOf(page.getByTestId('place-name'));
   assert.ok(names.length > 0);
   names.forEach((name, i) => assert.ok(!names.slice(i + 1).some(other => overlaps(name, other))));
 }
@@ -57,7 +57,7 @@ for (const viewport of [
   test(`at ${viewport.width} pt the leg and its names fit between sheet and controls`, async t => {
     const { page } = await openApp(t, { phone: { viewport } });
     await addTrip(page, DELAYED_TRAIN, { from: 'Köln', to: 'Flughafen' });
-    const ends = page.getByTestId('stop-name').filter({ hasText: /Köln|Flughafen/ });
+    const ends = page.getByTestId('place-name').filter({ hasText: /Köln|Flughafen/ });
 
     await eventually(async () => {
       const free = await freeArea(page);
@@ -73,7 +73,7 @@ for (const viewport of [
     });
     const isCutShort = (names: Element[]) =>
       names.flatMap(name => [...name.children]).some(line => line.scrollWidth > line.clientWidth);
-    assert.equal(await page.getByTestId('stop-name').evaluateAll(isCutShort), false);
+    assert.equal(await page.getByTestId('place-name').evaluateAll(isCutShort), false);
   });
 }
 
@@ -92,7 +92,7 @@ test('zooming in brings more names, which never overlap, and keeps the dot on th
     await eventually(async () => assert.notEqual(await zoomOf(page), zoom));
     await assertDotOnLine(page);
     await assertNamesApart(page);
-    counts.push(await page.getByTestId('stop-name').count());
+    counts.push(await page.getByTestId('place-name').count());
   }
   assert.ok(counts[1] > counts[0], `${counts}`);
 });

@@ -46,7 +46,7 @@ export function stationsPassed({ points, straight }: Segment): Pass[] {
     const isAtStop = distance < APART_METRES || distance > path.length - APART_METRES;
     if (isAtStop || passes.some(({ metres }) => Math.abs(metres - distance) < APART_METRES)) continue;
     const [eva, name] = stations[rank];
-    passes.push({ eva, name, metres: Math.round(distance) });
+    passes.push({ eva, name, metres: Math.round(distance), rank });
   }
   return passes.sort((a, b) => a.metres - b.metres);
 }

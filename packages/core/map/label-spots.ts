@@ -1,4 +1,5 @@
-import { overlaps, type Box, type Point, type Size } from './geometry.ts';
+import { overlaps, type Box, type Point } from './geometry.ts';
+import type { LabelText } from './label-text.ts';
 
 export type Align = 'left' | 'center' | 'right';
 
@@ -22,7 +23,8 @@ const LEADING = 2;
  * Where a label can stand round its marker, `gap` from its centre, the best-looking first. Those straight beside, above
  * and below it slide along to stay within the limits, so a marker at the screen's edge still has room for a long name.
  */
-export function spotsAround({ x, y }: Point, gap: number, { width, height }: Size, limits: Limits): Spot[] {
+export function spotsAround({ x, y }: Point, gap: number, text: LabelText, limits: Limits): Spot[] {
+  const { width, height } = text;
   const spot = (side: string, align: Align, left: number, top: number): Spot => ({
     side,
     align,
@@ -33,7 +35,7 @@ export function spotsAround({ x, y }: Point, gap: number, { width, height }: Siz
   const [below, above] = [y + gap - LEADING, y - gap + LEADING - height];
   const corner = Math.round(gap * 0.65);
   const [belowCorner, aboveCorner] = [y + corner - LEADING, y - corner + LEADING - height];
-  return [
+  const spots = [
     spot('east', 'left', x + gap, middle),
     spot('west', 'right', x - gap - width, middle),
     slid(spot('south', 'center', x - width / 2, below), limits),
@@ -43,6 +45,9 @@ export function spotsAround({ x, y }: Point, gap: number, { width, height }: Siz
     spot('south-west', 'right', x - corner - width, belowCorner),
     spot('north-west', 'right', x - corner - width, aboveCorner),
   ];
+  // On a small map a card may have to cover its stop.
+  if (text.isCard) spots.push(slid(spot('over', 'center', x - width / 2, middle), limits));
+  return spots;
 }
 
 function slid(spot: Spot, { area, controls }: Limits): Spot {

@@ -17,7 +17,7 @@ import type { LabelText } from './label-text.ts';
 export interface Circle {
   at: Point;
   radius: number;
-  /** It is never hidden. */
+  /** It is never hidden for the sake of a name. */
   isRequired: boolean;
 }
 
@@ -49,7 +49,15 @@ const NEARER_BY = 4;
 const TRAIN_RADIUS = 16;
 
 /** A spot's cost is its rank in `spotsAround`, plus these. */
-const COST = { newSide: 8, onLine: 20, perCrossing: 4, tighterSetting: 30, hiddenMarker: 45, underTrain: 120 };
+const COST = {
+  newSide: 8,
+  onLine: 20,
+  perCrossing: 4,
+  tighterSetting: 30,
+  hiddenMarker: 45,
+  underTrain: 120,
+  overOwnMarker: 5000,
+};
 
 /** Whether a name could be taken for that of another marker, going by its nearest edge or by its middle. */
 function isAmbiguous(name: Box, own: Point, other: Point): boolean {
@@ -74,15 +82,13 @@ export class Labeller<Marker extends Circle> {
     this.surroundings = surroundings;
   }
 
-  /** Leaves out a lesser marker that would touch another, or come too near a name. */
+  /** Leaves out a marker that would touch an earlier one, or come too near a name. */
   addMarker(marker: Marker): boolean {
-    if (!marker.isRequired) {
-      for (const other of this.markers) {
-        if (distanceBetween(other.at, marker.at) < other.radius + marker.radius + 1) return false;
-      }
-      for (const [owner, { box }] of this.labels) {
-        if (isAmbiguous(box, owner.at, marker.at)) return false;
-      }
+    for (const other of this.markers) {
+      if (distanceBetween(other.at, marker.at) < other.radius + marker.radius + 1) return false;
+    }
+    for (const [owner, { box }] of this.labels) {
+      if (isAmbiguous(box, owner.at, marker.at)) return false;
     }
     this.markers.add(marker);
     return true;
@@ -108,7 +114,8 @@ export class Labeller<Marker extends Circle> {
         // A card's marker is highlighted, so that it cannot be mistaken.
         if (!text.isCard && !rivals.every(rival => this.canHide(rival))) continue;
 
-        const cost = base + rivals.length * COST.hiddenMarker + this.clutterUnder(box, line);
+        const coverCost = contains(box, marker.at) ? COST.overOwnMarker : 0;
+        const cost = base + coverCost + rivals.length * COST.hiddenMarker + this.clutterUnder(box, line);
         if (cost >= least) continue;
         least = cost;
         best = { choice: { ...spot, box, text }, rivals: text.isCard ? [] : rivals };

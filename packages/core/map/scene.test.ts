@@ -8,7 +8,9 @@ import { buildScene } from './scene.ts';
 
 const sceneOf = (journey: Journey) => buildScene(outlineOf(journey)!, curvedShape(journey.stopovers));
 const linesOf = (journey: Journey) =>
-  sceneOf(journey).lines.map(line => `${line.key} ${line.onLeg ? 'leg' : 'rest'}${line.cancelled ? ' cancelled' : ''}`);
+  sceneOf(journey).lines.map(
+    line => `${line.key.split(' ')[0]} ${line.onLeg ? 'leg' : 'rest'}${line.cancelled ? ' cancelled' : ''}`
+  );
 
 test('the leg is one line from origin to destination, and the camera fits only that', () => {
   const { lines, focus } = sceneOf(journeyOf());
@@ -16,6 +18,15 @@ test('the leg is one line from origin to destination, and the camera fits only t
   for (const points of [lines[1].points, focus]) {
     assert.deepEqual([points[0], points.at(-1)], [pointOf(STATIONS.mannheim), pointOf(STATIONS.fulda)]);
   }
+});
+
+test("a line's key changes with its points, and only then", () => {
+  const keyOf = segments => buildScene(outlineOf(journeyOf())!, segments).lines[1].key;
+  const shape = curvedShape(plannedStops());
+  const moved = structuredClone(shape);
+  moved[1].points[7][0] += 0.0001;
+  assert.equal(keyOf(structuredClone(shape)), keyOf(shape));
+  assert.equal(new Set([shape, moved, []].map(keyOf)).size, 3);
 });
 
 test("stops come in order of importance, the leg's ends first", () => {
@@ -57,7 +68,7 @@ test('a station called at twice has one marker, that of the more important call'
   ]);
   const markers = sceneOf(journeyOf({ stopovers, from: 2, to: 3 })).stops;
   assert.deepEqual(
-    markers.filter(stop => stop.eva === STATIONS.mannheim.eva).map(stop => stop.role),
+    markers.filter(stop => stop.id === STATIONS.mannheim.eva).map(stop => stop.role),
     ['legEnd']
   );
 });

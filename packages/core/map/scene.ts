@@ -22,7 +22,7 @@ export interface Scene {
   paths: MeasuredPath[];
   /** One for each station, the most important first. */
   stops: Place[];
-  /** The stations that the train passes without stopping. */
+  /** The stations that the train passes without stopping, the most important first. */
   passes: Place[];
   /** What the camera fits. */
   focus: LatLon[];
@@ -38,7 +38,7 @@ export function buildScene(outline: Outline, segments: readonly Segment[]): Scen
     lines: linesOf(outline, route),
     paths: [route.path],
     stops: stopsOf(outline, route),
-    passes: route.passes.map(pass => placeOf(pass, 'nonStop')),
+    passes: [...route.passes].sort((a, b) => a.rank - b.rank).map(pass => placeOf(pass, 'nonStop')),
     focus: [route.stops[from].point, ...line, route.stops[to].point],
     description: `Map of the route from ${outline.stops[from].name} to ${outline.stops[to].name}`,
   };

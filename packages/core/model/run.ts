@@ -75,6 +75,7 @@ const passSchema = z.object({
   eva: z.string(),
   name: z.string(),
   metres: z.number().describe("Along the segment's points"),
+  rank: z.int().describe('Among all stations; the lower, the more important'),
 });
 export type Pass = z.infer<typeof passSchema>;
 

@@ -29,7 +29,7 @@ export interface Route {
   /** One for each waypoint. */
   stops: RouteStation[];
   /** The stations that the train passes without stopping, in order. */
-  passes: RouteStation[];
+  passes: (RouteStation & Pick<Pass, 'rank'>)[];
 }
 
 /** The way from one stop to the next. */
@@ -63,7 +63,7 @@ export function buildRoute(waypoints: readonly Waypoint[], segments: readonly Se
   const stopEvas = new Set(waypoints.map(waypoint => waypoint.eva));
   const passes = passesAlong(hops, joints)
     .filter(({ eva }) => !stopEvas.has(eva))
-    .map(({ eva, name, metres }) => ({ eva, name, distance: metres, point: pointAt(path, metres), isOnLine: true }));
+    .map(({ metres, ...pass }) => ({ ...pass, distance: metres, point: pointAt(path, metres), isOnLine: true }));
   return { path, stops, passes };
 }
 

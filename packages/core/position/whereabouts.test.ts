@@ -6,12 +6,16 @@ import { buildRoute } from './route.ts';
 import { placeNear } from './whereabouts.ts';
 
 const stop = (name: string, point: LatLon, bypassed = false) => ({ eva: name, name, point, bypassed });
-const pass = (name: string, km: number) => ({ eva: name, name, metres: km * 1000 });
+const pass = (name: string, km: number, rank = 100) => ({ eva: name, name, metres: km * 1000, rank });
 
 // Each degree of latitude is 111 km.
 const [south, middle, north] = [stop('Süd Hbf', [50, 9]), stop('Mitte(Main)Hbf', [51, 9]), stop('Nord', [52, 9])];
 const segments: Segment[] = [
-  { from: south, to: middle, passes: [pass('Süd-Vorort', 3), pass('Gelnhausen', 40), pass('Flieden', 50)] },
+  {
+    from: south,
+    to: middle,
+    passes: [pass('Süd-Vorort', 3), pass('Gelnhausen', 40), pass('Haitz', 43, 900), pass('Flieden', 50)],
+  },
   { from: middle, to: north, passes: [pass('Bebra', 50)] },
 ].map(({ from, to, passes }) => ({
   fromEva: from.eva,
@@ -23,7 +27,7 @@ const segments: Segment[] = [
 
 const placesAt = (route, kms: number[]) => kms.map(km => placeNear(route, km * 1000));
 
-test('a train is near the closest station, a stop before its suburbs, and far from all near none', () => {
+test('a train is near the closest station, a town before its suburbs, and far from all near none', () => {
   const route = buildRoute([south, middle, north], segments);
   assert.deepEqual(placesAt(route, [3, 6, 44, 46, 80, 110, 161]), [
     'Süd',

@@ -1,8 +1,8 @@
 import { shortStationName } from '../stations/names.ts';
 import type { Route, RouteStation } from './route.ts';
 
-/** Both are measured along the line. A stop reaches further than the halts in its suburbs. */
-const NEAR_STOP_METRES = 5000;
+/** Both are measured along the line. Within the first, the more important station wins over the nearer. */
+const CLOSE_METRES = 5000;
 const NEAR_METRES = 15_000;
 
 /**
@@ -10,20 +10,11 @@ const NEAR_METRES = 15_000;
  * station, as on much of a high-speed line.
  */
 export function placeNear({ stops, passes }: Route, distance: number): string | null {
-  const station =
-    nearestWithin(stops, distance, NEAR_STOP_METRES) ?? nearestWithin([...stops, ...passes], distance, NEAR_METRES);
-  return station && shortStationName(station.name);
-}
+  const gapTo = (station: RouteStation): number => Math.abs(station.distance - distance);
+  const isNear = (station: RouteStation): boolean => station.isOnLine && gapTo(station) <= NEAR_METRES;
+  const byGap = (a: RouteStation, b: RouteStation): number => gapTo(a) - gapTo(b);
 
-function nearestWithin(stations: readonly RouteStation[], distance: number, reach: number): RouteStation | null {
-  let nearest: RouteStation | null = null;
-  let least = reach;
-  for (const station of stations) {
-    const gap = Math.abs(station.distance - distance);
-    if (station.isOnLine && gap <= least) {
-      nearest = station;
-      least = gap;
-    }
-  }
-  return nearest;
+  const byImportance = [...stops.filter(isNear).sort(byGap), ...passes.filter(isNear).sort((a, b) => a.rank - b.rank)];
+  const station = byImportance.find(near => gapTo(near) <= CLOSE_METRES) ?? byImportance.sort(byGap).at(0);
+  return station ? shortStationName(station.name) : null;
 }
