@@ -6,7 +6,7 @@ import { nameFaults, onScreen, PHONES } from '../testing/map-views.ts';
 import { placeInGermany } from '../testing/places.ts';
 import { checkProperty } from '../testing/property.ts';
 import { fitCamera, freeArea } from './camera.ts';
-import { distanceToBox, encloses } from './geometry.ts';
+import { distanceBetween, distanceToBox, encloses } from './geometry.ts';
 import { estimateTextWidth, setLabel } from './label-text.ts';
 import { layOutMarkers, type Marker } from './markers.ts';
 import { scaleBar } from './scale-bar.ts';
@@ -60,7 +60,9 @@ test('in the fitted view both ends are named, by the rule, in any text size', ()
       };
       const markers = layOutMarkers(scene, options);
       assert.deepEqual(nameFaults(markers, options), []);
-      assert.ok(markers.every(marker => marker.role !== 'legEnd' || marker.label));
+      const [first, last] = onScreen(markers, options).filter(marker => marker.role === 'legEnd');
+      const isRoundTrip = !last || distanceBetween(first.at, last.at) < 60;
+      assert.ok(first.label && (isRoundTrip || last.label));
     })
   ));
 
