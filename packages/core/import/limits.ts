@@ -2,7 +2,7 @@ import { SECOND } from '../time/instant.ts';
 
 export const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 10 * MEGABYTE;
-/** Of all that is unpacked to read a PDF's text, which leaves out its pictures. */
+/** The memory for all that is unpacked to read a PDF's text, which leaves out its pictures. */
 export const MAX_UNPACKED_BYTES = 16 * MEGABYTE;
 export const MAX_PAGES = 20;
 export const MAX_CHARACTERS = 100_000;

@@ -11,7 +11,7 @@ function parsedText<Value>(parse: (text: string) => Value | null, message: strin
 }
 
 export const trainTypeSchema = parsedText(parseTrainType, UNSUPPORTED_TYPE_MESSAGE);
-export const trainNumberSchema = parsedText(parseTrainNumber, 'A train number has 1 to 5 digits');
+export const trainNumberSchema = parsedText(parseTrainNumber, 'A train number has 1 to 5 digits, and is not 0');
 
 export const runQuerySchema = z.object({ type: trainTypeSchema, number: trainNumberSchema, date: dateSchema });
 export const runParamsSchema = z.object({ id: runIdSchema });

@@ -1,4 +1,5 @@
 import { reportOf } from '@tjt/core/import/report';
+import { BOMBS } from '@tjt/core/import/testing/bombs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { readFileSync } from 'node:fs';
@@ -33,6 +34,7 @@ test('a picked ticket is read and deleted, and pdf.js leaves JSON as it was', as
 
 test.each([
   ['no-text', () => caseFile('ticket-image-only.pdf')],
+  ['unpacks-too-large', BOMBS['a page']],
   ['not-a-pdf', () => new Uint8Array(10)],
   ['file-too-large', () => new Uint8Array(11 * 1024 * 1024)],
 ])('the copy is deleted after the failure "%s"', async (cause, content) => {

@@ -1,5 +1,10 @@
 export type Text = [x: number, y: number, text: string];
 
+/** Each character of `content` is a byte. */
+export function streamOf(content: string, entries = ''): string {
+  return `<< /Length ${content.length} ${entries} >>\nstream\n${content}\nendstream`;
+}
+
 /** A small PDF in 8 pt Helvetica. `y` counts from the top. */
 export function pdfOf(pages: Text[][], trailer = ''): Uint8Array {
   const draw = ([x, y, text]: Text) => `BT /F 8 Tf ${x} ${842 - y} Td (${text.replace(/[()]/g, '\\$&')}) Tj ET`;
@@ -11,10 +16,15 @@ export function pdfOf(pages: Text[][], trailer = ''): Uint8Array {
       const content = texts.map(draw).join('\n');
       return [
         `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Resources << /Font << /F 3 0 R >> >> /Contents ${5 + 2 * i} 0 R >>`,
-        `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
+        streamOf(content),
       ];
     }),
   ];
+  return fileOf(objects, trailer);
+}
+
+/** A PDF of these objects, numbered from 1. The first is the catalog. */
+export function fileOf(objects: string[], trailer = ''): Uint8Array {
   let file = '%PDF-1.4\n';
   let index = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;
   objects.forEach((object, i) => {

@@ -1,10 +1,10 @@
 import { failure } from '../failure.ts';
 import type { ImportResult } from '../itinerary.ts';
-import { MAX_CHARACTERS, MAX_FILE_BYTES, MAX_PAGES, MAX_READING_TIME } from '../limits.ts';
+import { MAX_CHARACTERS, MAX_FILE_BYTES, MAX_PAGES, MAX_READING_TIME, MAX_UNPACKED_BYTES } from '../limits.ts';
 import { tidy } from '../text.ts';
 import type { TextPiece } from './lines.ts';
 import { parseTicket } from './parse-ticket.ts';
-import type { PdfDocument, PdfJs, PdfTask, PdfTextItem } from './pdfjs.ts';
+import { limitUnpacking, type PdfDocument, type PdfJs, type PdfTask, type PdfTextItem } from './pdfjs.ts';
 
 // Every runtime has these, but ECMAScript's own types do not.
 declare function setTimeout(callback: () => void, delay: number): unknown;
@@ -12,6 +12,8 @@ declare function clearTimeout(timer: unknown): void;
 
 /** Warnings can quote the document, so pdf.js must not log them. */
 const ERRORS_ONLY = 0;
+/** Even a font can hold pictures, and none is needed to read text. */
+const TEXT_ONLY = { useWasm: false, disableFontFace: true, maxImageSize: 0 };
 
 /** The format allows anything in front of its header, within the first kilobyte. */
 export function isPdf(bytes: Uint8Array): boolean {
@@ -31,10 +33,12 @@ export async function readTicket(bytes: Uint8Array, loadPdfJs: () => Promise<Pdf
     timer = setTimeout(() => resolve(failure('too-slow')), MAX_READING_TIME);
   });
 
+  const tooLarge = limitUnpacking(MAX_UNPACKED_BYTES).then(() => failure('unpacks-too-large'));
+
   let task: PdfTask | undefined;
   try {
-    task = pdfjs.getDocument({ data: bytes, useWasm: false, disableFontFace: true, verbosity: ERRORS_ONLY });
-    return await Promise.race([task.promise.then(readPages), timeUp]);
+    task = pdfjs.getDocument({ data: bytes, ...TEXT_ONLY, verbosity: ERRORS_ONLY });
+    return await Promise.race([tooLarge, timeUp, task.promise.then(readPages)]);
   } catch (error) {
     return failure((error as Error | null)?.name === 'PasswordException' ? 'password' : 'damaged');
   } finally {

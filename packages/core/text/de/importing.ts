@@ -10,7 +10,7 @@ export const importing: Catalogue['importing'] = {
   },
   causes: {
     'file-too-large': 'Die Datei ist größer als {{limit}} MB. So groß ist kein Ticket.',
-    'unpacks-too-large': 'Das PDF ist entpackt größer als {{limit}} MB. So groß ist kein Ticket.',
+    'unpacks-too-large': 'Das PDF braucht beim Entpacken mehr als {{limit}} MB. So groß ist kein Ticket.',
     'too-many-pages': 'Das PDF hat mehr als {{limit}} Seiten. So viele hat kein Ticket.',
     'too-much-text': 'Der Text hat mehr als 100.000 Zeichen. Importiere eine Verbindung nach der anderen.',
     'too-many-trains': 'Das sind mehr als {{limit}} Züge. Importiere eine Verbindung nach der anderen.',

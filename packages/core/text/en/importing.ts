@@ -8,7 +8,7 @@ export const importing = {
   },
   causes: {
     'file-too-large': 'The file is larger than {{limit}} MB, which no ticket is.',
-    'unpacks-too-large': 'The PDF unpacks to more than {{limit}} MB, which no ticket does.',
+    'unpacks-too-large': 'Unpacking the PDF takes more than {{limit}} MB, which no ticket needs.',
     'too-many-pages': 'The PDF has more than {{limit}} pages, which no ticket has.',
     'too-much-text': 'There are more than 100,000 characters of text. Import one connection at a time.',
     'too-many-trains': 'There are more than {{limit}} trains. Import one connection at a time.',
