@@ -9,6 +9,13 @@ function parseInterval(text: string): number {
   return seconds;
 }
 
+function parseRate(text: string): number {
+  const rate = Number(text);
+  if (!Number.isInteger(rate) || rate < 1)
+    throw new InvalidArgumentError('Give a whole number of requests, 1 or more.');
+  return rate;
+}
+
 export const serveCommand = new Command('serve')
   .description('serve the API and the browser preview; with nothing imported, on demo data')
   .addOption(dataOption())
@@ -21,6 +28,8 @@ export const serveCommand = new Command('serve')
   .option('--realtime-timetable <file|folder|url>', "the feed's own GTFS timetable, if it is not the imported one")
   .option('--realtime-interval <seconds>', 'the pause between two polls', parseInterval, 60)
   .option('--realtime-credit <text>', 'how the app credits the feed, with its licence')
+  .option('--boards <url>', "DB's station boards; keys come from TJT_BOARDS_CLIENT_ID and TJT_BOARDS_API_KEY")
+  .option('--boards-rate <per-minute>', 'how many requests the boards may be sent in a minute', parseRate, 60)
   .action(async (options: ServeOptions) => {
     const { serve } = await import('./serve.ts');
     await serve(options, print);

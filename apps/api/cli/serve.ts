@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { berlinDate } from '@tjt/core/time/berlin';
 import { clockStartingAt, systemClock } from '@tjt/core/time/clock';
 import { buildApp } from '../app.ts';
+import { startBoards } from '../boards/start-boards.ts';
 import { followDataFile } from '../db/follow.ts';
 import { prepareDataDir } from '../db/replace.ts';
 import { DEMO_TIMETABLE } from '../demo/stand-in.ts';
@@ -31,20 +32,23 @@ export interface ServeOptions extends LiveOptions {
   host: string;
   port: number;
   now?: number;
+  boards?: string;
+  boardsRate: number;
 }
 
 function origin({ address, family, port }: AddressInfo): string {
   return `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`;
 }
 
-export async function serve({ data: dataDir, host, port, now, ...liveOptions }: ServeOptions, log: Log): Promise<void> {
+export async function serve(options: ServeOptions, log: Log): Promise<void> {
+  const { data: dataDir, host, port, now, boards: boardsUrl, boardsRate, ...liveOptions } = options;
   // Otherwise a folder that cannot be used would look like an empty one, and demo data would be served.
   prepareDataDir(dataDir);
   sweepDownloads();
   const timetable = await followDataFile<Timetable>({
     dataDir,
     fileName: TIMETABLE_FILE.name,
-    open: () => openServedTimetable(dataDir) ?? DEMO_TIMETABLE,
+    open: () => openServedTimetable(dataDir) ?? (boardsUrl === undefined ? DEMO_TIMETABLE : NO_TIMETABLE),
     fallback: () => NO_TIMETABLE,
     close: earlier => earlier.close(),
     log,
@@ -58,10 +62,15 @@ export async function serve({ data: dataDir, host, port, now, ...liveOptions }: 
   });
   const clock = now === undefined ? systemClock : clockStartingAt(now);
   const live = startLiveSource(liveOptions, { timetable, dataDir, clock, log });
-  const service = createTrainService({ clock, timetable, track, live });
+  const boards =
+    boardsUrl === undefined
+      ? undefined
+      : startBoards({ url: boardsUrl, ratePerMinute: boardsRate, dataDir, timetable, clock, log });
+  const service = createTrainService({ clock, timetable, track, live, boards });
   const app = await buildApp({ service, clock, dataDir, previewDir: PREVIEW_DIR, log });
   app.addHook('onClose', async () => {
     await live?.close();
+    boards?.close();
     timetable.close();
     track.close();
   });

@@ -31,6 +31,8 @@ export interface FetchOptions {
   silenceMs: number;
   /** Those of the version at hand. The server is asked to send the file only if it has another. */
   validators?: Validators;
+  /** A redirect is then an HttpError. */
+  refuseRedirects?: boolean;
 }
 
 export interface Fetched {
@@ -56,7 +58,7 @@ async function request(address: string, options: FetchOptions, signal: AbortSign
   for (let redirects = 0; redirects <= MAX_REDIRECTS; redirects++) {
     const headers = { ...conditions(options.validators), ...(hasLeftOrigin ? {} : options.headers) };
     const response = await fetch(url, { headers, redirect: 'manual', signal });
-    if (!REDIRECT_STATUSES.includes(response.status)) return response;
+    if (options.refuseRedirects || !REDIRECT_STATUSES.includes(response.status)) return response;
     await response.body?.cancel();
 
     const next = URL.parse(response.headers.get('location') ?? '', url.href);

@@ -77,7 +77,7 @@ function insertExtra(stops: Stopover[], { station, arr, dep, platform }: ExtraSt
 }
 
 /** Nothing arrives at the first stop that is served, and nothing leaves the last. */
-function settleEnds(stops: Stopover[]): void {
+export function settleEnds(stops: Stopover[]): void {
   const served = isRunCancelled(stops) ? [] : stops.filter(stop => !stop.cancelled);
   for (const stop of stops) {
     stop.cancelled = !served.includes(stop);

@@ -7,6 +7,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { PackedShape } from '../service/shape-cache.ts';
 import type { TrainService } from '../service/train-service.ts';
+import { languageOf } from './language.ts';
 
 const errors = { 400: errorReplySchema, 404: errorReplySchema, 503: errorReplySchema };
 const NO_SUCH_RUN = { error: 'There is no run with this id; look the train up again' };
@@ -28,7 +29,7 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
 ) => {
   // A cache on a phone would keep a record of trains that outlives their trips.
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.headers({ 'cache-control': 'no-store', vary: 'accept-language' });
     done();
   });
 
@@ -41,8 +42,9 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
         response: { 200: runsReplySchema, ...errors },
       },
     },
-    async ({ query }, reply) => {
-      const runs = service.lookup({ trainType: query.type, trainNumber: query.number }, query.date);
+    async (request, reply) => {
+      const { type, number, date } = request.query;
+      const runs = service.lookup({ trainType: type, trainNumber: number }, date, languageOf(request));
       if (runs.length === 0) return reply.code(404).send({ error: 'This train does not run on that date' });
       return reply.send({ demo: runs[0].demo, runs });
     }
@@ -57,8 +59,8 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
         response: { 200: liveReplySchema, ...errors },
       },
     },
-    async ({ params }, reply) => {
-      const reading = service.reading(params.id);
+    async (request, reply) => {
+      const reading = service.reading(request.params.id, languageOf(request));
       return reading ? reply.send({ ...reading, now: toIso(clock()) }) : reply.code(404).send(NO_SUCH_RUN);
     }
   );
