@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { zstdCompressSync } from 'node:zlib';
+import { DuckDBInstance } from '@duckdb/node-api';
+import Database from 'better-sqlite3';
 import { schemaFromColumnData } from 'hyparquet-writer';
 import { scratchDir } from '../testing/cli.ts';
+import { HISTORY_FILE } from './history-file.ts';
 import { importPunctuality } from './import-punctuality.ts';
 import { openHistory } from './open-history.ts';
+import { completeMonths } from './save-months.ts';
 import { historyColumns, monthOf, writeHistory, writeParquet } from './testing/history-files.ts';
 
 function dataFolder() {
@@ -19,6 +23,7 @@ function dataFolder() {
     return found;
   }
   return {
+    dataDir,
     log,
     read,
     load: (...files: string[]) => importPunctuality(files, dataDir, line => log.push(line)),
@@ -28,18 +33,21 @@ function dataFolder() {
 }
 
 for (const edition of ['old', 'current'] as const) {
-  test(`${edition} columns: early is 0, 6 minutes is late, and only real arrivals count`, async () => {
+  test(`${edition} columns: early is 0, 6 minutes is late, and cancelled is not on time and has no delay`, async () => {
     const { load, read } = dataFolder();
     const rows = [
       ...monthOf('2024-10', [-3, 5, 6]),
       ...monthOf('2024-10', [13], { eva: '08000244', departureCancelled: true }),
       ...monthOf('2024-10', [50], { cancelled: true }),
+      { planned: '2024-10-08 12:00', actual: null, eva: '08000152', cancelled: true },
       ...monthOf('2024-10', [50], { type: 'RE' }),
       { planned: null, time: '2024-10-09 08:00' },
       { planned: '2024-10-09 12:00', actual: null, time: '2024-10-09 12:00' },
     ];
     await load(writeHistory(rows, edition));
-    assert.deepEqual(read().months, [{ month: '2024-10', avgDelayMin: 6, onTimeShare: 0.5, arrivals: 4 }]);
+    assert.deepEqual(read().months, [
+      { month: '2024-10', avgDelayMin: 6, onTimeShare: 2 / 6, arrivals: 6, cancelled: 2 },
+    ]);
     assert.deepEqual(read().perStop, { 8000105: 11 / 3, 8000244: 13 });
   });
 
@@ -55,6 +63,66 @@ for (const edition of ['old', 'current'] as const) {
   });
 }
 
+test('a train whose arrivals were all cancelled is in the data', async () => {
+  const { load, read } = dataFolder();
+  await load(writeHistory(monthOf('2024-10', [0, 0], { cancelled: true })));
+  assert.deepEqual(read().months, [{ month: '2024-10', avgDelayMin: null, onTimeShare: 0, arrivals: 2, cancelled: 2 }]);
+  assert.deepEqual(read().perStop, {});
+});
+
+test('months stored by 0.1.0 stay, also through an import, with their cancellations unknown', async () => {
+  const { dataDir, load, read } = dataFolder();
+  new Database(path.join(dataDir, HISTORY_FILE.name))
+    .exec(
+      `PRAGMA user_version = 1;
+      CREATE TABLE months (month TEXT PRIMARY KEY, arrivals INTEGER NOT NULL, imported_at TEXT NOT NULL);
+      CREATE TABLE stops (train_key TEXT NOT NULL, month TEXT NOT NULL, eva TEXT NOT NULL, arrivals INTEGER NOT NULL,
+        on_time INTEGER NOT NULL, delay_min INTEGER NOT NULL, PRIMARY KEY (train_key, month, eva)) WITHOUT ROWID;
+      INSERT INTO months VALUES ('2024-09', 4, '2024-10-02T09:00:00.000Z');
+      INSERT INTO stops VALUES ('ICE-598', '2024-09', '8000105', 4, 3, 20)`
+    )
+    .close();
+  const september = { month: '2024-09', avgDelayMin: 5, onTimeShare: 0.75, arrivals: 4, cancelled: null };
+  assert.deepEqual(read(), { months: [september], perStop: { 8000105: 5 }, loadedAt: '2024-10-02T09:00:00.000Z' });
+  assert.deepEqual([...completeMonths(dataDir)], []);
+
+  await load(writeHistory(monthOf('2024-10', [10])));
+  assert.deepEqual([read().months[0], read().months[1].cancelled, read().perStop], [september, 0, { 8000105: 6 }]);
+  assert.deepEqual([...completeMonths(dataDir)], ['2024-10']);
+});
+
+test('an empty or damaged history file is started anew', async () => {
+  const { dataDir, load, months, log } = dataFolder();
+  const location = path.join(dataDir, HISTORY_FILE.name);
+  await load(writeHistory(monthOf('2024-09', [2])));
+  for (const content of ['', 'no database', readFileSync(location).fill(0, 4096, 8192)]) {
+    writeFileSync(location, content);
+    log.length = 0;
+    await load(writeHistory(monthOf('2024-10', [3])));
+    assert.deepEqual(months(), ['2024-10 3×1']);
+    assert.match(log.join('\n'), /punctuality.sqlite is damaged/);
+  }
+});
+
+test('a copy in LZ4 with numeric columns is read, whatever its path looks like', async () => {
+  const { load, months } = dataFolder();
+  const folder = path.join(scratchDir(), 'train_type=RE');
+  mkdirSync(folder);
+  const copy = path.join(folder, `it's [1]*.parquet`);
+  writeParquet(historyColumns(monthOf('2024-10', [50])), { filename: path.join(folder, `it's 1.parquet`) });
+  const db = await (await DuckDBInstance.create()).connect();
+  const numeric = 'eva::BIGINT AS eva, train_number::DOUBLE AS train_number, 0 AS arrival_is_canceled';
+  await db.run(
+    `COPY (SELECT * REPLACE (${numeric}) FROM read_parquet($from)) TO $copy (FORMAT PARQUET, COMPRESSION LZ4)`,
+    {
+      from: writeHistory(monthOf('2024-10', [4], { type: ' ice' })),
+      copy,
+    }
+  );
+  await load(copy);
+  assert.deepEqual(months(), ['2024-10 4×1']);
+});
+
 test("a row's month is that of its time", async () => {
   const { load, months } = dataFolder();
   await load(writeHistory([{ planned: '2024-09-30 23:50', delay: 4, time: '2024-10-01 00:02' }]));
@@ -66,9 +134,11 @@ test('a delay is real minutes when the clocks change', async () => {
   const rows = [
     { planned: '2025-03-30 01:55', actual: '2025-03-30 03:05' },
     { planned: '2025-10-26 02:50', actual: '2025-10-26 02:10' },
+    { planned: '2026-03-28 23:00', actual: '2026-03-29 04:00' },
+    { planned: '2026-04-05 01:55', actual: '2026-04-05 03:05' },
   ];
   await load(writeHistory(rows));
-  assert.deepEqual(months(), ['2025-03 10×1', '2025-10 20×1']);
+  assert.deepEqual(months(), ['2025-03 10×1', '2025-10 20×1', '2026-03 240×1', '2026-04 70×1']);
 });
 
 test('a copy saved with a time zone and another compression gives Berlin months', async () => {

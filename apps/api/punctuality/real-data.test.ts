@@ -12,9 +12,10 @@ const HAS_LEVELS = /^(Berlin Hbf|München Hbf|Köln Messe)/;
 async function arrivalsByTrain(file: string) {
   const rows = await parquetReadObjects({ file: await asyncBufferFromFile(file) });
   const arrivals = rows
-    .filter(row => /^(ICE|IC|EC) \d+$/.test(row.train_name) && row.arrival_planned_time && !row.is_canceled)
+    .filter(row => /^(ICE|IC|EC) \d+$/.test(row.train_name) && row.arrival_planned_time)
     .map(row => ({
       train: row.train_name.replace(' ', '-'),
+      isCancelled: row.is_canceled,
       eva: row.eva.slice(1),
       place: HAS_LEVELS.exec(row.xml_station_name)?.[0] ?? row.eva,
       delay: Math.max(0, (row.arrival_change_time - row.arrival_planned_time) / 60_000),
@@ -35,11 +36,19 @@ for (const name of ['2024-10-sample', '2024-10-subset']) {
     const expected = await arrivalsByTrain(file);
     assert.ok(expected.size > 30);
     t.diagnostic(`${expected.size} trains`);
-    for (const [train, arrivals] of expected) {
+    for (const [train, all] of expected) {
+      const arrivals = all.filter(arrival => !arrival.isCancelled);
       const { months, perStop } = await history(train);
       const delays = arrivals.map(({ delay }) => delay);
-      const onTimeShare = mean(delays.map(delay => Number(delay < 6)));
-      assert.deepEqual(months, [{ month: '2024-10', avgDelayMin: mean(delays), onTimeShare, arrivals: delays.length }]);
+      assert.deepEqual(months, [
+        {
+          month: '2024-10',
+          avgDelayMin: delays.length > 0 ? mean(delays) : null,
+          onTimeShare: delays.filter(delay => delay < 6).length / all.length,
+          arrivals: all.length,
+          cancelled: all.length - arrivals.length,
+        },
+      ]);
       for (const { eva, place } of arrivals) {
         const there = arrivals.filter(arrival => arrival.place === place);
         assert.equal(perStop[eva], mean(there.map(({ delay }) => delay)), `${train} at ${eva}`);

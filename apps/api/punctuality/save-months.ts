@@ -6,8 +6,7 @@ import { takeLock } from '../db/lock.ts';
 import { replaceDataFile } from '../db/replace.ts';
 import { InputError } from '../input/input-error.ts';
 import type { Log } from '../input/progress.ts';
-import { HISTORY_FILE, type StopRow } from './history-file.ts';
-import type { Counts } from './own-months.ts';
+import { type ArrivalsByMonth, HISTORY_FILE, type StopRow, stopsTable } from './history-file.ts';
 
 const LOCK_FILE = 'punctuality.lock';
 const LOCK_WAIT_MS = 120_000;
@@ -20,7 +19,7 @@ function lock(dataDir: string): Disposable {
 }
 
 /** The number of arrivals in each stored month. */
-export function storedMonths(dataDir: string, log: Log): Counts {
+export function storedMonths(dataDir: string, log?: Log): ArrivalsByMonth {
   const db = openToExtend(dataDir, HISTORY_FILE, log);
   try {
     return new Map(db?.prepare<[], [string, number]>('SELECT month, arrivals FROM months').raw().all());
@@ -29,28 +28,45 @@ export function storedMonths(dataDir: string, log: Log): Counts {
   }
 }
 
-function copyRows(from: Database.Database, to: Database.Database, table: string, except: Set<string>): void {
-  const select = from.prepare(`SELECT * FROM ${table} WHERE month NOT IN (SELECT value FROM json_each(?))`).raw();
-  const insert = to.prepare(`INSERT INTO ${table} VALUES (${select.columns().map(() => '?')})`);
-  for (const row of select.iterate(JSON.stringify([...except]))) insert.run(row);
+/** The stored months that need no further import. Those of 0.1.0 do, since they lack the cancellations. */
+export function completeMonths(dataDir: string): Set<string> {
+  using cleanUp = new DisposableStack();
+  const db = cleanUp.adopt(openToExtend(dataDir, HISTORY_FILE), opened => opened?.close());
+  if (!db) return new Set();
+  const months = db.prepare<[], string>(`SELECT DISTINCT month FROM ${stopsTable(db)} WHERE cancelled IS NOT NULL`);
+  return new Set(months.pluck().all());
+}
+
+function copyOtherMonths(from: Database.Database, to: Database.Database, except: Set<string>): void {
+  for (const [table, source] of Object.entries({ months: 'months', stops: stopsTable(from) })) {
+    const select = from.prepare(`SELECT * FROM ${source} WHERE month NOT IN (SELECT value FROM json_each(?))`).raw();
+    const insert = to.prepare(`INSERT INTO ${table} VALUES (${select.columns().map(() => '?')})`);
+    for (const row of select.iterate(JSON.stringify([...except]))) insert.run(row);
+  }
 }
 
 /** Replaces those months with their rows and keeps all others. Returns the arrivals saved for each. */
-export async function saveMonths(dataDir: string, months: Set<string>, rows: Iterable<StopRow>): Promise<Counts> {
+export async function saveMonths(
+  dataDir: string,
+  months: Set<string>,
+  batches: AsyncIterable<StopRow[]>
+): Promise<ArrivalsByMonth> {
   using cleanUp = new DisposableStack();
   cleanUp.use(lock(dataDir));
   const earlier = cleanUp.adopt(openToExtend(dataDir, HISTORY_FILE), db => db?.close());
 
-  return await replaceDataFile(dataDir, HISTORY_FILE, db => {
-    if (earlier) for (const table of ['months', 'stops']) copyRows(earlier, db, table, months);
+  return await replaceDataFile(dataDir, HISTORY_FILE, async db => {
+    if (earlier) copyOtherMonths(earlier, db, months);
 
-    const saved: Counts = new Map();
-    const insertStop = db.prepare('INSERT INTO stops VALUES (?, ?, ?, ?, ?, ?)');
-    for (const row of rows) {
-      const [, month, , arrivals] = row;
-      if (!months.has(month)) continue;
-      insertStop.run(row);
-      saved.set(month, (saved.get(month) ?? 0) + arrivals);
+    const saved: ArrivalsByMonth = new Map();
+    const insertStop = db.prepare('INSERT INTO stops VALUES (?, ?, ?, ?, ?, ?, ?)');
+    for await (const rows of batches) {
+      for (const row of rows) {
+        const [, month, , arrivals] = row;
+        if (!months.has(month)) continue;
+        insertStop.run(row);
+        saved.set(month, (saved.get(month) ?? 0) + arrivals);
+      }
     }
     const insertMonth = db.prepare('INSERT INTO months VALUES (?, ?, ?)');
     for (const [month, arrivals] of saved) insertMonth.run(month, arrivals, toIso(Date.now()));

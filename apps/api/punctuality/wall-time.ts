@@ -1,14 +1,8 @@
 import { fromBerlinWallTime } from '@tjt/core/time/berlin';
-import { DAY, HOUR, MINUTE } from '@tjt/core/time/instant';
-import { memoize } from './memoize.ts';
+import { HOUR, MINUTE } from '@tjt/core/time/instant';
 
-const MINUTES_PER_DAY = DAY / MINUTE;
-/** No train is this early: it is late, and the clocks have gone back meanwhile. */
+/** A train that seems this early is in fact late, and the clocks have gone back meanwhile. */
 const IMPLAUSIBLY_EARLY_MIN = -20;
-
-const clocksChangeOn = memoize(
-  (day: number) => fromBerlinWallTime((day + 1) * DAY) - fromBerlinWallTime(day * DAY) !== DAY
-);
 
 /** The instants, in minutes, at which Berlin's clocks show that time: two in autumn's doubled hour. */
 function instantsOf(wallMinute: number): number[] {
@@ -19,9 +13,6 @@ function instantsOf(wallMinute: number): number[] {
 
 /** The delay between two Berlin wall times, in minutes. Where it could be either of two, the shorter plausible one. */
 export function wallTimeDelay(planned: number, actual: number): number {
-  const day = Math.floor(planned / MINUTES_PER_DAY);
-  if (day === Math.floor(actual / MINUTES_PER_DAY) && !clocksChangeOn(day)) return actual - planned;
-
   const delays = instantsOf(actual).flatMap(arrival => instantsOf(planned).map(plan => arrival - plan));
   const plausible = delays.filter(delay => delay > IMPLAUSIBLY_EARLY_MIN);
   return plausible.length > 0 ? Math.min(...plausible) : Math.max(...delays);

@@ -1,0 +1,59 @@
+import { BIGINT, DuckDBScalarFunction } from '@duckdb/node-api';
+import { TRAIN_TYPES } from '@tjt/core/model/train';
+import type { Layout } from './layout.ts';
+import { wallTimeDelay } from './wall-time.ts';
+
+export const PARQUET_FILE = 'read_parquet($path, hive_partitioning = false)';
+
+/** The number in a `train_number` such as "598" or "598.0", or in a `train_name` such as "ICE 598". */
+const TRAIN_NUMBER = String.raw`^\s*[a-zA-Z]*\s*0*(\d{1,5})(?:\.0)?\s*$`;
+
+/** Makes `wallTimeDelay` available to the query. */
+export function wallTimeDelayFunction(): DuckDBScalarFunction {
+  return DuckDBScalarFunction.create({
+    name: 'wall_time_delay',
+    parameterTypes: [BIGINT, BIGINT],
+    returnType: BIGINT,
+    mainFunction(_info, input, output) {
+      for (const [row, [planned, actual]] of input.getRows().entries()) {
+        output.setItem(row, BigInt(wallTimeDelay(Number(planned), Number(actual))));
+      }
+      output.flush();
+    },
+  });
+}
+
+/** Counts the weeks that have begun at that hour of a Sunday. Minute 0 was on a Thursday. */
+function weeksSinceSunday(minute: string, hour: number): string {
+  return `(${minute} + ${(4 * 24 - hour) * 60}) // ${7 * 24 * 60}`;
+}
+
+/** Clocks change only between 02:00 and 03:00 on a Sunday. The few delays that touch that hour take the slow way. */
+const WALL_TIME_DELAY = `
+  CASE WHEN ${weeksSinceSunday('greatest(planned, actual)', 2)} > ${weeksSinceSunday('least(planned, actual)', 3)}
+    AND actual IS NOT NULL THEN wall_time_delay(planned, actual) ELSE actual - planned END`;
+
+/**
+ * Selects the long-distance arrivals of the Parquet file at `$path`. `planned` is in minutes since 1970, and `date` is
+ * the Berlin date of the column `time`, by which the data set is cut into months. What cannot be read is null.
+ */
+export function arrivalsQuery({ numberColumn, cancelledColumn, hasInstants }: Layout): string {
+  return `
+    SELECT type, eva, date, planned, is_cancelled,
+      -- The old files name FlixTrain's trains by their line, "FLX 10".
+      CASE WHEN type != 'FLX' OR digits >= 100 THEN digits END AS number,
+      ${hasInstants ? 'actual - planned' : WALL_TIME_DELAY} AS delay
+    FROM (
+      SELECT
+        replace(upper(trim(train_type)), 'RJX', 'RJ') AS type,
+        try_cast(regexp_extract(${numberColumn}::VARCHAR, '${TRAIN_NUMBER}', 1) AS INTEGER) AS digits,
+        try_cast(eva AS INTEGER) AS eva,
+        coalesce(time, arrival_planned_time)::DATE AS date,
+        epoch_ms(arrival_planned_time) // 60000 AS planned,
+        epoch_ms(arrival_change_time) // 60000 AS actual,
+        coalesce(${cancelledColumn}::BOOLEAN, false) AS is_cancelled
+      FROM ${PARQUET_FILE}
+      WHERE upper(trim(train_type)) IN (${[...TRAIN_TYPES, 'RJX'].map(type => `'${type}'`).join(', ')})
+        AND arrival_planned_time IS NOT NULL
+    )`;
+}
