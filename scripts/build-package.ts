@@ -1,12 +1,11 @@
 import { cpSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'esbuild';
+import { IMPORT_PROCESS, SOURCE_WORKER } from '../apps/api/installation.ts';
 import manifest from '../package.json' with { type: 'json' };
 import { buildPreview } from './build-preview.ts';
 import { librariesOf, licenceTexts, readManifest } from './libraries.ts';
 import { PREVIEW, ROOT, TJT } from './paths.ts';
-
-const SOURCE_WORKER = path.join(ROOT, 'apps', 'api', 'realtime', 'source-worker.ts');
 
 /** The bundled CommonJS libraries call `require` for Node's own modules. */
 const REQUIRE = `import { createRequire as createBundleRequire } from 'node:module';
@@ -29,7 +28,7 @@ export async function buildPackage(folder: string): Promise<void> {
   rmSync(folder, { recursive: true, force: true });
   const { metafile } = await build({
     absWorkingDir: ROOT,
-    entryPoints: { main: TJT, 'source-worker': SOURCE_WORKER },
+    entryPoints: { main: TJT, 'source-worker': SOURCE_WORKER, 'import-process': IMPORT_PROCESS },
     outdir: folder,
     bundle: true,
     splitting: true,

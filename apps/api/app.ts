@@ -12,17 +12,22 @@ import { previewRoutes } from './routes/preview.ts';
 import { punctualityRoute } from './routes/punctuality.ts';
 import { runRoutes } from './routes/runs.ts';
 import { finishRequestsOnClose } from './routes/shutdown.ts';
+import { explainTimetableGaps } from './routes/timetable-gaps.ts';
 import type { TrainService } from './service/train-service.ts';
+import type { Monitor } from './sources/monitor.ts';
 
 export interface AppOptions {
   service: TrainService;
+  /** Without one, the data counts as whole and current. */
+  monitor?: Monitor;
   clock: Clock;
   dataDir: string;
   previewDir: string;
   log: Log;
 }
 
-export async function buildApp({ service, clock, dataDir, previewDir, log }: AppOptions): Promise<FastifyInstance> {
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { service, monitor, clock, dataDir, previewDir, log } = options;
   const handleError = errorHandler(log);
   const app = Fastify({
     // No request log: an address or a look-up says where someone is travelling.
@@ -41,10 +46,14 @@ export async function buildApp({ service, clock, dataDir, previewDir, log }: App
   app.addHook('onClose', async () => history.close());
 
   await describeApi(app);
-  await app.register(healthRoute, { service, history });
+  await app.register(healthRoute, { service, history, monitor });
   await app.register(
     async v1 => {
       v1.addHook('onRequest', shedOverload());
+      if (monitor) {
+        v1.addHook('preSerialization', explainTimetableGaps(monitor));
+        v1.addHook('onError', async (_request, _reply, error) => monitor.noteError(error));
+      }
       await v1.register(runRoutes, { service, clock });
       await v1.register(alertRoutes, { service, clock, dataDir, log });
       await v1.register(punctualityRoute, { history });

@@ -12,3 +12,7 @@ export const COMMAND = isInstalled ? installedCommand : 'npm run -s tjt --';
 export const PREVIEW_DIR = process.env.TJT_PREVIEW_DIR || here(isInstalled ? 'preview' : '../mobile/dist/web');
 
 export const SOURCE_WORKER = here(isInstalled ? 'source-worker.js' : 'realtime/source-worker.ts');
+
+export const IMPORT_PROCESS = here(isInstalled ? 'import-process.js' : 'sources/import-process.ts');
+
+export const EXAMPLE_SOURCES = here(isInstalled ? '../sources.example.json' : '../../sources.example.json');

@@ -4,6 +4,7 @@ import { withoutAddresses } from '../input/address.ts';
 import { InputError } from '../input/input-error.ts';
 import { importCommand } from './import-command.ts';
 import { serveCommand } from './serve-command.ts';
+import { statusCommand } from './status-command.ts';
 import { printError } from './terminal.ts';
 
 // Each command loads its code when it runs, so that none waits for another's libraries.
@@ -11,7 +12,8 @@ const program = new Command('tjt')
   .description('The Train Journey Tracker server and its data imports.')
   .version(manifest.version)
   .addCommand(serveCommand)
-  .addCommand(importCommand);
+  .addCommand(importCommand)
+  .addCommand(statusCommand);
 
 /** Commander's complaints quote what was typed, which may be an address with a key. */
 function hideAddresses(command: Command): void {

@@ -24,12 +24,17 @@ export const serveCommand = new Command('serve')
     new Option('--port <number>', 'the port; 0 takes a free one').env('PORT').default(3000).argParser(parsePort)
   )
   .option('--now <iso>', "start the server's clock at this instant", parseNow)
+  .option('--sources <file>', 'a JSON file of sources to fetch from, and to keep current')
   .option('--realtime <file|url>', 'a GTFS-Realtime feed; TJT_REALTIME_HEADER adds a request header, "Name: value"')
   .option('--realtime-timetable <file|folder|url>', "the feed's own GTFS timetable, if it is not the imported one")
   .option('--realtime-interval <seconds>', 'the pause between two polls', parseInterval, 60)
   .option('--realtime-credit <text>', 'how the app credits the feed, with its licence')
   .option('--boards <url>', "DB's station boards; keys come from TJT_BOARDS_CLIENT_ID and TJT_BOARDS_API_KEY")
-  .option('--boards-rate <per-minute>', 'how many requests the boards may be sent in a minute', parseRate, 60)
+  .option(
+    '--boards-rate <per-minute>',
+    'how many requests the boards may be sent in a minute; 60 by default',
+    parseRate
+  )
   .action(async (options: ServeOptions) => {
     const { serve } = await import('./serve.ts');
     await serve(options, print);

@@ -1,5 +1,6 @@
 // An address can hold a key in its user, path or query. Whatever names one in a message takes the name from here.
 import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { isUrl } from './fetch-bytes.ts';
 import { InputError } from './input-error.ts';
 
@@ -28,10 +29,10 @@ export function looksLikeAddress(text: string): boolean {
 }
 
 /** Refuses a mistyped address without quoting it. `subject` says where it was given, such as "--realtime". */
-export function checkSource(subject: string, source: string): void {
+export function checkSource(subject: string, source: string, folder = '.'): void {
   if (isUrl(source)) {
     if (!URL.canParse(source)) throw new InputError(subject, 'this is not a valid http or https address');
-  } else if (looksLikeAddress(source) && !existsSync(source)) {
+  } else if (looksLikeAddress(source) && !existsSync(path.resolve(folder, source))) {
     throw new InputError(subject, 'this is not a valid http or https address, nor a file. Is "https://" missing?');
   }
 }

@@ -26,7 +26,10 @@ export function openServedTimetable(dataDir: string): ServedTimetable | null {
   const timetable = openTimetable(dataDir);
   if (!timetable) return null;
   try {
-    return { ...timetable, period: periodOf(trainsByDay(timetable.feeds().flatMap(feed => feed.trips))) };
+    // Kept, because several parts of the server ask for them, and reading them holds requests up.
+    const feeds = timetable.feeds();
+    const period = periodOf(trainsByDay(feeds.flatMap(feed => feed.trips)));
+    return { ...timetable, feeds: () => feeds, period };
   } catch {
     timetable.close();
     throw new DamagedFileError(path.join(dataDir, TIMETABLE_FILE.name), 'a trip cannot be read');

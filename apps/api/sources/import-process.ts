@@ -1,0 +1,24 @@
+// The process in which the server has an import done. It is given local paths only, and so never sees a key.
+import { once } from 'node:events';
+import { RefusedError } from '../input/input-error.ts';
+import { type ImportJob, runImport } from './run-import.ts';
+
+export type ImportMessage = { line: string } | { fault: string; isRefusal: boolean };
+
+function send(message: ImportMessage): Promise<unknown> {
+  return new Promise(resolve => process.send!(message, resolve));
+}
+
+// Without its server, the import has no folder to write to.
+process.once('disconnect', () => process.exit(1));
+
+const [job] = (await once(process, 'message')) as [ImportJob];
+let sent: Promise<unknown> | undefined;
+try {
+  await runImport(job, line => void (sent = send({ line })));
+  await sent;
+  process.exit(0);
+} catch (error) {
+  await send({ fault: (error as Error).message, isRefusal: error instanceof RefusedError });
+  process.exit(1);
+}
