@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { t } from '../constants/language';
 import { confirm, openSheet, useOverlays, type OpenSheet } from './overlays';
 
 let isInputAtStake = false;
@@ -17,8 +18,13 @@ export async function interruptWith(sheet: OpenSheet, confirmLabel: string): Pro
   // An open question is about the sheet that is to go.
   question?.answer(false);
   if (isInputAtStake && !isClosing) {
-    const message = 'What you have not saved will be lost.';
-    if (!(await confirm({ title: 'Leave this form?', message, confirmLabel, cancelLabel: 'Stay here' }))) return false;
+    const mayLeave = await confirm({
+      title: t('shell.leaveForm.title'),
+      message: t('shell.leaveForm.message'),
+      confirmLabel,
+      cancelLabel: t('shell.leaveForm.stay'),
+    });
+    if (!mayLeave) return false;
   }
   openSheet(sheet);
   return true;
@@ -28,5 +34,5 @@ export async function interruptWith(sheet: OpenSheet, confirmLabel: string): Pro
 export function interruptWithTrip(tripId: string): void {
   const { sheet, isClosing } = useOverlays.getState();
   const isShown = !isClosing && sheet?.kind === 'detail' && sheet.tripId === tripId;
-  if (!isShown) void interruptWith({ kind: 'detail', tripId }, 'Show trip');
+  if (!isShown) void interruptWith({ kind: 'detail', tripId }, t('shell.leaveForm.showTrip'));
 }

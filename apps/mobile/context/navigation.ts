@@ -2,6 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { showLeg } from './camera';
 
 export type TabParams = { Map: undefined; Trips: undefined };
+export type TabName = keyof TabParams;
 
 export const navigationRef = createNavigationContainerRef<TabParams>();
 

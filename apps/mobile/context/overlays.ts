@@ -41,6 +41,14 @@ export const useOverlays = create<Overlays>(() => ({
   question: null,
 }));
 
+/** How much of the screen an open `MapSheet` takes; null without one. */
+export const useMapCover = create<{ height: number; isFull: boolean } | null>(() => null);
+
+/** The trip that the open sheet is about. */
+export function useSheetTripId(): string | null {
+  return useOverlays(({ sheet, isClosing }) => (sheet && !isClosing && 'tripId' in sheet ? sheet.tripId : null));
+}
+
 export function useIsSheetOpen(): boolean {
   return useOverlays(({ sheet, isClosing }) => sheet !== null && !isClosing);
 }

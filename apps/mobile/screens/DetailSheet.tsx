@@ -10,7 +10,7 @@ import { RunList } from '../components/detail/RunList';
 import { StatusLine } from '../components/detail/StatusLine';
 import { TripButtons } from '../components/detail/TripButtons';
 import { PunctualityCard } from '../components/punctuality/PunctualityCard';
-import { Sheet } from '../components/sheet/Sheet';
+import { MapSheet } from '../components/sheet/MapSheet';
 import { trainAndDate } from '../components/trip/wording';
 import { Button } from '../components/ui/Button';
 import { colors, space } from '../constants/theme';
@@ -70,7 +70,7 @@ function TripDetail({ journey }: { journey: Journey }): ReactElement {
   );
 
   return (
-    <Sheet title={legNames(trip).join(' to ')} overline={trainAndDate(trip, now)}>
+    <MapSheet title={legNames(trip).join(' to ')} overline={trainAndDate(trip, now)} summary={null}>
       <RunList
         summary={summary}
         now={now}
@@ -81,7 +81,7 @@ function TripDetail({ journey }: { journey: Journey }): ReactElement {
         isRefreshing={isRefreshing}
         onRefresh={refresh}
       />
-    </Sheet>
+    </MapSheet>
   );
 }
 

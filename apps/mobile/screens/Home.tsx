@@ -1,27 +1,58 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { CrashBoundary } from '../components/crash/CrashBoundary';
 import { Notices } from '../components/ui/Notices';
-import { useIsSheetOpen } from '../context/overlays';
+import type { TabName } from '../context/navigation';
+import { useIsSheetOpen, useMapCover } from '../context/overlays';
+import { useSharedTicket } from '../hooks/adding/useSharedTicket';
 import { useAlerts } from '../hooks/alerts/useAlerts';
+import { useGlances } from '../hooks/glances/useGlances';
+import { useStoredPunctuality } from '../hooks/punctuality/usePunctuality';
 import { useAutoRefresh } from '../hooks/sync/useAutoRefresh';
 import { useDamagedTrips } from '../hooks/trips/useDamagedTrips';
-import { useGlances } from '../hooks/glances/useGlances';
 import { useHasPainted } from '../hooks/ui/useHasPainted';
-import { useStoredPunctuality } from '../hooks/punctuality/usePunctuality';
-import { useSharedTicket } from '../hooks/adding/useSharedTicket';
+import { useTabBarHeight } from '../hooks/ui/useTabBarHeight';
+import { MapScreen } from './MapScreen';
 import { SheetHost } from './SheetHost';
 import { Tabs } from './Tabs';
 
-/** The two tabs, and the sheets and notices that can lie over them. */
+/**
+ * The app's layers, from the bottom: the map, the tabs, a sheet and the notices.
+ *
+ * The map is outside the navigator, which hides and reorders its screens. That destroys a Google map on iOS, and
+ * detaches it on Android. For the same reason its layer is never flattened, as it would be while not `aria-hidden`.
+ */
 export function Home(): ReactElement {
-  const isCovered = useIsSheetOpen();
+  const [tab, setTab] = useState<TabName>('Map');
+  const isSheetOpen = useIsSheetOpen();
+  const hasMapSheet = useMapCover(cover => cover !== null);
+  const isUnderSheet = useMapCover(cover => cover?.isFull === true);
+  const tabBarHeight = useTabBarHeight();
   const hasPainted = useHasPainted();
   // At once, since a share that arrives while nothing listens is lost.
   useSharedTicket();
+
+  // A trip's detail always stands beside its map, so Trips makes way for it.
+  const isUnderTrips = tab === 'Trips' && !hasMapSheet;
+  const isMapSeen = !isUnderTrips && !isUnderSheet;
+  const isMapDimmed = isSheetOpen && !hasMapSheet;
   return (
     <>
-      <View style={styles.tabs} aria-hidden={isCovered}>
-        <Tabs />
+      <View
+        collapsable={false}
+        aria-hidden={!isMapSeen || isMapDimmed}
+        style={[styles.map, { bottom: tabBarHeight }, isUnderTrips && OUT_OF_REACH_ON_WEB]}
+      >
+        <CrashBoundary>
+          <MapScreen isSeen={isMapSeen} />
+        </CrashBoundary>
+      </View>
+      <View
+        collapsable={false}
+        aria-hidden={isSheetOpen}
+        style={[styles.tabs, tab === 'Trips' && hasMapSheet && styles.away]}
+      >
+        {hasPainted && <Tabs onChange={setTab} />}
       </View>
       <SheetHost />
       <Notices />
@@ -40,4 +71,11 @@ function Upkeep(): null {
   return null;
 }
 
-const styles = StyleSheet.create({ tabs: { flex: 1 } });
+/** It keeps a keyboard's focus out of the covered map. Phones do not know this style. */
+const OUT_OF_REACH_ON_WEB = { visibility: 'hidden' } as ViewStyle;
+
+const styles = StyleSheet.create({
+  map: { position: 'absolute', top: 0, left: 0, right: 0 },
+  tabs: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  away: { transform: [{ translateY: '100%' }] },
+});

@@ -1,43 +1,52 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { JourneyMap } from '../components/map/JourneyMap';
+import { CONTROLS_ROOM } from '../components/map/MapControls';
 import { HomeSheet, USUAL_SHEET_HEIGHT } from '../components/sheet/HomeSheet';
 import { NextTrip } from '../components/trip/NextTrip';
 import { useTopInset } from '../components/ui/Notices';
-import { openSheet, useIsSheetOpen } from '../context/overlays';
+import { openSheet, useMapCover } from '../context/overlays';
+import { useUserLocation } from '../hooks/map/useLocateMe';
+import { useShownJourney } from '../hooks/trips/useShownJourney';
 import { useHasPainted } from '../hooks/ui/useHasPainted';
 import { useIsForeground } from '../hooks/ui/useIsForeground';
-import { useUserLocation } from '../hooks/map/useLocateMe';
 import { useNow } from '../hooks/ui/useNow';
-import { useShownJourney } from '../hooks/trips/useShownJourney';
 import { useStable } from '../hooks/ui/useStable';
+import { useTabBarHeight } from '../hooks/ui/useTabBarHeight';
 
-export function MapScreen(): ReactElement {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isCovered = useIsSheetOpen();
-  const isVisible = isFocused && isForeground && !isCovered;
+/** The map and its low sheet. It ends at the tab bar. */
+export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
+  const isVisible = useIsForeground() && isSeen;
   const hasPainted = useHasPainted();
   const now = useNow(isVisible);
   const shown = useShownJourney(now);
   // Neither map nor sheet shows the note, so typing one leaves both alone.
   const journey = useStable(shown.journey && { ...shown.journey, trip: { ...shown.journey.trip, note: '' } });
   const location = useUserLocation(isVisible);
+
   const top = useTopInset();
-  const [sheetHeight, setSheetHeight] = useState(USUAL_SHEET_HEIGHT);
+  const tabBarHeight = useTabBarHeight();
+  const mapHeight = useWindowDimensions().height - tabBarHeight;
+  const [homeHeight, setHomeHeight] = useState(USUAL_SHEET_HEIGHT);
+  const detailHeight = useMapCover(cover => cover?.height ?? null);
+  const bottom = detailHeight === null ? homeHeight : detailHeight - tabBarHeight;
 
   return (
     <View style={styles.screen}>
       <JourneyMap
         journey={shown.isRouteRead ? journey : null}
-        insets={{ top, bottom: sheetHeight }}
+        insets={{ top, bottom }}
         userLocation={location}
         active={isVisible}
         onOpenAbout={() => openSheet({ kind: 'about' })}
       />
       {hasPainted && (
-        <HomeSheet onHeightChange={setSheetHeight}>
+        <HomeSheet
+          maxHeight={mapHeight - top - CONTROLS_ROOM}
+          isAway={detailHeight !== null}
+          onOpen={journey ? () => openSheet({ kind: 'detail', tripId: journey.trip.id }) : undefined}
+          onHeightChange={setHomeHeight}
+        >
           <NextTrip journey={journey} isNext={shown.isNext} now={now} />
         </HomeSheet>
       )}

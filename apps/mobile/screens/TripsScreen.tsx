@@ -10,6 +10,7 @@ import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { useTopInset } from '../components/ui/Notices';
+import { t } from '../constants/language';
 import { colors, space } from '../constants/theme';
 import { openSheet } from '../context/overlays';
 import { useJourneys } from '../hooks/trips/useJourneys';
@@ -23,7 +24,7 @@ const addTrip = (): void => openSheet({ kind: 'add' });
 export function TripsScreen(): ReactElement {
   const now = useNow(useIsFocused());
   const { upcoming, past } = agendaAt(useJourneys(), now);
-  const items = [...section('Upcoming', upcoming), ...section('Past', past)];
+  const items = [...section(t('shell.trips.upcoming'), upcoming), ...section(t('shell.trips.past'), past)];
   const top = useTopInset();
 
   const renderItem = ({ item }: { item: Item }): ReactElement =>
@@ -39,13 +40,13 @@ export function TripsScreen(): ReactElement {
     <View style={[styles.screen, { paddingTop: top }]}>
       <View style={styles.header}>
         <AppText role="heading" size="title" bold>
-          Trips
+          {t('shell.tabs.Trips')}
         </AppText>
-        <IconButton icon="add" label="Add trip" onPress={addTrip} />
+        <IconButton icon="add" label={t('common.addTrip')} onPress={addTrip} />
       </View>
       {items.length === 0 ? (
-        <EmptyState icon="train-outline" title="No trips yet" message="Trips that you add are listed here.">
-          <Button label="Add" onPress={addTrip} />
+        <EmptyState icon="train-outline" title={t('shell.trips.none')} message={t('shell.trips.noneHint')}>
+          <Button label={t('common.add')} onPress={addTrip} />
         </EmptyState>
       ) : (
         <FlashList

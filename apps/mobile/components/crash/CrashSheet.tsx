@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { useOverlays } from '../../context/overlays';
+import { t } from '../../constants/language';
+import { useSheetTripId } from '../../context/overlays';
 import { useJourneys } from '../../hooks/trips/useJourneys';
 import { Sheet } from '../sheet/Sheet';
-import { CRASH_TITLE, Recovery } from './Recovery';
+import { Recovery } from './Recovery';
 
 export function CrashSheet({ onRetry }: { onRetry(): void }): ReactElement {
-  const tripId = useOverlays(({ sheet }) => (sheet && 'tripId' in sheet ? sheet.tripId : null));
+  const tripId = useSheetTripId();
   const suspects = useJourneys().filter(({ trip }) => trip.id === tripId);
   return (
-    <Sheet title={CRASH_TITLE}>
+    <Sheet title={t('shell.crash.title')}>
       <Recovery suspects={suspects} onRetry={onRetry} />
     </Sheet>
   );

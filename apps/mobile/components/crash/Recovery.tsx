@@ -1,11 +1,11 @@
-import { forgetRun } from '@tjt/core/journey/forget-run';
 import type { Journey } from '@tjt/core/model/journey';
 import { trainName } from '@tjt/core/model/train';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
-import { confirm, showToast } from '../../context/overlays';
-import { useServices } from '../../context/ServicesContext';
+import { confirm } from '../../context/overlays';
+import { useReloadTrip } from '../../hooks/trips/useReloadTrip';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { useTripActions } from '../../hooks/trips/useTripActions';
 import { deleteQuestion } from '../detail/TripButtons';
@@ -13,8 +13,6 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Hint } from '../ui/Hint';
 import { IconButton } from '../ui/IconButton';
-
-export const CRASH_TITLE = 'Something went wrong';
 
 interface RecoveryProps {
   /** The trips that may be the cause. */
@@ -33,11 +31,9 @@ export function Recovery({ suspects, onRetry }: RecoveryProps): ReactElement {
       contentContainerStyle={{ padding: space.xl, paddingBottom: space.xl + bottom }}
       ListHeaderComponent={
         <View style={styles.header}>
-          <AppText>Your saved trips are safe.</AppText>
-          <Button label="Try again" onPress={onRetry} />
-          {suspects.length > 0 && (
-            <Hint>If it keeps happening, a trip may be the cause. Reload its stops and route, or delete it.</Hint>
-          )}
+          <AppText>{t('shell.crash.safe')}</AppText>
+          <Button label={t('common.tryAgain')} onPress={onRetry} />
+          {suspects.length > 0 && <Hint>{t('shell.crash.hint')}</Hint>}
         </View>
       }
     />
@@ -45,14 +41,12 @@ export function Recovery({ suspects, onRetry }: RecoveryProps): ReactElement {
 }
 
 function Suspect({ journey: { trip }, onReloaded }: { journey: Journey; onReloaded(): void }): ReactElement {
-  const { store, sync } = useServices();
+  const reloadTrip = useReloadTrip();
   const trips = useTripActions();
   const name = trainName(trip);
 
   const reload = async (): Promise<void> => {
-    await store.update(trip.id, forgetRun);
-    void sync.refresh(trip.id);
-    onReloaded();
+    if (await reloadTrip(trip.id)) onReloaded();
   };
   const askToDelete = async (): Promise<void> => {
     if (await confirm(deleteQuestion(trip))) await trips.remove(trip.id);
@@ -62,14 +56,10 @@ function Suspect({ journey: { trip }, onReloaded }: { journey: Journey; onReload
     <View style={styles.row}>
       <View style={styles.texts}>
         <AppText bold>{`${name} · ${trip.boardingDate}`}</AppText>
-        <Hint>{`${trip.originName} to ${trip.destName}`}</Hint>
+        <Hint>{t('shell.crash.leg', { from: trip.originName, to: trip.destName })}</Hint>
       </View>
-      <IconButton
-        icon="refresh"
-        label={`Reload ${name}`}
-        onPress={() => reload().catch(() => showToast('The trip could not be reloaded'))}
-      />
-      <IconButton icon="trash-outline" label={`Delete ${name}`} onPress={askToDelete} />
+      <IconButton icon="refresh" label={t('shell.crash.reload', { train: name })} onPress={reload} />
+      <IconButton icon="trash-outline" label={t('shell.crash.delete', { train: name })} onPress={askToDelete} />
     </View>
   );
 }

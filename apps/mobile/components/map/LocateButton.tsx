@@ -5,6 +5,6 @@ import { IconButton } from '../ui/IconButton';
 
 export function LocateButton(): ReactElement {
   const { isOnUser, toggle } = useLocateMe();
-  if (isOnUser) return <IconButton icon="navigate" label={t('shell.location.hide')} onPress={toggle} />;
-  return <IconButton icon="navigate-outline" label={t('shell.location.show')} onPress={toggle} />;
+  if (isOnUser) return <IconButton icon="eye-off-outline" label={t('shell.location.hide')} onPress={toggle} />;
+  return <IconButton icon="locate-outline" label={t('shell.location.show')} onPress={toggle} />;
 }

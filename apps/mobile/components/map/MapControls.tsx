@@ -7,10 +7,14 @@ import { releaseCamera, showLeg, showTrain } from '../../context/camera';
 import { IconButton } from '../ui/IconButton';
 
 const WIDTH = 48;
+const HEIGHT = 3 * WIDTH + space.sm;
+
+/** How much of the map the controls need, from below the status bar and notices. */
+export const CONTROLS_ROOM = space.md + HEIGHT + space.sm;
 
 /** It includes the follow button even while that is hidden, so that the camera stays put when the dot appears. */
 export function controlsBox(mapWidth: number, top: number): Box {
-  return { x: mapWidth - space.lg - WIDTH, y: top + space.md, width: WIDTH, height: 3 * WIDTH + space.sm };
+  return { x: mapWidth - space.lg - WIDTH, y: top + space.md, width: WIDTH, height: HEIGHT };
 }
 
 interface MapControlsProps {

@@ -1,63 +1,109 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space, TOUCH_TARGET } from '../../constants/theme';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { space } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
-import { Grabber, GRABBER_HEIGHT, SHEET_SPRING, sheetMargin, SheetSurface } from './SheetSurface';
+import { SheetSummary, useSummaryHeight } from './SheetSummary';
+import { FloatingSurface, Grabber, GRABBER_HEIGHT, SHEET_BEHAVIOUR, sheetMargin } from './SheetSurface';
 
 const SIDE_GAP = 10;
-/** Pushed down, the sheet still shows its title and buttons. */
-const LOW_HEIGHT = GRABBER_HEIGHT + TOUCH_TARGET + space.sm;
-const MAX_SHARE_OF_SCREEN = 0.55;
+/** How far the sheet follows a swipe up, before the detail takes its place. */
+const SWIPE_REACH = 120;
+
+const PUSHED_DOWN = 0;
+const USUAL = 1;
+const SWIPED_UP = 2;
 
 /** About what the sheet takes, until its content is measured. */
 export const USUAL_SHEET_HEIGHT = 220;
 
 interface HomeSheetProps {
   children: ReactNode;
+  /** One line, which stands in for the content while the sheet is pushed down. Without one, its top row stays. */
+  summary?: ReactNode;
+  maxHeight: number;
+  /** It has made room for another sheet. */
+  isAway: boolean;
+  /** For a tap anywhere, or a swipe up. */
+  onOpen?(): void;
   /** How much of the map the sheet covers at rest. */
   onHeightChange(height: number): void;
 }
 
 /** The floating sheet on the map. It is as tall as its content, and can be pushed down but never closed. */
-export function HomeSheet({ children, onHeightChange }: HomeSheetProps): ReactElement {
-  const window = useWindowDimensions();
-  const [contentHeight, setContentHeight] = useState(USUAL_SHEET_HEIGHT - GRABBER_HEIGHT);
-  const [isLow, setIsLow] = useState(false);
-  const fullHeight = Math.ceil(Math.min(contentHeight + GRABBER_HEIGHT, window.height * MAX_SHARE_OF_SCREEN));
-  const height = isLow ? LOW_HEIGHT : fullHeight;
+export function HomeSheet(props: HomeSheetProps): ReactElement {
+  const { children, summary, maxHeight, isAway, onOpen, onHeightChange } = props;
+  const sheet = useRef<BottomSheet>(null);
+  const { width } = useWindowDimensions();
+  const animatedIndex = useSharedValue(USUAL);
+  const [contentHeight, setContentHeight] = useState(USUAL_SHEET_HEIGHT);
+  const [isPushedDown, setIsPushedDown] = useState(false);
 
+  const low = GRABBER_HEIGHT + useSummaryHeight();
+  const usual = Math.max(Math.ceil(Math.min(contentHeight, maxHeight)), low + 1);
+  const height = isPushedDown ? low : usual;
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
 
-  const onStop = (index: number): void => {
-    if (isLow !== (index === 0)) haptics.tap();
-    setIsLow(index === 0);
-  };
+  // The library opens a sheet for a new `index`, but does not close one.
+  useEffect(() => {
+    if (isAway) sheet.current?.close();
+  }, [isAway]);
 
+  const onRest = (index: number): void => {
+    if (index >= 0 && isPushedDown !== (index === PUSHED_DOWN)) haptics.tap();
+    setIsPushedDown(index === PUSHED_DOWN);
+  };
+  const onRelease = (_from: number, to: number): void => {
+    if (to === SWIPED_UP) onOpen?.();
+  };
+  const onTap = (): void => (onOpen ? onOpen() : sheet.current?.snapToIndex(USUAL));
+
+  const showsSummary = isPushedDown && Boolean(summary);
   return (
-    <BottomSheet
-      index={1}
-      snapPoints={[LOW_HEIGHT, fullHeight]}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      animationConfigs={SHEET_SPRING}
-      onChange={onStop}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      handleComponent={Grabber}
-      backgroundComponent={SheetSurface}
-      style={{ marginHorizontal: sheetMargin(window.width, SIDE_GAP) }}
-    >
-      <BottomSheetScrollView showsVerticalScrollIndicator={false}>
-        <View style={styles.content} onLayout={event => setContentHeight(event.nativeEvent.layout.height)}>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <View collapsable={false} aria-hidden={isAway} style={styles.layer}>
+      <BottomSheet
+        {...SHEET_BEHAVIOUR}
+        ref={sheet}
+        index={isAway ? -1 : USUAL}
+        snapPoints={onOpen ? [low, usual, usual + SWIPE_REACH] : [low, usual]}
+        animatedIndex={animatedIndex}
+        animateOnMount={false}
+        onAnimate={onRelease}
+        onChange={onRest}
+        handleComponent={null}
+        backgroundComponent={FloatingSurface}
+        style={{ marginHorizontal: sheetMargin(width, SIDE_GAP) }}
+      >
+        <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+          {/* A screen reader uses the buttons inside. */}
+          <Pressable
+            testID="home-sheet"
+            accessible={false}
+            tabIndex={-1}
+            aria-hidden={showsSummary}
+            onPress={onTap}
+            onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
+            style={styles.content}
+          >
+            <Grabber />
+            {children}
+          </Pressable>
+        </BottomSheetScrollView>
+        {showsSummary && (
+          <View style={styles.underGrabber}>
+            <SheetSummary animatedIndex={animatedIndex} onPress={onTap}>
+              {summary}
+            </SheetSummary>
+          </View>
+        )}
+      </BottomSheet>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   content: { paddingHorizontal: space.xl, paddingBottom: space.md },
+  underGrabber: { ...StyleSheet.absoluteFill, top: GRABBER_HEIGHT },
 });

@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
+
+/** Tells the sheet how much height its body needs; null once the body is gone. */
+export const BodyHeightContext = createContext<(height: number | null) => void>(() => {});
 
 interface SheetBodyProps {
   children: ReactNode;
@@ -9,12 +12,31 @@ interface SheetBodyProps {
 }
 
 export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
+  const reportHeight = use(BodyHeightContext);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    if (contentHeight === 0) return;
+    reportHeight(contentHeight + footerHeight);
+    return () => reportHeight(null);
+  }, [contentHeight, footerHeight, reportHeight]);
+
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        // It only grows, so that a form does not bounce as its errors and suggestions come and go.
+        onContentSizeChange={(_width, height) => setContentHeight(tallest => Math.max(tallest, height))}
+      >
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer} onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          {footer}
+        </View>
+      )}
     </>
   );
 }

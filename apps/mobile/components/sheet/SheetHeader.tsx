@@ -1,6 +1,7 @@
 import { createContext, use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../constants/theme';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { t } from '../../constants/language';
+import { colors, space, TOUCH_TARGET } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
 import { IconButton } from '../ui/IconButton';
@@ -12,23 +13,37 @@ export interface SheetHeading {
   overline?: string;
 }
 
-export const SheetHeaderContext = createContext<SheetHeading & { onClose(): void }>({ title: '', onClose() {} });
+export interface SheetHeaderProps extends SheetHeading {
+  /** What a tap on the header does, for those who do not drag. */
+  resize?: { label: string; onPress(): void };
+  onClose(): void;
+  onHeightChange(height: number): void;
+}
+
+/** About what the header takes, until it is measured. */
+export const USUAL_HEADER_HEIGHT = 77;
+
+const NARROW_SCREEN = 360;
+
+export const SheetHeaderContext = createContext<SheetHeaderProps | null>(null);
 
 /** It is the sheet's handle, which takes no props of ours; so the whole header drags the sheet. */
 export function SheetHeader(): ReactElement {
-  const { title, overline, onClose } = use(SheetHeaderContext);
+  const { title, overline, resize, onClose, onHeightChange } = use(SheetHeaderContext)!;
+  const { width } = useWindowDimensions();
   return (
-    <View>
+    <View onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
       <Grabber />
       <View style={styles.header}>
         <View style={styles.titles}>
           {overline && <Hint>{overline}</Hint>}
-          <AppText role="heading" size="heading" bold>
+          <AppText role="heading" size={width < NARROW_SCREEN ? 'section' : 'heading'} bold>
             {title}
           </AppText>
         </View>
-        <IconButton icon="close" label="Close" onPress={onClose} />
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
+      {resize && <Pressable role="button" aria-label={resize.label} onPress={resize.onPress} style={styles.resize} />}
     </View>
   );
 }
@@ -44,4 +59,5 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
   },
   titles: { flex: 1 },
+  resize: { ...StyleSheet.absoluteFill, right: space.xl + TOUCH_TARGET + space.md },
 });

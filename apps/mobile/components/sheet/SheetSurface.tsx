@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 
-export const SHEET_SPRING = { damping: 55, stiffness: 520, mass: 1, overshootClamping: true };
+/** The props that every sheet gives the library. Its own label would hide the content from screen readers. */
+export const SHEET_BEHAVIOUR = {
+  enableDynamicSizing: false,
+  animationConfigs: { damping: 55, stiffness: 520, mass: 1, overshootClamping: true },
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
+
 export const GRABBER_HEIGHT = space.xl;
 
 /** On a tablet or in a wide browser window a sheet keeps a phone's proportions. */
@@ -17,6 +25,11 @@ export function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElemen
   return <View style={[style, styles.surface]} />;
 }
 
+/** For a sheet with gaps at its sides. The map fades out there, so that no stray piece of the route shows. */
+export function FloatingSurface({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.surface, styles.floating]} />;
+}
+
 export function Grabber(): ReactElement {
   return (
     <View style={styles.grabberArea}>
@@ -27,6 +40,8 @@ export function Grabber(): ReactElement {
 
 const styles = StyleSheet.create({
   surface: {
+    // A sheet that changes its height would otherwise show a gap under it on the way.
+    height: '200%',
     backgroundColor: colors.sheet,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
@@ -35,6 +50,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     pointerEvents: 'none',
   },
+  floating: { boxShadow: `0 36px 12px 22px ${colors.map}` },
   grabberArea: { height: GRABBER_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grabber: { width: 40, height: 5, borderRadius: radius.round, backgroundColor: colors.strongHairline },
 });

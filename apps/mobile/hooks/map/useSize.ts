@@ -9,7 +9,7 @@ interface Measured {
   onLayout(event: LayoutChangeEvent): void;
 }
 
-/** A view's last size. A hidden tab is laid out with none, and that is ignored so that the camera survives it. */
+/** A view's size, once it has one. */
 export function useSize(): Measured {
   const [size, setSize] = useState<Size | null>(null);
   const measured = useCallback(({ width, height }: Size): void => {

@@ -1,6 +1,6 @@
 import { berlinTime } from '@tjt/core/time/berlin';
 import { useStore } from 'zustand';
-import { useOverlays } from '../../context/overlays';
+import { useSheetTripId } from '../../context/overlays';
 import { useServices } from '../../context/ServicesContext';
 import { useNow } from '../ui/useNow';
 import { pickShownJourney } from '../trips/useShownJourney';
@@ -14,7 +14,7 @@ export function useOfflineText(): string | null {
   const isOffline = useIsOffline();
   const now = useNow(isOffline);
   const { journeys, selectedId } = useStore(useServices().store.state);
-  const sheetTripId = useOverlays(({ sheet }) => (sheet && 'tripId' in sheet ? sheet.tripId : null));
+  const sheetTripId = useSheetTripId();
   if (!isOffline) return null;
 
   const { journey } = pickShownJourney(journeys, sheetTripId ?? selectedId, now);

@@ -3,6 +3,7 @@ import { justEndedJourney, nextJourney } from '@tjt/core/status/agenda';
 import { MINUTE } from '@tjt/core/time/instant';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useSheetTripId } from '../../context/overlays';
 import { useServices } from '../../context/ServicesContext';
 import { useHasPainted } from '../ui/useHasPainted';
 import { useIsForeground } from '../ui/useIsForeground';
@@ -32,7 +33,7 @@ export function useShownJourney(now: number): ShownJourney {
   const { store, sync, clock } = useServices();
   const isForeground = useIsForeground();
   const { journeys, selectedId, routesRead } = useStore(store.state);
-  const choice = pickShownJourney(journeys, selectedId, now);
+  const choice = pickShownJourney(journeys, useSheetTripId() ?? selectedId, now);
   const id = choice.journey?.trip.id;
 
   const hasPainted = useHasPainted();

@@ -9,6 +9,8 @@ export function useBottomInset(): number {
 
   useEffect(() => {
     const subscriptions = [
+      // Only iOS gives notice, which lets a sheet rise together with the keyboard.
+      Keyboard.addListener('keyboardWillShow', event => setKeyboard(event.endCoordinates.height)),
       Keyboard.addListener('keyboardDidShow', event => setKeyboard(event.endCoordinates.height)),
       Keyboard.addListener('keyboardDidHide', () => setKeyboard(0)),
     ];
