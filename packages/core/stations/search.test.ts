@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { keyedStations, stationByEva, stationByName } from './catalog.ts';
+import { keyedStations, minorStations, stationByEva, stationByName } from './catalog.ts';
 import { searchStations } from './search.ts';
 
 const best = (query: string) => searchStations(query, 1)[0]?.name;
@@ -9,6 +9,7 @@ test('search forgives case, umlauts, punctuation and the ways to say Hbf', () =>
   const spellings = ['München', 'MUENCHEN', 'munchen', 'Mu\u0308nchen', 'München, Hauptbahnhof', 'münchenhbf', 'Mün'];
   for (const query of spellings) assert.equal(best(query), 'München Hbf', query);
   assert.equal(best('Frankfurt am Main Hauptbahn'), 'Frankfurt(Main)Hbf');
+  assert.equal(best('Prien a'), 'Prien am Chiemsee');
   assert.equal(best('Fulda Hbf'), 'Fulda');
 });
 
@@ -19,6 +20,36 @@ test('the best match comes first', () => {
   assert.equal(best('deutz'), 'Köln Messe/Deutz');
   assert.equal(best('flughafen frankfurt'), 'Frankfurt(M) Flughafen Fernbf');
   assert.equal(searchStations('Berlin', 3).length, 3);
+});
+
+test('English names are understood, and German ones of cities abroad', () => {
+  const names = {
+    Munich: 'München Hbf',
+    Muni: 'München Hbf',
+    'Munich East': 'München Ost',
+    'Munich Central Station': 'München Hbf',
+    Cologne: 'Köln Hbf',
+    'Cologne Bonn Airport': 'Köln/Bonn Flughafen',
+    'Frankfurt Airport': 'Frankfurt(M) Flughafen Fernbf',
+    'Berlin Airport': 'Flughafen BER',
+    'Nuremberg main station': 'Nürnberg Hbf',
+    Vienna: 'Wien Hbf',
+    Prag: 'Praha hl.n.',
+    Prague: 'Praha hl.n.',
+    Brüssel: 'Bruxelles Midi',
+    Kopenhagen: 'Koebenhavn H',
+  };
+  for (const [query, name] of Object.entries(names)) assert.equal(best(query), name, query);
+});
+
+test('stations with only seasonal or diverted trains are found, after the usual ones', () => {
+  for (const name of ['Puttgarden', 'Triberg', 'Kreiensen', 'Oldenburg(Holst)', 'Bad Krozingen', 'Roskilde st']) {
+    assert.equal(best(name), name);
+    assert.equal(stationByName(name), stationByEva(searchStations(name)[0].eva));
+  }
+  assert.equal(best('Oldenburg'), 'Oldenburg(Oldb)Hbf');
+  assert.equal(best('Feldmoching'), 'München-Feldmoching');
+  assert.ok(minorStations().every(({ lat, lon }) => lat > 35 && lon > 5));
 });
 
 test('nonsense finds nothing', () => {
