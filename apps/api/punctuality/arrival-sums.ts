@@ -25,25 +25,26 @@ const REPEATED = 'already in an earlier file';
 const TABLES = `
   CREATE TABLE seen (type VARCHAR, number INTEGER, eva INTEGER, planned BIGINT);
   CREATE TABLE sums (
-    file INTEGER, type VARCHAR, number INTEGER, eva INTEGER, month DATE, left_out VARCHAR, first_date DATE,
+    file INTEGER, type VARCHAR, number INTEGER, eva INTEGER, month VARCHAR, left_out VARCHAR, first_date DATE,
     last_date DATE, arrivals INTEGER, on_time INTEGER, delay_min INTEGER, cancelled INTEGER
   )`;
 
 function sumsStatement(arrivals: string): string {
   return `
-    INSERT INTO sums
-    SELECT $file, type, number, eva, date_trunc('month', date),
-      CASE
-        WHEN number IS NULL THEN 'without a train number'
-        WHEN coalesce(eva, 0) NOT BETWEEN 100000 AND 99999999 OR (delay IS NULL AND NOT is_cancelled)
-          THEN 'without a time or station'
-        WHEN (type, number, eva, planned) IN (FROM seen) THEN '${REPEATED}'
-      END,
-      min(date), max(date), count(*),
-      count(*) FILTER (NOT is_cancelled AND delay < ${ON_TIME_UNDER_MIN}),
-      sum(CASE WHEN NOT is_cancelled AND delay > 0 THEN delay ELSE 0 END),
-      count(*) FILTER (is_cancelled)
-    FROM (${arrivals}) GROUP BY ALL`;
+    INSERT INTO sums SELECT * REPLACE (strftime(month, '%Y-%m') AS month) FROM (
+      SELECT $file, type, number, eva, date_trunc('month', date) AS month,
+        CASE
+          WHEN number IS NULL THEN 'without a train number'
+          WHEN coalesce(eva, 0) NOT BETWEEN 100000 AND 99999999 OR (delay IS NULL AND NOT is_cancelled)
+            THEN 'without a time or station'
+          WHEN (type, number, eva, planned) IN (FROM seen) THEN '${REPEATED}'
+        END,
+        min(date), max(date), count(*),
+        count(*) FILTER (NOT is_cancelled AND delay < ${ON_TIME_UNDER_MIN}),
+        sum(CASE WHEN NOT is_cancelled AND delay > 0 THEN delay ELSE 0 END),
+        count(*) FILTER (is_cancelled)
+      FROM (${arrivals}) GROUP BY ALL
+    )`;
 }
 
 /** DuckDB reads a path as a pattern. */
@@ -88,17 +89,20 @@ export class ArrivalSums {
     return this.report(file);
   }
 
-  async *stopRows(): AsyncGenerator<StopRow[]> {
-    const result = await this.db.stream(`
-      SELECT type, number, strftime(month, '%Y-%m'), eva,
-        sum(arrivals)::INTEGER, sum(on_time)::INTEGER, sum(delay_min)::DOUBLE, sum(cancelled)::INTEGER
-      FROM sums WHERE left_out IS NULL GROUP BY ALL ORDER BY ALL`);
-    type Row = [TrainType, number, string, number, number, number, number, number];
-    for await (const rows of result.yieldRows()) {
-      yield (rows as Row[]).map(([trainType, number, month, eva, ...sums]) => {
-        return [trainKey({ trainType, trainNumber: String(number) }), month, String(eva), ...sums];
-      });
-    }
+  async stopRows(month: string): Promise<StopRow[]> {
+    // One JSON text crosses into JavaScript several times faster than its values one by one.
+    const result = await this.db.runAndReadAll(
+      `SELECT json_group_array(stop) FROM (
+        SELECT json_array(type, number, eva, sum(arrivals), sum(on_time), sum(delay_min), sum(cancelled)) AS stop
+        FROM sums WHERE left_out IS NULL AND month = $month GROUP BY type, number, eva ORDER BY type, number, eva
+      )`,
+      { month }
+    );
+    const stops: [TrainType, number, number, number, number, number, number][] = JSON.parse(String(result.value(0, 0)));
+    return stops.map(([trainType, number, eva, arrivals, onTime, delayMin, cancelled]) => {
+      const key = trainKey({ trainType, trainNumber: String(number) });
+      return [key, month, String(eva), arrivals, onTime, delayMin, cancelled];
+    });
   }
 
   private async readLayout({ localPath, label }: ParquetFile): Promise<Layout> {
@@ -112,7 +116,7 @@ export class ArrivalSums {
 
   private async report(file: number): Promise<FileReport> {
     const months = await this.db.runAndReadAll(`
-      SELECT strftime(month, '%Y-%m') AS month, sum(arrivals)::INTEGER AS arrivals,
+      SELECT month, sum(arrivals)::INTEGER AS arrivals,
         min(first_date)::VARCHAR AS firstDate, max(last_date)::VARCHAR AS lastDate
       FROM sums WHERE file = ${file} AND (left_out IS NULL OR left_out = '${REPEATED}') GROUP BY ALL`);
     const byReason = await this.db.runAndReadAll(`

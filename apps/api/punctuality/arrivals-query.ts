@@ -5,9 +5,6 @@ import { wallTimeDelay } from './wall-time.ts';
 
 export const PARQUET_FILE = 'read_parquet($path, hive_partitioning = false)';
 
-/** The number in a `train_number` such as "598" or "598.0", or in a `train_name` such as "ICE 598". */
-const TRAIN_NUMBER = String.raw`^\s*[a-zA-Z]*\s*0*(\d{1,5})(?:\.0)?\s*$`;
-
 /** Makes `wallTimeDelay` available to the query. */
 export function wallTimeDelayFunction(): DuckDBScalarFunction {
   return DuckDBScalarFunction.create({
@@ -41,12 +38,16 @@ export function arrivalsQuery({ numberColumn, cancelledColumn, hasInstants }: La
   return `
     SELECT type, eva, date, planned, is_cancelled,
       -- The old files name FlixTrain's trains by their line, "FLX 10".
-      CASE WHEN type != 'FLX' OR digits >= 100 THEN digits END AS number,
+      CASE WHEN digits BETWEEN if(type = 'FLX', 100, 1) AND 99999 THEN digits END AS number,
       ${hasInstants ? 'actual - planned' : WALL_TIME_DELAY} AS delay
     FROM (
       SELECT
         replace(upper(trim(train_type)), 'RJX', 'RJ') AS type,
-        try_cast(regexp_extract(${numberColumn}::VARCHAR, '${TRAIN_NUMBER}', 1) AS INTEGER) AS digits,
+        -- "598", or else "ICE 598"
+        coalesce(
+          try_cast(${numberColumn} AS INTEGER),
+          try_cast(regexp_replace(${numberColumn}::VARCHAR, '^ *[a-zA-Z]+', '') AS INTEGER)
+        ) AS digits,
         try_cast(eva AS INTEGER) AS eva,
         coalesce(time, arrival_planned_time)::DATE AS date,
         epoch_ms(arrival_planned_time) // 60000 AS planned,

@@ -57,7 +57,7 @@ export async function importPunctuality(sources: string[], dataDir: string, log:
 
   const stored = storedMonths(dataDir, log);
   const months = new Set(monthsByFile.flatMap(inFile => withoutStrayMonths(inFile, stored)));
-  const saved = await saveMonths(dataDir, months, sums.stopRows());
+  const saved = await saveMonths(dataDir, months, month => sums.stopRows(month));
 
   const found = new Set(monthsByFile.flat().map(({ month }) => month));
   for (const month of [...found].sort()) {

@@ -49,7 +49,7 @@ function copyOtherMonths(from: Database.Database, to: Database.Database, except:
 export async function saveMonths(
   dataDir: string,
   months: Set<string>,
-  batches: AsyncIterable<StopRow[]>
+  rowsOf: (month: string) => Promise<StopRow[]>
 ): Promise<ArrivalsByMonth> {
   using cleanUp = new DisposableStack();
   cleanUp.use(lock(dataDir));
@@ -60,16 +60,14 @@ export async function saveMonths(
 
     const saved: ArrivalsByMonth = new Map();
     const insertStop = db.prepare('INSERT INTO stops VALUES (?, ?, ?, ?, ?, ?, ?)');
-    for await (const rows of batches) {
-      for (const row of rows) {
-        const [, month, , arrivals] = row;
-        if (!months.has(month)) continue;
-        insertStop.run(row);
-        saved.set(month, (saved.get(month) ?? 0) + arrivals);
-      }
-    }
     const insertMonth = db.prepare('INSERT INTO months VALUES (?, ?, ?)');
-    for (const [month, arrivals] of saved) insertMonth.run(month, arrivals, toIso(Date.now()));
+    for (const month of months) {
+      const rows = await rowsOf(month);
+      for (const row of rows) insertStop.run(row);
+      const arrivals = rows.reduce((sum, [, , , atStop]) => sum + atStop, 0);
+      insertMonth.run(month, arrivals, toIso(Date.now()));
+      saved.set(month, arrivals);
+    }
     return saved;
   });
 }
