@@ -18,7 +18,7 @@ const OUTPUT = path.join(MOBILE, 'components', 'map', 'web', 'towns.generated.js
 
 /** Where the supported trains go, and the least population that counts there. */
 const LEAST_POPULATION: Record<string, number> = {
-  DE: 4000,
+  DE: 1500,
   ...Object.fromEntries(['AT', 'CH'].map(country => [country, 10_000])),
   ...Object.fromEntries(['NL', 'BE', 'LU', 'DK', 'CZ'].map(country => [country, 30_000])),
   ...Object.fromEntries(['FR', 'IT', 'PL', 'SK', 'HU', 'SI', 'HR', 'SE'].map(country => [country, 100_000])),

@@ -18,12 +18,13 @@ const FULL_NAMES_FROM_ZOOM = 9;
 export function nameSettings(place: Place, state: StopState | undefined, typesetting: Typesetting): LabelText[] {
   const { zoom, screenWidth, fontScale, measure } = typesetting;
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
-  const captions = state?.caption ? [state.caption] : [];
+  const captions = state?.captions ?? [];
   const isEnd = place.role === 'legEnd' || place.role === 'change';
-  const set = (name: string, size: number, share = WIDTH_SHARE.usual): LabelText => {
+  const set = (name: string, size: number, isTight = false): LabelText => {
     const font = { size, bold: isEnd || Boolean(state?.isNext) };
     const captionFont = { size: Math.min(size, SIZE.stop * scale), bold: true };
-    return setLabel({ name, font, captions, captionFont }, screenWidth * share, measure);
+    const content = { name, font, captionFont, captions: isTight ? captions.slice(0, 1) : captions };
+    return setLabel(content, screenWidth * (isTight ? WIDTH_SHARE.tight : WIDTH_SHARE.usual), measure);
   };
 
   if (place.role === 'nonStop' || place.role === 'town') return [set(place.shortName, SIZE.minor * scale)];
@@ -31,7 +32,7 @@ export function nameSettings(place: Place, state: StopState | undefined, typeset
     return [set(zoom >= FULL_NAMES_FROM_ZOOM ? place.name : place.shortName, SIZE.stop * scale)];
   }
   const size = (isEnd ? SIZE.end : SIZE.stop) * scale;
-  const settings = [set(place.shortName, size), set(place.shortName, SIZE.stop, WIDTH_SHARE.tight)];
+  const settings = [set(place.shortName, size), set(place.shortName, SIZE.stop, true)];
   return isEnd || zoom >= FULL_NAMES_FROM_ZOOM ? [set(place.name, size), ...settings] : settings;
 }
 

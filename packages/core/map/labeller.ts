@@ -46,6 +46,8 @@ export const LINE_STEP = 3;
 const NAME_MARGIN = { x: 14, y: 4 };
 /** Any other marker is at least this much further from a name than its own. */
 const NEARER_BY = 4;
+/** Some line shows between two markers. */
+const MARKER_MARGIN = 5;
 const TRAIN_RADIUS = 16;
 
 /** A spot's cost is its rank in `spotsAround`, plus these. */
@@ -84,8 +86,9 @@ export class Labeller<Marker extends Circle> {
 
   /** Leaves out a marker that would touch an earlier one, or come too near a name. */
   addMarker(marker: Marker): boolean {
+    const margin = marker.isRequired ? 0 : MARKER_MARGIN;
     for (const other of this.markers) {
-      if (distanceBetween(other.at, marker.at) < other.radius + marker.radius + 1) return false;
+      if (distanceBetween(other.at, marker.at) < other.radius + marker.radius + margin) return false;
     }
     for (const [owner, { box }] of this.labels) {
       if (isAmbiguous(box, owner.at, marker.at)) return false;

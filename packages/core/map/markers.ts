@@ -48,7 +48,7 @@ const ROLES: Record<PlaceRole, { radius: number; gap: number; namedFromZoom: num
   onLeg: { radius: 5.5, gap: 13, namedFromZoom: 4.5 },
   runEnd: { radius: 4.5, gap: 11, namedFromZoom: 4.5 },
   offLeg: { radius: 4, gap: 11, namedFromZoom: 7 },
-  nonStop: { radius: 3.5, gap: 10, namedFromZoom: 8.5 },
+  nonStop: { radius: 3.5, gap: 13, namedFromZoom: 8.5 },
   town: { radius: 1.5, gap: 6, namedFromZoom: 0 },
 };
 /** The least radius of a cancelled or a tapped stop. */
@@ -86,6 +86,8 @@ class View {
   private readonly options: LayoutOptions;
   private readonly toScreen: (place: LatLon) => Point;
   private readonly free: Box;
+  /** Where names may stand. */
+  private readonly safe: Box;
   private readonly line: Point[];
 
   constructor(scene: Scene | null, options: LayoutOptions) {
@@ -93,15 +95,15 @@ class View {
     this.options = options;
     this.toScreen = screenProjection(options.camera, options.viewport);
     this.free = freeArea(options.viewport);
+    this.safe = grow({ ...this.free, height: this.free.height - FOOT_HEIGHT }, -EDGE_MARGIN);
     this.line = scene?.paths.flatMap(path => this.trace(path)) ?? [];
   }
 
   /** All stops get a marker that can, also beyond the edge, so that a pan uncovers them. */
   placeStops(isTight: boolean): Labeller<Candidate> {
     const { viewport, train, selectedId, states } = this.options;
-    const inner = grow(this.free, -EDGE_MARGIN);
     const labeller = new Labeller<Candidate>({
-      area: { ...inner, height: inner.height - FOOT_HEIGHT },
+      area: this.safe,
       controls: viewport.controls,
       line: this.line,
       train: train ? this.toScreen(train) : null,
@@ -137,7 +139,7 @@ class View {
 
     for (const place of places) {
       const minor = this.candidateOf(place);
-      if (!contains(this.free, minor.at)) continue;
+      if (!contains(this.safe, minor.at) || !this.isToBeNamed(minor)) continue;
       const spacing = MINOR_SPACING[place.role === 'town' ? 'town' : 'nonStop'];
       const isCrowded = [...labeller.labels.keys()].some(({ at }) => distanceBetween(at, minor.at) < spacing);
       if (isCrowded || !labeller.addMarker(minor)) continue;
@@ -157,7 +159,9 @@ class View {
   }
 
   private isToBeNamed({ place, at, isRequired }: Candidate): boolean {
-    return contains(this.free, at) && (isRequired || this.options.camera.zoom >= ROLES[place.role].namedFromZoom);
+    const { viewport, camera } = this.options;
+    const isInSight = contains(this.free, at) && !contains(viewport.controls, at);
+    return isInSight && (isRequired || camera.zoom >= ROLES[place.role].namedFromZoom);
   }
 
   private name(labeller: Labeller<Candidate>, candidate: Candidate, isTight: boolean): boolean {

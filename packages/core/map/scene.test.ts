@@ -8,9 +8,7 @@ import { buildScene } from './scene.ts';
 
 const sceneOf = (journey: Journey) => buildScene(outlineOf(journey)!, curvedShape(journey.stopovers));
 const linesOf = (journey: Journey) =>
-  sceneOf(journey).lines.map(
-    line => `${line.key.split(' ')[0]} ${line.onLeg ? 'leg' : 'rest'}${line.cancelled ? ' cancelled' : ''}`
-  );
+  sceneOf(journey).lines.map(line => `${line.key.split(' ')[0]} ${line.role}${line.cancelled ? ' cancelled' : ''}`);
 
 test('the leg is one line from origin to destination, and the camera fits only that', () => {
   const { lines, focus } = sceneOf(journeyOf());

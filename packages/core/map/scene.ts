@@ -4,12 +4,12 @@ import { slicePath, type MeasuredPath } from '../position/path.ts';
 import { buildRoute, type Route, type RouteStation } from '../position/route.ts';
 import { shortStationName } from '../stations/names.ts';
 import type { Outline } from './outline.ts';
-import { byImportance, type Place, type PlaceRole } from './place.ts';
+import { rankPlaces, type LineRole, type Place, type PlaceRole } from './place.ts';
 
 export interface SceneLine {
   /** Changes with the points, since Android can draw a line again with the first that it had. */
   key: string;
-  onLeg: boolean;
+  role: LineRole;
   cancelled: boolean;
   points: LatLon[];
 }
@@ -26,6 +26,8 @@ export interface Scene {
   passes: Place[];
   /** What the camera fits. */
   focus: LatLon[];
+  /** The first and the last stop that the traveller uses. */
+  ends: [origin: Place, destination: Place];
   description: string;
 }
 
@@ -33,13 +35,15 @@ export function buildScene(outline: Outline, segments: readonly Segment[]): Scen
   const route = buildRoute(outline.stops, segments);
   const { from, to } = outline.leg ?? { from: 0, to: outline.stops.length - 1 };
   const line = slicePath(route.path, route.stops[from].distance, route.stops[to].distance);
+  const stops = stopsOf(outline, route);
   return {
     route,
     lines: linesOf(outline, route),
     paths: [route.path],
-    stops: stopsOf(outline, route),
-    passes: [...route.passes].sort((a, b) => a.rank - b.rank).map(pass => placeOf(pass, 'nonStop')),
+    stops: rankPlaces(stops),
+    passes: rankPlaces(passesOf(outline, route)),
     focus: [route.stops[from].point, ...line, route.stops[to].point],
+    ends: [stops[from], stops[to]],
     description: `Map of the route from ${outline.stops[from].name} to ${outline.stops[to].name}`,
   };
 }
@@ -56,7 +60,7 @@ function linesOf({ stops, leg }: Outline, route: Route): SceneLine[] {
   }
   return stretches.map(({ from, to, onLeg, cancelled }) => {
     const points = slicePath(route.path, route.stops[from].distance, route.stops[to].distance);
-    return { key: `${from}-${to} ${checksumOf(points)}`, onLeg, cancelled, points };
+    return { key: `${from}-${to} ${checksumOf(points)}`, role: onLeg ? 'leg' : 'rest', cancelled, points };
   });
 }
 
@@ -74,15 +78,21 @@ function roleOf(index: number, { stops, leg }: Outline): PlaceRole {
   return index === 0 || index === stops.length - 1 ? 'runEnd' : 'offLeg';
 }
 
-function placeOf({ eva, name, point }: RouteStation, role: PlaceRole, cancelled = false): Place {
-  return { id: eva, name, shortName: shortStationName(name), point, role, cancelled };
+function placeOf({ eva, name, point }: RouteStation, role: PlaceRole, isOnLeg: boolean, cancelled = false): Place {
+  return { id: eva, name, shortName: shortStationName(name), point, role, line: isOnLeg ? 'leg' : 'rest', cancelled };
 }
 
 function stopsOf(outline: Outline, route: Route): Place[] {
   const { leg } = outline;
-  const stops = outline.stops.map(({ cancelled, depCancelled, arrCancelled }, index) => {
+  return outline.stops.map(({ cancelled, depCancelled, arrCancelled }, index) => {
+    const role = roleOf(index, outline);
     const isLost = cancelled || (index === leg?.from && depCancelled) || (index === leg?.to && arrCancelled);
-    return placeOf(route.stops[index], roleOf(index, outline), isLost);
+    return placeOf(route.stops[index], role, role === 'legEnd' || role === 'onLeg', isLost);
   });
-  return stops.sort(byImportance).filter((stop, index) => stops.findIndex(({ id }) => id === stop.id) === index);
+}
+
+function passesOf({ leg }: Outline, { stops, passes }: Route): Place[] {
+  const isOnLeg = ({ distance }: RouteStation): boolean =>
+    leg !== null && distance > stops[leg.from].distance && distance < stops[leg.to].distance;
+  return [...passes].sort((a, b) => a.rank - b.rank).map(pass => placeOf(pass, 'nonStop', isOnLeg(pass)));
 }

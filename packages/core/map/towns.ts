@@ -17,7 +17,7 @@ const SIZE_STEP = 3;
 
 export function townOf(name: string, point: LatLon, population: number): Town {
   return {
-    place: { id: `${name} ${point}`, name, shortName: name, point, role: 'town', cancelled: false },
+    place: { id: `${name} ${point}`, name, shortName: name, point, role: 'town', line: 'rest', cancelled: false },
     world: toWorld(point),
     fromZoom: MILLION_ZOOM + Math.log(1e6 / population) / Math.log(SIZE_STEP),
   };

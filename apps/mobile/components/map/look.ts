@@ -1,5 +1,5 @@
 import type { LatLon } from '@tjt/core/geo/distance';
-import type { Place } from '@tjt/core/map/place';
+import type { LineRole, Place } from '@tjt/core/map/place';
 import type { SceneLine } from '@tjt/core/map/scene';
 import { colors } from '../../constants/theme';
 
@@ -10,7 +10,8 @@ export const mapColors = {
   border: '#303036',
   casing: '#000000',
   leg: colors.text,
-  rest: '#6A6A70',
+  otherLeg: '#A4A4AB',
+  rest: '#5C5C62',
   cancelledLeg: colors.red,
   cancelledRest: '#8A3436',
   legName: '#C9C9CE',
@@ -37,16 +38,23 @@ export interface Stroke {
   testID?: string;
 }
 
-function strokesOfLine({ key, points, onLeg, cancelled }: SceneLine): Stroke[] {
-  if (!onLeg) {
-    const color = cancelled ? mapColors.cancelledRest : mapColors.rest;
-    return [{ key: `rest ${key}`, points, color, width: 2.5, order: 1, testID: 'route-rest' }];
-  }
-  const casing = { key: `casing ${key}`, points, color: mapColors.casing, width: cancelled ? 6.5 : 8, order: 2 };
-  const line = cancelled
-    ? { key: `cancelled ${key}`, color: mapColors.cancelledLeg, width: 2.5, order: 3, testID: 'route-cancelled' }
-    : { key: `leg ${key}`, color: mapColors.leg, width: 4, order: 4, testID: 'route-leg' };
-  return [casing, { ...line, points }];
+/** Each line's casing lies just under it, and over the dimmer lines. */
+const LINES: Record<LineRole, { width: number; order: number; cancelledColor: string; testID: string }> = {
+  rest: { width: 2.5, order: 1, cancelledColor: mapColors.cancelledRest, testID: 'route-rest' },
+  otherLeg: { width: 4, order: 3, cancelledColor: mapColors.cancelledLeg, testID: 'route-other-leg' },
+  leg: { width: 4, order: 5, cancelledColor: mapColors.cancelledLeg, testID: 'route-leg' },
+};
+const CANCELLED_WIDTH = 2.5;
+const CASING = 4;
+
+function strokesOfLine({ key, points, role, cancelled }: SceneLine): Stroke[] {
+  const { width, order, cancelledColor, testID } = LINES[role];
+  const look = cancelled ? { color: cancelledColor, width: CANCELLED_WIDTH } : { color: mapColors[role], width };
+  const line = { key: `${role} ${cancelled} ${key}`, points, ...look, order, testID };
+  if (role === 'rest') return [line];
+
+  const casing = { key: `casing ${line.key}`, points, color: mapColors.casing, width: line.width + CASING };
+  return [{ ...casing, order: order - 1 }, cancelled ? { ...line, testID: 'route-cancelled' } : line];
 }
 
 /** From the bottom up. No line is dashed: Google's map counts dashes in metres on iOS and in pixels on Android. */

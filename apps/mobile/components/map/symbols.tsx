@@ -41,13 +41,14 @@ export function UserSymbol(): ReactElement {
 }
 
 export function PlaceSymbol({ marker }: { marker: Marker }): ReactElement {
-  const { role, radius, cancelled } = marker;
+  const { line, radius, cancelled } = marker;
   if (!cancelled) return <View style={discOf(marker)} />;
 
-  const isOffLeg = role === 'runEnd' || role === 'offLeg';
   const bar = [styles.bar, { width: radius }];
   return (
-    <View style={[circle(2 * radius, isOffLeg ? mapColors.cancelledRest : mapColors.cancelledLeg), styles.casing]}>
+    <View
+      style={[circle(2 * radius, line === 'rest' ? mapColors.cancelledRest : mapColors.cancelledLeg), styles.casing]}
+    >
       <View style={[bar, { transform: [{ rotate: '45deg' }] }]} />
       <View style={[bar, { transform: [{ rotate: '-45deg' }] }]} />
     </View>
@@ -55,24 +56,23 @@ export function PlaceSymbol({ marker }: { marker: Marker }): ReactElement {
 }
 
 /** As in the run list, a stop that is still to come is a ring, and a passed one is filled. */
-function discOf({ role, radius, state, label }: Marker): ViewStyle {
+function discOf({ role, line, radius, state, label }: Marker): ViewStyle {
   const disc = (fill: string, borderColor: string, borderWidth = 2): ViewStyle => ({
     ...circle(2 * radius, fill),
     borderColor,
     borderWidth,
   });
+  const color = mapColors[line];
   if (label?.isCard) return disc(mapColors.casing, mapColors.leg, 3);
   switch (role) {
     case 'town':
-      return circle(2 * radius, mapColors.rest);
     case 'nonStop':
-      return disc(mapColors.casing, mapColors.passed, 1.5);
     case 'runEnd':
-      return circle(2 * radius, mapColors.rest);
+      return circle(2 * radius, color);
     case 'offLeg':
-      return disc(state?.isPassed ? mapColors.rest : mapColors.casing, mapColors.rest);
+      return disc(state?.isPassed ? color : mapColors.casing, color);
     case 'onLeg':
-      return state?.isPassed ? disc(mapColors.passed, mapColors.casing, 1.5) : disc(mapColors.casing, mapColors.leg);
+      return state?.isPassed ? disc(mapColors.passed, mapColors.casing, 1.5) : disc(mapColors.casing, color);
     default:
       return disc(state?.isPassed ? mapColors.passed : mapColors.leg, mapColors.casing);
   }
