@@ -20,9 +20,9 @@ const IMPORTERS: Record<ImportKind, (job: ImportJob, log: Log) => Promise<void>>
     const { replaceTimetable } = await import('./replace-timetable.ts');
     await replaceTimetable(job, log);
   },
-  async track({ sources, dataDir }, log) {
+  async track({ sources, dataDir, force }, log) {
     const { importTrack } = await import('../track/import-track.ts');
-    await importTrack(sources, dataDir, log);
+    await importTrack(sources, dataDir, log, { force });
   },
   async punctuality({ sources, dataDir }, log) {
     const { importPunctuality } = await import('../punctuality/import-punctuality.ts');

@@ -8,6 +8,8 @@ import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { strToU8, zipSync } from 'fflate';
 import { scratchDir } from '../testing/cli.ts';
+import { SMALL_FEED, writeFolder } from '../testing/feeds.ts';
+import { importTimetable } from '../timetable/import-timetable.ts';
 import { importTrack } from './import-track.ts';
 import { assertKm, collection, km, line, place, sketchRun } from './testing/sketch.ts';
 import { openTrack, TRACK_FILE } from './track.ts';
@@ -135,4 +137,55 @@ test('a damaged network file is refused, not routed on', async () => {
   await assert.rejects(openTrack(dataDir), /track\.sqlite: the file is damaged/);
   writeFileSync(location, readFileSync(location).subarray(0, 5000));
   await assert.rejects(openTrack(dataDir), /track\.sqlite: /);
+});
+
+test('an empty or damaged network file can be imported over', async () => {
+  const { dataDir, track } = await imported(fileWith('a.geojson', good));
+  const location = path.join(dataDir, TRACK_FILE);
+  for (const content of ['', 'no database', readFileSync(location).subarray(0, 5000)]) {
+    writeFileSync(location, content);
+    await importTrack([fileWith('a.geojson', good)], dataDir, () => {});
+    assert.equal((await openTrack(dataDir)).version, track.version);
+  }
+});
+
+const lineString = (...coordinates: number[][]) => ({ type: 'LineString', coordinates });
+
+test('track with the latitude first, or wholly abroad, is refused even as the first import', async () => {
+  const swapped = fileWith('swapped.geojson', lineString([50, 9], [50, 10]));
+  await assert.rejects(imported(fileWith('good.geojson', good), swapped), /refused, because .* latitude first/);
+  await assert.rejects(
+    imported(fileWith('spain.geojson', lineString([-3, 40], [-3, 41]))),
+    /none of it lies in Germany/
+  );
+});
+
+test('without a timetable, track that falls apart is refused, unless forced', async () => {
+  const { dataDir, track } = await imported(fileWith('a.geojson', good));
+  const holed = fileWith('holed.geojson', collection(line(km('0,0 14,0')), line(km('16,0 40,0'))));
+  await assert.rejects(
+    importTrack([holed], dataDir, () => {}),
+    /holed.geojson: refused, because .* 24 km, .* 30 km/
+  );
+  assert.equal((await openTrack(dataDir)).version, track.version);
+  await importTrack([holed], dataDir, () => {}, { force: true });
+  assert.notEqual((await openTrack(dataDir)).version, track.version);
+});
+
+test("track that loses the timetable's stop pairs is refused, also in place of the built-in track", async () => {
+  const dataDir = scratchDir();
+  await importTimetable([writeFolder(SMALL_FEED)], dataDir, () => {});
+  const load = (...stops: number[][]) => importTrack([fileWith('a.geojson', lineString(...stops))], dataDir, () => {});
+  const [frankfurt, mannheim, karlsruhe] = [
+    [8.6638, 50.1071],
+    [8.4689, 49.4794],
+    [8.4018, 48.9935],
+  ];
+  const refusal =
+    /covers 1 of the timetable's stop pairs, and the current track 2 \(lost: Mannheim Hbf – Karlsruhe Hbf\)/;
+
+  await assert.rejects(load(frankfurt, mannheim), refusal);
+  await load([10, 53.5], frankfurt, mannheim, karlsruhe);
+  await assert.rejects(load([10, 53.5], frankfurt, mannheim), refusal);
+  await load(frankfurt, mannheim, karlsruhe);
 });

@@ -47,3 +47,9 @@ export function arcPoints({ x, y, edgeFirstPoint }: Network, arc: number): Point
   for (let i = edgeFirstPoint[edge]; i < edgeFirstPoint[edge + 1]; i++) points.push({ x: x[i], y: y[i] });
   return isBackward(arc) ? points.reverse() : points;
 }
+
+/** The length of each connected part, the longest first. */
+export function islandMetres({ edgeMetres, edgeIsland }: Network): number[] {
+  const islands = Map.groupBy(edgeMetres, (_, edge) => edgeIsland[edge]);
+  return [...islands.values()].map(edges => edges.reduce((sum, metres) => sum + metres)).sort((a, b) => b - a);
+}
