@@ -1,14 +1,9 @@
 import type { Run } from '@tjt/core/model/run';
 import { isSameStation } from '@tjt/core/stations/same-station';
 import { HOUR } from '@tjt/core/time/instant';
-import {
-  type DatedStopTime,
-  type DatedTrip,
-  isSameStopTime,
-  type Schedule,
-  type TripIndex,
-  type TripSchedule,
-} from './trip-index.ts';
+import type { DatedStopTime } from '@tjt/core/timetable/schedule';
+import { nightTwinOf } from '../timetable/night-trains.ts';
+import { type DatedTrip, isSameStopTime, type Schedule, type TripIndex, type TripSchedule } from './trip-index.ts';
 
 /** Between their first and last shared stop, two timetables may disagree on a third of the stops. */
 const LEAST_AGREEMENT = 2 / 3;
@@ -31,6 +26,8 @@ function scheduleOf({ trainType, trainNumber, stopovers }: Run): Schedule {
     arr: Date.parse((stop.plannedArr ?? stop.plannedDep)!),
     dep: Date.parse((stop.plannedDep ?? stop.plannedArr)!),
     platform: stop.plannedPlatform,
+    canBoard: stop.canBoard,
+    canAlight: stop.canAlight,
   }));
   return { types: [trainType], number: trainNumber, stopTimes };
 }
@@ -56,14 +53,27 @@ function compare<Trip extends TripSchedule>(
   return { trip, positions, likeness: shared / (ours.stopTimes.length + trip.stopTimes.length - shared) + bonus };
 }
 
+/** The numbers under which the timetable lists a run: its own or else its night twin's, and those that it changes to. */
+function numbersOf(run: Run, ours: Schedule, numbered: TripIndex): (string | null)[] {
+  const met = numbered.meeting(ours);
+  const isListed = met.some(trip => trip.number === run.trainNumber);
+  const number = isListed ? run.trainNumber : (nightTwinOf(run)?.trainNumber ?? run.trainNumber);
+  const sections = met.flatMap(trip => compare(ours, trip) ?? []);
+  const own = sections.filter(({ trip }) => trip.number === number);
+  const isSameVehicle = (a: Counterpart<DatedTrip>, b: Counterpart<DatedTrip>): boolean =>
+    a.trip.trip.blockId !== null && a.trip.trip.blockId === b.trip.trip.blockId && !overlap(a, b);
+  const renumbered = sections.filter(section => own.some(each => isSameVehicle(each, section)));
+  return [run.trainNumber, number, ...renumbered.map(({ trip }) => trip.number)];
+}
+
 /** Whether no other numbered train is as like this trip as ours is. */
-function belongsTo(number: string, trip: TripSchedule, numbered: TripIndex): boolean {
+function belongsTo(numbers: (string | null)[], trip: TripSchedule, numbered: TripIndex): boolean {
   const claims = numbered.meeting(trip).map(claimant => ({
     number: claimant.number,
     likeness: compare(claimant, trip)?.likeness ?? 0,
   }));
   const best = Math.max(...claims.map(claim => claim.likeness));
-  return claims.every(claim => claim.likeness < best || claim.number === number);
+  return claims.every(claim => claim.likeness < best || numbers.includes(claim.number));
 }
 
 /** Sections of one train share at most the stop at which they meet. */
@@ -77,16 +87,17 @@ export function overlap(a: Counterpart, b: Counterpart): boolean {
  */
 export function counterpartsOf(run: Run, source: TripIndex, numbered: TripIndex): Counterpart<DatedTrip>[] {
   const ours = scheduleOf(run);
+  const numbers = numbersOf(run, ours, numbered);
   const candidates = source
     .meeting(ours)
-    .filter(trip => trip.number === null || trip.number === run.trainNumber)
+    .filter(trip => trip.number === null || numbers.includes(trip.number))
     .flatMap(trip => compare(ours, trip) ?? [])
     .sort((a, b) => b.likeness - a.likeness);
 
   const hasRival = (candidate: Counterpart): boolean =>
     candidates.some(other => other !== candidate && other.likeness >= candidate.likeness && overlap(candidate, other));
   return candidates.filter(
-    each => each.trip.number !== null || (!hasRival(each) && belongsTo(run.trainNumber, each.trip, numbered))
+    each => each.trip.number !== null || (!hasRival(each) && belongsTo(numbers, each.trip, numbered))
   );
 }
 
@@ -96,10 +107,12 @@ function isRetimed(a: DatedStopTime, b: DatedStopTime): boolean {
 
 /** Finds a run among the trips of earlier editions. One with the run's number may have had other times. */
 export function formerCounterpartsOf(run: Run, trips: TripSchedule[], numbered: TripIndex): Counterpart[] {
+  if (trips.length === 0) return [];
   const ours = scheduleOf(run);
+  const numbers = numbersOf(run, ours, numbered);
   return trips.flatMap(trip => {
-    if (trip.number !== null) return trip.number === run.trainNumber ? (compare(ours, trip, isRetimed) ?? []) : [];
+    if (trip.number !== null) return numbers.includes(trip.number) ? (compare(ours, trip, isRetimed) ?? []) : [];
     const counterpart = compare(ours, trip);
-    return counterpart && belongsTo(run.trainNumber, trip, numbered) ? counterpart : [];
+    return counterpart && belongsTo(numbers, trip, numbered) ? counterpart : [];
   });
 }

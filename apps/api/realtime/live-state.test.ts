@@ -179,6 +179,21 @@ test('alerts become remarks where and while they apply, and credit lines do not'
   ]);
 });
 
+test('alerts for a whole agency or route type count', async () => {
+  const routes = table('route_id,route_long_name,route_type', 'r,ICE 71,101');
+  const bed = await liveBed([{ ...PLATFORM_FEED, 'routes.txt': routes }]);
+  const alerts = [
+    alert('Strike', { agencyId: 'a' }),
+    alert('Storm', { routeType: 2 }),
+    alert('Speed limit', { agencyId: 'a', routeType: 101 }),
+    alert('Another agency', { agencyId: 'b' }),
+    alert('Regional trains', { routeType: 106 }),
+    alert('Trams', { agencyId: 'a', routeType: 0 }),
+  ];
+  await bed.take(liveFeed(at('10:10'), ...alerts));
+  assert.deepEqual(bed.read().stopovers[0].remarks, ['Strike', 'Storm', 'Speed limit']);
+});
+
 test('passed stops that the feed drops keep their times; a withdrawn cancellation is undone', async () => {
   const bed = await liveBed();
   await bed.take(liveFeed(at('10:10'), update([{ stopId: 'F', delayMin: 3 }, skip('K')])));

@@ -11,12 +11,20 @@ export interface TripTexts {
   remarks: string[][];
 }
 
-function concerns({ tripId, serviceDate, routeId }: AlertScope, dated: DatedTrip): boolean {
-  return (
-    (tripId === null || tripId === dated.trip.tripId) &&
-    (routeId === null || routeId === dated.trip.routeId) &&
-    (serviceDate === null || serviceDate === dated.serviceDate)
-  );
+/** Railways as a whole, in GTFS's basic and in its extended route types. */
+const ANY_RAIL = [2, 100];
+
+function concerns(scope: AlertScope, { trip, serviceDate }: DatedTrip): boolean {
+  if (scope.tripId !== null && scope.tripId !== trip.tripId) return false;
+  if (scope.routeId !== null && scope.routeId !== trip.routeId) return false;
+  if (scope.serviceDate !== null && scope.serviceDate !== serviceDate) return false;
+
+  // Where the timetable does not give a trip's agency or type, they can neither rule an alert out nor bring one in.
+  const isNamed = (scope.tripId ?? scope.routeId ?? scope.stopId) !== null;
+  const fits = <Value>(wanted: Value | null, ours: Value | null): boolean =>
+    wanted === null || (ours === null ? isNamed : wanted === ours);
+  const routeType = scope.routeType !== null && ANY_RAIL.includes(scope.routeType) ? null : scope.routeType;
+  return fits(scope.agencyId, trip.agencyId) && fits(routeType, trip.routeType);
 }
 
 /** The alerts that name a trip, by its trip_id. */

@@ -1,24 +1,17 @@
 import { LONGEST_RUN_DAYS } from '@tjt/core/model/run';
-import type { Station } from '@tjt/core/stations/catalog';
 import { isSameStation } from '@tjt/core/stations/same-station';
-import { addDays, berlinDate, serviceDayStart } from '@tjt/core/time/berlin';
-import { DAY, MINUTE, SECOND } from '@tjt/core/time/instant';
+import { addDays, berlinDate } from '@tjt/core/time/berlin';
+import { DAY, MINUTE } from '@tjt/core/time/instant';
+import type { DatedStopTime } from '@tjt/core/timetable/schedule';
 import { LRUCache } from 'lru-cache';
 import { dayNumber, runsOnDay } from '../timetable/calendar.ts';
+import { datedStopTimes } from '../timetable/dated-stop-times.ts';
 import type { FeedTrip, TrainIdentity } from '../timetable/gtfs/feed.ts';
 import type { NamedFeed } from '../timetable/named-feeds.ts';
 import { fingerprintOf } from '../timetable/run-id.ts';
 import type { WantedIds } from './feed/snapshot.ts';
 
 const CACHED_DAYS = 10;
-
-/** Planned instants. At either end of a trip, both are the same. */
-export interface DatedStopTime {
-  station: Station;
-  arr: number;
-  dep: number;
-  platform: string | null;
-}
 
 /** A train's planned way on one day. */
 export interface Schedule extends TrainIdentity {
@@ -62,13 +55,7 @@ export function serviceDatesAround(from: number, until: number): string[] {
 
 function dated(trip: FeedTrip, feed: NamedFeed, serviceDate: string): DatedTrip {
   const { types, number } = trip;
-  const start = serviceDayStart(serviceDate);
-  const stopTimes = trip.stopTimes.map(({ station, arr, dep, platform }) => ({
-    station,
-    arr: start + arr * SECOND,
-    dep: start + dep * SECOND,
-    platform,
-  }));
+  const stopTimes = datedStopTimes(trip, serviceDate);
   const key = `${types} ${number} ${serviceDate} ${fingerprintOf(trip.stopTimes)}`;
   return { key, types, number, stopTimes, serviceDate, trip, feed };
 }

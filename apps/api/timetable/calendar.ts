@@ -1,4 +1,4 @@
-import { DAY } from '@tjt/core/time/instant';
+import { DAY, toIso } from '@tjt/core/time/instant';
 
 /** The days on which a trip runs, each counted from 1970-01-01. */
 export interface Calendar {
@@ -12,6 +12,10 @@ const EPOCH_WEEKDAY = 4;
 
 export function dayNumber(date: string): number {
   return Date.parse(date) / DAY;
+}
+
+export function dateOfDay(day: number): string {
+  return toIso(day * DAY).slice(0, 10);
 }
 
 export function runsOnDay({ weekly, added, removed }: Calendar, day: number): boolean {

@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 import { type Run, runSchema } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
 import { addDays, berlinDate, berlinTime } from '@tjt/core/time/berlin';
+import Database from 'better-sqlite3';
 import * as fc from 'fast-check';
 import { REAL_TIMETABLE, withoutOpenData } from '../../../scripts/open-data.ts';
+import { PLATFORM_FEED } from '../realtime/testing/live-bed.ts';
 import { scratchDir } from '../testing/cli.ts';
 import { type Files, SMALL_FEED, stopTimes, table, writeFolder, writeScratchFile, zipOf } from '../testing/feeds.ts';
 import { readFeeds } from './gtfs/read-feed.ts';
@@ -92,11 +96,28 @@ test('times that start again at midnight go on; other steps back drop the trip',
   assert.match(timetable.log, /1 trips left out: times run backwards/);
 });
 
-test('times count from noon minus 12 hours when the clocks change', async () => {
-  const timetable = await imported(feed({ 'stop_times.txt': stopTimes('t,0:30,,8000105,1', 't,10:00,,8000244,2') }));
-  const runOf = (date: string) => timetable.runsOn(ICE_71, date).find(run => run.serviceDate === date)!;
-  assert.deepEqual(stops(runOf('2030-03-31')), ['Frankfurt(Main)Hbf 23:30', 'Mannheim Hbf 10:00']);
-  assert.deepEqual(stops(runOf('2030-10-27')), ['Frankfurt(Main)Hbf 01:30', 'Mannheim Hbf 10:00']);
+async function onClockChange(dates: string[], ...rows: string[]) {
+  const days = table('service_id,date,exception_type', ...dates.map(date => `daily,${date},1`));
+  const timetable = await imported(
+    feed({ 'calendar.txt': null, 'calendar_dates.txt': days, 'stop_times.txt': stopTimes(...rows) })
+  );
+  const runs = timetable.runsOn(ICE_71, dates[0]).filter(run => run.serviceDate === dates[0]);
+  return stops(runs[0]).map(stop => stop.replace(/^\D+/, ''));
+}
+
+test('a trip for the nights of the clock changes alone counts from noon minus 12 hours', async () => {
+  const rows = ['t,0:30,,8000105,1', 't,10:00,,8000244,2'];
+  assert.deepEqual(await onClockChange(['2030-03-31', '2030-10-27'], ...rows), ['23:30', '10:00']);
+  assert.deepEqual(await onClockChange(['2030-10-27'], ...rows), ['01:30', '10:00']);
+});
+
+test('a trip that serves ordinary nights too keeps its wall times, in order', async () => {
+  const early = ['t,0:30,,8000105,1', 't,2:50,,8000244,2', 't,3:10,,8000191,3'];
+  assert.deepEqual(await onClockChange(['2030-03-31', DATE], ...early), ['00:30', '03:10 03:10', '03:10']);
+  assert.deepEqual(await onClockChange(['2030-10-27', DATE], ...early), ['00:30', '02:50 02:50', '03:10']);
+  for (const eve of ['2030-03-30', '2030-10-26']) {
+    assert.deepEqual(await onClockChange([eve, DATE], 't,22:00,,8000105,1', 't,31:00,,8000244,2'), ['22:00', '07:00']);
+  }
 });
 
 test('a run is found on exactly the dates on which it calls', async () => {
@@ -170,7 +191,11 @@ test("ÖBB's conventions beside DELFI's: one run, with the stops of the longer a
 
 test("the reader can keep unnumbered trips, and keeps the feed's own ids", async () => {
   const [{ trips, stops: feedStops }] = await readFeeds(feed(DELFI_STYLE), () => {}, { keepUnnumbered: true });
-  const { tripId, number, stopTimes: [first, second] } = trips[1];
+  const {
+    tripId,
+    number,
+    stopTimes: [first, second],
+  } = trips[1];
   assert.deepEqual([tripId, number, first.stopId, second.sequence], ['f', null, 'de:06412:10:1:7', 9]);
   assert.equal(feedStops.get('de:06412:10:1:8')?.platform, '8');
 });
@@ -189,6 +214,19 @@ test('an id survives new feed ids, but never names a run with other stops', asyn
   });
   assert.deepEqual((await imported(renamed)).runById(run.id), run);
   assert.equal((await imported(feed(DELFI_STYLE))).runById(run.id), null);
+});
+
+test('a file of format 1 opens whole, with the same run ids', async () => {
+  const dataDir = scratchDir();
+  const dump = readFileSync(new URL('testing/format-1.sql', import.meta.url), 'utf8');
+  new Database(path.join(dataDir, 'timetable.sqlite')).exec(dump).close();
+  const [old, current] = [openTimetable(dataDir)!, await imported(writeFolder(PLATFORM_FEED))];
+
+  assert.equal(old.runById('ICE-71-2030-03-14-d22283119be4')?.stopovers.length, 4);
+  assert.deepEqual(old.runsOn(ICE_71, DATE), current.runsOn(ICE_71, DATE));
+  assert.deepEqual(old.stopPairs(), current.stopPairs());
+  const [feed] = current.feeds();
+  assert.deepEqual(old.feeds(), [{ ...feed, trips: [{ ...feed.trips[0], agencyId: null, routeType: null }] }]);
 });
 
 test("a zone with Berlin's clock is accepted", async () => {
@@ -233,6 +271,9 @@ test('the real timetable of 2019', { skip: withoutOpenData }, async () => {
   const [yesterday, tonight] = timetable.runsOn(nightTrain, '2019-03-14');
   assert.deepEqual([yesterday.serviceDate, tonight.serviceDate], ['2019-03-13', '2019-03-14']);
   assert.equal(timetable.runsOn(nightTrain, '2019-03-15')[0].id, tonight.id);
+
+  const [onChange] = timetable.runsOn({ trainType: 'ICE', trainNumber: '1018' }, '2019-03-31');
+  assert.equal(stops(onChange)[0], 'München Hbf 00:01');
 
   const [twice] = timetable.runsOn({ trainType: 'ICE', trainNumber: '618' }, '2019-03-14');
   assert.equal(twice.stopovers.filter(stop => stop.eva === '8070003').length, 2);

@@ -1,8 +1,7 @@
-import { addDays } from '@tjt/core/time/berlin';
 import { replaceDataFile } from '../db/replace.ts';
 import { InputError } from '../input/input-error.ts';
 import { formatCount, type Log } from '../input/progress.ts';
-import { calendarSpan } from './calendar.ts';
+import { calendarSpan, dateOfDay } from './calendar.ts';
 import type { Feed } from './gtfs/feed.ts';
 import { readFeeds } from './gtfs/read-feed.ts';
 import { TIMETABLE_FILE } from './timetable-file.ts';
@@ -18,7 +17,7 @@ function period({ trips }: Feed): string {
   const spans = [...new Set(trips.map(trip => trip.calendar))].map(calendar => calendarSpan(calendar)!);
   const first = spans.reduce((day, span) => Math.min(day, span[0]), Infinity);
   const last = spans.reduce((day, span) => Math.max(day, span[1]), -Infinity);
-  return `${addDays('1970-01-01', first)} to ${addDays('1970-01-01', last)}`;
+  return `${dateOfDay(first)} to ${dateOfDay(last)}`;
 }
 
 function logSummary(feed: Feed, log: Log): void {

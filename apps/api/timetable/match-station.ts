@@ -36,10 +36,14 @@ function evaIn(id: string): string | undefined {
   return swissNumber ? String(SWISS_EVA_BASE + Number(swissNumber)) : /^0*([1-9]\d{6})$/.exec(id)?.[1];
 }
 
+/** A platform's IFOPT id is its station's with two more parts. */
+export function ifoptStationOf(id: string): string {
+  return id.split(':', 3).join(':');
+}
+
 function withId({ id }: StopPlace): Station[] {
   const station = byEva.get(evaIn(id) ?? '');
-  // A platform's IFOPT id is its station's with two more parts.
-  return station ? [station] : (byIfoptId.get(id.split(':', 3).join(':')) ?? []);
+  return station ? [station] : (byIfoptId.get(ifoptStationOf(id)) ?? []);
 }
 
 /** The station that an id spells by itself, for stops that live data names and the timetable does not have. */

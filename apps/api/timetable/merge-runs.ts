@@ -1,6 +1,6 @@
 import type { Run, Stopover } from '@tjt/core/model/run';
 
-function isSameStopTime(part: Stopover, whole: Stopover): boolean {
+function isSameStop(part: Stopover, whole: Stopover): boolean {
   return (
     part.eva === whole.eva &&
     (part.plannedArr === null || part.plannedArr === whole.plannedArr) &&
@@ -9,7 +9,7 @@ function isSameStopTime(part: Stopover, whole: Stopover): boolean {
 }
 
 function isPartOf(part: Run, whole: Run): boolean {
-  return part.stopovers.every(stop => whole.stopovers.some(other => isSameStopTime(stop, other)));
+  return part.stopovers.every(stop => whole.stopovers.some(other => isSameStop(stop, other)));
 }
 
 function departure(run: Run): string {
@@ -18,7 +18,7 @@ function departure(run: Run): string {
 
 /**
  * Feeds list one train several times: once per operator, per section or per feed. This drops each run that another
- * contains, call for call, and puts the rest in order of departure.
+ * contains, stop for stop, and puts the rest in order of departure.
  */
 export function mergeRuns(runs: Run[]): Run[] {
   const kept: Run[] = [];

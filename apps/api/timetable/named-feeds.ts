@@ -1,9 +1,7 @@
-import type { TrainType } from '@tjt/core/model/train';
 import type { Station } from '@tjt/core/stations/catalog';
 import type { Database } from 'better-sqlite3';
-import type { Calendar } from './calendar.ts';
 import type { FeedStop, FeedTrip } from './gtfs/feed.ts';
-import type { StoredStopTime } from './timetable-file.ts';
+import { toStoredTrip, TRIP_ROWS, type TripRow } from './stored-trips.ts';
 
 export type NamedStop = Pick<FeedStop, 'station' | 'platform' | 'parentId'>;
 
@@ -14,18 +12,14 @@ export interface NamedFeed {
   stops: ReadonlyMap<string, NamedStop>;
 }
 
-type TripRow = Record<
-  | 'trip_id'
-  | 'route_id'
-  | 'number'
-  | 'types'
-  | 'calendar'
-  | 'calls'
-  | 'stop_ids'
-  | 'stop_sequences'
-  | 'passed_stop_ids',
-  string
->;
+interface FeedTripRow extends TripRow {
+  trip_id: string;
+  route_id: string;
+  stop_ids: string;
+  stop_sequences: string;
+  agency_id?: string | null;
+  route_type?: number | null;
+}
 
 interface StopRow {
   stop_id: string;
@@ -34,25 +28,29 @@ interface StopRow {
   parent_id: string | null;
 }
 
-function toTrip(row: TripRow, stations: Station[]): FeedTrip {
+function toTrip(row: FeedTripRow, stations: Station[]): FeedTrip {
+  const { number, types, calendar, stopTimes, passedStopIds, blockId } = toStoredTrip(row, stations);
   const stopIds = JSON.parse(row.stop_ids) as string[];
   const sequences = JSON.parse(row.stop_sequences) as number[];
   return {
+    number,
+    types,
+    calendar,
+    blockId,
     tripId: row.trip_id,
     routeId: row.route_id,
-    number: row.number,
-    types: row.types.split(',') as TrainType[],
-    calendar: JSON.parse(row.calendar) as Calendar,
-    stopTimes: (JSON.parse(row.calls) as StoredStopTime[]).map(([station, arr, dep, platform], index) => {
-      return { station: stations[station], arr, dep, platform, stopId: stopIds[index], sequence: sequences[index] };
-    }),
-    passedStopIds: JSON.parse(row.passed_stop_ids) as string[],
+    agencyId: row.agency_id ?? null,
+    routeType: row.route_type ?? null,
+    stopTimes: stopTimes.map((each, index) =>
+      Object.assign(each, { stopId: stopIds[index], sequence: sequences[index] })
+    ),
+    passedStopIds,
   };
 }
 
 export function readNamedFeeds(db: Database, stations: Station[]): NamedFeed[] {
   const feeds = db.prepare<[], { id: number; credit: string }>('SELECT id, credit FROM feeds').all();
-  const trips = db.prepare<[number], TripRow>('SELECT * FROM feed_trips JOIN trips ON trips.id = trip WHERE feed = ?');
+  const trips = db.prepare<[number], FeedTripRow>(`${TRIP_ROWS} WHERE feed = ?`);
   const stops = db.prepare<[number], StopRow>('SELECT * FROM feed_stops WHERE feed = ?');
   const toStop = (row: StopRow): NamedStop => ({
     station: stations[row.station],

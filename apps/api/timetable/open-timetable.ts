@@ -1,93 +1,40 @@
 import type { Run } from '@tjt/core/model/run';
-import { type Train, trainKey } from '@tjt/core/model/train';
+import type { Train } from '@tjt/core/model/train';
 import type { Station } from '@tjt/core/stations/catalog';
-import { addDays } from '@tjt/core/time/berlin';
-import { callsOnDate, DAY_SECONDS, plannedStopovers, type StopTime } from '@tjt/core/timetable/schedule';
+import { callsOnDate, plannedStopovers } from '@tjt/core/timetable/schedule';
 import type { Database } from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { readDataFile } from '../db/data-file.ts';
-import { type Calendar, dayNumber, runsOnDay } from './calendar.ts';
 import { mergeRuns } from './merge-runs.ts';
 import { readNamedFeeds } from './named-feeds.ts';
-import { formatRunId, parseRunId } from './run-id.ts';
-import { type StoredStopTime, TIMETABLE_FILE } from './timetable-file.ts';
+import { formatRunId, joinedFingerprint, parseRunId } from './run-id.ts';
+import { sectionsAround } from './sections.ts';
+import { tripReader } from './stored-trips.ts';
+import { type ThroughTrain, throughTrains } from './through-trains.ts';
+import { TIMETABLE_FILE } from './timetable-file.ts';
 import type { ImportedTimetable } from './timetable.ts';
 
-// Germany has about 1,500 long-distance runs a day, so these hold every train that is being followed.
-const CACHED_TRAINS = 3000;
+// Germany has about 1,500 long-distance runs a day, so this holds every one that is being followed.
 const CACHED_RUNS = 5000;
 
-interface StoredTrip {
-  fingerprint: string;
-  calendar: Calendar;
-  stopTimes: StopTime[];
-}
-
-interface TripRow {
-  types: string;
-  fingerprint: string;
-  calendar: string;
-  calls: string;
-}
-
-function platformCount({ stopTimes }: StoredTrip): number {
-  return stopTimes.filter(stopTime => stopTime.platform !== null).length;
-}
-
-/** Gives a train's trips; of two copies of one trip, that with more platforms comes first. */
-function tripReader(db: Database, stations: Station[]): (train: Train) => StoredTrip[] {
-  const select = db.prepare<[string], TripRow>(
-    'SELECT types, fingerprint, calendar, calls FROM trips WHERE number = ?'
-  );
-  const toTrip = ({ fingerprint, calendar, calls }: TripRow): StoredTrip => ({
-    fingerprint,
-    calendar: JSON.parse(calendar) as Calendar,
-    stopTimes: (JSON.parse(calls) as StoredStopTime[]).map(([id, arr, dep, platform]) => {
-      return { station: stations[id], arr, dep, platform };
-    }),
-  });
-  const cache = new LRUCache<string, StoredTrip[], Train>({
-    max: CACHED_TRAINS,
-    memoMethod: (_key, _stale, { context: { trainType, trainNumber } }) =>
-      select
-        .all(trainNumber)
-        .filter(row => row.types.split(',').includes(trainType))
-        .map(toTrip)
-        .sort((a, b) => platformCount(b) - platformCount(a)),
-  });
-  return train => cache.memo(trainKey(train), { context: train });
-}
-
-/** The service dates on which a trip may have set out to call on that date. */
-function serviceDatesFor({ calendar, stopTimes }: StoredTrip, date: string): string[] {
-  const day = dayNumber(date);
-  // One day more at each end, because a service day starts an hour off midnight when the clocks change.
-  const mostDaysBack = Math.floor(stopTimes[stopTimes.length - 1].arr / DAY_SECONDS) + 1;
-  const dates: string[] = [];
-  for (let back = mostDaysBack; back >= -1; back--) {
-    if (runsOnDay(calendar, day - back)) dates.push(addDays(date, -back));
-  }
-  return dates.filter(serviceDate => callsOnDate(stopTimes, serviceDate, date));
+function idOf({ trainType, trainNumber }: Train, { sections }: ThroughTrain): string {
+  const fingerprint = joinedFingerprint(sections.map(section => section.trip.fingerprint));
+  return formatRunId({ trainType, trainNumber, serviceDate: sections[0].serviceDate, fingerprint });
 }
 
 function readTimetable(db: Database): ImportedTimetable {
   const stations = db.prepare<[], Station>('SELECT eva, name, lat, lon FROM stations ORDER BY id').all();
   const credits = db.prepare<[], string>('SELECT DISTINCT credit FROM feeds').pluck().all();
-  const tripsOf = tripReader(db, stations);
+  const trips = tripReader(db, stations);
   const runs = new LRUCache<string, Run>({ max: CACHED_RUNS });
 
-  function runOf({ trainType, trainNumber }: Train, { fingerprint, stopTimes }: StoredTrip, serviceDate: string): Run {
-    const id = formatRunId({ trainType, trainNumber, serviceDate, fingerprint });
+  function runOf(train: Train, through: ThroughTrain): Run {
+    const id = idOf(train, through);
     let run = runs.get(id);
     if (!run) {
-      run = {
-        id,
-        trainType,
-        trainNumber,
-        serviceDate,
-        demo: false,
-        stopovers: plannedStopovers(stopTimes, serviceDate),
-      };
+      const { trainType, trainNumber } = train;
+      const { serviceDate } = through.sections[0];
+      run = { id, trainType, trainNumber, serviceDate, demo: false, stopovers: plannedStopovers(through.stopTimes) };
       runs.set(id, run);
     }
     return run;
@@ -96,16 +43,26 @@ function readTimetable(db: Database): ImportedTimetable {
   return {
     demo: false,
     notices: credits.map(credit => ({ subject: 'Timetable', credit })),
-    runsOn: (train, date) =>
-      mergeRuns(tripsOf(train).flatMap(trip => serviceDatesFor(trip, date).map(day => runOf(train, trip, day)))),
+    runsOn(train, date) {
+      const { own, others } = sectionsAround(trips, train, date);
+      const found = throughTrains([...own, ...others])
+        .filter(({ sections, stopTimes }) => sections.some(each => own.includes(each)) && callsOnDate(stopTimes, date))
+        // Where a feed has the train whole, that trip is preferred to the same stops in sections.
+        .sort((a, b) => a.sections.length - b.sections.length);
+      return mergeRuns(found.map(through => runOf(train, through)));
+    },
     runById(id) {
       const cached = runs.get(id);
       if (cached) return cached;
       const key = parseRunId(id);
       if (!key) return null;
-      const day = dayNumber(key.serviceDate);
-      const trip = tripsOf(key).find(each => each.fingerprint === key.fingerprint && runsOnDay(each.calendar, day));
-      return trip ? runOf(key, trip, key.serviceDate) : null;
+      const { own, others } = sectionsAround(trips, key, key.serviceDate);
+      // An id from before a section was joined to the next still names that section.
+      const alone = own.map(section => ({ sections: [section], stopTimes: section.stopTimes }));
+      const found = [...alone, ...throughTrains([...own, ...others])].find(
+        through => through.stopTimes.length >= 2 && idOf(key, through) === id
+      );
+      return found ? runOf(key, found) : null;
     },
     feeds: () => readNamedFeeds(db, stations),
     stopPairs: () =>

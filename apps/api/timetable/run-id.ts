@@ -8,9 +8,21 @@ export interface RunKey extends Train {
   fingerprint: string;
 }
 
-/** Platforms are left out: a new one does not make another run. */
+function shortHash(parts: string[]): string {
+  return hash('sha1', parts.join()).slice(0, 12);
+}
+
+/** Platforms are left out, since a new one does not make another run. So is the standing time at either end. */
 export function fingerprintOf(stopTimes: readonly StopTime[]): string {
-  return hash('sha1', stopTimes.map(({ station, arr, dep }) => `${station.eva} ${arr} ${dep}`).join()).slice(0, 12);
+  const last = stopTimes.length - 1;
+  return shortHash(
+    stopTimes.map(({ station, arr, dep }, i) => `${station.eva} ${i === 0 ? dep : arr} ${i === last ? arr : dep}`)
+  );
+}
+
+/** Of a run that is made of those trips. */
+export function joinedFingerprint(fingerprints: string[]): string {
+  return fingerprints.length === 1 ? fingerprints[0] : shortHash(fingerprints);
 }
 
 /** "ICE-598-2019-03-14-1a2b3c4d5e6f" */

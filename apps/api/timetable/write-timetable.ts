@@ -1,4 +1,5 @@
 import type { Station } from '@tjt/core/stations/catalog';
+import type { StopTime } from '@tjt/core/timetable/schedule';
 import type { Database } from 'better-sqlite3';
 import type { Feed } from './gtfs/feed.ts';
 import { fingerprintOf } from './run-id.ts';
@@ -17,6 +18,14 @@ function stationWriter(db: Database): StationId {
     }
     return ids.get(eva)!;
   };
+}
+
+function toStored(
+  { station, arr, dep, platform, canBoard, canAlight }: StopTime,
+  stationId: StationId
+): StoredStopTime {
+  if (canBoard && canAlight) return [stationId(station), arr, dep, platform];
+  return [stationId(station), arr, dep, platform, canBoard ? 'pickUp' : 'setDown'];
 }
 
 function writeStopPairs(db: Database, feeds: Feed[], stationId: StationId): void {
@@ -40,25 +49,23 @@ export function writeTimetable(db: Database, feeds: Feed[]): void {
   const stationId = stationWriter(db);
   const insertFeed = db.prepare('INSERT INTO feeds VALUES (?, ?)');
   const insertStop = db.prepare('INSERT INTO feed_stops VALUES (?, ?, ?, ?, ?)');
-  const insertTrip = db.prepare('INSERT INTO trips VALUES (NULL, ?, ?, ?, ?, ?)');
-  const insertFeedTrip = db.prepare('INSERT INTO feed_trips VALUES (last_insert_rowid(), ?, ?, ?, ?, ?, ?)');
+  const insertTrip = db.prepare('INSERT INTO trips VALUES (NULL, ?, ?, ?, ?, ?, ?)');
+  const insertFeedTrip = db.prepare('INSERT INTO feed_trips VALUES (last_insert_rowid(), ?, ?, ?, ?, ?, ?, ?, ?)');
 
   feeds.forEach(({ credit, stops, trips }, feedId) => {
     insertFeed.run(feedId, credit);
     for (const [stopId, { station, platform, parentId, isBorderPoint }] of stops) {
       if (!isBorderPoint) insertStop.run(feedId, stopId, stationId(station), platform, parentId);
     }
-    for (const { tripId, routeId, number, types, calendar, stopTimes, passedStopIds } of trips) {
-      const stored = stopTimes.map((stopTime): StoredStopTime => [
-        stationId(stopTime.station),
-        stopTime.arr,
-        stopTime.dep,
-        stopTime.platform,
-      ]);
-      insertTrip.run(number, types.join(), fingerprintOf(stopTimes), JSON.stringify(calendar), JSON.stringify(stored));
+    for (const trip of trips) {
+      const { number, types, calendar, stopTimes, blockId, tripId, routeId, agencyId, routeType } = trip;
+      const stored = JSON.stringify(stopTimes.map(stopTime => toStored(stopTime, stationId)));
+      const block = blockId && `${feedId} ${blockId}`;
+      insertTrip.run(number, types.join(), fingerprintOf(stopTimes), JSON.stringify(calendar), stored, block);
       const stopIds = JSON.stringify(stopTimes.map(stopTime => stopTime.stopId));
       const sequences = JSON.stringify(stopTimes.map(stopTime => stopTime.sequence));
-      insertFeedTrip.run(feedId, tripId, routeId, stopIds, sequences, JSON.stringify(passedStopIds));
+      const passedStopIds = JSON.stringify(trip.passedStopIds);
+      insertFeedTrip.run(feedId, tripId, routeId, stopIds, sequences, passedStopIds, agencyId, routeType);
     }
   });
   writeStopPairs(db, feeds, stationId);

@@ -20,6 +20,15 @@ test('only our trains are kept, however the bytes are cut', async () => {
   );
 });
 
+test('an alert is kept if any of its selectors is ours', async () => {
+  const ours = { ...wanted, routes: new Set(['r']), stops: new Set(['ü']) };
+  const others = [{ trip: { tripId: 'bus' } }, { routeId: 'x' }, { stopId: 'x' }];
+  const selectors = [{ trip: { tripId: 't' } }, { routeId: 'r' }, { stopId: 'ü' }, { agencyId: 'a' }, others[0]];
+  const headerText = { translation: [{ text: 'Text' }] };
+  const alerts = selectors.map(last => ({ alert: { headerText, informedEntity: [...others, last] } }));
+  assert.equal((await decodeFeed([liveFeed(1e12, ...alerts)], ours)).alerts.length, 4);
+});
+
 test('what is not a feed, or claims a huge entity, is refused at its first bytes', async () => {
   for (const start of [Buffer.from('{"entity":[]}'), Buffer.alloc(16), Buffer.from([0x12, 0xff, 0xff, 0xff, 0x7f])]) {
     function* chunks() {

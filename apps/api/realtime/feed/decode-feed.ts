@@ -1,9 +1,10 @@
-import { createHash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
 import { formatCount } from '../../input/progress.ts';
 import { instantOf, toServiceAlert, toTripUpdate } from './entities.ts';
 import { FieldSplitter, MalformedFeedError } from './field-splitter.ts';
 import { FEED_LIMITS } from './limits.ts';
+import { mayBeOurs } from './skim-entity.ts';
 import type { Snapshot, WantedIds } from './snapshot.ts';
 
 const { FeedEntity, FeedHeader } = bindings.transit_realtime;
@@ -14,9 +15,9 @@ const ENTITY_FIELD = 2;
 const CREDIT_LINE = /^Echtzeitdaten aufbereitet von /;
 const MAX_CREDITS = 5;
 
-function decoded<Message>(type: { decode(bytes: Uint8Array): Message }, bytes: Uint8Array): Message {
+function decoded<Message>(decode: () => Message): Message {
   try {
-    return type.decode(bytes);
+    return decode();
   } catch {
     throw new MalformedFeedError();
   }
@@ -47,16 +48,17 @@ export async function decodeFeed(
 ): Promise<Snapshot> {
   const snapshot: Snapshot = { madeAt: null, digest: '', entityCount: 0, trips: [], alerts: [], credits: [] };
   const splitter = new FieldSplitter();
-  const digest = createHash('sha1');
+  let checksum = 0;
   let header: Gtfs.FeedHeader | undefined;
   let keptItems = 0;
 
   for await (const chunk of chunks) {
-    digest.update(chunk);
+    checksum = crc32(chunk, checksum);
     for (const [field, bytes] of splitter.push(chunk)) {
-      if (field === HEADER_FIELD) header = decoded(FeedHeader, bytes);
+      if (field === HEADER_FIELD) header = decoded(() => FeedHeader.decode(bytes));
       if (field !== ENTITY_FIELD) continue;
-      keptItems += keep(decoded(FeedEntity, bytes), wanted, snapshot);
+      const entity = decoded(() => (mayBeOurs(bytes, wanted) ? FeedEntity.decode(bytes) : null));
+      if (entity) keptItems += keep(entity, wanted, snapshot);
       if (++snapshot.entityCount > FEED_LIMITS.entities) {
         throw new Error(`the feed has more than ${formatCount(FEED_LIMITS.entities)} entities`);
       }
@@ -72,5 +74,5 @@ export async function decodeFeed(
   if (header.incrementality === FeedHeader.Incrementality.DIFFERENTIAL) {
     throw new Error('differential feeds are not supported');
   }
-  return { ...snapshot, madeAt: instantOf(header.timestamp), digest: digest.digest('hex') };
+  return { ...snapshot, madeAt: instantOf(header.timestamp), digest: `${snapshot.entityCount} ${checksum}` };
 }

@@ -75,13 +75,15 @@ function toScope(selector: Gtfs.IEntitySelector, wanted: WantedIds): AlertScope 
   const tripId = selector.trip?.tripId || null;
   const routeId = selector.routeId || null;
   const stopId = selector.stopId || null;
+  const agencyId = selector.agencyId || null;
+  const routeType = given(selector, 'routeType');
   const isOurs =
-    (tripId ?? routeId ?? stopId) !== null &&
+    (tripId ?? routeId ?? stopId ?? agencyId ?? routeType) !== null &&
     (tripId === null ? !selector.trip : wanted.trips.has(tripId)) &&
     (routeId === null || wanted.routes.has(routeId)) &&
     (stopId === null || wanted.stops.has(stopId)) &&
-    isRailRoute(given(selector, 'routeType'));
-  return isOurs ? { tripId, serviceDate: serviceDateOf(selector.trip), routeId, stopId } : [];
+    isRailRoute(routeType);
+  return isOurs ? { tripId, serviceDate: serviceDateOf(selector.trip), agencyId, routeType, routeId, stopId } : [];
 }
 
 /** In the app's language if the feed has it. */

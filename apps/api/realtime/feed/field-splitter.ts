@@ -1,6 +1,6 @@
 import { FEED_LIMITS } from './limits.ts';
 
-const LENGTH_DELIMITED = 2;
+export const LENGTH_DELIMITED = 2;
 const VARINT = 0;
 /** By wire type. */
 const FIXED_SIZES: Record<number, number> = { 1: 8, 5: 4 };

@@ -32,6 +32,8 @@ export interface TripUpdate {
 export interface AlertScope {
   tripId: string | null;
   serviceDate: string | null;
+  agencyId: string | null;
+  routeType: number | null;
   routeId: string | null;
   stopId: string | null;
 }

@@ -26,9 +26,17 @@ export interface TrainIdentity {
   number: string | null;
 }
 
-export interface FeedTrip extends TrainIdentity {
+/** The ids by which a feed and its live data name a trip. Null is not given. */
+export interface TripIds {
   tripId: string;
   routeId: string;
+  agencyId: string | null;
+  routeType: number | null;
+  /** Shared by the trips that one vehicle works. */
+  blockId: string | null;
+}
+
+export interface FeedTrip extends TrainIdentity, TripIds {
   calendar: Calendar;
   stopTimes: FeedStopTime[];
   /** The stop_ids of border points and other places where nobody gets on or off, which live data may still name. */

@@ -1,6 +1,6 @@
 import { readCsv } from '../../input/csv.ts';
 import type { FeedFiles } from './feed-files.ts';
-import type { Tally, TrainIdentity } from './feed.ts';
+import type { Tally, TrainIdentity, TripIds } from './feed.ts';
 import { identifyTrain, isRailRoute, type RouteNames } from './train-identity.ts';
 import { integerIn, textIn, timeIn } from './values.ts';
 
@@ -9,15 +9,19 @@ export interface StopTimeRow {
   sequence: number;
   arr: number | null;
   dep: number | null;
+  canBoard: boolean;
+  canAlight: boolean;
 }
 
 /** A trip as the feed lists it, before its stops and days are known. */
-export interface ListedTrip extends TrainIdentity {
-  tripId: string;
-  routeId: string;
+export interface ListedTrip extends TrainIdentity, TripIds {
   serviceId: string;
   rows: StopTimeRow[];
   passedStopIds: string[];
+}
+
+interface RailRoute extends RouteNames {
+  agencyId: string | null;
 }
 
 /** The value of pickup_type and drop_off_type where nobody gets on or off. */
@@ -34,10 +38,10 @@ async function readAgencyNames(files: FeedFiles): Promise<Map<string, string>> {
   return names;
 }
 
-async function readRailRoutes(files: FeedFiles): Promise<Map<string, RouteNames>> {
+async function readRailRoutes(files: FeedFiles): Promise<Map<string, RailRoute>> {
   const agencies = await readAgencyNames(files);
-  const onlyAgency = agencies.size === 1 ? [...agencies.values()][0] : undefined;
-  const routes = new Map<string, RouteNames>();
+  const onlyAgencyId = agencies.size === 1 ? [...agencies.keys()][0] : null;
+  const routes = new Map<string, RailRoute>();
   await readCsv(
     files.required('routes'),
     { required: ['route_id'], optional: ['route_short_name', 'route_long_name', 'route_type', 'agency_id'] },
@@ -45,10 +49,12 @@ async function readRailRoutes(files: FeedFiles): Promise<Map<string, RouteNames>
       const routeType = integerIn(row, 'route_type');
       if (!isRailRoute(routeType)) return;
       const names = { shortName: textIn(row, 'route_short_name'), longName: textIn(row, 'route_long_name') };
+      const agencyId = onlyAgencyId ?? textIn(row, 'agency_id');
       routes.set(textIn(row, 'route_id'), {
         ...names,
         routeType,
-        agencyName: agencies.get(row.get('agency_id')) ?? onlyAgency,
+        agencyId: agencyId || null,
+        agencyName: agencies.get(agencyId),
       });
     }
   );
@@ -65,17 +71,20 @@ export async function readTrips(
   const trips = new Map<string, ListedTrip>();
   await readCsv(
     files.required('trips'),
-    { required: ['route_id', 'service_id', 'trip_id'], optional: ['trip_short_name'] },
+    { required: ['route_id', 'service_id', 'trip_id'], optional: ['trip_short_name', 'block_id'] },
     row => {
       const route = routes.get(row.get('route_id'));
       const train = route && identifyTrain(route, row.get('trip_short_name'));
-      if (!train) return tally.count('trips left out: not a supported train type');
+      if (!route || !train) return tally.count('trips left out: not a supported train type');
       if (train.number === null && !keepUnnumbered) return tally.count('trips left out: a line but no train number');
 
       const trip: ListedTrip = {
         ...train,
         tripId: textIn(row, 'trip_id'),
         routeId: textIn(row, 'route_id'),
+        agencyId: route.agencyId,
+        routeType: route.routeType,
+        blockId: textIn(row, 'block_id') || null,
         serviceId: textIn(row, 'service_id'),
         rows: [],
         passedStopIds: [],
@@ -107,7 +116,9 @@ export async function readStopTimes(
     row => {
       const trip = trips.get(row.get('trip_id'));
       if (!trip) return;
-      if (integerIn(row, 'pickup_type') === NOT_AVAILABLE && integerIn(row, 'drop_off_type') === NOT_AVAILABLE) {
+      const canBoard = integerIn(row, 'pickup_type') !== NOT_AVAILABLE;
+      const canAlight = integerIn(row, 'drop_off_type') !== NOT_AVAILABLE;
+      if (!canBoard && !canAlight) {
         trip.passedStopIds.push(textIn(row, 'stop_id'));
         return tally.count('calls left out: nobody gets on or off');
       }
@@ -116,7 +127,8 @@ export async function readStopTimes(
 
       let stopId = stopIds.get(row.get('stop_id'));
       if (stopId === undefined) stopIds.set((stopId = textIn(row, 'stop_id')), stopId);
-      trip.rows.push({ stopId, sequence, arr: timeIn(row, 'arrival_time'), dep: timeIn(row, 'departure_time') });
+      const [arr, dep] = [timeIn(row, 'arrival_time'), timeIn(row, 'departure_time')];
+      trip.rows.push({ stopId, sequence, arr, dep, canBoard, canAlight });
     }
   );
   return new Set(stopIds.keys());

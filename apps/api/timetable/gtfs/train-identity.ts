@@ -1,5 +1,6 @@
 import { parseTrainNumber, parseTrainType, type TrainType } from '@tjt/core/model/train';
 import type { TrainIdentity } from './feed.ts';
+import { plainNumber } from './values.ts';
 
 export interface RouteNames {
   shortName: string;
@@ -23,7 +24,7 @@ export function isRailRoute(routeType: number | null): boolean {
 }
 
 function splitName(name: string): { prefix: string | null; number: string | null } {
-  const [, prefix, digits, lineSuffix] = NAME.exec(name) ?? [];
+  const [, prefix, digits, lineSuffix] = NAME.exec(plainNumber(name)) ?? [];
   const number = digits && digits !== '0' && !lineSuffix ? parseTrainNumber(digits) : null;
   return { prefix: prefix ?? null, number };
 }

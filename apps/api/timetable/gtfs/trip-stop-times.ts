@@ -41,7 +41,7 @@ function interpolate(stopTimes: FeedStopTime[], tally: Tally): void {
 
 function servedStopTimes(rows: StopTimeRow[], stops: Map<string, FeedStop>, tally: Tally): FeedStopTime[] {
   const stopTimes: FeedStopTime[] = [];
-  for (const { stopId, sequence, arr, dep } of rows.sort((a, b) => a.sequence - b.sequence)) {
+  for (const { stopId, sequence, arr, dep, canBoard, canAlight } of rows.sort((a, b) => a.sequence - b.sequence)) {
     const { station, platform, isBorderPoint } = stops.get(stopId)!;
     const previous = stopTimes.at(-1);
     if (isBorderPoint) {
@@ -50,26 +50,34 @@ function servedStopTimes(rows: StopTimeRow[], stops: Map<string, FeedStop>, tall
       // Listed twice in a row, as when a train is shunted to another platform.
       previous.dep = dep ?? arr ?? previous.dep;
       if (Number.isNaN(previous.arr)) previous.arr = previous.dep;
+      previous.canBoard ||= canBoard;
+      previous.canAlight ||= canAlight;
     } else {
-      stopTimes.push({ station, platform, stopId, sequence, arr: arr ?? dep ?? UNKNOWN, dep: dep ?? arr ?? UNKNOWN });
+      const [arrival, departure] = [arr ?? dep ?? UNKNOWN, dep ?? arr ?? UNKNOWN];
+      stopTimes.push({ station, arr: arrival, dep: departure, platform, canBoard, canAlight, stopId, sequence });
     }
   }
   return stopTimes;
 }
 
-/** A trip's calls in running order, with all their times; or why it cannot be used. */
+/** A trip's stops in running order, with all their times; or why it cannot be used. */
 export function tripStopTimes(
   rows: StopTimeRow[],
   stops: Map<string, FeedStop>,
   tally: Tally
 ): FeedStopTime[] | string {
   const stopTimes = servedStopTimes(rows, stops, tally);
-  if (stopTimes.length < 2) return 'fewer than two stops';
+  // One stop and a border point are a section of a train whose rest is another trip.
+  const [startsAtBorder, endsAtBorder] = [rows.at(0), rows.at(-1)].map(
+    row => row && stops.get(row.stopId)!.isBorderPoint
+  );
+  if (stopTimes.length < (startsAtBorder || endsAtBorder ? 1 : 2)) return 'fewer than two stops';
 
   const [first, last] = [stopTimes[0], stopTimes[stopTimes.length - 1]];
   if (Number.isNaN(first.dep) || Number.isNaN(last.arr)) return 'no time at the first or last stop';
-  first.arr = first.dep;
-  last.dep = last.arr;
+  // Beyond a border point the train goes on in another trip, so the stop next to it keeps both its times.
+  if (!startsAtBorder) first.arr = first.dep;
+  if (!endsAtBorder) last.dep = last.arr;
 
   continuePastMidnight(stopTimes);
   if (stopTimes.some(stopTime => Number.isNaN(stopTime.arr))) interpolate(stopTimes, tally);
