@@ -39,6 +39,7 @@ const CHAT_BEFORE = [
 const CHAT_AFTER = [
   '',
   'bis dann!',
+  'Bahnhof, Ausgang Süd',
   'Holst du mich ab? LG Mara',
   'am Freitag, Gleis 5?',
   'I am going to be tired 🙂',

@@ -1,6 +1,6 @@
 import { placeKey } from '../../stations/names.ts';
 import { NO_STOP, type PrintedLeg } from '../itinerary.ts';
-import { isLongDistance } from '../product.ts';
+import { isLongDistance, trainOf } from '../product.ts';
 import { ARROW, BARRIER, oneLine } from '../text.ts';
 import { datesFrom, datesIn } from './dates.ts';
 import { legOpeningAtEnd, type LegOpening } from './leg-opening.ts';
@@ -58,12 +58,21 @@ export function navigatorLegs(text: string): PrintedLeg[] {
 function candidatesIn(text: string): Candidate[] {
   const marks = timeMarksIn(text);
   return marks.flatMap((departure, index) => {
-    if (!departure.isDeparture) return [];
+    if (!departure.isDeparture) return marks[index - 1]?.isDeparture ? [] : trainWithoutDeparture(departure);
     const { heading, rest } = headingIn(departure.before);
     const arrival = marks[index + 1]?.isDeparture === false ? marks[index + 1] : null;
     const origin = arrival ? oneLine(stationText(departure.after)) : stationAtStart(departure.after, '');
     return { heading, opening: legOpeningAtEnd(rest), origin, departure, arrival };
   });
+}
+
+/** An arrival that no departure precedes is chat, unless a train stands before it: that must not be lost unseen. */
+function trainWithoutDeparture(arrival: TimeMark): Candidate[] {
+  const { heading, rest } = headingIn(arrival.before);
+  const product = rest.split('\n').find(trainOf);
+  if (!product) return [];
+  const opening = { product, hasDirection: false, startsLine: true, length: 0 };
+  return [{ heading, opening, origin: '', departure: { ...arrival, time: null }, arrival }];
 }
 
 /** After an arrow the next date counts. Any date before it is the chat's. */
@@ -98,8 +107,11 @@ function isLeg(candidate: Candidate, { destination }: Connection): boolean {
   const { opening, origin, arrival } = candidate;
   const isTrain = isLongDistance(opening.product);
   const isMarked = isInFullForm(candidate) || destination !== '';
-  if (!arrival) return isTrain && (isMarked || opening.startsLine);
-  return isTrain || (origin !== '' && (isMarked || /\d/.test(opening.product) || opening.startsLine));
+  if (isTrain) return arrival !== null || isMarked || opening.startsLine;
+  // Other legs make no trip, but their times tell when midnight passes.
+  const hasNumber = /\d/.test(opening.product);
+  if (!arrival) return hasNumber && (isInFullForm(candidate) || opening.startsLine);
+  return origin !== '' && (isMarked || hasNumber || opening.startsLine);
 }
 
 function legOf(candidate: Candidate, next: Candidate | undefined, connection: Connection): PrintedLeg {

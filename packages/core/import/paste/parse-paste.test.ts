@@ -106,6 +106,14 @@ test('a regional summary with chat behind it is still one train', () => {
   assert.equal(failureOf(`${summary} bis dann`).cause, 'regional-only');
 });
 
+test('a garbled line neither loses a train nor moves it to another day', () => {
+  const three = caseText('paste-app-de-three-legs.txt');
+  for (const time of three.match(/A[bn] \d\d:/g)!)
+    assert.equal(failureOf(three.replace(time, '?')).cause, 'incomplete');
+  const night = caseText('paste-app-de-after-midnight.txt');
+  assert.deepEqual(plansOf(night.replace('An 23:', '?')), plansOf(night));
+});
+
 test('a replacement bus is not the train whose number it bears', () => {
   assert.equal(failureOf(direct.replace('ICE 598', 'Bus IC 598')).cause, 'regional-only');
 });

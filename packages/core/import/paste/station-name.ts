@@ -34,6 +34,7 @@ function knownStart(text: string, expected: string): string | null {
   const expectedKey = placeKey(expected);
   let longest: string | null = null;
   let previousKey = '';
+  let isExpectedFound = false;
   for (const word of [...text.matchAll(WORD_END)].slice(0, MAX_WORDS)) {
     const end = word.index + 1;
     const start = text.slice(0, end);
@@ -42,7 +43,10 @@ function knownStart(text: string, expected: string): string | null {
     if (key === previousKey) continue;
     previousKey = key;
     const known = key === expectedKey ? expected : stationByName(start)?.name;
-    if (known) longest = known.endsWith('.') && text[end] === '.' ? `${start}.` : start;
+    // Only a station's exact name outdoes the expected one: "Berlin Hbf" after "Berlin", but not "Fulda Bahnhof".
+    if (!known || (isExpectedFound && placeKey(known) !== key)) continue;
+    isExpectedFound ||= key === expectedKey;
+    longest = known.endsWith('.') && text[end] === '.' ? `${start}.` : start;
   }
   return longest;
 }
