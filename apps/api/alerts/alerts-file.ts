@@ -1,11 +1,11 @@
 import { closeSync, openSync } from 'node:fs';
 import path from 'node:path';
+import { DAY } from '@tjt/core/time/instant';
 import Database from 'better-sqlite3';
 import { prepareDataDir } from '../db/replace.ts';
 import { asInputError } from '../input/input-error.ts';
 
 export const ALERTS_FILE = 'alerts.sqlite';
-const FORMAT_VERSION = 1;
 
 // Subscriptions are stored in the order of the check cycle, each with its waiting events. One write therefore both
 // queues an event and notes that it was sent, and no kill can part the two.
@@ -30,6 +30,13 @@ const SCHEMA = `
   CREATE UNIQUE INDEX subscriptions_by_device ON subscriptions (device, trip_id);
   CREATE INDEX subscriptions_by_expiry ON subscriptions (expires_at);`;
 
+/** Step N takes the file from format N to N + 1. A released step is never edited: add another. */
+const MIGRATIONS = [
+  SCHEMA,
+  `ALTER TABLE subscriptions RENAME COLUMN told TO notified;
+   UPDATE devices SET kept_until = (kept_until + ${DAY - 1}) / ${DAY} * ${DAY};`,
+];
+
 // A write-ahead log would keep copies of erased trips; this journal is emptied by every commit.
 const SETTINGS = `
   PRAGMA page_size = 16384;
@@ -40,8 +47,9 @@ const SETTINGS = `
 
 function prepareTables(db: Database.Database): void {
   const version = db.pragma('user_version', { simple: true }) as number;
-  if (version > FORMAT_VERSION) throw new Error(`a newer release wrote this file (format ${version}). Upgrade`);
-  if (version === 0) db.exec(`${SCHEMA} PRAGMA user_version = ${FORMAT_VERSION}`);
+  if (version > MIGRATIONS.length) throw new Error(`a newer release wrote this file (format ${version}). Upgrade`);
+  if (version < MIGRATIONS.length)
+    db.exec(`${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length}`);
 }
 
 /** Creates the file if need be. A damaged or newer one is an InputError, and is left as it is. */

@@ -1,15 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Told } from '@tjt/core/alerts/told';
-import { findAlerts, type Findings } from '@tjt/core/alerts/triggers';
-import type { Mirror } from '@tjt/core/model/alerts';
-import { berlinDate } from '@tjt/core/time/berlin';
+import { LONGEST_RUN_DAYS } from '@tjt/core/model/run';
+import { addDays, berlinDate } from '@tjt/core/time/berlin';
 import type { Clock } from '@tjt/core/time/clock';
 import type { Database } from 'better-sqlite3';
 import type { TrainService } from '../service/train-service.ts';
+import { subscriptionChecker, type RowUpdate } from './check-subscription.ts';
 import { type Device, devicesIn } from './devices.ts';
-import { createRideFinder, type RideFinder } from './find-ride.ts';
-import { ROW_COLUMNS, type SubscriptionRow, type Waiting } from './subscriptions.ts';
+import { createJourneyFinder } from './find-journey.ts';
+import { ROW_COLUMNS, type SubscriptionRow } from './subscriptions.ts';
 
 /** Rows for one transaction. Requests are answered between two of them. */
 const BATCH = 2000;
@@ -52,22 +50,22 @@ export async function runCheckCycle(options: CycleOptions): Promise<void> {
 
 /** Each call checks the next batch, and says whether more may follow. */
 function batchChecker({ db, service, clock, onEvents, onError }: CycleOptions): () => boolean {
-  const select = db.prepare<Position & { today: string }, Row>(
+  const select = db.prepare<Position & { lastDate: string }, Row>(
     `SELECT boarding_date AS date, train, ${ROW_COLUMNS} FROM subscriptions
-     WHERE ${POSITION} > (:date, :train, :device, :tripId) AND boarding_date <= :today
+     WHERE ${POSITION} > (:date, :train, :device, :tripId) AND boarding_date <= :lastDate
      ORDER BY boarding_date, train, device, trip_id LIMIT ${BATCH}`
   );
   // By the primary key, whose pages have just been read; SQLite would go by the index of devices.
   const update = db.prepare(
-    `UPDATE subscriptions INDEXED BY sqlite_autoindex_subscriptions_1 SET told = ?, waiting = ? WHERE ${POSITION} = (?, ?, ?, ?)`
+    `UPDATE subscriptions INDEXED BY sqlite_autoindex_subscriptions_1 SET notified = ?, waiting = ? WHERE ${POSITION} = (?, ?, ?, ?)`
   );
-  const findRide = createRideFinder(service);
+  const findJourney = createJourneyFinder(service);
   let position = START;
   let hasFailed = false;
 
-  function judgeSafely(row: Row): Findings | null {
+  function safely(check: () => RowUpdate | null): RowUpdate | null {
     try {
-      return judge(row, findRide, clock());
+      return check();
     } catch (error) {
       if (!hasFailed) onError(error);
       hasFailed = true;
@@ -76,20 +74,15 @@ function batchChecker({ db, service, clock, onEvents, onError }: CycleOptions): 
   }
 
   const checkBatch = db.transaction(() => {
-    const rows = select.all({ ...position, today: berlinDate(clock()) });
-    // Travellers on one leg who were told the same share a verdict.
-    const verdicts = new Map<string, Findings | null>();
+    // A travel day begins on the run's service date, which can lie days before the boarding date.
+    const rows = select.all({ ...position, lastDate: addDays(berlinDate(clock()), LONGEST_RUN_DAYS - 1) });
+    const check = subscriptionChecker(findJourney, clock());
     const alerted: Device[] = [];
     for (const row of rows) {
-      const key = row.mirror + row.told;
-      if (!verdicts.has(key)) verdicts.set(key, judgeSafely(row));
-      const verdict = verdicts.get(key);
-      if (!verdict) continue;
-
-      const waiting = JSON.parse(row.waiting) as Waiting;
-      for (const { kind, body } of verdict.alerts) waiting[kind] = { id: randomUUID(), body };
-      update.run(JSON.stringify(verdict.told), JSON.stringify(waiting), row.date, row.train, row.device, row.tripId);
-      if (verdict.alerts.length > 0) alerted.push(row.device);
+      const changed = safely(() => check(row));
+      if (!changed) continue;
+      update.run(changed.notified, changed.waiting, row.date, row.train, row.device, row.tripId);
+      if (changed.hasNewAlert) alerted.push(row.device);
     }
     position = rows.at(-1) ?? position;
     return { alerted, isFull: rows.length === BATCH };
@@ -100,18 +93,4 @@ function batchChecker({ db, service, clock, onEvents, onError }: CycleOptions): 
     alerted.forEach(onEvents);
     return isFull;
   };
-}
-
-/** Null if there is nothing to store. */
-function judge(row: SubscriptionRow, findRide: RideFinder, now: number): Findings | null {
-  const mirror = JSON.parse(row.mirror) as Mirror;
-  const ride = findRide(mirror);
-  if (!ride) return null;
-  const told = JSON.parse(row.told) as Told;
-  const findings = findAlerts(ride.reading, ride.leg, told, now);
-  if (findings.told === told) return null;
-  if (!ride.reading.demo || mirror.demo) return findings;
-
-  // The phone does not know yet that its trip is on a demo train, so the title will not say so.
-  return { ...findings, alerts: findings.alerts.map(alert => ({ ...alert, body: `${alert.body} (demo data)` })) };
 }

@@ -5,6 +5,11 @@ import type { Database } from 'better-sqlite3';
 /** How long an id outlives its registration and its last trip. */
 const ID_LIFETIME = 30 * DAY;
 
+/** In whole days, since the minute would give away when an erased trip arrived. */
+function keptUntil(lastUse: number): number {
+  return Math.ceil((lastUse + ID_LIFETIME) / DAY) * DAY;
+}
+
 /** A phone's number in the database. It is never reused, and never leaves the server. */
 export type Device = number;
 
@@ -29,11 +34,11 @@ export function devicesIn(db: Database): Devices {
   return {
     register(now) {
       const anonId = randomBytes(32).toString('base64url');
-      insert.run(hashOf(anonId), now + ID_LIFETIME);
+      insert.run(hashOf(anonId), keptUntil(now));
       return anonId;
     },
     find: anonId => select.get(hashOf(anonId)) ?? null,
-    keepBeyond: (device, instant) => void keep.run(instant + ID_LIFETIME, device),
+    keepBeyond: (device, instant) => void keep.run(keptUntil(instant), device),
     eraseExpired: (now, limit) => erase.run(now, limit).changes,
   };
 }

@@ -99,6 +99,7 @@ export class BoardTrains {
       isReported: readAt !== null,
       fetchedAt: toIso(readAt ?? sourceAt),
       sourceAt: toIso(sourceAt),
+      serviceDate: run.serviceDate,
       demo: false,
       coupledWith,
       replacement,

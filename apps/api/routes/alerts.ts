@@ -11,6 +11,7 @@ import {
   subscriptionSchema,
 } from '@tjt/core/model/alerts';
 import { errorReplySchema } from '@tjt/core/model/api';
+import { translate } from '@tjt/core/text/translate';
 import { berlinDate, daysBetween } from '@tjt/core/time/berlin';
 import type { Clock } from '@tjt/core/time/clock';
 import { SECOND } from '@tjt/core/time/instant';
@@ -18,6 +19,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { openAlertsFile } from '../alerts/alerts-file.ts';
 import { createHourlyLimit } from '../alerts/client-limit.ts';
+import { collectionChecker } from '../alerts/check-subscription.ts';
 import { type Device, devicesIn } from '../alerts/devices.ts';
 import { cycleLength, repeatCheckCycle } from '../alerts/schedule.ts';
 import { subscriptionsIn } from '../alerts/subscriptions.ts';
@@ -25,6 +27,7 @@ import { WaitingRoom } from '../alerts/waiting-room.ts';
 import type { Log } from '../input/progress.ts';
 import type { TrainService } from '../service/train-service.ts';
 import { origin } from './errors.ts';
+import { languageOf } from './language.ts';
 import { BEARER_ID } from './openapi.ts';
 
 // Thousands of phones can share a carrier's or a train's address, but each registers only once.
@@ -33,8 +36,6 @@ const MIRRORS_PER_HOUR = 6000;
 const MAX_DAYS_AHEAD = 730;
 
 const UNKNOWN_ID = { error: 'This id is not known here; register again' };
-const TOO_MANY_TRIPS = { error: `At most ${MAX_SUBSCRIPTIONS} trips can have notifications on` };
-const TOO_FAR_AHEAD = { error: 'This trip is more than two years away' };
 
 const errors = { 400: errorReplySchema, 401: errorReplySchema, 503: errorReplySchema };
 const SUBSCRIPTION = '/alerts/subscriptions/:tripId';
@@ -118,11 +119,12 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
       const [device, { tripId }, mirror] = [deviceOf(request), request.params, request.body];
       const wait = mirrorLimit(request.raw);
       if (wait > 0) return tooOften(reply, wait);
+      const t = translate[languageOf(request)];
       if (daysBetween(berlinDate(clock()), mirror.boardingDate) > MAX_DAYS_AHEAD) {
-        return reply.code(409).send(TOO_FAR_AHEAD);
+        return reply.code(409).send({ error: t('alerts.tooFarAhead') });
       }
-      if (!subscriptions.has(device, tripId) && subscriptions.count(device) >= MAX_SUBSCRIPTIONS) {
-        return reply.code(409).send(TOO_MANY_TRIPS);
+      if (!subscriptions.has(device, tripId) && subscriptions.tripIds(device).length >= MAX_SUBSCRIPTIONS) {
+        return reply.code(409).send({ error: t('alerts.tooManyTrips', { limit: MAX_SUBSCRIPTIONS }) });
       }
 
       const active = clock() < mirrorExpiry(mirror);
@@ -164,8 +166,11 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
     },
     async request => {
       const [device, { wait }] = [deviceOf(request), request.query];
-      if (wait > 0 && subscriptions.waitingEvents(device).length === 0) await room.wait(device, wait * SECOND);
-      return { events: subscriptions.waitingEvents(device) };
+      if (wait > 0 && !subscriptions.hasWaiting(device)) await room.wait(device, wait * SECOND);
+      // The last cycle can be minutes old, and the phone should hear only what is still true.
+      if (subscriptions.hasWaiting(device)) subscriptions.recheckWaiting(device, collectionChecker(service, clock()));
+      const events = subscriptions.waitingEvents(translate[languageOf(request)], device);
+      return { events, tripIds: subscriptions.tripIds(device) };
     }
   );
 

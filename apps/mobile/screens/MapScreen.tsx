@@ -3,25 +3,24 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { JourneyMap } from '../components/map/JourneyMap';
 import { CONTROLS_ROOM } from '../components/map/MapControls';
 import { HomeSheet, USUAL_SHEET_HEIGHT } from '../components/sheet/HomeSheet';
-import { NextTrip } from '../components/trip/NextTrip';
+import { ShownTrip } from '../components/trip/ShownTrip';
+import { TripLine } from '../components/trip/TripLine';
 import { useTopInset } from '../components/ui/Notices';
 import { openSheet, useMapCover } from '../context/overlays';
 import { useUserLocation } from '../hooks/map/useLocateMe';
-import { useShownJourney } from '../hooks/trips/useShownJourney';
+import { useShownTrip, useShownTripUpkeep } from '../hooks/trips/useShownTrip';
 import { useHasPainted } from '../hooks/ui/useHasPainted';
 import { useIsForeground } from '../hooks/ui/useIsForeground';
 import { useNow } from '../hooks/ui/useNow';
-import { useStable } from '../hooks/ui/useStable';
 import { useTabBarHeight } from '../hooks/ui/useTabBarHeight';
 
 /** The map and its low sheet. It ends at the tab bar. */
 export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
   const isVisible = useIsForeground() && isSeen;
   const hasPainted = useHasPainted();
-  const now = useNow(isVisible);
-  const shown = useShownJourney(now);
-  // Neither map nor sheet shows the note, so typing one leaves both alone.
-  const journey = useStable(shown.journey && { ...shown.journey, trip: { ...shown.journey.trip, note: '' } });
+  const { state, isCurrent } = useShownTrip(useNow(isVisible));
+  const tripId = state?.journey.trip.id;
+  useShownTripUpkeep(tripId);
   const location = useUserLocation(isVisible);
 
   const top = useTopInset();
@@ -34,7 +33,7 @@ export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
   return (
     <View style={styles.screen}>
       <JourneyMap
-        journey={shown.isRouteRead ? journey : null}
+        state={state}
         insets={{ top, bottom }}
         userLocation={location}
         active={isVisible}
@@ -44,10 +43,11 @@ export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
         <HomeSheet
           maxHeight={mapHeight - top - CONTROLS_ROOM}
           isAway={detailHeight !== null}
-          onOpen={journey ? () => openSheet({ kind: 'detail', tripId: journey.trip.id }) : undefined}
+          summary={state && <TripLine state={state} />}
+          onOpen={tripId ? () => openSheet({ kind: 'detail', tripId }) : undefined}
           onHeightChange={setHomeHeight}
         >
-          <NextTrip journey={journey} isNext={shown.isNext} now={now} />
+          <ShownTrip state={state} isCurrent={isCurrent} />
         </HomeSheet>
       )}
     </View>

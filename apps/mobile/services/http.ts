@@ -1,9 +1,13 @@
+import { errorReplySchema } from '@tjt/core/model/api';
 import type { Abortable } from '@tjt/core/model/push-service';
+import { NoDataError, OutsideTimetableError, UnreachableError } from '@tjt/core/model/train-data-api';
 import type { ZodType } from 'zod';
+import { LANGUAGE } from '../constants/language';
 
 export const REQUEST_TIMEOUT = 10_000;
 
-export interface RequestOptions extends Omit<RequestInit, 'signal'> {
+export interface RequestOptions extends Omit<RequestInit, 'signal' | 'headers'> {
+  headers?: Record<string, string>;
   signal?: Abortable;
   /** For the whole reply, in milliseconds. */
   timeout?: number;
@@ -21,22 +25,40 @@ export async function request<Reply>(
   signal?.addEventListener('abort', abort);
   if (signal?.aborted) abort();
   try {
-    return await read(await fetch(url, { ...init, credentials: 'omit', signal: controller.signal }));
+    const headers = { ...init.headers, 'accept-language': LANGUAGE };
+    const sent = fetch(url, { ...init, headers, credentials: 'omit', signal: controller.signal });
+    return await read(await sent.catch(unreachable));
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);
   }
 }
 
+function unreachable(cause: unknown): never {
+  throw new UnreachableError('The server could not be reached', { cause });
+}
+
+/** Our server always answers in JSON. Anything else is cut short, or comes from a hotspot or a proxy. */
+export function readBody(response: Response): Promise<unknown> {
+  return response.json().catch(unreachable);
+}
+
 /** The validated body. Rejects unless the request succeeded. */
 export async function readJson<Reply>(response: Response, schema: ZodType<Reply>): Promise<Reply> {
-  if (!response.ok) throw new Error(`The server answered ${response.status}`);
-  return schema.parse(await response.json());
+  const body = await readBody(response);
+  if (response.ok) return schema.parse(body);
+  const message = `The server answered ${response.status}`;
+  if (response.status === 503 || response.status === 429) throw new NoDataError(message);
+  if (response.status === 502 || response.status === 504) throw new UnreachableError(message);
+  throw new Error(message);
 }
 
 /** The validated reply, or null for a 4xx. Rejects on any other failure. */
 export function requestJson<Reply>(url: string, schema: ZodType<Reply>): Promise<Reply | null> {
-  return request(url, {}, async response =>
-    response.status >= 400 && response.status < 500 ? null : readJson(response, schema)
-  );
+  return request(url, {}, async response => {
+    if (response.status < 400 || response.status >= 500) return readJson(response, schema);
+    const refusal = errorReplySchema.safeParse(await response.json().catch(() => null)).data;
+    if (refusal?.reason === 'outsideTimetable') throw new OutsideTimetableError(refusal.error);
+    return null;
+  });
 }

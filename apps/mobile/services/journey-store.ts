@@ -1,26 +1,24 @@
 import { createJourney, isSameTrip, type TripChoice } from '@tjt/core/journey/create';
 import type { Journey, TripSource } from '@tjt/core/model/journey';
-import type { Segment } from '@tjt/core/model/run';
 import type { Clock } from '@tjt/core/time/clock';
 import { toIso } from '@tjt/core/time/instant';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Database } from './storage/database';
-import { deleteJourney, readRoute, writeJourney, writeRoute } from './storage/journey-table';
+import { deleteJourney, insertJourney, updateJourney } from './storage/journey-table';
 
 export interface JourneyState {
   journeys: Journey[];
-  /** The trips whose `segments` have been read from the database. */
-  routesRead: ReadonlySet<string>;
   /** The trip that the traveller picked for the map, in place of the next one. */
   selectedId: string | null;
 }
 
 /** The saved journeys. Changes run one at a time, and reach the screen only once they are in the database. */
 export class JourneyStore {
-  readonly state = createStore<JourneyState>(() => ({ journeys: [], routesRead: new Set(), selectedId: null }));
+  readonly state = createStore<JourneyState>(() => ({ journeys: [], selectedId: null }));
   private readonly inTurn = pLimit(1);
+  private readonly removalListeners: ((id: string) => void)[] = [];
   private readonly database: Database;
   private readonly clock: Clock;
 
@@ -42,6 +40,11 @@ export class JourneyStore {
     this.state.setState({ selectedId: id });
   }
 
+  /** Tells the listener the id of each trip that is deleted. */
+  onRemove(listener: (id: string) => void): void {
+    this.removalListeners.push(listener);
+  }
+
   /** Saves a trip, unless the same one is there already. */
   add(choice: TripChoice, source: TripSource): Promise<{ id: string; isNew: boolean }> {
     return this.inTurn(async () => {
@@ -49,8 +52,8 @@ export class JourneyStore {
       if (twin) return { id: twin.trip.id, isNew: false };
 
       const id = randomUUID();
-      const journey = createJourney(choice, { id, note: '', notify: false, source, createdAt: toIso(this.clock()) });
-      await writeJourney(this.database, journey);
+      const journey = createJourney(choice, { id, notify: false, source, createdAt: toIso(this.clock()) });
+      await insertJourney(this.database, journey);
       this.state.setState({ journeys: [...this.all, journey] });
       return { id, isNew: true };
     });
@@ -61,9 +64,8 @@ export class JourneyStore {
     return this.inTurn(async () => {
       const before = this.find(id);
       const after = before && change(before);
-      if (!after || after === before) return;
-      if (after.segments !== before.segments) await writeRoute(this.database, id, after.segments);
-      await writeJourney(this.database, after);
+      if (!before || !after || after === before) return;
+      await updateJourney(this.database, before, after);
       this.state.setState({ journeys: this.replacing(after) });
     });
   }
@@ -72,28 +74,7 @@ export class JourneyStore {
     return this.inTurn(async () => {
       await deleteJourney(this.database, id);
       this.state.setState({ journeys: this.all.filter(journey => journey.trip.id !== id) });
-    });
-  }
-
-  /** A trip's route, which this does not keep in memory: hundreds would fill it. */
-  peekRoute(id: string): Promise<Segment[]> {
-    return this.inTurn(() => (this.hasRoute(id) ? (this.find(id)?.segments ?? []) : readRoute(this.database, id)));
-  }
-
-  hasRoute(id: string): boolean {
-    return this.state.getState().routesRead.has(id);
-  }
-
-  readRoute(id: string): Promise<void> {
-    return this.inTurn(async () => {
-      const journey = this.find(id);
-      const { routesRead } = this.state.getState();
-      if (!journey || routesRead.has(id)) return;
-      const segments = await readRoute(this.database, id);
-      this.state.setState({
-        journeys: this.replacing({ ...journey, segments }),
-        routesRead: new Set(routesRead).add(id),
-      });
+      for (const listener of this.removalListeners) listener(id);
     });
   }
 

@@ -1,34 +1,41 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { refreshJourney } from '@tjt/core/journey/refresh';
 import { isRefreshDue } from '@tjt/core/journey/refresh-due';
 import type { Journey, Trip } from '@tjt/core/model/journey';
-import type { TrainDataApi } from '@tjt/core/model/train-data-api';
+import { NoDataError, UnreachableError } from '@tjt/core/model/train-data-api';
 import { agendaAt } from '@tjt/core/status/agenda';
 import { isTravelDay } from '@tjt/core/status/travel-day';
-import type { Clock } from '@tjt/core/time/clock';
 import { parseInstant } from '@tjt/core/time/instant';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import type { JourneyStore } from './journey-store';
+import { logger } from './logger';
+import type { Services } from './services';
 
 const PARALLEL_REFRESHES = 4;
-/** Of the trips on other days than today, a round refreshes only so many. The rest have their turn a minute later. */
+/** Of the trips on other days than today, a round refreshes only so many. The rest have their turn in the next. */
 export const OTHER_DAYS_PER_ROUND = 20;
 
-/** Keeps the saved journeys up to date with the server, and knows whether it can be reached. */
+export interface SyncState {
+  /** The server cannot be reached. */
+  isOffline: boolean;
+  /** It answered, but the last refresh failed on the phone: a full disk, or a fault of ours. */
+  hasFailed: boolean;
+}
+
+type SyncServices = Pick<Services, 'api' | 'clock' | 'serverClock' | 'store' | 'routes'>;
+
+/** Keeps the saved journeys and their routes up to date with the server, and knows whether it can be reached. */
 export class JourneySync {
-  readonly state = createStore(() => ({ isOffline: false }));
+  readonly state = createStore<SyncState>(() => ({ isOffline: false, hasFailed: false }));
   private readonly running = new Map<string, Promise<void>>();
-  private readonly renewedRoutes = new Set<string>();
+  /** By trip id, the run whose route has been fetched since the app started. */
+  private readonly renewedRoutes = new Map<string, string>();
   private readonly limit = pLimit(PARALLEL_REFRESHES);
   private disconnects = 0;
-  private readonly store: JourneyStore;
-  private readonly api: TrainDataApi;
-  private readonly clock: Clock;
+  private readonly services: SyncServices;
 
-  constructor(store: JourneyStore, api: TrainDataApi, clock: Clock) {
-    this.store = store;
-    this.api = api;
-    this.clock = clock;
+  constructor(services: SyncServices) {
+    this.services = services;
   }
 
   /** The phone says that it has no network. The next answer from the server overrules that. */
@@ -39,26 +46,22 @@ export class JourneySync {
 
   /** Refreshes what is due, today's trips first. Never rejects. */
   async refreshDue(): Promise<void> {
-    const due = roundAt(this.store.all, this.clock());
-    // With nothing to ask, the banner would otherwise outlast the outage.
-    if (due.length === 0 && this.state.getState().isOffline) await this.noteOutcome(this.api.getServerInfo());
+    const { api, clock, serverClock, store } = this.services;
+    const due = roundAt(store.all, clock());
+    // With nothing to ask, the banner would outlast an outage, and a corrected clock its cause.
+    if (due.length === 0 && (this.state.getState().isOffline || serverClock.offset !== 0)) {
+      await this.noteOutcome(api.getServerInfo());
+    }
 
     let isReachable = true;
     await this.limit.map(due, async ({ trip }) => {
-      if (isReachable) await this.refreshOnce(trip.id);
+      if (isReachable) await this.refresh(trip.id);
       isReachable &&= !this.state.getState().isOffline;
     });
   }
 
-  /** Reads the route of a journey that the traveller looks at, and refreshes it. Never rejects. */
+  /** Joins the trip's refresh that is under way, if there is one. Never rejects. */
   refresh(id: string): Promise<void> {
-    // The refresh reads the route too, and reports a failure.
-    this.store.readRoute(id).catch(() => {});
-    return this.refreshOnce(id);
-  }
-
-  /** Joins the refresh that is under way, if there is one. */
-  private refreshOnce(id: string): Promise<void> {
     let work = this.running.get(id);
     if (!work) {
       work = this.noteOutcome(this.fetchAndSave(id)).finally(() => this.running.delete(id));
@@ -69,17 +72,22 @@ export class JourneySync {
 
   private async noteOutcome(work: Promise<unknown>): Promise<void> {
     const disconnectsBefore = this.disconnects;
-    const hasFailed = await work.then(
-      () => false,
-      () => true
-    );
+    const outcome: SyncState = { isOffline: false, hasFailed: false };
+    try {
+      await work;
+    } catch (error) {
+      outcome.isOffline = error instanceof UnreachableError;
+      outcome.hasFailed = !outcome.isOffline && !(error instanceof NoDataError);
+      if (outcome.hasFailed) logger.error('Could not refresh a trip', error);
+    }
     // An answer that was asked for before a change of network says nothing of the present.
-    if (this.disconnects === disconnectsBefore) this.state.setState({ isOffline: hasFailed });
+    if (this.disconnects !== disconnectsBefore) return;
+    this.state.setState(state => replaceEqualDeep(state, outcome), true);
   }
 
   private async fetchAndSave(id: string): Promise<void> {
-    const segments = await this.store.peekRoute(id);
-    const journey = this.store.find(id);
+    const { api, clock, store } = this.services;
+    const journey = store.find(id);
     if (!journey) return;
 
     let expected = journey.trip;
@@ -88,22 +96,37 @@ export class JourneySync {
       wasEdited ||= planText(current.trip) !== planText(expected);
       if (wasEdited) return current;
       expected = next.trip;
-      const trip = { ...next.trip, note: current.trip.note, notify: current.trip.notify };
-      return { ...next, trip, segments: next.segments === segments ? current.segments : next.segments };
+      // What has not changed keeps its identity, and so is neither written nor drawn again.
+      return replaceEqualDeep(current, { ...next, trip: { ...next.trip, notify: current.trip.notify } });
     };
-    // Better track is worth its download only for a route that is looked at.
-    const renewRoute = this.store.hasRoute(id) && !this.renewedRoutes.has(id);
-    await refreshJourney(
-      { ...journey, segments },
-      {
-        api: this.api,
-        clock: this.clock,
-        renewRoute,
-        save: next => this.store.update(id, current => merge(current, next)),
-      }
-    );
+
+    try {
+      await refreshJourney(journey, { api, clock, save: next => store.update(id, current => merge(current, next)) });
+    } catch (error) {
+      // A live source that is down must not leave a new trip without its route.
+      if (!(error instanceof NoDataError)) throw error;
+    }
     if (wasEdited) return this.fetchAndSave(id);
-    if (renewRoute) this.renewedRoutes.add(id);
+    await this.fetchRoute(id);
+    const after = store.find(id);
+    if (after && planText(after.trip) !== planText(expected)) return this.fetchAndSave(id);
+  }
+
+  private async fetchRoute(id: string): Promise<void> {
+    const { api, store, routes } = this.services;
+    const journey = store.find(id);
+    const runId = journey?.match === 'found' ? journey.trip.remoteTripId : null;
+    if (!journey || runId === null) return;
+
+    const fits = await routes.fits(id, journey.stopovers);
+    // The server may have better track by now, which is worth its download only for a route that is looked at.
+    const isRenewalDue = routes.get(id) !== undefined && this.renewedRoutes.get(id) !== runId;
+    if (fits && !isRenewalDue) return;
+
+    const shape = await api.getShape(runId);
+    if (store.find(id)?.trip.remoteTripId !== runId) return;
+    if (shape) await routes.save(id, shape.segments);
+    this.renewedRoutes.set(id, runId);
   }
 }
 
@@ -116,7 +139,7 @@ function roundAt(journeys: Journey[], now: number): Journey[] {
   return [...due.filter(journey => isTravelDay(journey, now)), ...others.slice(0, OTHER_DAYS_PER_ROUND)];
 }
 
-/** Everything of a trip that an answer from the server depends on. */
-function planText({ note, notify, ...plan }: Trip): string {
-  return JSON.stringify(plan);
+/** Everything of a trip that an answer from the server must not overwrite. */
+function planText({ notify, ...plan }: Trip): string {
+  return JSON.stringify(plan, Object.keys(plan).sort());
 }

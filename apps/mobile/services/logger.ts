@@ -1,3 +1,4 @@
+import { NoDataError, UnreachableError } from '@tjt/core/model/train-data-api';
 import { reportError } from './reports/error-reports';
 
 /** The one place for errors that the app catches. `what` is fixed text: it must hold nothing of a trip. */
@@ -11,5 +12,10 @@ export const logger = {
   error(what: string, error: unknown): void {
     console.error(what, error);
     reportError(error);
+  },
+
+  /** For a failed request. A server that is out of reach or has no data is everyday life on a train, and no fault. */
+  unlessUnanswered(what: string, error: unknown): void {
+    if (!(error instanceof UnreachableError || error instanceof NoDataError)) logger.error(what, error);
   },
 };

@@ -15,6 +15,7 @@ export function fakeNotifier(): jest.Mocked<Notifier> {
     isPermitted: jest.fn().mockResolvedValue(true),
     openSettings: jest.fn().mockResolvedValue(undefined),
     show: jest.fn().mockResolvedValue(undefined),
+    dismiss: jest.fn().mockResolvedValue(undefined),
     onTap: jest.fn().mockReturnValue(() => {}),
   };
 }

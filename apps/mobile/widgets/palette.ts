@@ -5,7 +5,6 @@ export const palette = {
   ground: colors.sheet,
   text: colors.text,
   secondary: colors.grey,
-  alarm: colors.red,
   delay: delayColors,
 };
 export type Palette = typeof palette;

@@ -1,5 +1,6 @@
 import { widgetContent } from '@tjt/core/glance/widget-timeline';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
+import { t } from '../constants/language';
 import { openAppServices } from '../services/app-services';
 import { widgetLayout } from './android/widget-layout';
 
@@ -7,5 +8,5 @@ import { widgetLayout } from './android/widget-layout';
 registerWidgetTaskHandler(async ({ widgetAction, renderWidget }) => {
   if (widgetAction === 'WIDGET_DELETED') return;
   const { store, clock } = await openAppServices();
-  renderWidget(widgetLayout(widgetContent(store.all, clock())));
+  renderWidget(widgetLayout(widgetContent(t, store.all, clock())));
 });

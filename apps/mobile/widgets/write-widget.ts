@@ -1,11 +1,12 @@
-import { NO_TRIPS, type WidgetContent, type WidgetEntry } from '@tjt/core/glance/widget-timeline';
+import { noTrips, type WidgetContent, type WidgetEntry } from '@tjt/core/glance/widget-timeline';
 import { createWidget } from 'expo-widgets';
+import { t } from '../constants/language';
 import { widgetLayout, type WidgetProps } from './ios/widget-layout';
 import { WIDGET_NAME } from './names';
 import { palette } from './palette';
 import { APP_LINK, tripLink } from './trip-link';
 
-const widget = createWidget(WIDGET_NAME, widgetLayout, propsOf(NO_TRIPS));
+const widget = createWidget(WIDGET_NAME, widgetLayout, propsOf(noTrips(t)));
 
 /** iOS takes the whole timeline, and moves through it by itself. */
 export async function writeWidget(timeline: WidgetEntry[]): Promise<void> {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { ALERT_KINDS, mirrorSchema } from '../model/alerts.ts';
 import { at, journeyOf } from '../testing/journeys.ts';
 import { mirrorExpiry, mirrorOf } from './mirror.ts';
-import { kindsKeptByEdit } from './told.ts';
+import { kindsKeptByEdit } from './notified.ts';
 
 const journey = journeyOf();
 const { trip } = journey;

@@ -1,11 +1,8 @@
 import type { Mirror, MirroredTrip } from '../model/alerts.ts';
 import type { Journey, TripPlan } from '../model/journey.ts';
-import { trainName } from '../model/train.ts';
-import { shortStationName } from '../stations/names.ts';
+import { LONGEST_RUN_DAYS, type Reading } from '../model/run.ts';
 import { addDays, berlinInstant } from '../time/berlin.ts';
 import { DAY, parseInstant } from '../time/instant.ts';
-
-const LONGEST_RIDE = 3 * DAY;
 
 /** Field by field, so that nothing new in a trip can leave the phone unnoticed. */
 export function mirrorOf({ trip, demo }: Journey): MirroredTrip {
@@ -28,11 +25,19 @@ export function mirrorOf({ trip, demo }: Journey): MirroredTrip {
 /** A day after the planned arrival or, where that is unknown, after the end of the boarding date. */
 export function mirrorExpiry({ boardingDate, plannedArrival }: TripPlan): number {
   const arrival = parseInstant(plannedArrival) ?? berlinInstant(addDays(boardingDate, 1));
-  return Math.min(arrival, berlinInstant(boardingDate) + LONGEST_RIDE) + DAY;
+  return Math.min(arrival, berlinInstant(boardingDate) + LONGEST_RUN_DAYS * DAY) + DAY;
 }
 
-/** "ICE 125 to Frankfurt" */
-export function alertTitle(mirror: Mirror): string {
-  const title = `${trainName(mirror)} to ${shortStationName(mirror.destName)}`;
-  return mirror.demo ? `${title} (demo data)` : title;
+/** The journey that a phone would have of a mirrored trip, so that the server works out the very same state. */
+export function mirroredJourney({ demo, ...plan }: Mirror, reading: Reading | null): Journey {
+  const details = { id: '', notify: true, source: 'manual', createdAt: '' } as const;
+  const trip = { ...plan, ...details, serviceDate: reading?.serviceDate ?? plan.boardingDate };
+  return {
+    trip,
+    match: 'found',
+    stopovers: reading?.stopovers ?? [],
+    reading,
+    syncedAt: null,
+    demo: reading?.demo ?? demo,
+  };
 }

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import type { Stopover } from '../model/run.ts';
-import { summarize } from '../status/summary.ts';
+import { summarize } from '../status/trip-state.ts';
 import { at, cancelled, delayed, journeyOf, plannedStops } from '../testing/journeys.ts';
 import { checkProperty } from '../testing/property.ts';
 import { toIso } from '../time/instant.ts';
-import type { Told } from './told.ts';
+import type { Told } from './notified.ts';
 import { findAlerts } from './triggers.ts';
 
 /** Mannheim 12:44, platform 2, to Fulda 14:20, platform 4. */

@@ -1,7 +1,7 @@
 import type { Journey } from '../model/journey.ts';
-import { summarize } from '../status/summary.ts';
-import { AFTER_ARRIVAL, rideTimes, travelDay } from '../status/travel-day.ts';
-import { addDays, berlinDate } from '../time/berlin.ts';
+import { AFTER_ARRIVAL, endOf, isWithin, widestTravelDay } from '../status/travel-day.ts';
+import { tripState, type TripState } from '../status/trip-state.ts';
+import type { Translate } from '../text/translate.ts';
 import { glanceOf, type Glance } from './glance.ts';
 
 /** A live activity that should be on the lock screen now. */
@@ -14,33 +14,35 @@ export interface ActivityPlan {
   endsAt: number;
 }
 
-/** No ride lasts longer, so older trips need no closer look. */
-const LONGEST_RIDE_DAYS = 3;
-
 /** One plan for each trip from the start of its travel day until 30 minutes after arrival, the soonest first. */
-export function activityPlans(journeys: readonly Journey[], now: number): ActivityPlan[] {
-  const today = berlinDate(now);
-  const earliest = addDays(today, -LONGEST_RIDE_DAYS);
+export function activityPlans(t: Translate, journeys: readonly Journey[], now: number): ActivityPlan[] {
   return journeys
-    .filter(({ trip }) => trip.boardingDate >= earliest && trip.boardingDate <= today)
-    .flatMap(journey => planOf(journey, now) ?? [])
+    .filter(({ trip }) => isWithin(widestTravelDay(trip), now))
+    .map(journey => tripState(journey, now, journeys))
+    .filter(state => state.status !== 'cancelled' && now < activityEnd(state))
+    .map(state => planOf(t, state, journeys))
     .sort((a, b) => a.endsAt - b.endsAt);
 }
 
-function planOf(journey: Journey, now: number): ActivityPlan | null {
-  const day = travelDay(journey);
-  const { departure, arrival } = rideTimes(journey);
-  const endsAt = arrival === null ? day.end : arrival + AFTER_ARRIVAL;
-  if (now >= endsAt || summarize(journey, now).status === 'cancelled') return null;
+/** At a change, the onward train's activity takes over at once. */
+function activityEnd({ journey, arrival, changeAfter }: TripState): number {
+  return endOf(journey) + (arrival.expected === null || changeAfter ? 0 : AFTER_ARRIVAL);
+}
 
-  // After an arrival just before midnight the activity outlasts the travel day, and must not lose its live data.
-  const glanceAt = (instant: number): Glance => glanceOf(journey, Math.min(instant, day.end - 1));
-  const changesAt = [departure, arrival].find(instant => instant !== null && instant > now) ?? endsAt;
+function planOf(t: Translate, state: TripState, journeys: readonly Journey[]): ActivityPlan {
+  const { journey, departure, arrival, changeAfter, now } = state;
+  const endsAt = activityEnd(state);
+  const changesAt = [departure.expected, arrival.expected].find(time => time !== null && time > now) ?? endsAt;
+  // The app may not run at the arrival, so this activity itself turns to the onward train.
+  const later =
+    changeAfter && changesAt === endsAt
+      ? tripState(changeAfter.onward, changesAt, journeys)
+      : tripState(journey, Math.min(changesAt, endsAt - 1), journeys);
   return {
-    glance: glanceAt(now),
+    glance: glanceOf(t, state),
     changesAt,
-    laterGlance: glanceAt(changesAt),
-    hasArrived: arrival !== null && now >= arrival,
+    laterGlance: glanceOf(t, later),
+    hasArrived: state.phase === 'over',
     endsAt,
   };
 }

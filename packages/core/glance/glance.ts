@@ -1,28 +1,29 @@
-import { translate } from '../text/translate.ts';
-import { legNames } from '../journey/leg-names.ts';
-import type { Journey } from '../model/journey.ts';
 import { trainName } from '../model/train.ts';
 import type { Call } from '../status/call.ts';
-import { delayLevel, formatDelay, type DelayLevel } from '../status/delay.ts';
-import { summarize, type JourneySummary } from '../status/summary.ts';
+import { formatDelay, type DelayLevel } from '../status/delay.ts';
+import type { TripState } from '../status/trip-state.ts';
+import type { Translate } from '../text/translate.ts';
 import { berlinDate } from '../time/berlin.ts';
-import { formatDate, formatMoment, formatTime } from '../time/format.ts';
-import { parseInstant } from '../time/instant.ts';
+import { formatDate, formatMoment } from '../time/format.ts';
+import { callDay, callTime, delayBadge, disruptionText, platformText } from '../wording/call.ts';
+import { changeHeading, isWorrying } from '../wording/change.ts';
+import { legText, updatedAt } from '../wording/trip.ts';
 
-export interface GlanceCall {
-  verb: 'Departs' | 'Arrives' | 'Arrived' | 'Was due';
+/** An arrival or a departure, in words. */
+export interface GlanceRow {
+  /** "Departs", "Arrives Fri 15 Mar", "Arrived" or "Was due" */
+  verb: string;
   time: string;
   /** "+12", "On time", "Cancelled" or "No live data" */
   delay: string;
   level: DelayLevel;
-  /** "Pl. 7", "Pl. 7, was 5" or "Pl. unknown" */
   platform: string;
   /** For the compact Dynamic Island: "14:32 +12" and "Pl. 7". */
   brief: { time: string; platform: string };
 }
 
 /**
- * What the widget and the live activity say of a journey, as finished text, since their layouts run outside the app and
+ * What the widget and the live activity say of a trip, as finished text, since their layouts run outside the app and
  * can call none of its code. Nothing is null or undefined: iOS keeps it in a property list, which holds neither.
  */
 export interface Glance {
@@ -31,65 +32,60 @@ export interface Glance {
   date: string;
   leg: string;
   /** The arrival, and in front of it the departure until the train has left. */
-  calls: GlanceCall[];
-  /** Empty if there is none. */
-  disruption: string;
+  calls: GlanceRow[];
+  /** What is cancelled, or else a change that is in doubt. Empty if there is neither. */
+  warning: string;
+  warningLevel: DelayLevel;
   /** How old the data is, and whether it is demo data. */
   source: string;
 }
 
-export function glanceOf(journey: Journey, now: number): Glance {
+export function glanceOf(t: Translate, state: TripState): Glance {
+  const { journey, now } = state;
   const { trip } = journey;
-  const summary = summarize(journey, now);
-  const departure = summary.phase === 'upcoming' ? [describeCall('Departs', summary.departure)] : [];
-  const age = describeAge(journey, summary, now);
+  const row = (verb: string, call: Call): GlanceRow => describeCall(t, verb, call, trip.boardingDate);
+  const departure = state.phase === 'upcoming' ? [row(t('trip.glance.departs'), state.departure)] : [];
+  const time = updatedAt(state);
+  const age = time === null ? t('trip.data.asSaved') : t('trip.data.updated', { time: formatMoment(t, time, now) });
   return {
     tripId: trip.id,
     train: trainName(trip),
-    date: formatDate(translate.en, trip.boardingDate, berlinDate(now)),
-    leg: legNames(trip).join(' to '),
-    calls: [...departure, describeCall(arrivalVerb(journey, summary), summary.arrival)],
-    disruption: summary.disruption ?? '',
-    source: journey.demo ? `Demo data · ${age}` : age,
+    date: formatDate(t, trip.boardingDate, berlinDate(now)),
+    leg: legText(t, trip),
+    calls: [...departure, row(arrivalVerb(t, state), state.arrival)],
+    ...warningOf(t, state),
+    source: journey.demo ? `${t('common.demoData')} · ${age}` : age,
   };
 }
 
-/** Only a reading from after the arrival can tell that the train is in. */
-function arrivalVerb({ fetchedAt }: Journey, { phase, arrival }: JourneySummary): GlanceCall['verb'] {
-  if (phase !== 'over') return 'Arrives';
-  const isWitnessed = arrival.delayMin !== null && (parseInstant(fetchedAt) ?? 0) >= (arrival.expected ?? Infinity);
-  return isWitnessed ? 'Arrived' : 'Was due';
+function warningOf(t: Translate, state: TripState): Pick<Glance, 'warning' | 'warningLevel'> {
+  const changes = [state.phase === 'upcoming' ? state.changeBefore : null, state.changeAfter];
+  const change = changes.find(each => each && isWorrying(each));
+  if (change && state.status !== 'cancelled') return { warning: changeHeading(t, change), warningLevel: change.level };
+  return { warning: disruptionText(t, state.disruptions), warningLevel: 'veryLate' };
 }
 
-function describeCall(verb: GlanceCall['verb'], call: Call): GlanceCall {
-  const time = formatTime(call.expected);
+function arrivalVerb(t: Translate, { phase, status }: TripState): string {
+  if (phase !== 'over') return t('trip.glance.arrives');
+  return t(status === 'arrived' ? 'trip.status.arrived' : 'trip.status.due');
+}
+
+function describeCall(t: Translate, verb: string, call: Call, boardingDate: string): GlanceRow {
+  const time = callTime(call);
   return {
-    verb,
+    verb: [verb, callDay(t, call, boardingDate)].filter(Boolean).join(' '),
     time,
-    delay: describeDelay(call),
-    level: call.cancelled ? 'veryLate' : delayLevel(call.delayMin),
-    platform: describePlatform(call),
+    delay: describeDelay(t, call),
+    level: call.level,
+    platform: platformText(t, call),
     brief: {
       time: call.delayMin ? `${time} ${formatDelay(call.delayMin)}` : time,
-      platform: `Pl. ${call.platform ?? '?'}`,
+      platform: t('trip.platform.known', { platform: call.platform ?? '?' }),
     },
   };
 }
 
-function describeDelay({ cancelled, delayMin }: Call): string {
-  if (cancelled) return 'Cancelled';
-  if (delayMin === null) return 'No live data';
-  return delayMin === 0 ? 'On time' : formatDelay(delayMin);
-}
-
-function describePlatform({ platform, formerPlatform }: Call): string {
-  if (platform === null) return 'Pl. unknown';
-  return formerPlatform === null ? `Pl. ${platform}` : `Pl. ${platform}, was ${formerPlatform}`;
-}
-
-function describeAge({ match, fetchedAt, syncedAt }: Journey, { isTravelDay }: JourneySummary, now: number): string {
-  // Answers that find no run leave the times as old as they were.
-  const confirmedAt = match === 'found' ? syncedAt : null;
-  const takenAt = parseInstant(isTravelDay ? (fetchedAt ?? confirmedAt) : confirmedAt);
-  return takenAt === null ? 'As saved' : `Updated ${formatMoment(translate.en, takenAt, now)}`;
+function describeDelay(t: Translate, call: Call): string {
+  if (call.cancelled) return t('trip.status.cancelled');
+  return call.basis === 'planned' ? t('trip.data.none') : (delayBadge(t, call) ?? '');
 }

@@ -1,44 +1,54 @@
 import type { Journey, Trip, TripPlan } from '../model/journey.ts';
 import { trainKey } from '../model/train.ts';
 import { namesResemble, placeKey } from '../stations/names.ts';
-import { planOf, type Ride } from './leg.ts';
+import { hasLiveData } from '../status/stopovers.ts';
+import { findLeg, planOf, type Ride } from './leg.ts';
 import { parseInstant } from '../time/instant.ts';
 
 /** What a form or an import hands over: the plan, and its ride if the run is already known. */
 export interface TripChoice {
   plan: TripPlan;
   ride: Ride | null;
+  /** The traveller has chosen the plan's times over the timetable's. */
+  keepsOwnTimes?: boolean;
 }
 
 export function choiceOf(ride: Ride): TripChoice {
   return { plan: planOf(ride), ride };
 }
 
-type TripDetails = Pick<Trip, 'id' | 'note' | 'notify' | 'source' | 'createdAt'>;
+type TripDetails = Pick<Trip, 'id' | 'notify' | 'source' | 'createdAt'>;
 
-export function createJourney({ plan, ride }: TripChoice, details: TripDetails): Journey {
-  const { id, note, notify, source, createdAt } = details;
+export function createJourney({ plan, ride, keepsOwnTimes }: TripChoice, details: TripDetails): Journey {
+  const { id, notify, source, createdAt } = details;
   const unmatched: Journey = {
-    trip: { ...plan, id, note, notify, source, createdAt, serviceDate: plan.boardingDate, remoteTripId: null },
+    trip: { ...plan, id, notify, source, createdAt, serviceDate: plan.boardingDate, remoteTripId: null },
     match: 'pending',
     stopovers: [],
-    segments: [],
-    fetchedAt: null,
+    reading: null,
     syncedAt: null,
     demo: false,
   };
+  if (keepsOwnTimes) unmatched.trip.keepsOwnTimes = true;
   return ride ? withRide(unmatched, ride) : unmatched;
 }
 
-/** The journey on the given ride. A reading belongs to one run, so it does not survive a change of run. */
+/** The journey on the given ride, with the run's stations and times. */
 export function withRide(journey: Journey, ride: Ride): Journey {
+  const { keepsOwnTimes, ...trip } = journey.trip;
   const { id, serviceDate, stopovers, demo } = ride.run;
+  const plan = planOf(ride);
+  // A new timetable gives the same run a new id.
+  const isSameRun = id === trip.remoteTripId || (trainKey(plan) === trainKey(trip) && serviceDate === trip.serviceDate);
+  // Silence is no news: a source that has forgotten the run withdraws nothing that it said before.
+  const keepsKnownStops =
+    isSameRun && hasLiveData(journey.stopovers) && !hasLiveData(stopovers) && findLeg(journey.stopovers, plan) !== null;
   return {
     ...journey,
-    trip: { ...journey.trip, ...planOf(ride), serviceDate, remoteTripId: id },
+    trip: { ...trip, ...plan, serviceDate, remoteTripId: id },
     match: 'found',
-    stopovers,
-    fetchedAt: id === journey.trip.remoteTripId ? journey.fetchedAt : null,
+    stopovers: keepsKnownStops ? journey.stopovers : stopovers,
+    reading: isSameRun ? journey.reading : null,
     demo,
   };
 }

@@ -111,6 +111,11 @@ export function matchOrigin(runs: readonly Run[], plan: Boarding): { run: Run; f
   return new Set(best.map(timeOf)).size === 1 ? best[0] : null;
 }
 
+/** Whether a ride leaves at the plan's time. An unknown time fits any. */
+export function leavesAsPlanned({ run, from }: Ride, plan: Boarding): boolean {
+  return timeGap(departureOf(run.stopovers[from]), plan.plannedDeparture) === 0;
+}
+
 /** The plan of a ride, in the run's own stations and times. */
 export function planOf({ run, from, to }: Ride): TripPlan {
   const origin = run.stopovers[from];

@@ -1,95 +1,93 @@
-import type { Journey } from '../model/journey.ts';
-import type { TrainDataApi } from '../model/train-data-api.ts';
-import { findLeg, matchRuns } from './leg.ts';
-import { hasLiveData, routeStops } from '../status/stopovers.ts';
-import { isTravelDay, travelDay } from '../status/travel-day.ts';
+import type { Journey, ReadingFacts } from '../model/journey.ts';
+import type { Reading, Run } from '../model/run.ts';
+import { OutsideTimetableError, type TrainDataApi } from '../model/train-data-api.ts';
+import { hasLiveData, timetabledStops } from '../status/stopovers.ts';
+import { travelDay } from '../status/travel-day.ts';
 import type { Clock } from '../time/clock.ts';
 import { toIso } from '../time/instant.ts';
 import { withRide } from './create.ts';
+import { findLeg, leavesAsPlanned, matchRuns, planOf, type Ride } from './leg.ts';
+import { wantsReading } from './refresh-due.ts';
 
-export interface RefreshOptions {
-  api: TrainDataApi;
-  clock: Clock;
-  /** Called after each step, so that a later failure loses nothing. */
-  save(journey: Journey): Promise<void>;
-  /** Fetch the route even if it fits the stops, since the server may have better track by now. */
-  renewRoute: boolean;
+/**
+ * Brings a journey up to date, and saves it after each step, so that a later failure loses nothing.
+ * "Not found" and silence erase nothing.
+ */
+export async function refreshJourney(
+  journey: Journey,
+  { api, clock, save }: { api: TrainDataApi; clock: Clock; save(journey: Journey): Promise<void> }
+): Promise<void> {
+  const saveSynced = (next: Journey): Promise<void> => save({ ...next, syncedAt: toIso(clock()) });
+
+  const asksLive = wantsReading(journey, clock());
+  const read = asksLive ? await readLive(journey, api) : null;
+  if (read) return saveSynced(read);
+
+  // The run is not known yet, the server no longer knows its id, or it is not the travel day.
+  const found = await lookUp(journey, api, clock());
+  await saveSynced(found);
+
+  const wasJustAsked = asksLive && found.trip.remoteTripId === journey.trip.remoteTripId;
+  if (wasJustAsked || !wantsReading(found, clock())) return;
+  const foundAndRead = await readLive(found, api);
+  if (foundAndRead) await saveSynced(foundAndRead);
 }
 
-/** Brings a journey up to date. Rejects when the server cannot be reached; "not found" erases nothing. */
-export async function refreshJourney(saved: Journey, options: RefreshOptions): Promise<void> {
-  const { api, clock, save } = options;
-  let journey = saved;
-  const advance = async (next: Journey | null): Promise<boolean> => {
-    if (next) await save((journey = next));
-    return next !== null;
-  };
-  const readLive = async (): Promise<boolean> => advance(await withReading(journey, api, clock));
-  const fetchRoute = async (renew: boolean): Promise<boolean> => advance(await withRoute(journey, api, renew));
+export function readingFacts(reading: Reading): ReadingFacts {
+  const { isReported, fetchedAt, sourceAt, messages, coupledWith, replacement } = reading;
+  return { isReported, fetchedAt, sourceAt, messages, coupledWith, replacement };
+}
 
-  const hasReading = await readLive().catch(async error => {
-    // A failing live source must not leave a new trip without its route.
-    await fetchRoute(false);
-    throw error;
-  });
+/** Null if the server does not know the run, or the run no longer has the trip's stations. */
+async function readLive(journey: Journey, api: TrainDataApi): Promise<Journey | null> {
+  const reading = await api.getLive(journey.trip.remoteTripId!);
+  if (!reading || !findLeg(reading.stopovers, journey.trip)) return null;
 
-  if (hasReading) {
-    await fetchRoute(options.renewRoute);
-  } else if (clock() >= travelDay(saved).end && hasLiveData(saved.stopovers)) {
-    // Sources soon forget a run, and its bare timetable must not replace the record of how it went.
-    const latest = await withRun(journey, api);
-    if (latest.match === 'found' && hasLiveData(latest.stopovers)) await advance(latest);
-    await readLive();
-    await fetchRoute(false);
-  } else {
-    // A run id that the server no longer knows is looked up again.
-    await advance(await withRun(journey, api));
-    await fetchRoute(options.renewRoute || journey.trip.remoteTripId !== saved.trip.remoteTripId);
-    const wasJustAsked = saved.match === 'found' && journey.trip.remoteTripId === saved.trip.remoteTripId;
-    if (!(wasJustAsked && isTravelDay(saved, clock())) && (await readLive())) await fetchRoute(false);
+  if (!reading.isReported && hasLiveData(journey.stopovers)) {
+    // The server has lost what it knew. What it said before stays, with its age.
+    const known = journey.reading ?? {
+      ...readingFacts(reading),
+      fetchedAt: journey.syncedAt ?? journey.trip.createdAt,
+    };
+    return { ...journey, reading: { ...known, isReported: true, sourceAt: reading.sourceAt } };
   }
-  await advance({ ...journey, syncedAt: toIso(clock()) });
+  return { ...journey, stopovers: reading.stopovers, reading: readingFacts(reading) };
 }
 
-async function withRun(journey: Journey, api: TrainDataApi): Promise<Journey> {
+async function lookUp(journey: Journey, api: TrainDataApi, now: number): Promise<Journey> {
   const { trip } = journey;
-  const found = await api.lookupRun(trip.trainType, trip.trainNumber, trip.boardingDate);
+  // Timetables drop the days that are gone, which says nothing against a trip that was made.
+  const isRecord = journey.match === 'found' && now >= travelDay(journey).end;
+
+  let found: Run[];
+  try {
+    found = await api.lookupRun(trip.trainType, trip.trainNumber, trip.boardingDate);
+  } catch (error) {
+    if (!(error instanceof OutsideTimetableError)) throw error;
+    return isRecord ? journey : { ...journey, match: 'outsideTimetable' };
+  }
+
   // A trip on a real train never turns into an invented one because a server lost its data.
   const wasReal = trip.remoteTripId !== null && !journey.demo;
   const runs = found.filter(run => !(wasReal && run.demo));
-  const candidates = matchRuns(runs, trip);
-  const known = candidates.find(ride => ride.run.id === trip.remoteTripId);
-  if (known || candidates.length === 1) return withRide(journey, known ?? candidates[0]);
-  return { ...journey, match: runs.length === 0 ? 'missing' : 'ambiguous' };
+  const rides = matchRuns(runs, trip);
+  const ride = rides.find(({ run }) => run.id === trip.remoteTripId) ?? (rides.length === 1 ? rides[0] : null);
+  if (ride) return withFoundRide(journey, ride);
+  return isRecord ? journey : { ...journey, match: runs.length === 0 ? 'missing' : 'ambiguous' };
 }
 
-async function withReading(journey: Journey, api: TrainDataApi, clock: Clock): Promise<Journey | null> {
-  const { trip, match } = journey;
-  if (match !== 'found' || trip.remoteTripId === null || !isTravelDay(journey, clock())) return null;
-  const reading = await api.getLive(trip.remoteTripId);
-  const leg = reading && findLeg(reading.stopovers, trip);
-  if (!reading || !leg) return null;
+/** A look-up fills in the times that a trip lacks, and replaces none: only the traveller does that. */
+function withFoundRide(journey: Journey, ride: Ride): Journey {
+  const { trip } = journey;
+  const plan = planOf(ride);
 
-  const { trainType, trainNumber, serviceDate } = trip;
-  const run = { id: trip.remoteTripId, trainType, trainNumber, serviceDate, ...reading };
-  // With the server's clock ahead of the phone's, a reading would otherwise outlive its ten minutes.
-  const fetchedAt = toIso(Math.min(Date.parse(reading.fetchedAt), clock()));
-  return { ...withRide(journey, { run, ...leg }), fetchedAt };
-}
-
-async function withRoute(journey: Journey, api: TrainDataApi, renew: boolean): Promise<Journey | null> {
-  const { trip, match } = journey;
-  if (match !== 'found' || trip.remoteTripId === null || (!renew && routeFitsStops(journey))) return null;
-  const shape = await api.getShape(trip.remoteTripId);
-  // An unchanged route keeps its identity, so that the map does not draw it again.
-  const isNew = shape && JSON.stringify(shape.segments) !== JSON.stringify(journey.segments);
-  return isNew ? { ...journey, segments: shape.segments } : null;
-}
-
-function routeFitsStops({ stopovers, segments }: Journey): boolean {
-  const stops = routeStops(stopovers);
-  return (
-    segments.length === stops.length - 1 &&
-    segments.every(({ fromEva, toEva }, index) => fromEva === stops[index].eva && toEva === stops[index + 1].eva)
-  );
+  if (trip.remoteTripId === null && !leavesAsPlanned(ride, trip)) {
+    // It may be another train altogether, so it is not followed until the traveller says so.
+    return { ...journey, match: 'differs', stopovers: timetabledStops(ride.run.stopovers), demo: ride.run.demo };
+  }
+  const next = withRide(journey, ride);
+  const plannedDeparture = trip.plannedDeparture ?? plan.plannedDeparture;
+  const plannedArrival = trip.plannedArrival ?? plan.plannedArrival;
+  const { keepsOwnTimes } = trip;
+  return { ...next, trip: { ...next.trip, plannedDeparture, plannedArrival, ...(keepsOwnTimes && { keepsOwnTimes }) } };
 }

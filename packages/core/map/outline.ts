@@ -1,9 +1,10 @@
 import type { LatLon } from '../geo/distance.ts';
-import type { Journey, TripPlan } from '../model/journey.ts';
+import type { TripPlan } from '../model/journey.ts';
 import type { Waypoint } from '../position/route.ts';
 import { stationByEva, stationByName } from '../stations/catalog.ts';
-import { findLeg, type Leg } from '../journey/leg.ts';
+import type { Leg } from '../journey/leg.ts';
 import { routeStops } from '../status/stopovers.ts';
+import type { TripState } from '../status/trip-state.ts';
 
 export interface OutlineStop extends Waypoint {
   name: string;
@@ -19,8 +20,9 @@ export interface Outline {
 }
 
 /** Null where neither the run nor the two stations are known. */
-export function outlineOf({ trip, stopovers }: Journey): Outline | null {
-  if (stopovers.length === 0) return straightOutline(trip);
+export function outlineOf({ journey, stops: expected, leg }: TripState): Outline | null {
+  if (expected.length === 0) return straightOutline(journey.trip);
+  const stopovers = expected.map(stop => stop.stopover);
   const joined = new Set(routeStops(stopovers));
   const stops = stopovers.map(stop => ({
     eva: stop.eva,
@@ -31,7 +33,7 @@ export function outlineOf({ trip, stopovers }: Journey): Outline | null {
     arrCancelled: stop.cancelled || stop.arrCancelled,
     depCancelled: stop.cancelled || stop.depCancelled,
   }));
-  return { stops, leg: findLeg(stopovers, trip) };
+  return { stops, leg };
 }
 
 function straightOutline(plan: TripPlan): Outline | null {

@@ -28,7 +28,8 @@ export const mirrorSchema = z.strictObject({
 export type Mirror = z.infer<typeof mirrorSchema>;
 export type MirroredTrip = Mirror & { id: string };
 
-export const ALERT_KINDS = ['cancellation', 'delay', 'departurePlatform', 'arrivalPlatform'] as const;
+/** In the order of delivery. The gravest comes last, and so lies on top of the others. */
+export const ALERT_KINDS = ['arrivalPlatform', 'delay', 'departurePlatform', 'cancellation'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 export const alertEventSchema = z.object({
@@ -47,6 +48,9 @@ export const subscriptionSchema = z.object({ tripId: z.uuid(), active: z.boolean
 export const eventsQuerySchema = z.object({
   wait: z.coerce.number().min(0).max(MAX_WAIT_SECONDS).default(0).describe('Seconds to wait for a first event'),
 });
-export const eventsReplySchema = z.object({ events: z.array(alertEventSchema) });
+export const eventsReplySchema = z.object({
+  events: z.array(alertEventSchema),
+  tripIds: z.array(z.uuid()).describe('The trips that the server holds for this id'),
+});
 export const acknowledgementSchema = z.strictObject({ eventIds: z.array(z.uuid()).max(MAX_EVENTS) });
 export const acknowledgedSchema = z.object({ acknowledged: z.int().describe('How many of them were still waiting') });

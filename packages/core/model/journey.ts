@@ -1,4 +1,4 @@
-import type { Segment, Stopover } from './run.ts';
+import type { Reading, Stopover } from './run.ts';
 import type { Train } from './train.ts';
 
 export const MAX_NOTE_LENGTH = 500;
@@ -22,24 +22,39 @@ export interface Trip extends TripPlan {
   /** The run's own date; the boarding date until the run is known. */
   serviceDate: string;
   remoteTripId: string | null;
-  note: string;
   notify: boolean;
+  /** The traveller has seen that the timetable has other times, and keeps their own. */
+  keepsOwnTimes?: boolean;
+  /** The traveller has said that they are on this train, although the change to it seemed lost. */
+  isBoarded?: boolean;
   source: TripSource;
   createdAt: string;
 }
 
-/** What the last look-up of a trip's run came to. Ambiguous: the train runs, but the stations fit no ride or several. */
-export type RunMatch = 'pending' | 'found' | 'missing' | 'ambiguous';
+/** What the last look-up of a trip's run came to. */
+export type RunMatch =
+  /** The server has not been asked yet. */
+  | 'pending'
+  | 'found'
+  | 'missing'
+  /** The server's timetable does not cover the date. */
+  | 'outsideTimetable'
+  /** The train runs, but the stations fit no ride or several. */
+  | 'ambiguous'
+  /** The train serves the stations, but at another time than the traveller gave. */
+  | 'differs';
 
-/** A trip with everything that the phone has learned about it. */
+/** A reading's age, and what it says of the train as a whole. */
+export type ReadingFacts = Omit<Reading, 'stopovers' | 'serviceDate' | 'demo'>;
+
+/** A trip with what the phone has learned of its run. Its route and its note have stores of their own. */
 export interface Journey {
   trip: Trip;
   match: RunMatch;
   /** The whole run as last seen; empty until it is found. */
   stopovers: Stopover[];
-  segments: Segment[];
-  /** When the source took the last live reading. */
-  fetchedAt: string | null;
+  /** Null until live data has been fetched. */
+  reading: ReadingFacts | null;
   /** When the server last answered about this trip. */
   syncedAt: string | null;
   demo: boolean;

@@ -25,6 +25,9 @@ export interface PushService {
   unsubscribe(tripId: string): Promise<void>;
   /** Sets the one handler. An event is acknowledged once the handler has resolved, and comes again until then. */
   onEvent(handler: EventHandler): void;
-  /** Hands the waiting events to the handler. With a signal it waits a while for a first one, unless aborted. */
-  receive(waitUnless?: Abortable): Promise<void>;
+  /**
+   * Hands the waiting events to the handler. With a signal it waits a while for a first one, unless aborted.
+   * Returns the ids of the trips that the server holds.
+   */
+  receive(waitUnless?: Abortable): Promise<string[]>;
 }

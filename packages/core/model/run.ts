@@ -58,6 +58,7 @@ export const readingSchema = z.object({
   isReported: z.boolean().describe('The source has spoken of this train. If not, the stops are as planned'),
   fetchedAt: instantSchema.describe('When the source last spoke of this train; if it never has, as sourceAt'),
   sourceAt: instantSchema.describe('When the source last spoke of any train; the time of the reply if there is none'),
+  serviceDate: dateSchema,
   demo: demoSchema,
   stopovers: z.array(stopoverSchema).min(2),
   messages: z.array(messageSchema).describe("About the whole train. Each header is also among a stop's remarks"),

@@ -3,9 +3,18 @@ import type { Punctuality } from './punctuality.ts';
 import type { LiveReply, Run, Shape } from './run.ts';
 import type { TrainType } from './train.ts';
 
+/** No answer came from our server. Only this is "Offline". */
+export class UnreachableError extends Error {}
+
+/** The server is there, but has no data to give: it is overloaded, or its source is down or still loading. */
+export class NoDataError extends Error {}
+
+/** The server's timetable does not cover the date that was looked up. A later one may. */
+export class OutsideTimetableError extends Error {}
+
 /**
- * The app's only way to train data. Null or an empty list is "not found"; a rejection means that the server could not
- * be reached or could not answer. No call names the traveller's stations.
+ * The app's only way to train data. Null or an empty list is "not found". A rejection is one of the errors above, or
+ * else a fault. No call names the traveller's stations.
  */
 export interface TrainDataApi {
   /** Every run of that train that calls somewhere on that Berlin date. */

@@ -5,9 +5,12 @@ import { MINUTE } from '../time/instant.ts';
 export type DelayLevel = 'unknown' | 'onTime' | 'late' | 'veryLate';
 
 /** Whole minutes between the two clock readings, so that the times on screen always add up. */
+export function minutesBetween(from: number, to: number): number {
+  return Math.floor(to / MINUTE) - Math.floor(from / MINUTE);
+}
+
 export function delayMinutes(planned: string | null, actual: string | null): number | null {
-  if (planned === null || actual === null) return null;
-  return Math.floor(Date.parse(actual) / MINUTE) - Math.floor(Date.parse(planned) / MINUTE);
+  return planned === null || actual === null ? null : minutesBetween(Date.parse(planned), Date.parse(actual));
 }
 
 /** A stopover's `delayMin`. */

@@ -33,12 +33,13 @@ export function asPlanned(stop: PlannedStop): Stopover {
 }
 
 /** The reading of a source that has said nothing of this run. */
-export function plannedReading({ demo, stopovers }: Pick<Run, 'demo' | 'stopovers'>, sourceAt: number): Reading {
+export function plannedReading({ serviceDate, demo, stopovers }: Run, sourceAt: number): Reading {
   const time = toIso(sourceAt);
   return {
     isReported: false,
     fetchedAt: time,
     sourceAt: time,
+    serviceDate,
     demo,
     stopovers,
     messages: [],
@@ -52,8 +53,22 @@ export function isExtraStop(stop: Stopover): boolean {
   return stop.plannedArr === null && stop.plannedDep === null;
 }
 
+/** The run as the timetable has it. */
+export function timetabledStops(stopovers: readonly Stopover[]): Stopover[] {
+  return stopovers.filter(stop => !isExtraStop(stop)).map(asPlanned);
+}
+
+/** Whether a time, a platform or a cancellation comes from a live source. */
 export function hasLiveData(stopovers: readonly Stopover[]): boolean {
-  return stopovers.some(stop => stop.arr !== null || stop.dep !== null || stop.cancelled);
+  return stopovers.some(
+    stop =>
+      stop.arr !== null ||
+      stop.dep !== null ||
+      stop.cancelled ||
+      stop.arrCancelled ||
+      stop.depCancelled ||
+      stop.platform !== stop.plannedPlatform
+  );
 }
 
 /** A train that serves fewer than two stops carries nobody. */

@@ -1,71 +1,79 @@
 import type { Stopover } from '../model/run.ts';
-import { parseInstant } from '../time/instant.ts';
-import { delayMinutes } from './delay.ts';
+import { MINUTE, parseInstant } from '../time/instant.ts';
+import { asCancelled, plannedCall, withoutGreen, type Call } from './call.ts';
+import { delayLevel, minutesBetween } from './delay.ts';
+import { expectTimes, type ExpectedTime, type TimedEvent } from './expected-times.ts';
+import { isSamePlatform } from './platform.ts';
 
-/** When the train is expected at a stop that it serves. */
+/** Sources drop a train a moment before its last time, so a reading this much earlier still confirms a call. */
+const CONFIRMING_LEAD = 2 * MINUTE;
+
+const NO_EVENT: TimedEvent = { planned: null, live: null };
+
+/** A stopover with its two calls. The first stop's arrival and the last one's departure have no time. */
+export interface ExpectedStop {
+  stopover: Stopover;
+  arrival: Call;
+  departure: Call;
+}
+
+/** When the train is at a stop that it serves. */
 export interface TimedStop {
   /** Position in the run's stopovers. */
   index: number;
   arr: number;
   dep: number;
-  /** Live, or carried forward from an earlier stop; null while nothing is known. */
-  arrDelayMin: number | null;
-  depDelayMin: number | null;
 }
 
-interface Moment {
-  time: number;
-  isLive: boolean;
-  delayMin: number | null;
+function eventOf(planned: string | null, live: string | null, isCancelled: boolean): TimedEvent {
+  return isCancelled ? NO_EVENT : { planned: parseInstant(planned), live: parseInstant(live) };
 }
 
-/**
- * The best guess of the train's whole course: served stops only, with every time filled in and none before the one
- * that precedes it. A known delay carries forward to stops without live data; running early does not.
- */
-export function expectedTimeline(stopovers: readonly Stopover[]): TimedStop[] {
-  const served: { index: number; arrival: Moment; departure: Moment }[] = [];
-  let carried = 0;
-  let carriedMin: number | null = null;
+function onPlatform(call: Call, planned: string | null, expected: string | null): Call {
+  return { ...call, platform: expected, formerPlatform: isSamePlatform(planned, expected) ? null : planned };
+}
 
-  const expect = (plannedIso: string | null, liveIso: string | null): Moment | null => {
-    const planned = parseInstant(plannedIso);
-    const live = parseInstant(liveIso);
-    if (live === null)
-      return planned === null ? null : { time: planned + carried, isLive: false, delayMin: carriedMin };
-    if (planned !== null) {
-      carried = Math.max(0, live - planned);
-      carriedMin = delayMinutes(plannedIso, liveIso);
-    }
-    return { time: live, isLive: true, delayMin: carriedMin };
-  };
+function atTime(call: Call, expected: ExpectedTime | null, readAt: number): Call {
+  if (!expected) return call;
+  const { time, basis } = expected;
+  const delayMin = basis === 'planned' || call.planned === null ? null : minutesBetween(call.planned, time);
+  const isConfirmed = basis === 'live' && readAt >= time - CONFIRMING_LEAD;
+  const timed = { ...call, expected: time, basis, delayMin, level: delayLevel(delayMin), isConfirmed };
+  // Punctual so far does not say that it will be punctual here.
+  return basis === 'carried' ? withoutGreen(timed) : timed;
+}
 
-  stopovers.forEach((stop, index) => {
-    if (stop.cancelled) return;
-    const arrival = stop.arrCancelled ? null : expect(stop.plannedArr, stop.arr);
-    const departure = stop.depCancelled ? null : expect(stop.plannedDep, stop.dep);
-    const either = arrival ?? departure;
-    if (either) served.push({ index, arrival: either, departure: departure ?? either });
+/** Every stop of a run with its expected times. `readAt` is when the source last spoke of the train. */
+export function expectedStops(stopovers: readonly Stopover[], readAt = -Infinity): ExpectedStop[] {
+  const times = expectTimes(
+    stopovers.flatMap(stop => [
+      eventOf(stop.plannedArr, stop.arr, stop.cancelled || stop.arrCancelled),
+      eventOf(stop.plannedDep, stop.dep, stop.cancelled || stop.depCancelled),
+    ])
+  );
+
+  return stopovers.map((stop, index) => {
+    const platforms = stop.arrPlatform ?? { planned: stop.plannedPlatform, expected: stop.platform };
+    const arrival = onPlatform(plannedCall(stop.name, stop.plannedArr), platforms.planned, platforms.expected);
+    const departure = onPlatform(plannedCall(stop.name, stop.plannedDep), stop.plannedPlatform, stop.platform);
+    return {
+      stopover: stop,
+      arrival: stop.cancelled || stop.arrCancelled ? asCancelled(arrival) : atTime(arrival, times[2 * index], readAt),
+      departure:
+        stop.cancelled || stop.depCancelled ? asCancelled(departure) : atTime(departure, times[2 * index + 1], readAt),
+    };
   });
-
-  putInOrder(served.flatMap(({ arrival, departure }) => [arrival, departure]));
-  return served.map(({ index, arrival, departure }) => ({
-    index,
-    arr: arrival.time,
-    dep: departure.time,
-    arrDelayMin: arrival.delayMin,
-    depDelayMin: departure.delayMin,
-  }));
 }
 
-function putInOrder(moments: Moment[]): void {
-  // A guess gives way to a later live time...
-  let nextLive = Infinity;
-  for (const moment of [...moments].reverse()) {
-    if (moment.isLive) nextLive = moment.time;
-    else moment.time = Math.min(moment.time, nextLive);
-  }
-  // ...and where the source contradicts itself, the later stop waits for the earlier one.
-  let latest = -Infinity;
-  for (const moment of moments) latest = moment.time = Math.max(moment.time, latest);
+/** The stops that the train serves, in order. Where it only arrives or only leaves, both times are that one. */
+export function timelineOf(stops: readonly ExpectedStop[]): TimedStop[] {
+  return stops.flatMap(({ arrival, departure }, index) => {
+    const [arr, dep] = [arrival, departure].map(call => (call.cancelled ? null : call.expected));
+    const either = arr ?? dep;
+    return either === null ? [] : { index, arr: either, dep: dep ?? either };
+  });
+}
+
+export function expectedTimeline(stopovers: readonly Stopover[]): TimedStop[] {
+  return timelineOf(expectedStops(stopovers));
 }

@@ -1,46 +1,55 @@
-import type { Journey } from '../model/journey.ts';
+import type { Journey, Trip } from '../model/journey.ts';
+import { LONGEST_RUN_DAYS } from '../model/run.ts';
 import { addDays, berlinInstant } from '../time/berlin.ts';
-import { MINUTE, parseInstant } from '../time/instant.ts';
-import { findLeg } from '../journey/leg.ts';
+import { DAY, HOUR, MINUTE, parseInstant } from '../time/instant.ts';
+import { outlookOf } from './outlook.ts';
 import { remember } from './remember.ts';
-import { expectedTimeline } from './timeline.ts';
 
+/** How long a trip stays in view, and of interest, after its end. */
 export const AFTER_ARRIVAL = 30 * MINUTE;
+const BEFORE_BOARDING = 3 * HOUR;
 
-type Travelled = Pick<Journey, 'trip' | 'stopovers'>;
-
-export interface RideTimes {
-  departure: number | null;
-  arrival: number | null;
-}
-
-/** The best guess of when the traveller leaves and arrives. At a cancelled stop that is the planned time. */
-export const rideTimes: (ride: Travelled) => RideTimes = remember(({ trip, stopovers }) => {
-  const leg = findLeg(stopovers, trip);
-  const timeline = expectedTimeline(stopovers);
-  return {
-    departure: timeline.find(stop => stop.index === leg?.from)?.dep ?? parseInstant(trip.plannedDeparture),
-    arrival: timeline.find(stop => stop.index === leg?.to)?.arr ?? parseInstant(trip.plannedArrival),
-  };
-});
-
-export interface TravelDay {
+export interface Period {
   start: number;
   /** The first instant that no longer belongs to it. */
   end: number;
 }
 
-/** The boarding date in Berlin. A ride still under way at midnight keeps it until 30 minutes after arrival. */
-export const travelDay: (ride: Travelled) => TravelDay = remember(ride => {
-  const midnight = berlinInstant(addDays(ride.trip.boardingDate, 1));
-  const { arrival } = rideTimes(ride);
+/**
+ * The longest that a trip's travel day can be. Outside it the trip is plainly ahead or past, so that of hundreds of
+ * saved trips only a few need their stops looked at.
+ */
+export const widestTravelDay: (trip: Trip) => Period = remember(trip => {
+  const boardingDay = berlinInstant(trip.boardingDate);
+  const departure = parseInstant(trip.plannedDeparture) ?? Infinity;
   return {
-    start: berlinInstant(ride.trip.boardingDate),
-    end: arrival !== null && arrival >= midnight ? arrival + AFTER_ARRIVAL : midnight,
+    start: Math.min(berlinInstant(trip.serviceDate), boardingDay, departure - BEFORE_BOARDING),
+    end: boardingDay + (LONGEST_RUN_DAYS + 1) * DAY,
   };
 });
 
-export function isTravelDay(ride: Travelled, now: number): boolean {
-  const { start, end } = travelDay(ride);
+/**
+ * From midnight on the run's service date, and at least three hours before boarding, through the boarding date.
+ * A trip still under way at midnight keeps it until 30 minutes after arrival.
+ */
+export const travelDay: (journey: Journey) => Period = remember(journey => {
+  const midnight = berlinInstant(addDays(journey.trip.boardingDate, 1));
+  const { endsAt } = outlookOf(journey);
+  return {
+    start: widestTravelDay(journey.trip).start,
+    end: endsAt !== null && endsAt >= midnight ? endsAt + AFTER_ARRIVAL : midnight,
+  };
+});
+
+export function isWithin({ start, end }: Period, now: number): boolean {
   return now >= start && now < end;
+}
+
+export function isTravelDay(journey: Journey, now: number): boolean {
+  return isWithin(widestTravelDay(journey.trip), now) && isWithin(travelDay(journey), now);
+}
+
+/** When a trip becomes a past one. With no arrival known, that is the end of its day. */
+export function endOf(journey: Journey): number {
+  return outlookOf(journey).endsAt ?? travelDay(journey).end;
 }

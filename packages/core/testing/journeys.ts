@@ -1,8 +1,9 @@
+import { readingFacts } from '../journey/refresh.ts';
 import type { Journey } from '../model/journey.ts';
-import type { Run, Stopover } from '../model/run.ts';
+import type { Reading, Run, Stopover } from '../model/run.ts';
 import { stopDelay } from '../status/delay.ts';
 import { planOf } from '../journey/leg.ts';
-import { asPlanned } from '../status/stopovers.ts';
+import { asPlanned, hasLiveData, plannedReading } from '../status/stopovers.ts';
 import { berlinInstant } from '../time/berlin.ts';
 import { MINUTE, toIso } from '../time/instant.ts';
 
@@ -64,14 +65,21 @@ export function runOf(stopovers = plannedStops(), overrides: Partial<Run> = {}):
   return { id: 'run', trainType: 'ICE', trainNumber: '70', serviceDate: DATE, demo: false, stopovers, ...overrides };
 }
 
+/** What a fresh source says at that instant. It has spoken of the train if anything is live. */
+export function readingOf(stopovers: Stopover[], now: number, overrides: Partial<Reading> = {}): Reading {
+  return { ...plannedReading(runOf(stopovers), now), isReported: hasLiveData(stopovers), ...overrides };
+}
+
 interface JourneyOptions extends Partial<Omit<Journey, 'trip'>> {
   id?: string;
   from?: number;
   to?: number;
+  /** When a fresh source last spoke of the train. */
+  fetchedAt?: string;
 }
 
-/** By default Mannheim 12:44 to Fulda 14:20, as planned, with no shape and no reading. */
-export function journeyOf({ id = 'trip', from = 1, to = 3, ...rest }: JourneyOptions = {}): Journey {
+/** By default Mannheim 12:44 to Fulda 14:20, as planned, with no reading. */
+export function journeyOf({ id = 'trip', from = 1, to = 3, fetchedAt, ...rest }: JourneyOptions = {}): Journey {
   const run = runOf(rest.stopovers);
   return {
     trip: {
@@ -79,15 +87,13 @@ export function journeyOf({ id = 'trip', from = 1, to = 3, ...rest }: JourneyOpt
       id,
       serviceDate: run.serviceDate,
       remoteTripId: run.id,
-      note: '',
       notify: false,
       source: 'manual',
       createdAt: toIso(at('00:00')),
     },
     match: 'found',
     stopovers: run.stopovers,
-    segments: [],
-    fetchedAt: null,
+    reading: fetchedAt ? readingFacts(readingOf(run.stopovers, Date.parse(fetchedAt))) : null,
     syncedAt: null,
     demo: false,
     ...rest,

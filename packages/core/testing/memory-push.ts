@@ -1,6 +1,7 @@
 import type { AlertEvent, MirroredTrip } from '../model/alerts.ts';
 import { NotRegisteredError, type Abortable, type EventHandler, type PushService } from '../model/push-service.ts';
-import { alertTitle } from '../alerts/mirror.ts';
+import { translate } from '../text/translate.ts';
+import { alertTitle } from '../wording/alert.ts';
 
 type ScriptedAlert = Pick<AlertEvent, 'kind' | 'body'>;
 
@@ -39,7 +40,7 @@ export class MemoryPushService implements PushService {
     this.handler = handler;
   }
 
-  async receive(waitUnless?: Abortable): Promise<void> {
+  async receive(waitUnless?: Abortable): Promise<string[]> {
     if (!this.isRegistered) throw new NotRegisteredError();
     if (waitUnless && this.waiting.length === 0) {
       await new Promise<void>(resolve => {
@@ -47,18 +48,24 @@ export class MemoryPushService implements PushService {
         waitUnless.addEventListener('abort', () => resolve());
       });
     }
-    if (!this.handler) return;
-    for (const event of this.waiting) {
-      await this.handler(event);
+    for (const event of this.handler ? this.waiting : []) {
+      await this.handler!(event);
       this.waiting = this.waiting.filter(other => other !== event);
     }
+    return [...this.subscriptions.keys()];
   }
 
   runCycle(): void {
     for (const subscription of this.subscriptions.values()) {
       const { trip } = subscription;
       const line = this.script[subscription.linesTold++];
-      if (line) this.waiting.push({ ...line, id: `${++this.eventCount}`, tripId: trip.id, title: alertTitle(trip) });
+      if (line)
+        this.waiting.push({
+          ...line,
+          id: `${++this.eventCount}`,
+          tripId: trip.id,
+          title: alertTitle(translate.en, trip),
+        });
     }
     this.wake?.();
   }

@@ -1,6 +1,5 @@
 import type { Translate } from '../text/translate.ts';
-import { berlinDate, berlinTime, daysBetween } from './berlin.ts';
-import { DAY, MINUTE } from './instant.ts';
+import { berlinDate, berlinTime } from './berlin.ts';
 
 /** "Mar", for a month from 0 to 11. */
 export function monthName(t: Translate, month: number): string {
@@ -31,20 +30,4 @@ export function formatDuration(t: Translate, totalMinutes: number): string {
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
   if (hours === 0) return t('time.minutes', { minutes });
   return minutes === 0 ? t('time.hours', { hours }) : t('time.hoursAndMinutes', { hours, minutes });
-}
-
-export interface TimeLeft {
-  value: string;
-  unit: 'min' | 'hours' | 'day' | 'days';
-}
-
-/** "45" min, "2:21" hours or, from a day on, "3" calendar days. */
-export function timeLeft(until: number, now: number): TimeLeft {
-  if (until - now >= DAY) {
-    const days = Math.max(1, daysBetween(berlinDate(now), berlinDate(until)));
-    return { value: String(days), unit: days === 1 ? 'day' : 'days' };
-  }
-  const minutes = Math.max(0, Math.floor(until / MINUTE) - Math.floor(now / MINUTE));
-  if (minutes < 60) return { value: String(minutes), unit: 'min' };
-  return { value: `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`, unit: 'hours' };
 }

@@ -1,7 +1,6 @@
 import type { TestContext } from 'node:test';
 import type { AlertEvent } from '@tjt/core/model/alerts';
-import { at, plannedStops, runOf } from '@tjt/core/testing/journeys';
-import { toIso } from '@tjt/core/time/instant';
+import { at, plannedStops, readingOf, runOf } from '@tjt/core/testing/journeys';
 import Fastify, { type InjectOptions } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { alertRoutes } from '../../routes/alerts.ts';
@@ -20,9 +19,7 @@ export const TRIP = '00000000-0000-4000-8000-000000000001';
 /** The alert routes on one run, whose time and live data the test sets in `world`. */
 export async function openAlertServer(t: TestContext, dataDir = scratchDir()) {
   const world = { now: at('11:00'), stopovers: plannedStops(), log: [] as string[] };
-  const reading = t.mock.fn((id: string) =>
-    id === RUN.id ? { fetchedAt: toIso(world.now), demo: false, stopovers: world.stopovers } : null
-  );
+  const reading = t.mock.fn((id: string) => (id === RUN.id ? readingOf(world.stopovers, world.now) : null));
   const lookup: TrainService['lookup'] = ({ trainNumber }) => (trainNumber === RUN.trainNumber ? [RUN] : []);
   const options = { service: { reading, lookup } as unknown as TrainService, clock: () => world.now };
   const log = (line: string) => world.log.push(line);

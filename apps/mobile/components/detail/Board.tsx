@@ -1,64 +1,78 @@
 import type { Call } from '@tjt/core/status/call';
-import type { JourneySummary } from '@tjt/core/status/summary';
-import { formatMoment, formatTime } from '@tjt/core/time/format';
+import { minutesBetween } from '@tjt/core/status/delay';
+import type { TripState } from '@tjt/core/status/trip-state';
+import { formatDuration, formatTime } from '@tjt/core/time/format';
+import { callDay, disruptionText, spokenCall } from '@tjt/core/wording/call';
+import { departedText, outcomeText } from '@tjt/core/wording/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
+import { useWhereabouts } from '../../hooks/trips/useWhereabouts';
 import { CallArrow } from '../trip/CallArrow';
 import { CallTime } from '../trip/CallTime';
 import { DelayBadge } from '../trip/DelayBadge';
 import { Platform } from '../trip/Platform';
-import { spokenCall } from '../trip/wording';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
 
 /** The expected arrival and its platform; until the train has left, the departure too. */
-export function Board({ summary, now }: { summary: JourneySummary; now: number }): ReactElement {
-  const { departure, arrival, phase, disruption, hasLiveData } = summary;
-  const showsDeparture = phase === 'upcoming' || departure.cancelled || !summary.isTravelDay;
+export function Board({ state }: { state: TripState }): ReactElement {
+  const { journey, departure, arrival } = state;
+  const date = journey.trip.boardingDate;
+  const warning = disruptionText(t, state.disruptions);
+  const outcome = outcomeText(t, state);
+  const showsDeparture = state.phase === 'upcoming' || !state.isRideable || !state.showsLiveData;
+  const length = lengthText(state, useWhereabouts(state)?.legKm);
   return (
     <View style={styles.board}>
-      {disruption && (
+      {warning !== '' && (
         <AppText role="alert" size="large" bold color={colors.red}>
-          {disruption}
+          {warning}
         </AppText>
       )}
-      {showsDeparture && <BoardCall direction="departure" call={departure} isLive={hasLiveData} />}
-      <BoardCall direction="arrival" call={arrival} isLive={hasLiveData} />
-      {!showsDeparture && <Hint>{departedText(departure, now)}</Hint>}
+      {showsDeparture && <BoardTime direction="departure" call={departure} date={date} />}
+      <BoardTime direction="arrival" call={arrival} date={date} />
+      <View style={styles.facts}>
+        {outcome && <AppText testID="outcome">{outcome}</AppText>}
+        {!showsDeparture && departure.expected !== null && <Hint>{departedText(t, state)}</Hint>}
+        {length !== '' && <Hint>{length}</Hint>}
+      </View>
     </View>
   );
 }
 
-/** Without a live time, nobody knows that the train has left. */
-function departedText({ station, expected, delayMin, platform }: Call, now: number): string {
-  const time = expected === null ? '' : ` ${formatMoment(t, expected, now)}`;
-  const verb = delayMin === null ? 'Was due to leave' : 'Left';
-  return `${verb} ${station}${time}${platform === null ? '' : `, platform ${platform}`}`;
+/** "4 h 19 min · 545 km" */
+function lengthText({ departure, arrival }: TripState, km: number | undefined): string {
+  const [from, to] = [departure.expected, arrival.cancelled ? null : arrival.expected];
+  const parts = [
+    from !== null && to !== null && formatDuration(t, minutesBetween(from, to)),
+    km !== undefined && t('trip.progress.distance', { km }),
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
-interface BoardCallProps {
+interface BoardTimeProps {
   direction: 'departure' | 'arrival';
   call: Call;
-  /** Whether the train has live data at all. If not, the status line says so for both calls. */
-  isLive: boolean;
+  /** The trip's date. A call on another shows its own. */
+  date: string;
 }
 
-function BoardCall({ direction, call, isLive }: BoardCallProps): ReactElement {
-  const isArrival = direction === 'arrival';
+function BoardTime({ direction, call, date }: BoardTimeProps): ReactElement {
+  const day = callDay(t, call, date);
   return (
     <View
       accessible
-      testID={isArrival ? 'board' : 'board-departure'}
-      aria-label={spokenCall(isArrival ? 'Arrival in' : 'Departure from', call)}
+      testID={direction === 'arrival' ? 'board' : 'board-departure'}
+      aria-label={[spokenCall(t, direction, call), day].filter(Boolean).join(', ')}
     >
       <View style={styles.line}>
         <CallArrow direction={direction} />
         <AppText bold style={styles.station}>
           {call.station}
         </AppText>
-        <Hint>Platform</Hint>
+        <Hint>{t('trip.platform.label')}</Hint>
       </View>
       <View style={styles.line}>
         <View style={styles.times}>
@@ -68,8 +82,8 @@ function BoardCall({ direction, call, isLive }: BoardCallProps): ReactElement {
               {formatTime(call.planned)}
             </Hint>
           )}
-          <DelayBadge delayMin={call.delayMin} />
-          {isLive && call.delayMin === null && !call.cancelled && <Hint>No live data</Hint>}
+          <DelayBadge call={call} />
+          {day && <Hint>{day}</Hint>}
         </View>
         <View style={styles.platform}>
           <Platform call={call} size="title" bold struck={call.cancelled && call.platform !== null} />
@@ -80,7 +94,8 @@ function BoardCall({ direction, call, isLive }: BoardCallProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  board: { gap: space.md },
+  board: { gap: space.sm },
+  facts: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   station: { flex: 1 },
   times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },

@@ -1,36 +1,27 @@
-import { MAX_NOTE_LENGTH, type Trip } from '@tjt/core/model/journey';
-import { useState, type ReactElement } from 'react';
+import { MAX_NOTE_LENGTH } from '@tjt/core/model/journey';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTripActions } from '../../hooks/trips/useTripActions';
+import { t } from '../../constants/language';
+import { useNote } from '../../hooks/trips/useNote';
 import { Field } from '../ui/Field';
 import { Hint } from '../ui/Hint';
 
 interface NoteFieldProps {
-  trip: Trip;
+  tripId: string;
   onFocusChange(isFocused: boolean): void;
 }
 
-/** Saved at each keystroke, so that no way of closing can lose it. */
-export function NoteField({ trip, onFocusChange }: NoteFieldProps): ReactElement {
-  const trips = useTripActions();
-  const [text, setText] = useState(trip.note);
-  const [error, setError] = useState<string>();
-
-  const change = (note: string): void => {
-    setText(note);
-    trips.setNote(trip.id, note).then(
-      () => setError(undefined),
-      () => setError('The note could not be saved. Check that the phone has free space')
-    );
-  };
-
+export function NoteField({ tripId, onFocusChange }: NoteFieldProps): ReactElement | null {
+  const { text, isUnsaved, change } = useNote(tripId);
+  // Typing into a note that has not been read would overwrite it.
+  if (text === null) return null;
   return (
     <View>
       <Field
-        label="Note"
+        label={t('trip.note.label')}
         value={text}
-        error={error}
-        placeholder="Coach, seat, who meets you"
+        error={isUnsaved ? t('trip.note.notSaved') : undefined}
+        placeholder={t('trip.note.placeholder')}
         multiline
         autoCorrect
         maxLength={MAX_NOTE_LENGTH}
@@ -38,9 +29,7 @@ export function NoteField({ trip, onFocusChange }: NoteFieldProps): ReactElement
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
       />
-      <Hint size="caption">
-        {text.length} of {MAX_NOTE_LENGTH} characters. It stays on this phone.
-      </Hint>
+      <Hint size="caption">{t('trip.note.length', { length: text.length, limit: MAX_NOTE_LENGTH })}</Hint>
     </View>
   );
 }

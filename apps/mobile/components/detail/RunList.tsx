@@ -1,17 +1,21 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { JourneySummary } from '@tjt/core/status/summary';
-import { expectedTimeline } from '@tjt/core/status/timeline';
-import { useRef, type ReactElement } from 'react';
+import type { TripState } from '@tjt/core/status/trip-state';
+import { useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
-import { railAt } from '../trip/StopRail';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { runRows } from './run-rows';
 import { RunStop, type RunStopProps } from './RunStop';
 
+/** More stops than this before the origin fold into one row, so that the list opens at the traveller's leg. */
+const MOST_UNFOLDED = 3;
+
 interface RunListProps {
-  summary: JourneySummary;
-  now: number;
+  state: TripState;
   /** The average delay in minutes, by EVA number. */
   usualDelays: Record<string, number>;
   header: ReactElement;
@@ -24,18 +28,12 @@ interface RunListProps {
 
 /** Every stop of the run. It is the sheet's one scrolling view, so the rest of the detail is its header and footer. */
 export function RunList(props: RunListProps): ReactElement {
-  const { summary, now, usualDelays, header, footer, keepsEndInView, isRefreshing, onRefresh } = props;
-  const { stopovers, leg, isTravelDay } = summary;
+  const { state, usualDelays, header, footer, keepsEndInView, isRefreshing, onRefresh } = props;
   const list = useRef<FlashListRef<RunStopProps>>(null);
-  const reached = new Set(expectedTimeline(stopovers).flatMap(({ index, arr }) => (arr <= now ? [index] : [])));
-
-  const rows = stopovers.map((stop, index) => ({
-    stop,
-    rail: { ...railAt(index, stopovers.length, leg?.from ?? null, leg?.to ?? null), isFilled: reached.has(index) },
-    isLegEnd: index === leg?.from || index === leg?.to,
-    isTravelDay,
-    usualDelay: usualDelays[stop.eva] ?? null,
-  }));
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const earlier = state.leg?.from ?? 0;
+  const folded = earlier > MOST_UNFOLDED && !isUnfolded ? earlier : 0;
+  const rows = runRows(state, usualDelays).slice(folded);
 
   return (
     <View style={styles.list} onLayout={() => keepsEndInView && list.current?.scrollToEnd()}>
@@ -53,9 +51,15 @@ export function RunList(props: RunListProps): ReactElement {
             {header}
             <View style={styles.heading}>
               <AppText role="heading" size="section" bold>
-                Stops
+                {t('trip.stops.heading')}
               </AppText>
-              {rows.length === 0 && <Hint>The stops are listed here once the run is known.</Hint>}
+              {rows.length === 0 && <Hint>{t('trip.stops.unknown')}</Hint>}
+              {folded > 0 && (
+                <Touchable style={styles.fold} onPress={() => setIsUnfolded(true)}>
+                  <Icon name="chevron-down" size={14} color={colors.secondary} />
+                  <Hint>{t('trip.stops.earlier', { count: folded })}</Hint>
+                </Touchable>
+              )}
             </View>
           </>
         }
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
+  fold: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   footer: { paddingTop: space.lg },
 });

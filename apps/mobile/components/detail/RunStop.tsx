@@ -1,49 +1,56 @@
 import type { Stopover } from '@tjt/core/model/run';
-import { arrivalAt, departureAt, type Call } from '@tjt/core/status/call';
+import type { Call } from '@tjt/core/status/call';
 import { formatDelay } from '@tjt/core/status/delay';
-import { hasLiveData, isExtraStop } from '@tjt/core/status/stopovers';
+import { isExtraStop } from '@tjt/core/status/stopovers';
+import type { ExpectedStop } from '@tjt/core/status/timeline';
 import { formatTime } from '@tjt/core/time/format';
+import { spokenCall } from '@tjt/core/wording/call';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { CallArrow } from '../trip/CallArrow';
 import { CallTime } from '../trip/CallTime';
 import { hasPlatform, Platform } from '../trip/Platform';
 import { StopRail } from '../trip/StopRail';
-import { spokenCall } from '../trip/wording';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
 import { Tag } from '../ui/Tag';
 
 export interface RunStopProps {
-  stop: Stopover;
+  stop: ExpectedStop;
   rail: ComponentProps<typeof StopRail>;
   isLegEnd: boolean;
-  isTravelDay: boolean;
+  isPassed: boolean;
+  /** Without those that stand under the board. */
+  remarks: string[];
   usualDelay: number | null;
 }
 
 function tagOf(stop: Stopover): { text: string; color?: string } | null {
-  if (stop.cancelled) return { text: 'Cancelled', color: colors.red };
-  if (stop.depCancelled) return { text: 'Ends here', color: colors.red };
-  if (stop.arrCancelled) return { text: 'Starts here', color: colors.red };
-  return isExtraStop(stop) ? { text: 'Extra stop' } : null;
+  if (stop.cancelled) return { text: t('trip.status.cancelled'), color: colors.red };
+  if (stop.depCancelled) return { text: t('trip.stops.endsHere'), color: colors.red };
+  if (stop.arrCancelled) return { text: t('trip.stops.startsHere'), color: colors.red };
+  return isExtraStop(stop) ? { text: t('trip.stops.extra') } : null;
 }
 
-export function RunStop({ stop, rail, isLegEnd, isTravelDay, usualDelay }: RunStopProps): ReactElement {
-  const [arrival, departure] = [arrivalAt(stop), departureAt(stop)];
-  const servedCall = arrival.cancelled ? departure : arrival;
-  const tag = tagOf(stop);
+export function RunStop({ stop, rail, isLegEnd, isPassed, remarks, usualDelay }: RunStopProps): ReactElement {
+  const { stopover, arrival, departure } = stop;
+  const served = [arrival, departure].filter(call => call.expected !== null && hasPlatform(call));
+  const platforms = stopover.arrPlatform ? served : served.slice(-1);
+  const tag = tagOf(stopover);
   const facts = [
-    usualDelay !== null && `usually ${formatDelay(Math.round(usualDelay))}`,
-    isTravelDay && !hasLiveData([stop]) && 'No live data',
+    !stopover.canBoard && stopover.plannedDep !== null && t('trip.stops.noBoarding'),
+    !stopover.canAlight && stopover.plannedArr !== null && t('trip.stops.noAlighting'),
+    usualDelay !== null && t('trip.stops.usually', { delay: formatDelay(Math.round(usualDelay)) }),
   ].filter(Boolean);
   const spoken = [
+    rail.train && t(rail.train.isStanding ? 'trip.stops.trainIsHere' : 'trip.stops.trainIsComing'),
     tag?.text,
-    arrival.expected !== null && spokenCall('Arrives in', arrival),
-    departure.expected !== null && spokenCall('Leaves', departure),
+    arrival.expected !== null && spokenCall(t, 'arrival', arrival),
+    departure.expected !== null && spokenCall(t, 'departure', departure),
     ...facts,
-    ...stop.remarks,
+    ...remarks,
   ];
 
   return (
@@ -52,22 +59,31 @@ export function RunStop({ stop, rail, isLegEnd, isTravelDay, usualDelay }: RunSt
       <View style={styles.body}>
         <View style={styles.main}>
           <View style={styles.place}>
-            <AppText bold={isLegEnd} struck={stop.cancelled} color={rail.isOnLeg ? colors.text : colors.secondary}>
-              {stop.name}
+            <AppText
+              bold={isLegEnd}
+              struck={stopover.cancelled}
+              color={rail.isOnLeg && !isPassed ? colors.text : colors.secondary}
+            >
+              {stopover.name}
             </AppText>
             <View style={styles.facts}>
               {tag && <Tag {...tag} />}
-              {hasPlatform(servedCall) && <Hint>Pl.</Hint>}
-              {hasPlatform(servedCall) && <Platform call={servedCall} />}
-              {facts.length > 0 && <Hint>{[hasPlatform(servedCall) ? '· ' : '', facts.join(' · ')].join('')}</Hint>}
+              {platforms.map(call => (
+                <View key={call === arrival ? 'arrival' : 'departure'} style={styles.time}>
+                  {platforms.length > 1 && <CallArrow direction={call === arrival ? 'arrival' : 'departure'} />}
+                  <Hint>{t('trip.platform.short')}</Hint>
+                  <Platform call={call} />
+                </View>
+              ))}
+              {facts.length > 0 && <Hint>{[platforms.length > 0 ? '· ' : '', facts.join(' · ')].join('')}</Hint>}
             </View>
           </View>
           <View style={styles.times}>
-            <StopTime direction="arrival" call={arrival} />
-            <StopTime direction="departure" call={departure} />
+            <StopTime direction="arrival" call={arrival} isPassed={isPassed} />
+            <StopTime direction="departure" call={departure} isPassed={isPassed} />
           </View>
         </View>
-        {stop.remarks.map(remark => (
+        {remarks.map(remark => (
           <AppText key={remark} size="small" color={colors.amber}>
             {remark}
           </AppText>
@@ -77,12 +93,18 @@ export function RunStop({ stop, rail, isLegEnd, isTravelDay, usualDelay }: RunSt
   );
 }
 
-function StopTime({ direction, call }: { direction: 'arrival' | 'departure'; call: Call }): ReactElement | null {
+interface StopTimeProps {
+  direction: 'arrival' | 'departure';
+  call: Call;
+  isPassed: boolean;
+}
+
+function StopTime({ direction, call, isPassed }: StopTimeProps): ReactElement | null {
   if (call.expected === null) return null;
   return (
     <View style={styles.time}>
       {Boolean(call.delayMin) && <Hint struck>{formatTime(call.planned)}</Hint>}
-      <CallTime call={call} />
+      <CallTime call={call} {...(isPassed && { color: colors.secondary })} />
       <CallArrow direction={direction} />
     </View>
   );

@@ -2,6 +2,7 @@ import type { Trip } from '@tjt/core/model/journey';
 import { trainName } from '@tjt/core/model/train';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { space } from '../../constants/theme';
 import { confirm, openSheet, type Question } from '../../context/overlays';
 import { useTripActions } from '../../hooks/trips/useTripActions';
@@ -9,10 +10,10 @@ import { Button } from '../ui/Button';
 
 export function deleteQuestion(trip: Trip): Question {
   return {
-    title: `Delete ${trainName(trip)}?`,
-    message: 'The trip and its note are removed from this phone, and its alerts stop.',
-    confirmLabel: 'Delete trip',
-    cancelLabel: 'Keep it',
+    title: t('trip.detail.deleteTitle', { train: trainName(trip) }),
+    message: t('trip.detail.deleteMessage'),
+    confirmLabel: t('trip.detail.deleteConfirm'),
+    cancelLabel: t('trip.detail.deleteCancel'),
   };
 }
 
@@ -27,12 +28,12 @@ export function TripButtons({ trip }: { trip: Trip }): ReactElement {
   return (
     <View style={styles.buttons}>
       <Button
-        label="Edit"
+        label={t('common.edit')}
         kind="secondary"
         onPress={() => openSheet({ kind: 'edit', tripId: trip.id })}
         style={styles.button}
       />
-      <Button label="Delete" kind="secondary" onPress={askToDelete} style={styles.button} />
+      <Button label={t('common.delete')} kind="secondary" onPress={askToDelete} style={styles.button} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { LatLon } from '@tjt/core/geo/distance';
 import type { Viewport } from '@tjt/core/map/camera';
 import type { Size } from '@tjt/core/map/geometry';
-import type { Journey } from '@tjt/core/model/journey';
+import type { TripState } from '@tjt/core/status/trip-state';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -20,7 +20,7 @@ import { MapCanvas } from './MapCanvas';
 import { controlsBox, MapControls } from './MapControls';
 
 export interface JourneyMapProps {
-  journey: Journey | null;
+  state: TripState | null;
   /** What the status bar and notices, and the sheet, cover. */
   insets: { top: number; bottom: number };
   userLocation: LatLon | null;
@@ -45,7 +45,7 @@ function pressDot(): void {
 }
 
 function SizedMap({
-  journey,
+  state,
   insets,
   userLocation,
   active,
@@ -54,10 +54,10 @@ function SizedMap({
 }: JourneyMapProps & { size: Size }): ReactElement {
   const canvas = useRef<CanvasHandle>(null);
   const viewport = useStable<Viewport>({ ...size, ...insets, controls: controlsBox(size.width, insets.top) });
-  const { scene, course } = useScene(journey);
+  const { scene, course } = useScene(state);
   const [dot] = useState(createDotStore);
-  const hasDot = useStore(dot, state => state !== null);
-  const camera = useCamera({ canvas, trip: journey?.trip, scene, viewport, dot, userLocation, active });
+  const hasDot = useStore(dot, shown => shown !== null);
+  const camera = useCamera({ canvas, trip: state?.journey.trip, scene, viewport, dot, userLocation, active });
   const { markers, select } = useMarkers({ scene, camera: camera.seen, viewport });
   useMovingDot(dot, course, camera.seen.zoom, active);
 

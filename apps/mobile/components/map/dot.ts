@@ -1,13 +1,14 @@
 import type { LatLon } from '@tjt/core/geo/distance';
 import { metresPerPoint } from '@tjt/core/map/camera';
 import { isShownAt, positionAt, timeToNextChange, type Course } from '@tjt/core/position/course';
-import { describePosition } from '@tjt/core/position/describe';
 import { carryOver, glideRemainder } from '@tjt/core/position/glide';
 import { headingAt, pointAt } from '@tjt/core/position/path';
 import type { DelayLevel } from '@tjt/core/status/delay';
 import type { Clock } from '@tjt/core/time/clock';
 import { SECOND } from '@tjt/core/time/instant';
+import { describePosition } from '@tjt/core/wording/position';
 import { createStore, type StoreApi } from 'zustand';
+import { t } from '../../constants/language';
 
 export interface Dot {
   course: Course;
@@ -45,7 +46,7 @@ function dotAt(course: Course, now: number, zoom: number, lag = 0): Dot | null {
     point,
     heading: position.speed > 0 ? headingAt(course.path, distance, reach) : null,
     level: position.level,
-    description: describePosition(position),
+    description: describePosition(t, position),
   };
 }
 

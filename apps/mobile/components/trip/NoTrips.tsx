@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { t } from '../../constants/language';
 import { colors } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
 import { useDemoTrip } from '../../hooks/adding/useDemoTrip';
@@ -9,10 +10,10 @@ export function NoTrips(): ReactElement {
   const demo = useDemoTrip();
   return (
     <>
-      <AppText color={colors.secondary}>Add a train and follow it along its real route.</AppText>
-      <Button label="Add" onPress={() => openSheet({ kind: 'add' })} />
+      <AppText color={colors.secondary}>{t('trip.home.intro')}</AppText>
+      <Button label={t('common.add')} onPress={() => openSheet({ kind: 'add' })} />
       {demo.isOffered && (
-        <Button label="Follow a demo train" kind="secondary" isBusy={demo.isAdding} onPress={demo.add} />
+        <Button label={t('trip.home.followDemo')} kind="secondary" isBusy={demo.isAdding} onPress={demo.add} />
       )}
     </>
   );

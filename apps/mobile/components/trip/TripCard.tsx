@@ -1,9 +1,11 @@
 import { legNames } from '@tjt/core/journey/leg-names';
-import type { Journey } from '@tjt/core/model/journey';
 import type { Call } from '@tjt/core/status/call';
-import type { JourneySummary } from '@tjt/core/status/summary';
+import type { TripState } from '@tjt/core/status/trip-state';
+import { callDay, disruptionText } from '@tjt/core/wording/call';
+import { outcomeText, trainAndDate } from '@tjt/core/wording/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
@@ -13,47 +15,45 @@ import { CallTime } from './CallTime';
 import { Countdown } from './Countdown';
 import { DelayBadge } from './DelayBadge';
 import { hasPlatform, Platform } from './Platform';
-import { countdownOf, leadingCall, trainAndDate } from './wording';
-
-interface TripCardProps {
-  journey: Journey;
-  summary: JourneySummary;
-  now: number;
-}
 
 /** A countdown on the left; train, date, "A to B" and the two times on the right. */
-export function TripCard({ journey, summary, now }: TripCardProps): ReactElement {
+export function TripCard({ state }: { state: TripState }): ReactElement {
+  const { journey, phase, departure, arrival } = state;
   const { trip } = journey;
   const [origin, destination] = legNames(trip);
+  const warning = disruptionText(t, state.disruptions);
+  const outcome = outcomeText(t, state);
   return (
     <View style={styles.card}>
-      <Countdown countdown={countdownOf(trip, summary, now)} />
+      <Countdown state={state} />
       <View style={styles.facts}>
         <View style={styles.line}>
-          <Hint style={styles.train}>{trainAndDate(trip, now)}</Hint>
-          <DelayBadge delayMin={leadingCall(summary).delayMin} />
+          <Hint style={styles.train}>{trainAndDate(t, trip, state.now)}</Hint>
+          <DelayBadge call={state.leadingCall} />
         </View>
         <AppText size="large" bold>
           {origin}{' '}
           <AppText size="large" style={styles.to}>
-            to
+            {t('trip.to')}
           </AppText>{' '}
           {destination}
         </AppText>
         <View style={styles.times}>
-          <End direction="departure" call={summary.departure} showsPlatform={summary.phase === 'upcoming'} />
+          <End direction="departure" call={departure} date={trip.boardingDate} showsPlatform={phase === 'upcoming'} />
           <End
             direction="arrival"
-            call={summary.arrival}
-            showsPlatform={summary.phase !== 'over' || summary.isTravelDay}
+            call={arrival}
+            date={trip.boardingDate}
+            showsPlatform={phase !== 'over' || state.showsLiveData}
           />
-          {journey.demo && <Tag text="Demo data" />}
+          {journey.demo && <Tag text={t('common.demoData')} />}
         </View>
-        {summary.disruption && (
+        {warning !== '' && (
           <AppText size="small" bold color={colors.red}>
-            {summary.disruption}
+            {warning}
           </AppText>
         )}
+        {outcome && <Hint>{outcome}</Hint>}
       </View>
     </View>
   );
@@ -62,17 +62,21 @@ export function TripCard({ journey, summary, now }: TripCardProps): ReactElement
 interface EndProps {
   direction: 'departure' | 'arrival';
   call: Call;
+  /** The date on the card. A call on another shows its own. */
+  date: string;
   showsPlatform: boolean;
 }
 
-function End({ direction, call, showsPlatform }: EndProps): ReactElement {
+function End({ direction, call, date, showsPlatform }: EndProps): ReactElement {
+  const day = callDay(t, call, date);
   return (
     <View style={styles.end}>
       <CallArrow direction={direction} />
       <CallTime call={call} size="small" />
+      {day && <Hint>{day}</Hint>}
       {showsPlatform && hasPlatform(call) && (
         <>
-          <Hint>Pl.</Hint>
+          <Hint>{t('trip.platform.short')}</Hint>
           <Platform call={call} />
         </>
       )}

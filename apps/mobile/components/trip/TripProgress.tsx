@@ -1,29 +1,23 @@
-import type { Journey } from '@tjt/core/model/journey';
-import type { JourneySummary } from '@tjt/core/status/summary';
+import type { TripState } from '@tjt/core/status/trip-state';
+import { liveDataNote, nextStopText, readingAge } from '@tjt/core/wording/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, radius, space } from '../../constants/theme';
 import { Hint } from '../ui/Hint';
-import { liveDataNote, nextStopText, readingAge } from './wording';
-
-interface TripProgressProps {
-  journey: Journey;
-  summary: JourneySummary;
-  now: number;
-}
 
 /** How far the ride has come, the next stop, and how far the data can be trusted. */
-export function TripProgress({ journey, summary, now }: TripProgressProps): ReactElement {
-  const percent = summary.progress === null ? null : Math.round(summary.progress * 100);
-  const note = liveDataNote(journey, summary);
-  const age = readingAge(journey, summary, now);
+export function TripProgress({ state, whereabouts }: { state: TripState; whereabouts: string | null }): ReactElement {
+  const percent = state.progress === null ? null : Math.round(state.progress * 100);
+  const [first, ...others] = progressLines(state, whereabouts);
+  const age = readingAge(t, state);
   return (
     <View style={styles.progress}>
       {percent !== null && (
         <View
           accessible
           role="progressbar"
-          aria-label="Journey progress"
+          aria-label={t('trip.progress.label')}
           aria-valuenow={percent}
           aria-valuemin={0}
           aria-valuemax={100}
@@ -32,19 +26,27 @@ export function TripProgress({ journey, summary, now }: TripProgressProps): Reac
           <View style={[styles.done, { width: `${percent}%` }]} />
         </View>
       )}
-      <View style={styles.texts}>
-        {summary.nextStop && <Hint>{nextStopText(summary.nextStop)}</Hint>}
-        {!summary.nextStop && note && <Hint>{note}</Hint>}
-        {age && <Hint>{age}</Hint>}
+      <View style={styles.lines}>
+        <View style={styles.texts}>
+          {first && <Hint>{first}</Hint>}
+          {age && <Hint>{age}</Hint>}
+        </View>
+        {others.map(line => (
+          <Hint key={line}>{line}</Hint>
+        ))}
       </View>
-      {summary.nextStop && note && <Hint>{note}</Hint>}
     </View>
   );
+}
+
+export function progressLines(state: TripState, whereabouts: string | null): string[] {
+  return [nextStopText(t, state), whereabouts, liveDataNote(t, state)].filter(line => line !== null);
 }
 
 const styles = StyleSheet.create({
   progress: { gap: space.sm },
   track: { height: space.xs, borderRadius: radius.round, backgroundColor: colors.faint },
   done: { height: '100%', borderRadius: radius.round, backgroundColor: colors.text },
+  lines: { gap: 2 },
   texts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
 });

@@ -1,20 +1,23 @@
 import type { Journey } from '@tjt/core/model/journey';
 import { trainName } from '@tjt/core/model/train';
-import { summarize } from '@tjt/core/status/summary';
+import { spokenTrip } from '@tjt/core/wording/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
+import { t } from '../../constants/language';
+import { colors, space } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
 import { useTripActions } from '../../hooks/trips/useTripActions';
+import { useTripState } from '../../hooks/trips/useTripState';
 import { goToMap } from '../../context/navigation';
 import { IconButton } from '../ui/IconButton';
 import { SwipeToDelete } from '../ui/SwipeToDelete';
+import { ChangeLine } from './ChangeLine';
 import { TripCard } from './TripCard';
-import { spokenTrip } from './wording';
 
 export function TripRow({ journey, now }: { journey: Journey; now: number }): ReactElement {
   const trips = useTripActions();
-  const summary = summarize(journey, now);
+  const state = useTripState(journey, now);
+  const train = trainName(journey.trip);
   const { id } = journey.trip;
 
   const showOnMap = (): void => {
@@ -23,29 +26,37 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
   };
 
   return (
-    <SwipeToDelete
-      itemId={id}
-      testID="trip-row"
-      label={spokenTrip(journey, summary, now)}
-      deleteLabel={`Delete ${trainName(journey.trip)}`}
-      onPress={showOnMap}
-      accessory={
-        <IconButton
-          bare
-          icon="information-circle-outline"
-          label={`Details of ${trainName(journey.trip)}`}
-          onPress={() => openSheet({ kind: 'detail', tripId: id })}
-        />
-      }
-      onDelete={() => trips.remove(id)}
-    >
-      <View style={styles.row}>
-        <TripCard journey={journey} summary={summary} now={now} />
-      </View>
-    </SwipeToDelete>
+    <>
+      <SwipeToDelete
+        itemId={id}
+        testID="trip-row"
+        label={spokenTrip(t, state)}
+        deleteLabel={t('trip.list.delete', { train })}
+        onPress={showOnMap}
+        accessory={
+          <IconButton
+            bare
+            icon="information-circle-outline"
+            label={t('trip.list.details', { train })}
+            onPress={() => openSheet({ kind: 'detail', tripId: id })}
+          />
+        }
+        onDelete={() => trips.remove(id)}
+      >
+        <View style={styles.row}>
+          <TripCard state={state} />
+        </View>
+      </SwipeToDelete>
+      {state.changeAfter && state.phase !== 'over' && (
+        <View style={styles.change}>
+          <ChangeLine change={state.changeAfter} />
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingLeft: space.md, paddingVertical: space.lg },
+  change: { paddingHorizontal: space.xl, paddingVertical: space.sm, backgroundColor: colors.raised },
 });

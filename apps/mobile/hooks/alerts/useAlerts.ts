@@ -1,10 +1,12 @@
 import { SECOND } from '@tjt/core/time/instant';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { t } from '../../constants/language';
 import { interruptWithTrip } from '../../context/interrupt';
 import { showToast } from '../../context/overlays';
 import { useServices } from '../../context/ServicesContext';
 import { hasSubscriptions } from '../../services/alerts/mirror-sync';
+import { logger } from '../../services/logger';
 import type { Services } from '../../services/services';
 import { useIsForeground } from '../ui/useIsForeground';
 import { useIsOffline } from '../sync/useOffline';
@@ -38,14 +40,14 @@ export function useAlerts(): void {
 
   useEffect(() => {
     // A failure changes nothing, and the next opening asks again.
-    if (isForeground) switchOffIfBlocked(services).catch(() => {});
+    if (isForeground) switchOffIfBlocked(services).catch(error => logger.warn('Could not check the permission', error));
   }, [isForeground, services]);
 
   useEffect(
     () =>
       notifier.onTap(tripId => {
         if (store.find(tripId)) interruptWithTrip(tripId);
-        else showToast('This trip has been deleted');
+        else showToast(t('alerts.tripDeleted'));
       }),
     [notifier, store]
   );
@@ -56,5 +58,5 @@ async function switchOffIfBlocked({ store, mirrors, notifier }: Services): Promi
   const switchedOn = store.all.filter(({ trip }) => trip.notify);
   if (switchedOn.length === 0 || (await notifier.isPermitted())) return;
   for (const { trip } of switchedOn) await mirrors.setNotify(trip.id, false);
-  showToast('Notifications are blocked in the system settings, so they were switched off');
+  showToast(t('alerts.blocked'));
 }

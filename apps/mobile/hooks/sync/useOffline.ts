@@ -1,9 +1,10 @@
-import { berlinTime } from '@tjt/core/time/berlin';
+import { formatMoment } from '@tjt/core/time/format';
+import { updatedAt } from '@tjt/core/wording/trip';
 import { useStore } from 'zustand';
-import { useSheetTripId } from '../../context/overlays';
+import { t } from '../../constants/language';
 import { useServices } from '../../context/ServicesContext';
+import { useShownTrip } from '../trips/useShownTrip';
 import { useNow } from '../ui/useNow';
-import { pickShownJourney } from '../trips/useShownJourney';
 
 export function useIsOffline(): boolean {
   return useStore(useServices().sync.state, state => state.isOffline);
@@ -13,11 +14,9 @@ export function useIsOffline(): boolean {
 export function useOfflineText(): string | null {
   const isOffline = useIsOffline();
   const now = useNow(isOffline);
-  const { journeys, selectedId } = useStore(useServices().store.state);
-  const sheetTripId = useSheetTripId();
+  const { state } = useShownTrip(now);
   if (!isOffline) return null;
 
-  const { journey } = pickShownJourney(journeys, sheetTripId ?? selectedId, now);
-  const updatedAt = journey?.fetchedAt ?? journey?.syncedAt;
-  return updatedAt ? `Offline — last updated ${berlinTime(Date.parse(updatedAt))}` : 'Offline';
+  const time = state && updatedAt(state);
+  return time === null ? t('trip.data.offline') : t('trip.data.offlineSince', { time: formatMoment(t, time, now) });
 }

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
+import { t } from '../../constants/language';
 import { confirm, showToast } from '../../context/overlays';
 import { useServices } from '../../context/ServicesContext';
+import { logger } from '../../services/logger';
 import type { Services } from '../../services/services';
 import { readTripIds } from '../../services/storage/journey-table';
 
@@ -8,7 +10,10 @@ import { readTripIds } from '../../services/storage/journey-table';
 export function useDamagedTrips(): void {
   const services = useServices();
   useEffect(() => {
-    offerToDelete(services).catch(() => showToast('The damaged trip could not be deleted'));
+    offerToDelete(services).catch(error => {
+      logger.error('Could not delete a damaged trip', error);
+      showToast(t('trip.damaged.notDeleted'));
+    });
   }, [services]);
 }
 
@@ -19,10 +24,10 @@ async function offerToDelete({ database, store }: Services): Promise<void> {
   if (damaged.length === 0) return;
 
   const isConfirmed = await confirm({
-    title: damaged.length === 1 ? 'A saved trip is damaged' : `${damaged.length} saved trips are damaged`,
-    message: 'What is damaged cannot be shown, and gets no alerts. Your other trips are fine.',
-    confirmLabel: 'Delete',
-    cancelLabel: 'Not now',
+    title: t('trip.damaged.title', { count: damaged.length }),
+    message: t('trip.damaged.message'),
+    confirmLabel: t('common.delete'),
+    cancelLabel: t('trip.damaged.notNow'),
   });
   if (isConfirmed) for (const id of damaged) await store.remove(id);
 }

@@ -9,3 +9,7 @@ export function useJourneys(): Journey[] {
 export function useJourney(id: string): Journey | undefined {
   return useStore(useServices().store.state, state => state.journeys.find(journey => journey.trip.id === id));
 }
+
+export function useHasTrips(): boolean {
+  return useStore(useServices().store.state, state => state.journeys.length > 0);
+}

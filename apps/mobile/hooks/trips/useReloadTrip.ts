@@ -6,10 +6,11 @@ import { logger } from '../../services/logger';
 
 /** Drops a trip's stops and route, and fetches them again. False if they could not be dropped. */
 export function useReloadTrip(): (id: string) => Promise<boolean> {
-  const { store, sync } = useServices();
+  const { store, routes, sync } = useServices();
   return async id => {
     try {
       await store.update(id, forgetRun);
+      await routes.remove(id);
     } catch (error) {
       logger.error('Could not reload a trip', error);
       showToast(t('shell.crash.reloadFailed'));

@@ -1,27 +1,28 @@
 import { editJourney, type TripChoice } from '@tjt/core/journey/create';
 import type { TripSource } from '@tjt/core/model/journey';
-import { nextJourney } from '@tjt/core/status/agenda';
+import { currentTrip } from '@tjt/core/status/current-trip';
+import { t } from '../../constants/language';
 import { showToast } from '../../context/overlays';
 import { useServices } from '../../context/ServicesContext';
 import { haptics } from '../../services/haptics';
+import { logger } from '../../services/logger';
 
 export interface TripActions {
   /** Saves the trips and shows the first on the map. Rejects if one could not be saved. */
   add(choices: TripChoice[], source: TripSource): Promise<void>;
   /** Rejects if the change could not be saved. */
   edit(id: string, choice: TripChoice): Promise<void>;
-  /** Rejects if the note could not be saved. */
-  setNote(id: string, note: string): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Puts a trip on the map; null goes back to the next one. */
+  /** Puts a trip on the map; null goes back to the current one. */
   show(id: string | null): void;
 }
 
 export function useTripActions(): TripActions {
-  const { store, sync, clock } = useServices();
+  const { store, routes, sync, clock } = useServices();
 
-  // The next trip is not pinned, so that the map still moves on when it is over.
-  const show = (id: string | null): void => store.select(id === nextJourney(store.all, clock())?.trip.id ? null : id);
+  // The current trip is not pinned, so that the map still moves on when it is over.
+  const show = (id: string | null): void =>
+    store.select(id === currentTrip(store.all, clock())?.journey.trip.id ? null : id);
 
   return {
     show,
@@ -33,10 +34,15 @@ export function useTripActions(): TripActions {
       if (!saved.some(({ isNew }) => isNew)) showToast('Already in your trips');
     },
     async edit(id, choice) {
+      const runBefore = store.find(id)?.trip.remoteTripId;
       await store.update(id, journey => editJourney(journey, choice));
+      if (store.find(id)?.trip.remoteTripId !== runBefore) await routes.remove(id);
       void sync.refresh(id);
     },
-    setNote: (id, note) => store.update(id, journey => ({ ...journey, trip: { ...journey.trip, note } })),
-    remove: id => store.remove(id).catch(() => showToast('The trip could not be deleted')),
+    remove: id =>
+      store.remove(id).catch(error => {
+        logger.error('Could not delete a trip', error);
+        showToast(t('trip.detail.notDeleted'));
+      }),
   };
 }

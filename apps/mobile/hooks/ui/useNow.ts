@@ -1,11 +1,13 @@
 import { MINUTE } from '@tjt/core/time/instant';
 import { useEffect, useState } from 'react';
-import { useClock } from '../../context/ServicesContext';
+import { useStore } from 'zustand';
+import { useServices } from '../../context/ServicesContext';
 import { useIsForeground } from './useIsForeground';
 
 /** The time, renewed at each full minute while the caller is on screen. */
 export function useNow(isVisible = true): number {
-  const clock = useClock();
+  const { clock, serverClock } = useServices();
+  const offset = useStore(serverClock.state, state => state.offset);
   const isTicking = useIsForeground() && isVisible;
   const [now, setNow] = useState(clock);
 
@@ -19,7 +21,7 @@ export function useNow(isVisible = true): number {
     };
     tick();
     return () => clearTimeout(timer);
-  }, [clock, isTicking]);
+  }, [clock, offset, isTicking]);
 
   return now;
 }

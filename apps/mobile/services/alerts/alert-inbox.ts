@@ -1,7 +1,12 @@
+import type { Change } from '@tjt/core/changes/change';
 import { MAX_EVENTS, type AlertEvent } from '@tjt/core/model/alerts';
 import { NotRegisteredError } from '@tjt/core/model/push-service';
+import { tripState } from '@tjt/core/status/trip-state';
 import { SECOND } from '@tjt/core/time/instant';
+import { changeText, isWorrying } from '@tjt/core/wording/change';
 import pLimit from 'p-limit';
+import { t } from '../../constants/language';
+import { logger } from '../logger';
 import type { Services } from '../services';
 import { readSetting, writeSetting } from '../storage/settings-table';
 
@@ -9,7 +14,7 @@ const SETTING = 'shown-alerts';
 const SHORTEST_PAUSE = SECOND;
 const LONGEST_PAUSE = 30 * SECOND;
 
-type InboxServices = Pick<Services, 'database' | 'push' | 'notifier' | 'store' | 'sync' | 'mirrors'>;
+type InboxServices = Pick<Services, 'clock' | 'database' | 'push' | 'notifier' | 'store' | 'sync' | 'mirrors'>;
 
 /** Takes events from the server, shows each once, and refreshes the trips that they concern. */
 export class AlertInbox {
@@ -27,10 +32,11 @@ export class AlertInbox {
     const { push, mirrors } = this.services;
     if (!mirrors.hasSubscriptions) return true;
     try {
-      await push.receive(waitUnless).finally(() => this.followUp());
+      await mirrors.compareWith(await push.receive(waitUnless).finally(() => this.refreshConcerned()));
       return true;
     } catch (error) {
-      if (error instanceof NotRegisteredError) await mirrors.resend().catch(() => {});
+      if (error instanceof NotRegisteredError) await this.registerAgain();
+      else logger.unlessUnanswered('Could not collect the alerts', error);
       return false;
     }
   }
@@ -44,22 +50,43 @@ export class AlertInbox {
     }
   }
 
+  private registerAgain(): Promise<void> {
+    return this.services.mirrors.resend().catch(error => logger.error('Could not mirror the trips again', error));
+  }
+
   /** An event comes again when its acknowledgement was lost. */
   private async showOnce(event: AlertEvent): Promise<void> {
     const { database, notifier, store } = this.services;
     const shown = (await readSetting<string[]>(database, SETTING)) ?? [];
     if (shown.includes(event.id)) return;
-    if (store.find(event.tripId)?.trip.notify) await notifier.show(event);
+    if (store.find(event.tripId)?.trip.notify) {
+      const body = [event.body, await this.changeWarning(event)].filter(Boolean).join('. ');
+      await notifier.show({ ...event, body });
+    }
     await writeSetting(database, SETTING, [...shown, event.id].slice(-2 * MAX_EVENTS));
     this.concerned.add(event.tripId);
   }
 
-  private async followUp(): Promise<void> {
-    const { store, sync, mirrors } = this.services;
+  /** The server knows nothing of changes, so the phone adds what a delay or a cancellation means for one. */
+  private async changeWarning({ tripId, kind }: AlertEvent): Promise<string | null> {
+    const { store, sync, clock } = this.services;
+    const changes = (): Change[] => {
+      const journey = store.find(tripId);
+      if (!journey) return [];
+      const { changeBefore, changeAfter, phase } = tripState(journey, clock(), store.all);
+      return [phase === 'upcoming' ? changeBefore : null, changeAfter].filter(change => change !== null);
+    };
+    if (kind !== 'delay' && kind !== 'cancellation') return null;
+
+    const linked = changes().flatMap(({ incoming, onward }) => [incoming.trip.id, onward.trip.id]);
+    await Promise.all(linked.map(id => sync.refresh(id)));
+    const change = changes().find(isWorrying);
+    return change ? changeText(t, change) : null;
+  }
+
+  private async refreshConcerned(): Promise<void> {
     const tripIds = [...this.concerned];
     this.concerned.clear();
-    // The iOS keychain outlives the app, so a new install can inherit mirrors that it has no record of.
-    const strays = tripIds.filter(tripId => !store.find(tripId)?.trip.notify);
-    await Promise.all([mirrors.resend(strays), ...tripIds.map(tripId => sync.refresh(tripId))]);
+    await Promise.all(tripIds.map(tripId => this.services.sync.refresh(tripId)));
   }
 }

@@ -14,7 +14,7 @@ import {
 } from '@tjt/core/model/push-service';
 import { SECOND } from '@tjt/core/time/instant';
 import type { ZodType } from 'zod';
-import { readJson, request, REQUEST_TIMEOUT, type RequestOptions } from '../http';
+import { readBody, readJson, request, REQUEST_TIMEOUT, type RequestOptions } from '../http';
 import { readAnonymousId, writeAnonymousId } from './anonymous-id';
 
 const REFUSALS = [400, 409];
@@ -33,7 +33,7 @@ export function createHttpPush(serverUrl: string): PushService {
     return request(base + path, { ...options, headers, body: JSON.stringify(json) }, async response => {
       if (response.status !== 401 && !REFUSALS.includes(response.status)) return readJson(response, schema);
       // A hotspot's own error page fails here, and so counts as being offline.
-      const { error } = errorReplySchema.parse(await response.json());
+      const { error } = errorReplySchema.parse(await readBody(response));
       throw response.status === 401 ? new NotRegisteredError(error) : new SubscriptionRefusedError(error);
     });
   }
@@ -64,11 +64,12 @@ export function createHttpPush(serverUrl: string): PushService {
     async receive(signal) {
       const wait = signal ? MAX_WAIT_SECONDS : 0;
       const timeout = wait * SECOND + REQUEST_TIMEOUT;
-      const { events } = await call(`/events?wait=${wait}`, eventsReplySchema, { signal, timeout });
-      if (!handler || events.length === 0) return;
+      const { events, tripIds } = await call(`/events?wait=${wait}`, eventsReplySchema, { signal, timeout });
+      if (!handler || events.length === 0) return tripIds;
       for (const event of events) await handler(event);
       const eventIds = events.map(event => event.id);
       await call('/acknowledgements', acknowledgedSchema, { method: 'POST', json: { eventIds } });
+      return tripIds;
     },
   };
 }

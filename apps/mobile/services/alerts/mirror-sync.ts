@@ -1,9 +1,12 @@
-import { alertTitle, mirrorExpiry, mirrorOf } from '@tjt/core/alerts/mirror';
+import { mirrorExpiry, mirrorOf } from '@tjt/core/alerts/mirror';
 import type { MirroredTrip } from '@tjt/core/model/alerts';
 import { NotRegisteredError, SubscriptionRefusedError } from '@tjt/core/model/push-service';
+import { alertTitle } from '@tjt/core/wording/alert';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import { t } from '../../constants/language';
 import type { JourneyStore } from '../journey-store';
+import { logger } from '../logger';
 import type { Environment } from '../services';
 import { readSetting, writeSetting } from '../storage/settings-table';
 
@@ -58,7 +61,10 @@ export class MirrorSync {
       this.queued = undefined;
       const isBehind = await this.sendChanges().then(
         () => false,
-        () => true
+        error => {
+          logger.unlessUnanswered('Could not bring the mirrors up to date', error);
+          return true;
+        }
       );
       this.state.setState({ isBehind });
     }));
@@ -66,8 +72,16 @@ export class MirrorSync {
 
   /** Sends these trips, or by default all, again or erases them, whatever the server has confirmed. */
   async resend(tripIds = Object.keys(this.held)): Promise<void> {
-    await this.inTurn(() => this.doubt(tripIds));
+    await this.inTurn(() => this.markUnconfirmed(tripIds));
     await this.reconcile();
+  }
+
+  /** Mends where the server's list of this phone's trips is not what it had confirmed. */
+  async compareWith(serverTripIds: string[]): Promise<void> {
+    const lost = Object.keys(this.held).filter(tripId => this.held[tripId] !== null && !serverTripIds.includes(tripId));
+    // The iOS keychain outlives the app, so a new install can inherit mirrors that it has no record of.
+    const strays = serverTripIds.filter(tripId => !(tripId in this.held));
+    if (lost.length + strays.length > 0) await this.resend([...lost, ...strays]);
   }
 
   private get held(): Held {
@@ -83,14 +97,14 @@ export class MirrorSync {
     const { push } = this.environment;
     const unwanted = Object.keys(this.held).filter(tripId => !this.wanted(tripId));
     // Of a deleted trip, only its id stays on the phone until the server can be told.
-    await this.doubt(unwanted);
+    await this.markUnconfirmed(unwanted);
     for (const tripId of unwanted) await this.erase(tripId);
 
     try {
       for (const { trip } of this.store.all) if (trip.notify) await this.send(trip.id);
     } catch (error) {
       if (!(error instanceof NotRegisteredError && mayRegister)) throw error;
-      await this.doubt(Object.keys(this.held));
+      await this.markUnconfirmed(Object.keys(this.held));
       await push.register();
       await this.sendChanges(false);
     }
@@ -101,15 +115,15 @@ export class MirrorSync {
     const text = JSON.stringify(mirror);
     if (!mirror || this.held[tripId] === text) return;
 
-    await this.doubt([tripId]);
+    await this.markUnconfirmed([tripId]);
     try {
       await this.environment.push.subscribe(mirror);
       await this.record({ ...this.held, [tripId]: text });
     } catch (error) {
       if (!(error instanceof SubscriptionRefusedError)) throw error;
       // The traveller may have left the trip's sheet, or the app, long ago.
-      const body = `Notifications are off. ${error.message}`;
-      await this.environment.notifier.show({ tripId, kind: 'refusal', title: alertTitle(mirror), body });
+      const body = t('alerts.refused', { reason: error.message });
+      await this.environment.notifier.show({ tripId, kind: 'refusal', title: alertTitle(t, mirror), body });
       await this.setNotify(tripId, false, error.message);
       await this.erase(tripId);
     }
@@ -121,7 +135,7 @@ export class MirrorSync {
     await this.record(others);
   }
 
-  private async doubt(tripIds: string[]): Promise<void> {
+  private async markUnconfirmed(tripIds: string[]): Promise<void> {
     if (tripIds.every(tripId => this.held[tripId] === null)) return;
     await this.record({ ...this.held, ...Object.fromEntries(tripIds.map(tripId => [tripId, null])) });
   }

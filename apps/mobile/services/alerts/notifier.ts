@@ -12,6 +12,8 @@ export interface Notifier {
   isPermitted(): Promise<boolean>;
   openSettings(): Promise<void>;
   show(notification: TripNotification): Promise<void>;
+  /** Takes away those of a trip that are still shown. */
+  dismiss(tripId: string): Promise<void>;
   /** Also reports the tap that started the app. Returns how to stop listening. */
   onTap(listener: (tripId: string) => void): () => void;
 }

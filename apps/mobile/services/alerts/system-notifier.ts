@@ -37,6 +37,12 @@ export const systemNotifier: Notifier = {
     });
   },
 
+  async dismiss(tripId) {
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+      if (request.identifier.startsWith(`${tripId}/`)) await Notifications.dismissNotificationAsync(request.identifier);
+    }
+  },
+
   onTap(listener) {
     const report = (response: Notifications.NotificationResponse | null): void => {
       const tripId = response?.notification.request.content.data?.tripId;

@@ -2,6 +2,7 @@ import { showToast } from '../../context/overlays';
 import type { Notifier } from './notifier';
 
 const tapListeners = new Set<(tripId: string) => void>();
+const shown = new Map<string, Notification[]>();
 const hasNotifications = 'Notification' in window;
 
 export const systemNotifier: Notifier = {
@@ -16,13 +17,20 @@ export const systemNotifier: Notifier = {
   async show({ tripId, kind, title, body }) {
     showToast(`${title}: ${body}`);
     try {
-      new Notification(title, { body, tag: `${tripId}/${kind}` }).onclick = () => {
+      const notification = new Notification(title, { body, tag: `${tripId}/${kind}` });
+      shown.set(tripId, [...(shown.get(tripId) ?? []), notification]);
+      notification.onclick = () => {
         window.focus();
         for (const listener of tapListeners) listener(tripId);
       };
     } catch {
       // Browsers on phones let only a service worker do this, which leaves the toast.
     }
+  },
+
+  async dismiss(tripId) {
+    for (const notification of shown.get(tripId) ?? []) notification.close();
+    shown.delete(tripId);
   },
 
   onTap(listener) {

@@ -1,5 +1,4 @@
 import type { Journey, RunMatch } from '@tjt/core/model/journey';
-import type { Segment } from '@tjt/core/model/run';
 import type { Database } from './database';
 import { salvage } from './salvage';
 import { parseStored } from './stored-json';
@@ -9,12 +8,23 @@ interface TripRow {
   trip: string;
   run_match: RunMatch;
   stopovers: string;
-  fetched_at: string | null;
+  reading: string | null;
   synced_at: string | null;
   demo: number;
 }
 
-/** Every journey that can be read, without its route: routes are large, and the map shows one at a time. */
+/** How each part of a journey is stored. */
+const COLUMNS: { [Part in keyof Journey]: [name: string, write: (journey: Journey) => string | number | null] } = {
+  trip: ['trip', ({ trip }) => JSON.stringify(trip)],
+  match: ['run_match', ({ match }) => match],
+  stopovers: ['stopovers', ({ stopovers }) => JSON.stringify(stopovers)],
+  reading: ['reading', ({ reading }) => reading && JSON.stringify(reading)],
+  syncedAt: ['synced_at', ({ syncedAt }) => syncedAt],
+  demo: ['demo', ({ demo }) => Number(demo)],
+};
+const PARTS = Object.keys(COLUMNS) as (keyof Journey)[];
+
+/** Every journey that can be read. */
 export async function readJourneys(database: Database): Promise<Journey[]> {
   const rows = await database.getAllAsync<TripRow>('SELECT * FROM trips ORDER BY rowid');
   return rows.flatMap(
@@ -23,8 +33,7 @@ export async function readJourneys(database: Database): Promise<Journey[]> {
         trip: parseStored(row.trip),
         match: row.run_match,
         stopovers: parseStored(row.stopovers),
-        segments: [],
-        fetchedAt: row.fetched_at,
+        reading: row.reading === null ? null : parseStored(row.reading),
         syncedAt: row.synced_at,
         demo: row.demo === 1,
       }) ?? []
@@ -37,25 +46,24 @@ export async function readTripIds(database: Database): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-export async function writeJourney(database: Database, journey: Journey): Promise<void> {
-  const { trip, match, stopovers, fetchedAt, syncedAt, demo } = journey;
+export async function insertJourney(database: Database, journey: Journey): Promise<void> {
+  const columns = Object.values(COLUMNS);
   await database.runAsync(
-    `INSERT INTO trips VALUES (?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET trip = excluded.trip, run_match = excluded.run_match, stopovers = excluded.stopovers,
-       fetched_at = excluded.fetched_at, synced_at = excluded.synced_at, demo = excluded.demo`,
-    [trip.id, JSON.stringify(trip), match, JSON.stringify(stopovers), fetchedAt, syncedAt, Number(demo)]
+    `INSERT INTO trips (id, ${columns.map(([name]) => name).join()}) VALUES (?${', ?'.repeat(columns.length)})`,
+    [journey.trip.id, ...columns.map(([, write]) => write(journey))]
   );
+}
+
+/** Writes only the parts that differ: most readings change nothing but their age. */
+export async function updateJourney(database: Database, before: Journey, after: Journey): Promise<void> {
+  const columns = PARTS.filter(part => before[part] !== after[part]).map(part => COLUMNS[part]);
+  if (columns.length === 0) return;
+  await database.runAsync(`UPDATE trips SET ${columns.map(([name]) => `${name} = ?`).join()} WHERE id = ?`, [
+    ...columns.map(([, write]) => write(after)),
+    after.trip.id,
+  ]);
 }
 
 export async function deleteJourney(database: Database, id: string): Promise<void> {
   await database.runAsync('DELETE FROM trips WHERE id = ?', [id]);
-}
-
-export async function readRoute(database: Database, id: string): Promise<Segment[]> {
-  const row = await database.getFirstAsync<{ segments: string }>('SELECT segments FROM routes WHERE trip_id = ?', [id]);
-  return (row && parseStored<Segment[]>(row.segments)) ?? [];
-}
-
-export async function writeRoute(database: Database, id: string, segments: Segment[]): Promise<void> {
-  await database.runAsync('INSERT OR REPLACE INTO routes VALUES (?, ?)', [id, JSON.stringify(segments)]);
 }

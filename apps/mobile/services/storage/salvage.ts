@@ -1,7 +1,7 @@
 import { forgetRun } from '@tjt/core/journey/forget-run';
 import type { Journey, Trip } from '@tjt/core/model/journey';
 import type { Stopover } from '@tjt/core/model/run';
-import { agendaAt } from '@tjt/core/status/agenda';
+import { travelDay } from '@tjt/core/status/travel-day';
 
 type StoredJourney = Omit<Journey, 'trip' | 'stopovers'> & { trip: Trip | null; stopovers: Stopover[] | null };
 
@@ -9,13 +9,12 @@ type StoredJourney = Omit<Journey, 'trip' | 'stopovers'> & { trip: Trip | null; 
 export function salvage(id: string, { trip, stopovers, ...rest }: StoredJourney): Journey | null {
   if (trip?.id !== id) return null;
   const whole = Array.isArray(stopovers) ? [{ ...rest, trip, stopovers }] : [];
-  return [...whole, forgetRun({ ...rest, trip })].find(hasPlaceInAgenda) ?? null;
+  return [...whole, forgetRun({ ...rest, trip })].find(isUsable) ?? null;
 }
 
-// Every screen and the widget sort the journeys first. The work is remembered, so it costs the start nothing.
-function hasPlaceInAgenda(journey: Journey): boolean {
+function isUsable(journey: Journey): boolean {
   try {
-    agendaAt([journey], 0);
+    travelDay(journey);
     return true;
   } catch {
     return false;

@@ -1,7 +1,7 @@
 // The library calls components as plain functions, where the React Compiler's hook would throw.
 'use no memo';
 
-import type { Glance, GlanceCall } from '@tjt/core/glance/glance';
+import type { Glance, GlanceRow } from '@tjt/core/glance/glance';
 import type { WidgetContent } from '@tjt/core/glance/widget-timeline';
 import type { ReactElement } from 'react';
 import { FlexWidget, TextWidget, type FlexWidgetStyle, type HexColor } from 'react-native-android-widget';
@@ -46,7 +46,7 @@ function TripCard({ glance }: { glance: Glance }): ReactElement {
           <Line text={glance.date} color={palette.secondary} />
         </FlexWidget>
         <Line text={glance.leg} size={fontSize.small} />
-        {glance.disruption !== '' && <Line text={glance.disruption} color={palette.alarm} isBold />}
+        {glance.warning !== '' && <Line text={glance.warning} color={palette.delay[glance.warningLevel]} isBold />}
       </FlexWidget>
       <FlexWidget style={{ flexDirection: 'row', width: 'match_parent' }}>
         {glance.calls.map(call => (
@@ -58,7 +58,7 @@ function TripCard({ glance }: { glance: Glance }): ReactElement {
   );
 }
 
-function CallColumn({ call }: { call: GlanceCall }): ReactElement {
+function CallColumn({ call }: { call: GlanceRow }): ReactElement {
   return (
     <FlexWidget style={{ flex: 1 }}>
       <FlexWidget style={row}>
@@ -83,7 +83,7 @@ function Line({ text, size = fontSize.caption, color = palette.text, isBold }: L
 }
 
 /** The widget is a picture, so a screen reader needs its words. */
-function spoken({ train, date, leg, disruption, calls, source }: Glance): string {
+function spoken({ train, date, leg, warning, calls, source }: Glance): string {
   const times = calls.map(({ verb, time, delay, platform }) => `${verb} ${time}, ${delay}, ${platform}`);
-  return [train, date, leg, disruption, ...times, source].filter(Boolean).join('. ');
+  return [train, date, leg, warning, ...times, source].filter(Boolean).join('. ');
 }

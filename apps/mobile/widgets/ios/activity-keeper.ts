@@ -1,5 +1,6 @@
 import { activityPlans, type ActivityPlan } from '@tjt/core/glance/activity-plan';
 import { after, createLiveActivity, type LiveActivity } from 'expo-widgets';
+import { t } from '../../constants/language';
 import type { Services } from '../../services/services';
 import { readSetting, writeSetting } from '../../services/storage/settings-table';
 import { palette } from '../palette';
@@ -40,7 +41,7 @@ export class ActivityKeeper {
   async update({ isInFront }: { isInFront: boolean }): Promise<void> {
     const { database, store, clock } = this.services;
     const before = (await readSetting<ActivityRecord[]>(database, SETTING)) ?? [];
-    const plans = activityPlans(store.all, clock());
+    const plans = activityPlans(t, store.all, clock());
     const planned = new Set(plans.map(({ glance }) => glance.tripId));
 
     const running = new Map<string, Activity>();
@@ -70,11 +71,11 @@ export class ActivityKeeper {
 
     // The app may not run again in time, so iOS is given the end in advance. An ended activity takes no more updates.
     if (plan.hasArrived && !isInFront) {
-      await activity.end(after(new Date(plan.endsAt)), propsOf(plan));
+      await activity.end(after(this.dateOf(plan.endsAt)), propsOf(plan));
       return { ...record, leavesAt: plan.endsAt };
     }
     if (this.writtenContent.get(record.activityId) !== JSON.stringify(plan)) {
-      await activity.update(propsOf(plan), new Date(plan.changesAt));
+      await activity.update(propsOf(plan), this.dateOf(plan.changesAt));
       this.writtenContent.set(record.activityId, JSON.stringify(plan));
     }
     return record;
@@ -91,7 +92,7 @@ export class ActivityKeeper {
 
     await this.remove(tripId);
     try {
-      const activity = factory.start(propsOf(plan), tripLink(tripId), new Date(plan.changesAt));
+      const activity = factory.start(propsOf(plan), tripLink(tripId), this.dateOf(plan.changesAt));
       this.handles.set(tripId, activity);
       this.shownSinceOpen.add(tripId);
       this.writtenContent.set(activity.getId(), JSON.stringify(plan));
@@ -100,6 +101,11 @@ export class ActivityKeeper {
       // Live activities are switched off, or iOS allows no more of them.
       return undefined;
     }
+  }
+
+  /** iOS goes by the phone's own clock. */
+  private dateOf(instant: number): Date {
+    return new Date(instant - this.services.serverClock.offset);
   }
 
   private async remove(tripId: string): Promise<void> {

@@ -26,7 +26,7 @@ export function activityLayout(props: ActivityProps, environment: LiveActivityEn
   const { palette } = props;
   const glance = environment.isStale ? props.laterGlance : props.glance;
   const leading = glance.calls[0];
-  const tone = glance.disruption ? palette.alarm : palette.delay[leading.level];
+  const tone = glance.warning ? palette.delay[glance.warningLevel] : palette.delay[leading.level];
 
   const regular = (text: string, size: number, color: string): ReactElement => (
     <Text modifiers={[font({ size }), foregroundStyle(color), lineLimit(1)]}>{text}</Text>
@@ -35,11 +35,11 @@ export function activityLayout(props: ActivityProps, environment: LiveActivityEn
     <Text modifiers={[font({ size, weight: 'bold' }), monospacedDigit(), foregroundStyle(color)]}>{text}</Text>
   );
 
-  const icon = <Image systemName={glance.disruption ? 'exclamationmark.triangle.fill' : 'tram.fill'} color={tone} />;
+  const icon = <Image systemName={glance.warning ? 'exclamationmark.triangle.fill' : 'tram.fill'} color={tone} />;
   const train = strong(glance.train, 16, palette.text);
   const details = (
     <VStack alignment="leading" spacing={2}>
-      {glance.disruption ? strong(glance.disruption, 14, palette.alarm) : null}
+      {glance.warning ? strong(glance.warning, 14, palette.delay[glance.warningLevel]) : null}
       {glance.calls.map(call => (
         <HStack key={call.verb} alignment="firstTextBaseline" spacing={8}>
           {regular(call.verb, 14, palette.secondary)}
@@ -65,7 +65,7 @@ export function activityLayout(props: ActivityProps, environment: LiveActivityEn
       </VStack>
     ),
     compactLeading: strong(leading.brief.time, 14, tone),
-    compactTrailing: glance.disruption ? icon : regular(leading.brief.platform, 14, palette.text),
+    compactTrailing: glance.warning ? icon : regular(leading.brief.platform, 14, palette.text),
     minimal: icon,
     expandedLeading: train,
     expandedTrailing: icon,

@@ -78,7 +78,7 @@ export function widgetLayout({ content, palette, url }: WidgetProps, environment
         {line(glance.date, 12, palette.secondary)}
       </HStack>
       {line(glance.leg, isSmall ? 12 : 16, palette.text)}
-      {glance.disruption ? line(glance.disruption, 12, palette.alarm, 'bold') : null}
+      {glance.warning ? line(glance.warning, 12, palette.delay[glance.warningLevel], 'bold') : null}
       <Spacer minLength={0} />
       {isSmall ? calls : <HStack spacing={24}>{calls}</HStack>}
       <Spacer minLength={0} />

@@ -1,1 +1,27 @@
-export const alerts = {} as const;
+export const alerts = {
+  title: '{{train}} to {{destination}}',
+  demo: '{{text}} (demo data)',
+  delay: 'Now {{delay}}. Reaches {{station}} at {{time}}',
+  departurePlatform: 'Leaves {{station}} on platform {{platform}} instead of {{former}}',
+  departurePlatformUnknown: 'No longer leaves {{station}} on platform {{former}}. Check the boards at the station',
+  arrivalPlatform: 'Reaches {{station}} on platform {{platform}} instead of {{former}}',
+  arrivalPlatformUnknown: 'No longer reaches {{station}} on platform {{former}}. The new one is not known',
+  withdrawn: 'Cancellation withdrawn for {{stations}}',
+  refused: 'Notifications are off. {{reason}}',
+  tooManyTrips: 'At most {{limit}} trips can have notifications on',
+  tooFarAhead: 'This trip is more than two years away',
+  tripDeleted: 'This trip has been deleted',
+  blocked: 'Notifications are blocked in the system settings, so they were switched off',
+  siteSettings: 'Allow notifications in the site settings, beside the browser’s address',
+  switch: {
+    label: 'Notifications',
+    hint: 'Delays from 5 minutes, platform changes and cancellations. Sends this trip to the server, without its note.',
+    denied: 'Notifications are blocked for this app. Allow them in the system settings, then switch this on again.',
+    openSettings: 'Open settings',
+    waitingForServer: 'Not active yet. Notifications start once the server can be reached.',
+    waitingForRun: 'Not active yet. Notifications start once the run and your stops are known.',
+    ownTimes: 'No notification can come while this trip keeps other times than the timetable.',
+    noLiveSource: 'No notification can come: this server has no live data.',
+    over: 'This trip is over',
+  },
+} as const;

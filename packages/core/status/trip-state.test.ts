@@ -4,7 +4,7 @@ import type { Stopover } from '../model/run.ts';
 import { at, cancelled, delayed, journeyOf, NIGHT_TRAIN, plannedStops } from '../testing/journeys.ts';
 import { toIso } from '../time/instant.ts';
 import { agendaAt, justEndedJourney, nextJourney } from './agenda.ts';
-import { summarize } from './summary.ts';
+import { summarize } from './trip-state.ts';
 import { travelDay } from './travel-day.ts';
 
 const read = (stopovers: Stopover[], id = 'trip') => journeyOf({ id, stopovers, fetchedAt: toIso(at('12:00')) });

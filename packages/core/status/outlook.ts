@@ -1,0 +1,66 @@
+import { findLeg, type Leg } from '../journey/leg.ts';
+import type { Journey } from '../model/journey.ts';
+import { parseInstant } from '../time/instant.ts';
+import { asCancelled, plannedCall, withoutGreen, type Call } from './call.ts';
+import { lostStops, servedStretch } from './disruption.ts';
+import { remember } from './remember.ts';
+import { timetabledStops } from './stopovers.ts';
+import { expectedStops, timelineOf, type ExpectedStop, type TimedStop } from './timeline.ts';
+
+/** How a trip is expected to go: the part of its state that does not depend on the time. */
+export interface Outlook {
+  stops: ExpectedStop[];
+  timeline: TimedStop[];
+  /** Null while the run is unknown. */
+  leg: Leg | null;
+  departure: Call;
+  arrival: Call;
+  /** Where the traveller gets off: the destination or, if that is lost, the next stop served after it or the last. */
+  exit: TimedStop | null;
+  /** When the trip is over; null if that is unknown. For a train that cannot be boarded, the planned arrival. */
+  endsAt: number | null;
+}
+
+/** By the last that was heard of the run. */
+export const outlookOf: (journey: Journey) => Outlook = remember(({ trip, stopovers, reading }) => {
+  const stops = expectedStops(stopovers, parseInstant(reading?.fetchedAt ?? null) ?? undefined);
+  const timeline = timelineOf(stops);
+  const leg = findLeg(stopovers, trip);
+
+  // The traveller's own times stand until the trip is tied to the run.
+  if (!leg || trip.remoteTripId === null) {
+    const departure = plannedCall(trip.originName, trip.plannedDeparture);
+    const arrival = plannedCall(trip.destName, trip.plannedArrival);
+    return { stops, timeline, leg, departure, arrival, exit: null, endsAt: arrival.expected };
+  }
+
+  const { departure } = stops[leg.from];
+  const { arrival } = stops[leg.to];
+  const lost = lostStops(stopovers, leg);
+  if (lost.includes(leg.from)) {
+    const calls = { departure: asCancelled(departure), arrival: asCancelled(arrival) };
+    return inGrey({ stops, timeline, leg, ...calls, exit: null, endsAt: arrival.planned ?? arrival.expected });
+  }
+
+  const last = servedStretch(stopovers, leg)?.last;
+  const exit = timeline.find(({ index }) => index === last || (index >= leg.to && !lost.includes(index))) ?? null;
+  const outlook = { stops, timeline, leg, departure, arrival, exit, endsAt: exit?.arr ?? arrival.expected };
+  return lost.includes(leg.to) ? inGrey({ ...outlook, arrival: asCancelled(arrival) }) : outlook;
+});
+
+/** By the timetable alone, as a trip is shown on other days than its travel day. */
+export const plannedOutlookOf: (journey: Journey) => Outlook = remember(journey =>
+  outlookOf({ ...journey, stopovers: timetabledStops(journey.stopovers) })
+);
+
+/** The same with nothing green, for a train that does not get the traveller there. */
+export const inGrey: (outlook: Outlook) => Outlook = remember(outlook => ({
+  ...outlook,
+  departure: withoutGreen(outlook.departure),
+  arrival: withoutGreen(outlook.arrival),
+  stops: outlook.stops.map(({ stopover, arrival, departure }) => ({
+    stopover,
+    arrival: withoutGreen(arrival),
+    departure: withoutGreen(departure),
+  })),
+}));
