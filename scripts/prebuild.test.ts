@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
@@ -16,16 +16,23 @@ const APP_ID = 'org.example.trains';
 const SETTINGS = { APP_ID, GOOGLE_MAPS_IOS_KEY: 'ios-key', GOOGLE_MAPS_ANDROID_KEY: 'android-key' };
 const INPUTS = ['package.json', 'app.config.ts', 'assets', 'plugins', 'constants', 'widgets/names.ts'];
 
-const project = mkdtempSync(path.join(tmpdir(), 'tjt-prebuild-'));
+const scratch = mkdtempSync(path.join(tmpdir(), 'tjt-prebuild-'));
+
+function copyProject() {
+  const copy = mkdtempSync(path.join(scratch, 'app-'));
+  for (const name of INPUTS) cpSync(path.join(MOBILE, name), path.join(copy, name), { recursive: true });
+  symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'), 'junction');
+  return copy;
+}
+
+const project = copyProject();
 const read = name => readFileSync(path.join(project, name), 'utf8');
 const readPlist = name => plist.parse(read(`ios/${name}`));
 
 before(async () => {
-  for (const name of INPUTS) cpSync(path.join(MOBILE, name), path.join(project, name), { recursive: true });
-  symlinkSync(path.join(ROOT, 'node_modules'), path.join(project, 'node_modules'), 'junction');
   await run('expo', ['prebuild', '--no-install'], { cwd: project, env: { ...EXPO_ENV, ...SETTINGS }, quiet: true });
 });
-after(() => rmSync(project, { recursive: true }));
+after(() => rmSync(scratch, { recursive: true }));
 
 for (const platform of ['ios', 'android']) {
   test(`${platform} links no native Sentry SDK, and its build needs no Sentry account`, () => {
@@ -37,6 +44,20 @@ for (const platform of ['ios', 'android']) {
     assert.match(linked[1], /react-native-maps/);
     assert.doesNotMatch(linked.join(), /@sentry/);
     assert.deepEqual(globSync(`${platform}/sentry.properties`, { cwd: project }), []);
+  });
+}
+
+for (const [platform, key] of [
+  ['ios', 'GOOGLE_MAPS_IOS_KEY'],
+  ['android', 'GOOGLE_MAPS_ANDROID_KEY'],
+]) {
+  test(`${platform} is not generated with an empty map key`, () => {
+    const args = [require.resolve('expo/bin/cli'), 'prebuild', '--no-install', '--platform', platform];
+    const env = { ...process.env, ...EXPO_ENV, ...SETTINGS, [key]: ' ' };
+    const cwd = copyProject();
+    const { status, stderr } = spawnSync(process.execPath, args, { cwd, env, encoding: 'utf8' });
+    assert.notEqual(status, 0);
+    assert.ok(stderr.includes(`${key} is empty`), stderr);
   });
 }
 
@@ -91,6 +112,28 @@ describe('iOS', () => {
     assert.ok(appDelegate.includes(folder));
   });
 
+  test('starts React Native for a background task, which Expo leaves to the scene', () => {
+    const appDelegate = read('ios/TrainJourneyTracker/AppDelegate.swift');
+    assert.doesNotMatch(appDelegate, /startReactNative/);
+    assert.match(appDelegate, /self\.window == nil[^]*rootViewFactory\.initializeReactHost\(/);
+    assert.match(
+      read('node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h'),
+      /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:/
+    );
+  });
+
+  test('has the permission text and the widget in German too', () => {
+    const german = name => read(`ios/TrainJourneyTracker/Supporting/de.lproj/${name}.strings`);
+    assert.deepEqual(info().CFBundleLocalizations, ['en', 'de']);
+    assert.match(german('InfoPlist'), /"NSLocationWhenInUseUsageDescription" = "Dein Standort/);
+    assert.match(read('ios/ExpoWidgetsTarget/UpcomingTrip.swift'), /configurationDisplayName\("Next trip"\)/);
+    assert.match(german('Localizable'), /"Next trip" = "Nächste Reise"/);
+
+    const xcode = IOSConfig.XcodeUtils.getPbxproj(project);
+    const [widgetTarget] = IOSConfig.Target.findNativeTargetByName(xcode, 'ExpoWidgetsTarget');
+    assert.equal(xcode.pbxResourcesBuildPhaseObj(widgetTarget).files.length, 2);
+  });
+
   test('keeps no HTTP cache', () => {
     assert.match(read('ios/TrainJourneyTracker/AppDelegate.swift'), /URLCache\(memoryCapacity: 0, diskCapacity: 0/);
     assert.match(read('node_modules/expo/ios/Expo/Fetch/ExpoFetchModule.swift'), /URLSessionConfiguration\.default/);
@@ -112,6 +155,17 @@ describe('Android', () => {
   test('has the widget, which redraws every 30 minutes', () => {
     assert.deepEqual(application.receiver.map(nameOf), ['.widget.UpcomingTrip']);
     assert.match(read(`${MAIN}/res/xml/widgetprovider_upcomingtrip.xml`), /updatePeriodMillis="1800000"/);
+  });
+
+  test('names and describes the widget in English and German', () => {
+    const [, description] = read(`${MAIN}/res/xml/widgetprovider_upcomingtrip.xml`).match(/description="(.+?)"/);
+    const texts = folder =>
+      [application.receiver[0].$['android:label'], description].map(reference => {
+        const name = reference.replace('@string/', '');
+        return read(`${MAIN}/res/${folder}/strings.xml`).match(`name="${name}">(.+?)<`)[1];
+      });
+    assert.deepEqual(texts('values'), ['Next trip', 'Times, delay and platform of your next train.']);
+    assert.deepEqual(texts('values-b+de'), ['Nächste Reise', 'Zeiten, Verspätung und Gleis deines nächsten Zuges.']);
   });
 
   test('serves the picture of the widget through its own guarded provider', () => {

@@ -1,3 +1,4 @@
+import { LANGUAGES, translate, type Translate } from '@tjt/core/text/translate';
 import type { ExpoConfig } from 'expo/config';
 import { colors } from './constants/theme.ts';
 import { APP_VERSION } from './constants/version.ts';
@@ -6,7 +7,28 @@ import { URL_SCHEME, WIDGET_NAME } from './widgets/names.ts';
 const APP_ID = process.env.APP_ID || 'org.trainjourneytracker.app';
 const APP_GROUP = `group.${APP_ID}`;
 
-const widget = { name: WIDGET_NAME, label: 'Next trip', description: 'Times, delay and platform of your next train.' };
+const english = translate.en;
+const widget = {
+  name: WIDGET_NAME,
+  label: english('shell.widget.name'),
+  description: english('shell.widget.description'),
+};
+
+/** The name of a string resource. react-native-android-widget makes the one for the description by this pattern. */
+const widgetString = (part: string): string => `widget_${WIDGET_NAME.toLowerCase()}_${part}`;
+
+/** What the system itself shows of the app. SwiftUI looks a text up by its English wording. */
+function systemTexts(t: Translate): { ios: object; android: object } {
+  const label = t('shell.widget.name');
+  const description = t('shell.widget.description');
+  return {
+    ios: {
+      NSLocationWhenInUseUsageDescription: t('shell.location.permission'),
+      'Localizable.strings': { [widget.label]: label, [widget.description]: description },
+    },
+    android: { [widgetString('label')]: label, [widgetString('description')]: description },
+  };
+}
 
 /** The share sheet offers the app for exactly one PDF or one text. */
 const ONE_PDF_OR_TEXT = `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, $file,
@@ -66,12 +88,15 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', themeColor: colors.map, favicon: './assets/favicon.png' },
+  locales: Object.fromEntries(LANGUAGES.map(language => [language, systemTexts(translate[language])])),
   experiments: { reactCompiler: true },
   plugins: [
     // Listed first, so that it runs last and sees what the others added.
     './plugins/with-least-capabilities.ts',
     ['./plugins/with-no-backup.ts', { appGroup: APP_GROUP }],
     './plugins/with-no-url-cache.ts',
+    './plugins/with-background-start.ts',
+    ['./plugins/with-android-strings.ts', systemTexts(english).android],
     './plugins/with-private-widget-images.ts',
     'expo-system-ui',
     'expo-sqlite',
@@ -82,17 +107,12 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: colors.amber, enableRemoteNotifications: false },
     ],
-    [
-      'react-native-maps',
-      {
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
-      },
-    ],
+    './plugins/with-google-maps.ts',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your location is shown on the map when you ask for it. It stays on this phone.',
+        locationWhenInUsePermission: english('shell.location.permission'),
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         locationFullAccuracyPermission: false,
@@ -128,6 +148,7 @@ const config: ExpoConfig = {
         widgets: [
           {
             ...widget,
+            label: `@string/${widgetString('label')}`,
             minWidth: '250dp',
             minHeight: '140dp',
             targetCellWidth: 4,

@@ -1,11 +1,6 @@
-import {
-  AndroidConfig,
-  CodeGenerator,
-  withAndroidManifest,
-  withAppDelegate,
-  type ConfigPlugin,
-} from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 import { withAndroidFile } from './android-file.ts';
+import { withLaunchCode } from './launch-code.ts';
 
 const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
 const EXCLUSIONS = DOMAINS.map(domain => `    <exclude domain="${domain}" path="." />`).join('\n');
@@ -45,21 +40,8 @@ const markFolders = (appGroup: string): string => `    let files = FileManager.d
       try? folder.setResourceValues(values)
     }`;
 
-const withExcludedFolders: ConfigPlugin<string> = (config, appGroup) =>
-  withAppDelegate(config, mod => {
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      src: mod.modResults.contents,
-      newSrc: markFolders(appGroup),
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
-      offset: 0,
-      tag: 'no-backup',
-      comment: '//',
-    }).contents;
-    return mod;
-  });
-
 /** Keeps journeys out of the device's backups. */
 const withNoBackup: ConfigPlugin<{ appGroup: string }> = (config, { appGroup }) =>
-  withExcludedFolders(withExtractionRules(config), appGroup);
+  withLaunchCode(withExtractionRules(config), { tag: 'no-backup', swift: markFolders(appGroup) });
 
 export default withNoBackup;
