@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { TestContext } from 'node:test';
 import { promisify } from 'node:util';
+import { liveThroughWeeks } from '../../apps/api/sources/testing/weeks.ts';
 import { scratchDir } from '../../apps/api/testing/cli.ts';
 import { writeScratchFile } from '../../apps/api/testing/feeds.ts';
 import { liveFeed, tripUpdate } from '../../apps/api/testing/live-feed.ts';
@@ -41,9 +43,11 @@ export async function serve(t: TestContext, cwd: string, command: string, ...arg
   assert.ok(!hasEnded, output);
   const url = /Listening on (\S+)/.exec(output)![1];
   return {
-    output,
+    url,
+    output: () => output,
     get: (address: string) => fetch(url + address),
     terminate: () => (child.kill('SIGTERM'), ended),
+    kill: () => (process.kill(-child.pid!, 'SIGKILL'), ended),
     pressCtrlC: () => (process.kill(-child.pid!, 'SIGINT'), ended),
   };
 }
@@ -55,7 +59,8 @@ export async function exercise(t: TestContext, tjt: string) {
   assert.match(await shell(cwd, tjt, '--help'), /serve[^]*import/);
 
   const demo = await serve(t, cwd, tjt, 'serve');
-  assert.match(demo.output, /^ {2}tjt import timetable[^]*^ {2}tjt import track/m);
+  assert.match(demo.output(), /^ {2}tjt import timetable[^]*^ {2}tjt import track/m);
+  assert.match(readFileSync(/serve --sources (.+)/.exec(demo.output())![1], 'utf8'), /untried/);
   const [, bundle] = /<script src="([^"]+)"/.exec(await (await demo.get('/')).text())!;
   for (const address of [bundle, '/service-worker.js', '/openapi.json', '/v1/runs/demo-ICE-105-2030-03-14/shape']) {
     assert.ok((await (await demo.get(address)).text()).length > 500, address);
@@ -74,4 +79,9 @@ export async function exercise(t: TestContext, tjt: string) {
   assert.equal((await get(`/v1/runs/${run.id}/shape`)).segments[0].straight, false);
   assert.equal((await get('/v1/punctuality/ICE-71')).months[0].avgDelayMin, 1);
   assert.deepEqual(await real.terminate(), [0, null]);
+
+  await liveThroughWeeks(t, {
+    serve: args => serve(t, cwd, tjt, 'serve', ...args),
+    run: args => shell(cwd, tjt, ...args),
+  });
 }

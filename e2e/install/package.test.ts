@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { cpSync, mkdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
+import { EXAMPLE_SOURCES } from '../../apps/api/installation.ts';
 import { scratchDir } from '../../apps/api/testing/cli.ts';
 import manifest from '../../package.json' with { type: 'json' };
 import { buildPackage } from '../../scripts/build-package.ts';
@@ -13,6 +14,7 @@ async function unpackedPackage() {
   const source = scratchDir();
   await buildPackage(path.join(source, 'dist'));
   cpSync(path.join(ROOT, 'scripts'), path.join(source, 'scripts'), { recursive: true });
+  cpSync(EXAMPLE_SOURCES, path.join(source, path.basename(EXAMPLE_SOURCES)));
   writeFileSync(path.join(source, 'package.json'), JSON.stringify({ ...manifest, scripts: {} }));
   const tarball = path.join(source, await shell(source, 'npm', 'pack'));
 

@@ -14,7 +14,7 @@ import { warmUp } from '../service/warm-up.ts';
 import { setAsideDamagedAlerts } from '../sources/damaged-alerts.ts';
 import { type DataFiles, followDataFiles } from '../sources/data-files.ts';
 import { createMonitor } from '../sources/monitor.ts';
-import { createRenewer, keepRenewing } from '../sources/renewer.ts';
+import { createRenewer } from '../sources/renewer.ts';
 import { readSourcesFile, type Sources } from '../sources/sources-file.ts';
 import { endWarning } from '../sources/timetable-period.ts';
 import { GERMAN_TRACK_URL } from '../track/track.ts';
@@ -105,6 +105,7 @@ export async function serve(given: ServeOptions, log: Log): Promise<void> {
     clock,
   });
   const app = await buildApp({ service, monitor, clock, dataDir, previewDir: PREVIEW_DIR, log });
+  app.addHook('preClose', async () => renewer.stop());
   app.addHook('onClose', async () => {
     await live?.close();
     boards?.close();
@@ -126,5 +127,5 @@ export async function serve(given: ServeOptions, log: Log): Promise<void> {
   logAdvice(files, options, sources, log);
   if (monitor.lacksTimetable()) log('There is no timetable yet. Until there is, train requests get 503.');
   log(`Listening on ${origin}`);
-  void keepRenewing(renewer);
+  void renewer.keepRenewing();
 }

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, renameSync } from 'node:fs';
+import { existsSync, globSync, renameSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { ALERTS_FILE } from '../alerts/alerts-file.ts';
@@ -7,8 +7,6 @@ import { asInputError } from '../input/input-error.ts';
 import type { Log } from '../input/progress.ts';
 
 export const ALERTS_DAMAGED = `${ALERTS_FILE} is damaged. The server's next start sets it aside, and begins a new one`;
-
-const SET_ASIDE_NAME = /^alerts\.sqlite\.damaged-\d+$/;
 
 function isDamaged(location: string): boolean {
   if (!existsSync(location)) return false;
@@ -34,7 +32,7 @@ export function setAsideDamagedAlerts(dataDir: string, log: Log): void {
 
 /** Reminds the operator of a file that was set aside, for as long as it is there. */
 export function setAsideAlertsProblem(dataDir: string): string | null {
-  const name = readdirSync(dataDir).find(each => SET_ASIDE_NAME.test(each));
+  const [name] = globSync(`${ALERTS_FILE}.damaged-*`, { cwd: dataDir });
   if (!name) return null;
   return (
     `${ALERTS_FILE} was damaged, and was set aside as ${name}. Phones send their trips again when they next connect. ` +

@@ -29,6 +29,10 @@ export interface Renewer {
   schedule: Schedule;
   /** Renews the sources that are due, one after the other, since each import takes much memory. */
   renewDue(): Promise<void>;
+  /** Does so whenever one is due, until it is stopped. */
+  keepRenewing(): Promise<void>;
+  /** An import under way ends with the process, and is due again at the next start. */
+  stop(): void;
 }
 
 /** The stored schedule of the sources that are still named. */
@@ -52,6 +56,7 @@ function resumeSchedule({ sources, dataDir, clock, log }: RenewerOptions): Sched
 export function createRenewer(options: RenewerOptions): Renewer {
   const { sources, files, dataDir, clock, log } = options;
   const schedule = resumeSchedule(options);
+  let isStopped = false;
 
   function save(): void {
     try {
@@ -88,6 +93,9 @@ export function createRenewer(options: RenewerOptions): Renewer {
       return { fault: message, isRefusal: false };
     });
 
+    // The signal that stops the server has ended the import too, which is no fault of the source.
+    if (isStopped) return;
+
     const earlierFault = renewal.fault;
     renewal.triedAt = clock();
     renewal.failures = outcome && !outcome.isRefusal ? renewal.failures + 1 : 0;
@@ -104,21 +112,19 @@ export function createRenewer(options: RenewerOptions): Renewer {
     else log(`No new ${kind}. ${renewal.fault}. The next try is on ${berlinDate(next)} at ${berlinTime(next)}.`);
   }
 
-  return {
-    schedule,
-    async renewDue() {
-      for (const kind of IMPORT_KINDS) {
-        const renewal = schedule[kind];
-        if (renewal && isDue(kind, renewal)) await renew(kind, renewal);
-      }
-    },
-  };
-}
-
-/** Goes on for as long as the process lives. An import under way ends with it. */
-export async function keepRenewing(renewer: Renewer): Promise<never> {
-  for (;;) {
-    await renewer.renewDue();
-    await sleep(TICK_MS, null, { ref: false });
+  async function renewDue(): Promise<void> {
+    for (const kind of IMPORT_KINDS) {
+      const renewal = schedule[kind];
+      if (renewal && !isStopped && isDue(kind, renewal)) await renew(kind, renewal);
+    }
   }
+
+  async function keepRenewing(): Promise<void> {
+    while (!isStopped) {
+      await renewDue();
+      await sleep(TICK_MS);
+    }
+  }
+
+  return { schedule, renewDue, keepRenewing, stop: () => void (isStopped = true) };
 }

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import JSON5 from 'json5';
 import * as z from 'zod';
@@ -42,10 +42,11 @@ const sourcesSchema = z.strictObject({
 
 export type Sources = z.infer<typeof sourcesSchema>;
 
-function parse(bytes: Buffer): Sources {
-  if (bytes.length > MAX_FILE_BYTES) throw new Error('this is too large to be a sources file');
+async function parseFile(file: string): Promise<Sources> {
+  if ((await stat(file)).size > MAX_FILE_BYTES) throw new Error('this is too large to be a sources file');
+  const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
   // Unlike JSON.parse, JSON5 does not quote the text in its errors, and the text may hold keys.
-  const parsed = sourcesSchema.safeParse(JSON5.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes)));
+  const parsed = sourcesSchema.safeParse(JSON5.parse(text));
   if (parsed.success) return parsed.data;
   const [{ path: keys, message }] = parsed.error.issues;
   throw new Error(withoutAddresses(keys.length > 0 ? `${keys.join('.')}: ${message}` : message));
@@ -66,11 +67,9 @@ function locate(location: string, file: string, key: string): string {
 /** What the operator has listed. Any mistake is an InputError that names its place, and quotes no address. */
 export async function readSourcesFile(file: string): Promise<Sources> {
   checkSource('--sources', file);
-  const sources = await readFile(file)
-    .then(parse)
-    .catch(error => {
-      throw asInputError(sourceLabel(file), error);
-    });
+  const sources = await parseFile(file).catch(error => {
+    throw asInputError(sourceLabel(file), error);
+  });
 
   if (!SOURCE_KINDS.some(kind => sources[kind])) throw new InputError(file, 'it names no source');
   for (const kind of SOURCE_KINDS) {

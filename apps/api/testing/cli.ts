@@ -57,6 +57,7 @@ export interface TestServer {
   output(): string;
   /** Resolves with the exit code. */
   stop(): Promise<number | null>;
+  kill(): Promise<unknown>;
 }
 
 /** Starts `tjt serve` on loopback and waits until it listens. */
@@ -79,5 +80,9 @@ export async function startServer(options: ServerOptions = {}): Promise<TestServ
     child.kill('SIGTERM');
     return (await ended).code;
   };
-  return { url, output, stop };
+  const kill = () => {
+    child.kill('SIGKILL');
+    return ended;
+  };
+  return { url, output, stop, kill };
 }

@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import type { DataNotice } from '@tjt/core/model/api';
 import { STATIONS_CREDIT } from '@tjt/core/stations/catalog';
+import { wordNotices } from '@tjt/core/text/notices';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { t } from '../../constants/language';
 import { useServices } from '../../context/ServicesContext';
 import { useServerInfo } from '../../hooks/sync/useServerInfo';
 import { readKeptNotices } from '../../services/server-info';
@@ -17,29 +19,25 @@ const APP_NOTICES: DataNotice[] = [
   { subject: 'Icons', credit: 'Ionicons, © Ionic (MIT)' },
 ];
 
-const textOf = ({ subject, credit }: DataNotice): string => `${subject}: ${credit}`;
-
 /** The credits of the data that the server has loaded, and of the data that comes with the app. */
 export function DataNotices(): ReactElement {
   const services = useServices();
   const info = useServerInfo();
   const kept = useQuery({ queryKey: ['kept-notices'], queryFn: () => readKeptNotices(services) });
   const serverNotices = info.data?.notices ?? kept.data;
-  const notices = new Map([...(serverNotices ?? []), ...APP_NOTICES].map(notice => [textOf(notice), notice]));
+  const notices = wordNotices(t, [...(serverNotices ?? []), ...APP_NOTICES]);
 
   return (
-    <Section title="Data">
-      {info.isError && (
-        <Hint>
-          {serverNotices
-            ? 'The server cannot be reached. These are the sources that it last named.'
-            : 'The server’s sources are added here once it can be reached.'}
-        </Hint>
-      )}
-      {[...notices].map(([key, { subject, credit }]) => (
-        <View key={key}>
+    <Section title={t('about.data')}>
+      {info.isError && <Hint>{serverNotices ? t('about.lastNamedSources') : t('about.sourcesUnknown')}</Hint>}
+      {notices.map(({ subject, credits }) => (
+        <View key={subject}>
           <AppText>{subject}</AppText>
-          <Hint selectable>{credit}</Hint>
+          {credits.map(credit => (
+            <Hint key={credit} selectable>
+              {credit}
+            </Hint>
+          ))}
         </View>
       ))}
     </Section>

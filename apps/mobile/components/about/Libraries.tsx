@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -23,15 +24,15 @@ export function Libraries(): ReactElement {
   if (!data) {
     return (
       <>
-        <Button kind="secondary" label="Open-source licences" isBusy={isFetching} onPress={() => refetch()} />
-        <ErrorText text={isError ? 'The licences could not be loaded. Try again.' : null} />
+        <Button kind="secondary" label={t('about.licences')} isBusy={isFetching} onPress={() => refetch()} />
+        <ErrorText text={isError ? t('about.licencesNotLoaded') : null} />
       </>
     );
   }
   return (
     <View>
       <AppText role="heading" size="small" bold color={colors.secondary}>
-        Open-source licences
+        {t('about.licences')}
       </AppText>
       {data.libraries.map(library => (
         <LibraryRow key={library.name + library.version} library={library} paragraphs={data.paragraphs} />

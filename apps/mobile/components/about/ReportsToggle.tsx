@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { t } from '../../constants/language';
+import { logger } from '../../services/logger';
 import { allowReports, areReportsAllowed, CAN_SEND_REPORTS } from '../../services/reports/error-reports';
 import { ErrorText } from '../ui/ErrorText';
 import { SwitchRow } from '../ui/SwitchRow';
 
-const HINT = CAN_SEND_REPORTS
-  ? 'Tells Sentry which kind of error happened where in the code. No trips, tickets, names or screenshots.'
-  : 'This build sends none. Your choice is kept for one that does.';
+const HINT = CAN_SEND_REPORTS ? t('about.reportsHint') : t('about.noReportsHint');
 
 export function ReportsToggle(): ReactElement {
   const [isOn, setIsOn] = useState(areReportsAllowed);
@@ -16,14 +16,15 @@ export function ReportsToggle(): ReactElement {
       allowReports(isAllowed);
       setIsOn(isAllowed);
       setError(null);
-    } catch {
-      setError('Your choice could not be saved. Try again.');
+    } catch (fault) {
+      logger.error('The choice about error reports was not saved', fault);
+      setError(t('about.choiceNotSaved'));
     }
   };
 
   return (
     <>
-      <SwitchRow label="Error reports" hint={HINT} isOn={isOn} onChange={choose} />
+      <SwitchRow label={t('about.reports')} hint={HINT} isOn={isOn} onChange={choose} />
       <ErrorText text={error} />
     </>
   );

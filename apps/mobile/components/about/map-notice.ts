@@ -1,6 +1,4 @@
 import type { DataNotice } from '@tjt/core/model/api';
+import { t } from '../../constants/language';
 
-export const MAP_NOTICE: DataNotice = {
-  subject: 'Map',
-  credit: 'Google Maps, © Google. Its terms (maps.google.com/help/terms_maps) and Google’s privacy policy apply.',
-};
+export const MAP_NOTICE: DataNotice = { subject: 'Map', credit: t('about.googleMaps') };

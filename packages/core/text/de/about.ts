@@ -1,3 +1,31 @@
-import type { Catalogue } from '../catalogue.ts';
-
-export const about: Catalogue['about'] = {};
+export const about = {
+  title: 'Über die App',
+  privacy: 'Datenschutz',
+  privacyText:
+    'Es gibt kein Konto und kein Tracking: Reisen und Notizen bleiben auf diesem Handy, und Tickets werden gelesen, aber nie gespeichert. Der Server wird nach deinen Zügen gefragt und speichert eine Reise nur, wenn du ihre Mitteilungen einschaltest.',
+  reports: 'Fehlerberichte',
+  reportsHint:
+    'Meldet Sentry, welche Art von Fehler wo im Code aufgetreten ist. Keine Reisen, Tickets, Namen oder Screenshots.',
+  noReportsHint: 'Diese Version sendet keine. Deine Wahl gilt für eine, die es tut.',
+  choiceNotSaved: 'Deine Wahl konnte nicht gespeichert werden. Versuch es noch einmal.',
+  data: 'Daten',
+  lastNamedSources: 'Der Server ist nicht erreichbar. Diese Quellen hat er zuletzt genannt.',
+  sourcesUnknown: 'Die Quellen des Servers stehen hier, sobald er erreichbar ist.',
+  googleMaps:
+    'Google Maps, © Google. Es gelten die Nutzungsbedingungen (maps.google.com/help/terms_maps) und die Datenschutzerklärung von Google.',
+  licences: 'Open-Source-Lizenzen',
+  licencesNotLoaded: 'Die Lizenzen konnten nicht geladen werden. Versuch es noch einmal.',
+  notices: {
+    timetable: 'Fahrplan',
+    timetableAndLiveData: 'Fahrplan und Echtzeitdaten',
+    liveData: 'Echtzeitdaten',
+    boards: 'Bahnhofstafeln',
+    track: 'Streckennetz',
+    stations: 'Bahnhöfe',
+    punctuality: 'Pünktlichkeit',
+    map: 'Karte',
+    icons: 'Symbole',
+    demoTrains: 'Demodaten: Züge, Zeiten, Gleise und Verspätungen sind erfunden',
+    demoHistory: 'Demodaten: Die Statistik ist erfunden',
+  },
+};

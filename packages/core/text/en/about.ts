@@ -1,1 +1,30 @@
-export const about = {} as const;
+export const about = {
+  title: 'About',
+  privacy: 'Privacy',
+  privacyText:
+    'There is no account and no tracking: trips and notes stay on this phone, and tickets are read but never stored. The server is asked about your trains, and keeps a trip only if you switch its notifications on.',
+  reports: 'Error reports',
+  reportsHint: 'Tells Sentry which kind of error happened where in the code. No trips, tickets, names or screenshots.',
+  noReportsHint: 'This build sends none. Your choice is kept for one that does.',
+  choiceNotSaved: 'Your choice could not be saved. Try again.',
+  data: 'Data',
+  lastNamedSources: 'The server cannot be reached. These are the sources that it last named.',
+  sourcesUnknown: 'The server’s sources are added here once it can be reached.',
+  googleMaps: 'Google Maps, © Google. Its terms (maps.google.com/help/terms_maps) and Google’s privacy policy apply.',
+  licences: 'Open-source licences',
+  licencesNotLoaded: 'The licences could not be loaded. Try again.',
+  // Notices come in English, and are recognised by these words.
+  notices: {
+    timetable: 'Timetable',
+    timetableAndLiveData: 'Timetable and live data',
+    liveData: 'Live data',
+    boards: 'Station boards',
+    track: 'Track',
+    stations: 'Stations',
+    punctuality: 'Punctuality',
+    map: 'Map',
+    icons: 'Icons',
+    demoTrains: 'Demo data: the trains, times, platforms and delays are invented',
+    demoHistory: 'Demo data: the history is invented',
+  },
+} as const;
