@@ -69,5 +69,3 @@ export async function download(
     throw asInputError(label, error);
   }
 }
-
-export { sourceLabel };

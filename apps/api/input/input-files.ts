@@ -1,7 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { glob, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { sourceLabel, type SourceOptions } from './download.ts';
+import { sourceLabel } from './address.ts';
+import type { SourceOptions } from './download.ts';
 import { asInputError } from './input-error.ts';
 import { inputFile, type InputFile } from './input-file.ts';
 import { INPUT_LIMITS } from './limits.ts';

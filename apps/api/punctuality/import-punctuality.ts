@@ -1,6 +1,6 @@
 import { glob, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { sourceLabel } from '../input/download.ts';
+import { sourceLabel } from '../input/address.ts';
 import { asInputError, InputError } from '../input/input-error.ts';
 import { withLocalPath } from '../input/local-path.ts';
 import { formatCount, type Log } from '../input/progress.ts';

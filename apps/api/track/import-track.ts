@@ -1,5 +1,5 @@
 import { prepareDataDir } from '../db/replace.ts';
-import { sourceLabel } from '../input/download.ts';
+import { sourceLabel } from '../input/address.ts';
 import { InputError, RefusedError } from '../input/input-error.ts';
 import { formatCount, type Log } from '../input/progress.ts';
 import { buildNetwork } from './network/build-network.ts';

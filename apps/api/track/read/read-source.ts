@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { sourceLabel } from '../../input/download.ts';
+import { sourceLabel } from '../../input/address.ts';
 import { InputError } from '../../input/input-error.ts';
 import { type InputFile, readText } from '../../input/input-file.ts';
 import { withInputFiles } from '../../input/input-files.ts';
