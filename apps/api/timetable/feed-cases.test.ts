@@ -62,12 +62,8 @@ test('a train that is two trips is one run, however they meet', async () => {
 
   const atBorderPoint = feed(SPLIT, ['Passau Hbf', 'Passau(Gr)']);
   assert.deepEqual(await runsOf('NJ 493', atBorderPoint), ['Hannover Nürnberg Linz Wien']);
-  const oneStopAbroad = feed(
-    SPLIT,
-    ['Linz Hbf', 'Linz(Gr)'],
-    ['t2,30:15', 't1,30:15'],
-    ['G",0,0,0\nt2,31', 'G",3,0,0\nt2,31']
-  );
+  const linzAsBorder = 't1,31:20:00,31:20:00,"000008100013_G",3,0,0\n';
+  const oneStopAbroad = feed(SPLIT, ['Linz Hbf', 'Linz(Gr)'], [/^t2,30:15.*\n/gm, linzAsBorder]);
   assert.deepEqual(await runsOf('NJ 493', oneStopAbroad), ['Hannover Nürnberg Passau Wien']);
 });
 
