@@ -4,6 +4,7 @@ jest.mock('react-native-worklets', () => ({
 }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), createURL: path => `tjt://${path}` }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
