@@ -13,12 +13,11 @@ export interface MeasuredPath<Point = LatLon> {
 }
 
 export function measurePathOn<Point>(surface: Surface<Point>, points: readonly Point[]): MeasuredPath<Point> {
-  const distances = [0];
   let length = 0;
-  for (let i = 1; i < points.length; i++) {
-    length += surface.metresBetween(points[i - 1], points[i]);
-    distances.push(length);
-  }
+  const distances = points.map((point, i) => {
+    if (i > 0) length += surface.metresBetween(points[i - 1], point);
+    return length;
+  });
   return { surface, points, distances, length };
 }
 

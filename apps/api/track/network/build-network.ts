@@ -9,20 +9,26 @@ import { arcOf, edgeOf, type Network } from './network.ts';
 /** Junctions closer together than this are one. */
 const SHORTEST_EDGE_METRES = 2;
 
-/** An arc at one of its ends. */
-interface ArcEnd {
+/** A place where a line is cut into edges. A large network has a million, so each is kept small. */
+interface Junction {
+  along: number;
+  point: Point;
+  /** In the direction of the line's points. */
+  heading: number;
+  /** Null at the line's start. */
+  edgeBefore: number | null;
+  /** Null at the line's end. */
+  edgeAfter: number | null;
+  linked: readonly Junction[];
+}
+
+/** An arc where it leaves a junction. */
+interface Exit {
   arc: number;
   heading: number;
 }
 
-/** A place where a line is cut into edges. */
-interface Junction {
-  along: number;
-  point: Point;
-  arriving: ArcEnd[];
-  leaving: ArcEnd[];
-  linked: Junction[];
-}
+const NO_JUNCTIONS: readonly Junction[] = [];
 
 type Edges = Pick<Network, 'x' | 'y' | 'edgeFirstPoint' | 'edgeMetres' | 'edgeKmh' | 'edgeTraits'>;
 type Turns = Pick<Network, 'arcFirstTurn' | 'turnArc' | 'turnDegrees' | 'turnGapMetres'>;
@@ -31,13 +37,21 @@ type Turns = Pick<Network, 'arcFirstTurn' | 'turnArc' | 'turnDegrees' | 'turnGap
 function placeJunctions(lines: readonly Line[], links: readonly Link[]): Junction[][] {
   const cuts = lines.map((): number[] => []);
   for (const [, place] of links) cuts[place.line].push(place.along);
+  let edge = 0;
   return lines.map(({ path }, line) => {
     const kept = [0];
     for (const along of cuts[line].sort((a, b) => a - b)) {
       if (Math.min(along - kept[kept.length - 1], path.length - along) >= SHORTEST_EDGE_METRES) kept.push(along);
     }
     kept.push(path.length);
-    return kept.map(along => ({ along, point: pointAt(path, along), arriving: [], leaving: [], linked: [] }));
+    return kept.map((along, index) => ({
+      along,
+      point: pointAt(path, along),
+      heading: trackHeading(path, along),
+      edgeBefore: index > 0 ? edge - 1 : null,
+      edgeAfter: index < kept.length - 1 ? edge++ : null,
+      linked: NO_JUNCTIONS,
+    }));
   });
 }
 
@@ -54,12 +68,19 @@ function linkJunctions(junctions: Junction[][], links: readonly Link[]): void {
     const a = junctionAt(link[0]);
     const b = junctionAt(link[1]);
     if (a === b || a.linked.includes(b)) continue;
-    a.linked.push(b);
-    b.linked.push(a);
+    // Unlike push, concat reserves no spare room.
+    a.linked = a.linked.concat(b);
+    b.linked = b.linked.concat(a);
   }
 }
 
-/** Also notes at each junction the arcs that arrive and leave there. */
+function findJunctions(lines: readonly Line[]): Junction[][] {
+  const links = findLinks(lines);
+  const junctions = placeJunctions(lines, links);
+  linkJunctions(junctions, links);
+  return junctions;
+}
+
 function cutEdges(lines: readonly Line[], junctions: Junction[][]): Edges {
   const x: number[] = [];
   const y: number[] = [];
@@ -71,15 +92,9 @@ function cutEdges(lines: readonly Line[], junctions: Junction[][]): Edges {
 
   let edge = 0;
   lines.forEach(({ path, kmh, traits }, line) => {
-    const headings = junctions[line].map(({ along }) => trackHeading(path, along));
-    for (let i = 1; i < headings.length; i++, edge++) {
+    for (let i = 1; i < junctions[line].length; i++, edge++) {
       const from = junctions[line][i - 1];
       const to = junctions[line][i];
-      from.leaving.push({ arc: arcOf(edge, false), heading: headings[i - 1] });
-      to.arriving.push({ arc: arcOf(edge, false), heading: headings[i] });
-      to.leaving.push({ arc: arcOf(edge, true), heading: headings[i] + 180 });
-      from.arriving.push({ arc: arcOf(edge, true), heading: headings[i - 1] + 180 });
-
       for (const point of slicePath(path, from.along, to.along)) {
         x.push(point.x);
         y.push(point.y);
@@ -93,28 +108,40 @@ function cutEdges(lines: readonly Line[], junctions: Junction[][]): Edges {
   return { x: new Float32Array(x), y: new Float32Array(y), edgeFirstPoint, edgeMetres, edgeKmh, edgeTraits };
 }
 
-function listTurns(junctions: Junction[][], arcCount: number): Turns {
-  const ends = new Array<{ junction: Junction; heading: number }>(arcCount);
-  for (const junction of junctions.flat()) {
-    for (const { arc, heading } of junction.arriving) ends[arc] = { junction, heading };
-  }
+function exitsFrom({ heading, edgeBefore, edgeAfter }: Junction): Exit[] {
+  const exits: Exit[] = [];
+  if (edgeBefore !== null) exits.push({ arc: arcOf(edgeBefore, true), heading: heading + 180 });
+  if (edgeAfter !== null) exits.push({ arc: arcOf(edgeAfter, false), heading });
+  return exits;
+}
 
+function listTurns(junctions: Junction[][], arcCount: number): Turns {
   const arcFirstTurn = new Uint32Array(arcCount + 1);
   const arcs: number[] = [];
   const degrees: number[] = [];
   const gaps: number[] = [];
-  ends.forEach(({ junction, heading }, arc) => {
-    for (const next of [junction, ...junction.linked]) {
-      const gap = Math.round(metresBetween(junction.point, next.point));
-      for (const leaving of next.leaving) {
-        if (edgeOf(leaving.arc) === edgeOf(arc)) continue;
-        arcs.push(leaving.arc);
-        degrees.push(Math.round(turnDegrees(heading, leaving.heading)));
+
+  function addTurnsFrom(arc: number, end: Junction, heading: number): void {
+    for (const next of [end, ...end.linked]) {
+      const gap = Math.round(metresBetween(end.point, next.point));
+      for (const exit of exitsFrom(next)) {
+        if (edgeOf(exit.arc) === edgeOf(arc)) continue;
+        arcs.push(exit.arc);
+        degrees.push(Math.round(turnDegrees(heading, exit.heading)));
         gaps.push(gap);
       }
     }
     arcFirstTurn[arc + 1] = arcs.length;
-  });
+  }
+
+  for (const ofLine of junctions) {
+    for (let i = 1; i < ofLine.length; i++) {
+      const from = ofLine[i - 1];
+      const to = ofLine[i];
+      addTurnsFrom(arcOf(from.edgeAfter!, false), to, to.heading);
+      addTurnsFrom(arcOf(from.edgeAfter!, true), from, from.heading + 180);
+    }
+  }
   return {
     arcFirstTurn,
     turnArc: new Uint32Array(arcs),
@@ -145,9 +172,7 @@ function labelIslands({ arcFirstTurn, turnArc }: Turns, edgeCount: number): Uint
 
 /** Joins one or more lines into a network. */
 export function buildNetwork(lines: readonly Line[]): Network {
-  const links = findLinks(lines);
-  const junctions = placeJunctions(lines, links);
-  linkJunctions(junctions, links);
+  const junctions = findJunctions(lines);
   const edges = cutEdges(lines, junctions);
   const turns = listTurns(junctions, 2 * edges.edgeMetres.length);
   return { ...edges, ...turns, edgeIsland: labelIslands(turns, edges.edgeMetres.length) };

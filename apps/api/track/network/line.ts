@@ -59,7 +59,8 @@ function guessKmh(path: PlanePath): number {
 export function toLine(positions: readonly (readonly number[])[], attributes: LineAttributes): Line | null {
   if (positions.length < 2) return null;
   const points = positions.map(position => toPoint(position[1], position[0]));
-  const path = measureOnPlane(simplified(points, TOLERANCE_METRES));
+  // The copy has no spare room, which would add up over all the lines that are kept.
+  const path = measureOnPlane(simplified(points, TOLERANCE_METRES).slice());
   if (path.length < SHORTEST_METRES) return null;
   const kmh = attributes.kmh ?? guessKmh(path);
   const isHighSpeed = kmh > FASTEST_UPGRADE_KMH;
