@@ -22,7 +22,9 @@ async function unpackedPackage() {
   mkdirSync(modules);
   await shell(modules, 'tar', '-xzf', tarball);
   for (const name in manifest.dependencies) {
-    symlinkSync(path.join(ROOT, 'node_modules', name), path.join(modules, name));
+    const link = path.join(modules, name);
+    mkdirSync(path.dirname(link), { recursive: true });
+    symlinkSync(path.join(ROOT, 'node_modules', name), link);
   }
   return path.join(modules, 'package');
 }
