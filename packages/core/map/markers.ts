@@ -43,7 +43,7 @@ interface Candidate extends Circle {
 
 /** `gap` leads from a marker's centre to its name. At a stop it leaves room for the train's dot to stand there. */
 const ROLES: Record<PlaceRole, { radius: number; gap: number; namedFromZoom: number }> = {
-  change: { radius: 11, gap: 16, namedFromZoom: 0 },
+  change: { radius: 12, gap: 17, namedFromZoom: 0 },
   legEnd: { radius: 8, gap: 15, namedFromZoom: 0 },
   onLeg: { radius: 5.5, gap: 13, namedFromZoom: 4.5 },
   runEnd: { radius: 4.5, gap: 11, namedFromZoom: 4.5 },

@@ -1,3 +1,4 @@
+import type { Change } from '../changes/change.ts';
 import type { LatLon } from '../geo/distance.ts';
 import type { Caption } from './label-text.ts';
 
@@ -26,6 +27,7 @@ export interface Place {
 export interface StopState {
   isPassed: boolean;
   isNext: boolean;
+  change: Pick<Change, 'state' | 'level'> | null;
   /** Under its name, the most important first. */
   captions: Caption[];
   /** On the card that a tap opens. */

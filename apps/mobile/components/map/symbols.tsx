@@ -1,3 +1,4 @@
+import type { Change } from '@tjt/core/changes/change';
 import type { Marker } from '@tjt/core/map/markers';
 import type { DelayLevel } from '@tjt/core/status/delay';
 import type { ReactElement } from 'react';
@@ -41,16 +42,39 @@ export function UserSymbol(): ReactElement {
 }
 
 export function PlaceSymbol({ marker }: { marker: Marker }): ReactElement {
-  const { line, radius, cancelled } = marker;
+  const { line, radius, cancelled, state } = marker;
+  if (state?.change) return <ChangeSymbol radius={radius} {...state.change} />;
   if (!cancelled) return <View style={discOf(marker)} />;
+  return (
+    <View style={[circle(2 * radius, line === 'rest' ? mapColors.cancelledRest : mapColors.cancelledLeg), styles.casing]}>
+      <Cross size={radius} color={colors.text} />
+    </View>
+  );
+}
 
-  const bar = [styles.bar, { width: radius }];
+function Cross({ size, color }: { size: number; color: string }): ReactElement[] {
+  return ['45deg', '-45deg'].map(rotate => (
+    <View key={rotate} style={[styles.bar, { width: size, backgroundColor: color, transform: [{ rotate }] }]} />
+  ));
+}
+
+/** Two arrows while all is well, an exclamation mark when it is not, and a cross once the train has gone. */
+function ChangeSymbol({ radius, state, level }: { radius: number } & Pick<Change, 'state' | 'level'>): ReactElement {
+  const neutral = state === 'made' ? mapColors.passed : mapColors.leg;
   return (
     <View
-      style={[circle(2 * radius, line === 'rest' ? mapColors.cancelledRest : mapColors.cancelledLeg), styles.casing]}
+      testID={`change-${state}`}
+      style={[circle(2 * radius, level === 'unknown' ? neutral : delayColors[level]), styles.casing]}
     >
-      <View style={[bar, { transform: [{ rotate: '45deg' }] }]} />
-      <View style={[bar, { transform: [{ rotate: '-45deg' }] }]} />
+      {(state === 'safe' || state === 'made') &&
+        ['0deg', '180deg'].map(rotate => (
+          <View key={rotate} style={[styles.changeArrow, { transform: [{ rotate }] }]}>
+            <View style={styles.shaft} />
+            <View style={styles.head} />
+          </View>
+        ))}
+      {(state === 'tight' || state === 'atRisk') && [7, 2.5].map(height => <View key={height} style={[styles.mark, { height }]} />)}
+      {state === 'missed' && <Cross size={radius} color={colors.inverse} />}
     </View>
   );
 }
@@ -91,5 +115,15 @@ const styles = StyleSheet.create({
   notch: { top: 10, borderBottomWidth: 3 },
   userRing: { borderWidth: 2, borderColor: colors.text },
   casing: { borderWidth: 2, borderColor: mapColors.casing },
-  bar: { position: 'absolute', height: 1.5, backgroundColor: colors.text },
+  bar: { position: 'absolute', height: 2 },
+  changeArrow: { flexDirection: 'row', alignItems: 'center' },
+  shaft: { width: 7, height: 2, backgroundColor: colors.inverse },
+  head: {
+    borderTopWidth: 3,
+    borderBottomWidth: 3,
+    borderLeftWidth: 4,
+    borderColor: 'transparent',
+    borderLeftColor: colors.inverse,
+  },
+  mark: { width: 2.5, marginVertical: 0.75, borderRadius: 1.25, backgroundColor: colors.inverse },
 });

@@ -1,3 +1,8 @@
 export const map = {
+  ofGermany: 'Map of Germany',
+  ofRoute: 'Map of the route from {{origin}} to {{destination}}',
+  arrival: 'Arr. {{time}}',
+  departure: 'Dep. {{time}}',
+  cancelled: 'Cancelled',
   credit: '© OpenStreetMap, GeoNames, others',
 } as const;

@@ -29,7 +29,7 @@ type PlaceMarkerProps = { marker: Marker } & Pick<CanvasProps, 'onPress'>;
 /** On iOS a tap goes through to the map. On Android every marker takes it, and so has to hand it on. */
 export const PlaceMarker = memo(function PlaceMarker({ marker, onPress }: PlaceMarkerProps): ReactElement {
   const { point, role, line, cancelled, state, label } = marker;
-  const look = JSON.stringify([role, line, cancelled, state?.isPassed, state?.isNext, label?.isCard]);
+  const look = JSON.stringify([role, line, cancelled, state?.isPassed, state?.isNext, state?.change, label?.isCard]);
   const press = (): void => onPress(point);
   return (
     <>
