@@ -9,6 +9,7 @@ import { useTopInset } from '../components/ui/Notices';
 import { openSheet, useMapCover } from '../context/overlays';
 import { useUserLocation } from '../hooks/map/useLocateMe';
 import { useShownTrip, useShownTripUpkeep } from '../hooks/trips/useShownTrip';
+import { useChain } from '../hooks/trips/useTripState';
 import { useHasPainted } from '../hooks/ui/useHasPainted';
 import { useIsForeground } from '../hooks/ui/useIsForeground';
 import { useNow } from '../hooks/ui/useNow';
@@ -19,6 +20,7 @@ export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
   const isVisible = useIsForeground() && isSeen;
   const hasPainted = useHasPainted();
   const { state, isCurrent } = useShownTrip(useNow(isVisible));
+  const chain = useChain(state);
   const tripId = state?.journey.trip.id;
   useShownTripUpkeep(tripId);
   const location = useUserLocation(isVisible);
@@ -34,6 +36,7 @@ export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
     <View style={styles.screen}>
       <JourneyMap
         state={state}
+        chain={chain}
         insets={{ top, bottom }}
         userLocation={location}
         active={isVisible}

@@ -26,7 +26,6 @@ export function joinScenes(trips: readonly Scene[], current: Scene): Scene {
     passes: rankPlaces(passes),
     focus: parts.flatMap(part => part.focus),
     ends: [parts[0].ends[0], parts[parts.length - 1].ends[1]],
-    description: current.description,
   };
 }
 

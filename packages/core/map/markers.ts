@@ -150,10 +150,12 @@ class View {
   private candidateOf(place: Place): Candidate {
     const { id, role, cancelled, point } = place;
     const isSelected = id === this.options.selectedId;
+    // The onward trip may be one that cannot be drawn.
+    const { radius } = ROLES[this.options.states?.[id]?.change ? 'change' : role];
     return {
       place,
       at: this.toScreen(point),
-      radius: Math.max(ROLES[role].radius, cancelled || isSelected ? MARKED_RADIUS : 0),
+      radius: Math.max(radius, cancelled || isSelected ? MARKED_RADIUS : 0),
       isRequired: role === 'legEnd' || role === 'change' || isSelected,
     };
   }

@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import type { Journey } from '../model/journey.ts';
-import { cancelled, delayed, journeyOf, plannedStops, STATIONS } from '../testing/journeys.ts';
+import { tripState } from '../status/trip-state.ts';
+import { at, cancelled, delayed, journeyOf, plannedStops, STATIONS } from '../testing/journeys.ts';
 import { curvedShape, pointOf } from '../testing/tracks.ts';
 import { outlineOf } from './outline.ts';
 import { buildScene } from './scene.ts';
 
-const sceneOf = (journey: Journey) => buildScene(outlineOf(journey)!, curvedShape(journey.stopovers));
+const outlineAtNoon = (journey: Journey) => outlineOf(tripState(journey, at('12:00')));
+const sceneOf = (journey: Journey) => buildScene(outlineAtNoon(journey)!, curvedShape(journey.stopovers));
 const linesOf = (journey: Journey) =>
   sceneOf(journey).lines.map(line => `${line.key.split(' ')[0]} ${line.role}${line.cancelled ? ' cancelled' : ''}`);
 
@@ -19,7 +21,7 @@ test('the leg is one line from origin to destination, and the camera fits only t
 });
 
 test("a line's key changes with its points, and only then", () => {
-  const keyOf = segments => buildScene(outlineOf(journeyOf())!, segments).lines[1].key;
+  const keyOf = segments => buildScene(outlineAtNoon(journeyOf())!, segments).lines[1].key;
   const shape = curvedShape(plannedStops());
   const moved = structuredClone(shape);
   moved[1].points[7][0] += 0.0001;
@@ -35,7 +37,7 @@ test("stops come in order of importance, the leg's ends first", () => {
 });
 
 test('a new delay leaves the outline equal', () => {
-  assert.deepEqual(outlineOf(journeyOf({ stopovers: delayed(plannedStops(), 12) })), outlineOf(journeyOf()));
+  assert.deepEqual(outlineAtNoon(journeyOf({ stopovers: delayed(plannedStops(), 12) })), outlineAtNoon(journeyOf()));
 });
 
 test('a skipped stop is marked, and the line through it is not', () => {
@@ -79,5 +81,5 @@ test('a trip whose run is unknown is a straight line between its stations, by nu
     lines.map(line => line.points.map(point => point.map(degrees => degrees.toFixed(1)).join())),
     [['49.5,8.5', '50.6,9.7']]
   );
-  assert.equal(outlineOf({ ...unknown, trip: { ...unknown.trip, destName: 'Nowhere' } }), null);
+  assert.equal(outlineAtNoon({ ...unknown, trip: { ...unknown.trip, destName: 'Nowhere' } }), null);
 });

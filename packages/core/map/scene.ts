@@ -28,7 +28,6 @@ export interface Scene {
   focus: LatLon[];
   /** The first and the last stop that the traveller uses. */
   ends: [origin: Place, destination: Place];
-  description: string;
 }
 
 export function buildScene(outline: Outline, segments: readonly Segment[]): Scene {
@@ -44,7 +43,6 @@ export function buildScene(outline: Outline, segments: readonly Segment[]): Scen
     passes: rankPlaces(passesOf(outline, route)),
     focus: [route.stops[from].point, ...line, route.stops[to].point],
     ends: [stops[from], stops[to]],
-    description: `Map of the route from ${outline.stops[from].name} to ${outline.stops[to].name}`,
   };
 }
 

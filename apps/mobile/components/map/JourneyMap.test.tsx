@@ -1,9 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { chainOf } from '@tjt/core/changes/chain';
+import type { Journey } from '@tjt/core/model/journey';
+import type { Segment } from '@tjt/core/model/run';
+import { tripState } from '@tjt/core/status/trip-state';
 import { distanceMetres, type LatLon } from '@tjt/core/geo/distance';
 import { measurePath, nearestOnPath } from '@tjt/core/position/path';
 import { at, cancelled, delayed, journeyOf, plannedStops, STATIONS } from '@tjt/core/testing/journeys';
 import { curvedShape } from '@tjt/core/testing/tracks';
 import { MINUTE, SECOND, toIso } from '@tjt/core/time/instant';
+import { createStore } from 'zustand';
 import { aimCamera, showLeg } from '../../context/camera';
 import { ServicesContext } from '../../context/ServicesContext';
 import { useReducedMotion } from '../../hooks/ui/useReducedMotion';
@@ -16,26 +21,35 @@ jest.mock('../ui/Icon', () => ({ Icon: () => null }));
 
 const segments = curvedShape(plannedStops());
 const track = measurePath(segments.flatMap(segment => segment.points));
-const services = { clock: () => Date.now() } as any;
+const routes = { state: createStore(() => ({})), load: async () => {} };
+const services = { clock: () => Date.now(), routes } as any;
 
 /** Mannheim to Fulda, read just now. */
 const reading = (delay: number, rest = {}) =>
-  journeyOf({ stopovers: delayed(plannedStops(), delay), segments, fetchedAt: toIso(Date.now()), ...rest });
+  journeyOf({ stopovers: delayed(plannedStops(), delay), fetchedAt: toIso(Date.now()), ...rest });
 
-async function showMap(first: Partial<JourneyMapProps> = {}) {
+type Shown = Partial<JourneyMapProps> & { journey?: Journey; onward?: Journey[]; route?: Segment[] | null };
+
+async function showMap(first: Shown = {}) {
   let props = { journey: reading(12), insets: { top: 50, bottom: 220 }, userLocation: null, active: true, ...first };
-  const tree = () => (
-    <ServicesContext value={services}>
-      <JourneyMap {...props} onOpenAbout={() => {}} />
-    </ServicesContext>
-  );
+  const tree = () => {
+    const saved = [props.journey, ...(props.onward ?? [])];
+    const state = tripState(props.journey, Date.now(), saved);
+    return (
+      <ServicesContext value={services}>
+        <JourneyMap {...props} state={state} chain={chainOf(state, saved)} onOpenAbout={() => {}} />
+      </ServicesContext>
+    );
+  };
+  routes.state.setState({ trip: first.route === undefined ? segments : first.route, other: segments, onward: null });
   await render(tree());
   await fireEvent(screen.getByTestId('journey-map'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 760 } },
   });
   await pass(2 * SECOND);
   jest.clearAllMocks();
-  return (changes: Partial<JourneyMapProps>) => {
+  return async (changes: Shown) => {
+    if (changes.route) await act(() => routes.state.setState({ trip: changes.route }));
     props = { ...props, ...changes };
     return screen.rerender(tree());
   };
@@ -96,6 +110,55 @@ describe('the native map', () => {
     expect(dot()!.props).toMatchObject({ anchor: { x: 0.5, y: 0.5 }, tracksViewChanges: false, tappable: true });
     expect(JSON.stringify(dot()!.toJSON())).toContain('#F59E0B');
     expect(screen.getByLabelText(/Mannheim Hbf to Fulda\. Train between .* and Fulda, 12 minutes late/)).toBeTruthy();
+  });
+
+  test('gets names that never shrink, with the expected times of the ends', async () => {
+    await showMap();
+    expect(screen.getByText('Mannheim Hbf').props.adjustsFontSizeToFit).toBeUndefined();
+    expect(screen.getByText('12:56 +12')).toBeTruthy();
+    expect(screen.getByText('14:32 +12')).toHaveStyle({ color: '#F59E0B' });
+  });
+
+  test('replaces a polyline whose points change', async () => {
+    const update = await showMap({ route: null });
+    const straight = screen.getByTestId('route-leg');
+    await update({ route: segments });
+    expect(screen.getByTestId('route-leg')).not.toBe(straight);
+  });
+
+  test("opens a stop's card on a tap, whether the map or the marker takes it", async () => {
+    await showMap();
+    const tap = (latitude: number, longitude: number, action = 'press') =>
+      fireEvent(map(), 'press', { nativeEvent: { action, coordinate: { latitude, longitude } } });
+    await tap(STATIONS.frankfurt.lat + 0.02, STATIONS.frankfurt.lon);
+    expect(screen.getByTestId('stop-card')).toHaveTextContent(
+      'Frankfurt(Main)HbfArr. 13:32 · +12Dep. 13:38 · +12Pl. 3'
+    );
+    await tap(49, 11);
+    expect(screen.queryByTestId('stop-card')).toBeNull();
+
+    await fireEvent.press(screen.getAllByTestId('stop-marker')[0]);
+    await tap(STATIONS.mannheim.lat, STATIONS.mannheim.lon, 'marker-press');
+    expect(screen.getByTestId('stop-card')).toHaveTextContent(/^Mannheim HbfDep. 12:56/);
+  });
+
+  test('gets the onward leg between the bright and the dim line, and the change with its state', async () => {
+    const stopovers = plannedStops([
+      ['fulda', null, '14:35'],
+      ['hannover', '16:00', null],
+    ]);
+    const { trip, ...rest } = journeyOf({ id: 'onward', stopovers, from: 0, to: 1 });
+    const update = await showMap({ onward: [{ ...rest, trip: { ...trip, trainNumber: '72' } }] });
+    const order = (id: string) => screen.getAllByTestId(id)[0].props.zIndex;
+    expect(order('route-rest') < order('route-other-leg') && order('route-other-leg') < order('route-leg')).toBe(true);
+    expect(screen.getByText('Tight change')).toBeTruthy();
+    expect(screen.getByTestId('change-tight')).toBeTruthy();
+    expect(screen.getByLabelText(/from Mannheim Hbf to Hannover Hbf/)).toBeTruthy();
+
+    await update({ journey: reading(20) });
+    expect(screen.getByText('Change at risk')).toBeTruthy();
+    expect(screen.getByTestId('change-atRisk')).toBeTruthy();
+    expect(nativeMap.renderPolyline).not.toHaveBeenCalled();
   });
 
   test('shows a cancelled run in red, with no dot', async () => {
@@ -169,15 +232,15 @@ describe('the camera', () => {
   });
 
   test('fits the route when it arrives', async () => {
-    const update = await showMap({ journey: reading(0, { segments: [] }) });
-    await update({ journey: reading(0) });
+    const update = await showMap({ route: null });
+    await update({ route: segments });
     expect(nativeMap.animateCamera).toHaveBeenCalledTimes(1);
   });
 
   test('stays where the hand put it, until "fit" or another trip', async () => {
-    const update = await showMap({ journey: reading(0, { segments: [] }) });
+    const update = await showMap({ route: null });
     await drag();
-    await update({ journey: reading(0), insets: { top: 90, bottom: 80 } });
+    await update({ route: segments, insets: { top: 90, bottom: 80 } });
     expect(cameraCommands()).toBe(0);
     await fireEvent.press(screen.getByLabelText('Fit my trip'));
     expect(cameraCommands()).toBe(1);

@@ -1,10 +1,15 @@
 import type { LatLon } from '@tjt/core/geo/distance';
 import type { Viewport } from '@tjt/core/map/camera';
 import type { Size } from '@tjt/core/map/geometry';
+import type { Scene } from '@tjt/core/map/scene';
+import { stopStates } from '@tjt/core/map/stop-states';
+import { isShownAt, positionAt, type Course } from '@tjt/core/position/course';
+import { pointAt } from '@tjt/core/position/path';
 import type { TripState } from '@tjt/core/status/trip-state';
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { t } from '../../constants/language';
 import { colors } from '../../constants/theme';
 import { showTrain } from '../../context/camera';
 import { haptics } from '../../services/haptics';
@@ -21,6 +26,8 @@ import { controlsBox, MapControls } from './MapControls';
 
 export interface JourneyMapProps {
   state: TripState | null;
+  /** That trip and those that changes link it to, in the order of travel. */
+  chain: TripState[];
   /** What the status bar and notices, and the sheet, cover. */
   insets: { top: number; bottom: number };
   userLocation: LatLon | null;
@@ -44,8 +51,20 @@ function pressDot(): void {
   showTrain();
 }
 
+function describe(scene: Scene | null): string {
+  if (!scene) return t('map.ofGermany');
+  const [origin, destination] = scene.ends;
+  return t('map.ofRoute', { origin: origin.name, destination: destination.name });
+}
+
+/** To the minute, which is near enough for names to keep clear of the dot. */
+function trainPoint(course: Course, now: number): LatLon | null {
+  return isShownAt(course, now) ? pointAt(course.path, positionAt(course, now).distance) : null;
+}
+
 function SizedMap({
   state,
+  chain,
   insets,
   userLocation,
   active,
@@ -54,18 +73,21 @@ function SizedMap({
 }: JourneyMapProps & { size: Size }): ReactElement {
   const canvas = useRef<CanvasHandle>(null);
   const viewport = useStable<Viewport>({ ...size, ...insets, controls: controlsBox(size.width, insets.top) });
-  const { scene, course } = useScene(state);
+  const { scene, course } = useScene(state, chain);
   const [dot] = useState(createDotStore);
   const hasDot = useStore(dot, shown => shown !== null);
   const camera = useCamera({ canvas, trip: state?.journey.trip, scene, viewport, dot, userLocation, active });
-  const { markers, select } = useMarkers({ scene, camera: camera.seen, viewport });
+  const tripId = state?.journey.trip.id;
+  const states = useStable(useMemo(() => stopStates(t, chain, tripId), [chain, tripId]));
+  const train = useStable(state && course && trainPoint(course, state.now));
+  const { markers, select } = useMarkers({ scene, states, train, camera: camera.seen, viewport });
   useMovingDot(dot, course, camera.seen.zoom, active);
 
   return (
     <>
       <MapCanvas
         ref={canvas}
-        description={scene?.description ?? 'Map of Germany'}
+        description={describe(scene)}
         lines={scene?.lines}
         markers={markers}
         dot={dot}

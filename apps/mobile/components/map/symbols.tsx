@@ -46,7 +46,9 @@ export function PlaceSymbol({ marker }: { marker: Marker }): ReactElement {
   if (state?.change) return <ChangeSymbol radius={radius} {...state.change} />;
   if (!cancelled) return <View style={discOf(marker)} />;
   return (
-    <View style={[circle(2 * radius, line === 'rest' ? mapColors.cancelledRest : mapColors.cancelledLeg), styles.casing]}>
+    <View
+      style={[circle(2 * radius, line === 'rest' ? mapColors.cancelledRest : mapColors.cancelledLeg), styles.casing]}
+    >
       <Cross size={radius} color={colors.text} />
     </View>
   );
@@ -73,7 +75,8 @@ function ChangeSymbol({ radius, state, level }: { radius: number } & Pick<Change
             <View style={styles.head} />
           </View>
         ))}
-      {(state === 'tight' || state === 'atRisk') && [7, 2.5].map(height => <View key={height} style={[styles.mark, { height }]} />)}
+      {(state === 'tight' || state === 'atRisk') &&
+        [7, 2.5].map(height => <View key={height} style={[styles.mark, { height }]} />)}
       {state === 'missed' && <Cross size={radius} color={colors.inverse} />}
     </View>
   );

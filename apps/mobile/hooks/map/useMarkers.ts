@@ -12,8 +12,8 @@ import { useTowns } from './useTowns';
 
 interface MarkersInput {
   scene: Scene | null;
-  states?: StopStates;
-  train?: LatLon | null;
+  states: StopStates;
+  train: LatLon | null;
   camera: Camera;
   viewport: Viewport;
 }
