@@ -5,9 +5,11 @@ import { BARRIER, oneLine } from '../text.ts';
 const DIRECTION = /(?:^|\s)(?:nach|richtung|to|towards)\s/gi;
 
 const NAME = String.raw`[a-z]{1,4}\s?(?:sprinter\s)?\d{1,6}[a-z]?(?:\s?\(\d{1,6}\))?(?:\s\(?sprinter\)?)?`;
+/** A platform can be called "SEV" or "Bus 3", which says nothing of the train that follows. */
+const WORD_START = String.raw`(?<=^|[^\p{L}\d])(?<!(?:gleis|platform|steig)\s)`;
 /** One name or two: "ICE 598", "Bus SEV RE3", "RE 56 (52436) IC 2436". An emoji may follow. */
 const PRODUCT_AT_END = new RegExp(
-  String.raw`(?<=^|[^\p{L}\d])(?:(?:ic\s)?bus\s)?(?:sev\s)?${NAME}(?:[\s,/]{1,3}${NAME})?[^\p{L}\d]{0,8}$`,
+  String.raw`${WORD_START}(?:(?:ic\s)?bus\s)?(?:sev\s)?${NAME}(?:[\s,/]{1,3}${NAME})?[^\p{L}\d]{0,8}$`,
   'iu'
 );
 

@@ -49,7 +49,8 @@ export function navigatorLegs(text: string): PrintedLeg[] {
     } else if (!connection && isLongDistance(candidate.opening.product)) {
       // Outside a connection a train has no date. That fails the import, unless it may be a chat's mention.
       const leg = legOf(candidate, next, connectionFrom({ destination: '', date: null }));
-      (isInFullForm(candidate) ? legs : strays).push(leg);
+      if (isInFullForm(candidate)) legs.push(leg);
+      else strays.push(leg);
     }
   }
   return legs.length > 0 ? legs : strays;
@@ -75,7 +76,7 @@ function trainWithoutDeparture(arrival: TimeMark): Candidate[] {
   return [{ heading, opening, origin: '', departure: { ...arrival, time: null }, arrival }];
 }
 
-/** After an arrow the next date counts. Any date before it is the chat's. */
+/** A date before the arrow is the chat's. Of two different dates behind it, neither can be trusted. */
 function headingIn(text: string): { heading: Heading | null; rest: string } {
   const dates = datesIn(text);
   const lastDate = dates[dates.length - 1];
@@ -83,9 +84,10 @@ function headingIn(text: string): { heading: Heading | null; rest: string } {
   if (arrow < 0) {
     return { heading: lastDate ? { destination: '', date: lastDate.date } : null, rest: text.slice(lastDate?.end) };
   }
-  const date = dates.find(({ start }) => start > arrow);
-  const destination = oneLine(stationText(text.slice(arrow + 1, date?.start)).replace(WEEKDAY_AT_END, ''));
-  return { heading: { destination, date: date?.date ?? null }, rest: text.slice(date?.end ?? arrow + 1) };
+  const [first, ...others] = dates.filter(({ start }) => start > arrow);
+  const date = others.every(other => other.date === first.date) ? first?.date : null;
+  const destination = oneLine(stationText(text.slice(arrow + 1, first?.start)).replace(WEEKDAY_AT_END, ''));
+  return { heading: { destination, date: date ?? null }, rest: text.slice(first?.end ?? arrow + 1) };
 }
 
 function connectionFrom({ destination, date }: Heading): Connection {

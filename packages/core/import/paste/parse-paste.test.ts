@@ -114,6 +114,13 @@ test('a garbled line neither loses a train nor moves it to another day', () => {
   assert.deepEqual(plansOf(night.replace('An 23:', '?')), plansOf(night));
 });
 
+test('a bus platform does not make the next train a bus', () => {
+  const night = caseText('paste-app-de-after-midnight.txt');
+  for (const platform of ['SEV', 'Bus 3']) {
+    assert.deepEqual(plansOf(night.replace('Gleis 8', `Gleis ${platform}`)), plansOf(night));
+  }
+});
+
 test('a replacement bus is not the train whose number it bears', () => {
   assert.equal(failureOf(direct.replace('ICE 598', 'Bus IC 598')).cause, 'regional-only');
 });
@@ -136,7 +143,7 @@ test('each failure names its cause, and no date is guessed', () => {
   const causes = {
     'link-only': [caseText('paste-link-only.txt')],
     'no-connection': ['', 'See you at 10:00'],
-    'no-date': ['', '31.02.2027', '15.01.9999', '15.01.'].flatMap(date =>
+    'no-date': ['', '31.02.2027', '15.01.9999', '15.01.2027 oder 16.01.2027', '15.01.'].flatMap(date =>
       ['[06.01.27, 10:15]', '[10:15, 06.01.2027]', 'Nicht am 02.02.2027:'].map(
         chat => `${chat} ${direct.replace('15.01.2027', date)}`
       )

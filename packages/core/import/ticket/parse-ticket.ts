@@ -3,6 +3,7 @@ import { calendarDate, parseTypedDate, parseTypedTime } from '../../time/parse.t
 import { failure } from '../failure.ts';
 import { foundIn, itineraryOf, NO_STOP, type ImportResult, type PrintedLeg, type PrintedStop } from '../itinerary.ts';
 import { MAX_NAME_LENGTH } from '../limits.ts';
+import { isBus, isLongDistance, trainOf } from '../product.ts';
 import { linesOf, type Line, type TextPiece } from './lines.ts';
 import { stationsOf } from './station-cell.ts';
 import { cellsOf, tablesIn, type Table } from './table.ts';
@@ -45,7 +46,14 @@ function legsOf(table: Table): PrintedLeg[] {
 function productOf(cell: readonly Line[]): string {
   const [first] = cell;
   const lines = cell.filter(line => line.y - first.y < 3 * first.size).map(line => line.text);
-  return lines.join(' ').slice(0, MAX_NAME_LENGTH).split(RESERVATION, 1)[0];
+  const product = withoutReservation(lines.join(' '));
+  if (isLongDistance(product) || isBus(product)) return product;
+  // A train's second name stands on a line of its own, which may come after the reservation's first.
+  return lines.map(withoutReservation).find(trainOf) ?? product;
+}
+
+function withoutReservation(text: string): string {
+  return text.slice(0, MAX_NAME_LENGTH).split(RESERVATION, 1)[0];
 }
 
 function stopOf(station: string, row: Line, timePattern: RegExp, headingDate: string | null): PrintedStop {

@@ -63,6 +63,19 @@ test('product and reservation may share a column', async () => {
   assert.deepEqual(await legsOn(rowsOf([top[0], titles, departure, oneLeg[1]])), [ONE_LEG]);
 });
 
+test('of two names, the long-distance one counts, above or below', async () => {
+  const titles = [...TITLES.slice(0, 4), 'Fahrt/Reservierung'];
+  for (const names of [
+    ['ICE 598', 'RE 56 (52436)'],
+    ['RE56', 'ICE 598 (1198)'],
+    ['MEX', 'ICE 598'],
+    ['RE 56, 1 Sitzplatz', 'ICE 598'],
+  ]) {
+    const rows = oneLeg.map((row, i) => [...row.slice(0, 4), names[i]]);
+    assert.deepEqual(await legsOn(rowsOf([top[0], titles, ...rows])), [ONE_LEG], names.join());
+  }
+});
+
 test('either name may wrap while the arrival stays on the second line', async () => {
   for (const [lines, stations] of [
     [['Frankfurt am Main Flughafen', 'Fernbahnhof', 'Ulm Hbf'], 'Frankfurt am Main Flughafen Fernbahnhof|Ulm Hbf'],
