@@ -6,7 +6,15 @@ export interface Shared {
   sharedText?: string;
 }
 
-export type OpenSheet = ({ kind: 'add' } & Shared) | { kind: 'about' } | { kind: 'detail' | 'edit'; tripId: string };
+/** How the Add sheet starts, if not with its three choices. */
+export interface AddStart extends Shared {
+  /** The id of a trip whose train and stations fill the form. */
+  repeats?: string;
+  /** The id of a trip whose stations and date fill the form, and which saving replaces. */
+  replaces?: string;
+}
+
+export type OpenSheet = ({ kind: 'add' } & AddStart) | { kind: 'about' } | { kind: 'detail' | 'edit'; tripId: string };
 
 export interface Question {
   title: string;

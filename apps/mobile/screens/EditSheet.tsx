@@ -1,9 +1,10 @@
 import type { TripChoice } from '@tjt/core/journey/create';
-import { draftOf } from '@tjt/core/journey/draft';
 import { legNames } from '@tjt/core/journey/leg-names';
+import { editForm } from '@tjt/core/journey/trip-form';
 import { useState, type ReactElement } from 'react';
-import { TripForm } from '../components/form/TripForm';
-import { Sheet } from '../components/sheet/Sheet';
+import { ManualForm } from '../components/form/ManualForm';
+import { mayLeave, Sheet } from '../components/sheet/Sheet';
+import { t } from '../constants/language';
 import { openSheet } from '../context/overlays';
 import { useJourney } from '../hooks/trips/useJourneys';
 import { useTripActions } from '../hooks/trips/useTripActions';
@@ -12,15 +13,24 @@ export function EditSheet({ tripId }: { tripId: string }): ReactElement {
   const journey = useJourney(tripId);
   const trips = useTripActions();
   const [hasInput, setHasInput] = useState(false);
+  const names = journey && legNames(journey.trip);
 
   const save = async (choice: TripChoice): Promise<void> => {
     await trips.edit(tripId, choice);
     openSheet({ kind: 'detail', tripId });
   };
+  const goBack = async (): Promise<void> => {
+    if (await mayLeave(hasInput)) openSheet({ kind: 'detail', tripId });
+  };
 
   return (
-    <Sheet title="Edit trip" overline={journey && legNames(journey.trip).join(' to ')} hasUnsavedInput={hasInput}>
-      {journey && <TripForm initial={draftOf(journey.trip)} onInput={() => setHasInput(true)} onSave={save} />}
+    <Sheet
+      title={t('form.editTitle')}
+      overline={names && t('trip.leg', { origin: names[0], destination: names[1] })}
+      onBack={goBack}
+      hasUnsavedInput={hasInput}
+    >
+      {journey && <ManualForm initial={editForm(journey)} onInput={() => setHasInput(true)} onSave={save} />}
     </Sheet>
   );
 }

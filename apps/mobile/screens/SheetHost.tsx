@@ -20,7 +20,7 @@ export function SheetHost(): ReactElement | null {
 function contentOf(sheet: OpenSheet): ReactElement {
   switch (sheet.kind) {
     case 'add':
-      return <AddSheet sharedFile={sheet.sharedFile} sharedText={sheet.sharedText} />;
+      return <AddSheet start={sheet} />;
     case 'detail':
       return <DetailSheet tripId={sheet.tripId} />;
     case 'edit':

@@ -2,8 +2,9 @@ import type { Journey, Trip, TripPlan } from '../model/journey.ts';
 import { trainKey } from '../model/train.ts';
 import { namesResemble, placeKey } from '../stations/names.ts';
 import { hasLiveData } from '../status/stopovers.ts';
-import { findLeg, planOf, type Ride } from './leg.ts';
 import { parseInstant } from '../time/instant.ts';
+import { findLeg, planOf, type Ride } from './leg.ts';
+import { withOwnTimes } from './timetable-times.ts';
 
 /** What a form or an import hands over: the plan, and its ride if the run is already known. */
 export interface TripChoice {
@@ -60,7 +61,8 @@ export function editJourney(journey: Journey, choice: TripChoice): Journey {
   const isSameRide = !ride && isSameTrip(journey.trip, plan) && plan.plannedDeparture === journey.trip.plannedDeparture;
   if (!isSameRide) return createJourney(choice, journey.trip);
   const { originEva, originName, destEva, destName } = plan;
-  return { ...journey, trip: { ...journey.trip, originEva, originName, destEva, destName } };
+  const renamed = { ...journey, trip: { ...journey.trip, originEva, originName, destEva, destName } };
+  return choice.keepsOwnTimes ? withOwnTimes(renamed) : renamed;
 }
 
 /** True when saving both would show one ride twice. An unknown time fits any. */

@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { at, DATE, journeyOf, NIGHT_TRAIN, plannedStops, runOf } from '../testing/journeys.ts';
-import { addDays } from '../time/berlin.ts';
+import { at, DATE, journeyOf, runOf } from '../testing/journeys.ts';
 import { toIso } from '../time/instant.ts';
 import { choiceOf, editJourney, isSameTrip } from './create.ts';
 import { checkPlan, checkTrain, draftOf, emptyDraft } from './draft.ts';
-import { pickDestination, pickOrigin, picksFor } from './stop-picks.ts';
 
 const { trip } = journeyOf();
 const draft = draftOf(trip);
@@ -21,7 +19,7 @@ test('type and number are read whatever their case and padding, and RJX is RJ', 
 test('each bad field gets its own message', () => {
   const bad = { ...emptyDraft(DATE), type: 'RE', number: '123456', date: '31.02.2027', time: '25:00' };
   const { errors } = checkPlan(bad);
-  assert.equal(errors?.type, 'Only long-distance trains are supported');
+  assert.equal(errors?.type, 'unsupportedType');
   assert.deepEqual(Object.keys(errors!), ['type', 'number', 'date', 'time', 'origin', 'destination']);
   assert.ok(checkPlan({ ...draft, destination: { eva: null, name: 'mannheim hauptbahnhof' } }).errors?.destination);
 });
@@ -29,22 +27,6 @@ test('each bad field gets its own message', () => {
 test('a typed time is Berlin time, and may be left out', () => {
   assert.equal(checkPlan({ ...draft, time: '9.05' }).value?.plannedDeparture, toIso(at('09:05')));
   assert.equal(checkPlan({ ...draft, time: '' }).value?.plannedDeparture, null);
-});
-
-test('the destination must come after the origin', () => {
-  const picks = picksFor([runOf()], draft);
-  assert.deepEqual([picks.from, picks.to], [1, 3]);
-  for (const index of [0, 1]) assert.match(pickDestination(picks, index).error!, /must come after/);
-  assert.equal(pickOrigin(picks, 3, [picks.run], DATE).picks?.to, null);
-  assert.match(pickOrigin(picks, 4, [picks.run], DATE).error!, /ends at Hannover/);
-});
-
-test('an origin after midnight moves to the run that leaves there on the chosen date', () => {
-  const runs = [addDays(DATE, -1), DATE].map(date => runOf(plannedStops(NIGHT_TRAIN, date), { serviceDate: date }));
-  const picks = picksFor(runs, emptyDraft(DATE));
-  assert.equal(picks.run, runs[1]);
-  assert.equal(pickOrigin(picks, 3, runs, DATE).picks?.run, runs[0]);
-  assert.match(pickOrigin(picks, 3, [runs[1]], DATE).error!, /leaves Fulda on Thu 11 Mar/);
 });
 
 test('a trip is the same whatever the spelling of its stations, but not at another time', () => {

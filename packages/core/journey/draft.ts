@@ -1,11 +1,12 @@
 import type { TripPlan } from '../model/journey.ts';
-import { parseTrainNumber, parseTrainType, UNSUPPORTED_TYPE_MESSAGE, type Train } from '../model/train.ts';
+import { parseTrainNumber, parseTrainType, trainKey, type Train } from '../model/train.ts';
 import { stationByName } from '../stations/catalog.ts';
 import { placeKey } from '../stations/names.ts';
-import type { Boarding } from './leg.ts';
+import type { Catalogue } from '../text/catalogue.ts';
 import { berlinInstant, berlinTime } from '../time/berlin.ts';
-import { parseInstant, toIso } from '../time/instant.ts';
+import { toIso } from '../time/instant.ts';
 import { parseTypedDate, parseTypedTime, toTypedDate } from '../time/parse.ts';
+import type { Boarding } from './leg.ts';
 
 /** A station as typed; it has an EVA number once it is picked from a list. */
 export interface StationText {
@@ -21,26 +22,28 @@ export interface TripDraft {
   time: string;
   origin: StationText;
   destination: StationText;
-  /** It has no field, and carries a printed arrival through the form: how long which ride takes, in milliseconds. */
-  printed: { ride: string; duration: number } | null;
+  /** The arrival has no field. It is kept as a duration in milliseconds, with the `arrivalKey` for which it holds. */
+  printed: { key: string; duration: number } | null;
 }
 
-export type DraftErrors = Partial<Record<keyof TripDraft, string>>;
+export type DraftError = keyof Catalogue['form']['errors'];
+export type DraftErrors = Partial<Record<keyof TripDraft, DraftError>>;
 export type Checked<Value> = { value: Value; errors?: undefined } | { value?: undefined; errors: DraftErrors };
 
 export interface TrainOnDate extends Train {
   boardingDate: string;
 }
 
+export const NO_STATION: StationText = { eva: null, name: '' };
+
 export function emptyDraft(today: string): TripDraft {
-  const station = { eva: null, name: '' };
   return {
     type: 'ICE',
     number: '',
     date: toTypedDate(today),
     time: '',
-    origin: station,
-    destination: station,
+    origin: NO_STATION,
+    destination: NO_STATION,
     printed: null,
   };
 }
@@ -56,71 +59,84 @@ export function draftOf(plan: TripPlan): TripDraft {
     destination: { eva: plan.destEva, name: plan.destName },
   };
   const duration = departure && arrival ? Date.parse(arrival) - Date.parse(departure) : 0;
-  return { ...fields, printed: duration > 0 ? { ride: rideKey(fields), duration } : null };
+  return { ...fields, printed: duration > 0 ? { key: arrivalKey(fields), duration } : null };
 }
 
-/** A printed arrival follows a change of date, and is unknown while any of these differs. */
-function rideKey({ number, time, destination }: Omit<TripDraft, 'printed'>): string {
-  return [parseTrainNumber(number), parseTypedTime(time), placeKey(destination.name)].join();
-}
-
-/** The errors that still stand after an edit. */
-export function errorsAfter(errors: DraftErrors, fields: Partial<TripDraft>): DraftErrors {
-  return Object.fromEntries(Object.entries(errors).filter(([field]) => !(field in fields)));
+/** An arrival follows a change of date, but becomes unknown with another train, departure or destination. */
+function arrivalKey(draft: Omit<TripDraft, 'printed'>): string {
+  return JSON.stringify([trainOf(draft), parseTypedTime(draft.time), placeKey(draft.destination.name)]);
 }
 
 function evaOf({ eva, name }: StationText): string | null {
   return eva ?? stationByName(name)?.eva ?? null;
 }
 
+/** A draft's times on a date. Null is unknown. */
+export function timesOf(draft: TripDraft, date: string): Pick<TripPlan, 'plannedDeparture' | 'plannedArrival'> {
+  const time = parseTypedTime(draft.time);
+  if (time === null) return { plannedDeparture: null, plannedArrival: null };
+  const departure = berlinInstant(date, time);
+  const arrival = draft.printed?.key === arrivalKey(draft) ? toIso(departure + draft.printed.duration) : null;
+  return { plannedDeparture: toIso(departure), plannedArrival: arrival };
+}
+
 /** Where and when a draft says the traveller gets on. */
-export function boardingOf({ origin, time }: TripDraft, boardingDate: string): Boarding {
-  const departure = parseTypedTime(time);
+export function boardingOf(draft: TripDraft, boardingDate: string): Boarding {
   return {
     boardingDate,
-    originEva: evaOf(origin),
-    originName: origin.name.trim(),
-    plannedDeparture: departure && toIso(berlinInstant(boardingDate, departure)),
+    originEva: evaOf(draft.origin),
+    originName: draft.origin.name.trim(),
+    plannedDeparture: timesOf(draft, boardingDate).plannedDeparture,
   };
+}
+
+/** "ICE-598 2019-03-14" */
+export function lookupKey(train: TrainOnDate): string {
+  return `${trainKey(train)} ${train.boardingDate}`;
+}
+
+/** Null until type and number are valid. */
+export function trainOf({ type, number }: Pick<TripDraft, 'type' | 'number'>): Train | null {
+  const [trainType, trainNumber] = [parseTrainType(type), parseTrainNumber(number)];
+  return trainType && trainNumber ? { trainType, trainNumber } : null;
 }
 
 /** The fields that a look-up needs. */
 export function checkTrain(draft: TripDraft): Checked<TrainOnDate> {
-  const trainType = parseTrainType(draft.type);
-  const trainNumber = parseTrainNumber(draft.number);
+  const train = trainOf(draft);
   const boardingDate = parseTypedDate(draft.date);
-  if (trainType && trainNumber && boardingDate) return { value: { trainType, trainNumber, boardingDate } };
+  if (train && boardingDate) return { value: { ...train, boardingDate } };
 
   const errors: DraftErrors = {};
-  if (!trainType) errors.type = draft.type.trim() ? UNSUPPORTED_TYPE_MESSAGE : 'Choose a train type';
-  if (!trainNumber) errors.number = 'Enter 1 to 5 digits';
-  if (!boardingDate) errors.date = 'Enter a date as DD.MM.YYYY';
+  if (!parseTrainType(draft.type)) errors.type = draft.type.trim() ? 'unsupportedType' : 'noType';
+  if (!parseTrainNumber(draft.number)) errors.number = 'number';
+  if (!boardingDate) errors.date = 'date';
   return { errors };
 }
 
-/** The whole draft as a plan whose run is not known. The time may be left out. */
-export function checkPlan(draft: TripDraft): Checked<TripPlan> {
-  const { origin, destination, printed } = draft;
-  const train = checkTrain(draft);
-  const time = parseTypedTime(draft.time);
+/** The time may be left out. */
+export function timeErrors({ time }: TripDraft): DraftErrors {
+  return time.trim() && !parseTypedTime(time) ? { time: 'time' } : {};
+}
 
-  const errors: DraftErrors = { ...train.errors };
-  if (draft.time.trim() && !time) errors.time = 'Enter a time as HH:MM';
-  if (!origin.name.trim()) errors.origin = 'Choose where you get on';
-  if (!destination.name.trim()) errors.destination = 'Choose where you get off';
-  else if (placeKey(origin.name) === placeKey(destination.name)) errors.destination = 'Choose two different stations';
+/** The whole draft as a plan whose run is not known. */
+export function checkPlan(draft: TripDraft): Checked<TripPlan> {
+  const { origin, destination } = draft;
+  const train = checkTrain(draft);
+
+  const errors: DraftErrors = { ...train.errors, ...timeErrors(draft) };
+  if (!origin.name.trim()) errors.origin = 'noOrigin';
+  if (!destination.name.trim()) errors.destination = 'noDestination';
+  else if (placeKey(origin.name) === placeKey(destination.name)) errors.destination = 'sameStation';
   if (!train.value || Object.keys(errors).length > 0) return { errors };
 
-  const boarding = boardingOf(draft, train.value.boardingDate);
-  const departure = parseInstant(boarding.plannedDeparture);
   return {
     value: {
       ...train.value,
-      ...boarding,
+      ...boardingOf(draft, train.value.boardingDate),
+      ...timesOf(draft, train.value.boardingDate),
       destEva: evaOf(destination),
       destName: destination.name.trim(),
-      plannedArrival:
-        departure !== null && printed?.ride === rideKey(draft) ? toIso(departure + printed.duration) : null,
     },
   };
 }

@@ -1,10 +1,8 @@
-import { translate } from '../text/translate.ts';
 import type { Run } from '../model/run.ts';
-import { departureOf, matchOrigin, matchRuns, type Ride } from './leg.ts';
-import { berlinDate } from '../time/berlin.ts';
-import { formatDate } from '../time/format.ts';
-import { parseTypedDate } from '../time/parse.ts';
-import { boardingOf, checkPlan, type TripDraft } from './draft.ts';
+import { berlinDate, berlinInstant } from '../time/berlin.ts';
+import { HOUR } from '../time/instant.ts';
+import { boardingOf, checkPlan, checkTrain, type TripDraft } from './draft.ts';
+import { arrivalOf, departureOf, matchOrigin, matchRuns, type Leg, type Ride } from './leg.ts';
 
 /** The stops chosen so far from a run's list. */
 export interface StopPicks {
@@ -13,48 +11,70 @@ export interface StopPicks {
   to: number | null;
 }
 
-export type PickResult = { picks: StopPicks; error?: undefined } | { picks?: undefined; error: string };
+export type LegEnd = keyof Leg;
 
-export const DESTINATION_ORDER_MESSAGE = 'The destination must come after the origin';
+export type PickError = 'lastStop' | 'destinationOrder';
+export type PickResult = { picks: StopPicks; error?: undefined } | { picks?: undefined; error: PickError };
 
-/** The stops that a draft already names. Failing that its origin, or none, on the run that starts on the draft's date. */
-export function picksFor(runs: readonly Run[], draft: TripDraft): StopPicks {
+/** Until this long after midnight, someone who enters today's date most likely means the night that is under way. */
+const SMALL_HOURS = 5 * HOUR;
+
+/** The run whose stops are listed before any is picked. */
+export function firstListedRun(runs: readonly Run[], date: string, now: number): Run {
+  const isInSmallHours = berlinDate(now) === date && now < berlinInstant(date) + SMALL_HOURS;
+  const lastNights = runs.find(({ serviceDate, stopovers }) => {
+    const end = arrivalOf(stopovers[stopovers.length - 1]);
+    return serviceDate < date && end !== null && now < Date.parse(end);
+  });
+  if (isInSmallHours && lastNights) return lastNights;
+  return runs.find(run => run.serviceDate === date) ?? runs[0];
+}
+
+/** True where the train only sets down and the traveller wants to get on, or the reverse. */
+export function isRestricted(run: Run, end: LegEnd, index: number): boolean {
+  const stop = run.stopovers[index];
+  return end === 'from' ? !stop.canBoard : !stop.canAlight;
+}
+
+/** The stops that a draft names, or failing that its origin. A restricted stop is left for the traveller to pick. */
+export function matchPicks(runs: readonly Run[], draft: TripDraft): StopPicks | null {
+  const picks = namedStops(runs, draft);
+  if (!picks) return null;
+  const unlessRestricted = (end: LegEnd): number | null => {
+    const index = picks[end];
+    return index !== null && isRestricted(picks.run, end, index) ? null : index;
+  };
+  return { run: picks.run, from: unlessRestricted('from'), to: unlessRestricted('to') };
+}
+
+function namedStops(runs: readonly Run[], draft: TripDraft): StopPicks | null {
+  const train = checkTrain(draft).value;
+  if (!train || !draft.origin.name.trim()) return null;
   const plan = checkPlan(draft).value;
   const rides = plan ? matchRuns(runs, plan) : [];
   if (rides.length === 1) return rides[0];
-  const date = parseTypedDate(draft.date);
-  const origin = date && draft.origin.name.trim() ? matchOrigin(runs, boardingOf(draft, date)) : null;
-  if (origin) return { ...origin, to: null };
-  return { run: runs.find(run => run.serviceDate === date) ?? runs[0], from: null, to: null };
+  const origin = matchOrigin(runs, boardingOf(draft, train.boardingDate));
+  return origin && { ...origin, to: null };
 }
 
-function departureDate(run: Run, index: number): string | null {
-  const departure = departureOf(run.stopovers[index]);
-  return departure && berlinDate(Date.parse(departure));
-}
-
-/** Someone who boards a night train after midnight is on yesterday's run, so picking an origin can change the run. */
-export function pickOrigin(picks: StopPicks, index: number, runs: readonly Run[], boardingDate: string): PickResult {
-  const { eva, name } = picks.run.stopovers[index];
-  const date = departureDate(picks.run, index);
-  if (date === null) return { error: `The train ends at ${name}. Choose an earlier stop` };
-  if (date === boardingDate) {
-    return { picks: { ...picks, from: index, to: picks.to !== null && picks.to > index ? picks.to : null } };
+/** The picks after a tap on a stop. They always stay on the run whose row was tapped. */
+export function pickStop(picks: StopPicks, end: LegEnd, index: number): PickResult {
+  if (end === 'to') {
+    return index > (picks.from ?? 0) ? { picks: { ...picks, to: index } } : { error: 'destinationOrder' };
   }
-
-  for (const run of runs.filter(other => other !== picks.run)) {
-    const from = run.stopovers.findIndex((stop, i) => stop.eva === eva && departureDate(run, i) === boardingDate);
-    if (from >= 0) return { picks: { run, from, to: null } };
-  }
-  return {
-    error: `This train leaves ${name} on ${formatDate(translate.en, date, boardingDate)}. Change the date to board there`,
-  };
-}
-
-export function pickDestination(picks: StopPicks, index: number): PickResult {
-  return index > (picks.from ?? 0) ? { picks: { ...picks, to: index } } : { error: DESTINATION_ORDER_MESSAGE };
+  const { stopovers } = picks.run;
+  if (index === stopovers.length - 1 || departureOf(stopovers[index]) === null) return { error: 'lastStop' };
+  const keepsDestination = picks.to !== null && picks.to > index;
+  return { picks: { ...picks, from: index, to: keepsDestination ? picks.to : null } };
 }
 
 export function pickedRide({ run, from, to }: StopPicks): Ride | null {
   return from === null || to === null ? null : { run, from, to };
+}
+
+/** Then a time alone would not say which day a stop is on. */
+export function callsOnOtherDate({ stopovers }: Run, date: string): boolean {
+  return stopovers
+    .flatMap(stop => [arrivalOf(stop), departureOf(stop)])
+    .some(time => time !== null && berlinDate(Date.parse(time)) !== date);
 }

@@ -2,6 +2,7 @@ import { berlinDate } from '@tjt/core/time/berlin';
 import { parseTypedDate, toTypedDate } from '@tjt/core/time/parse';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { t } from '../../constants/language';
 import { useClock } from '../../context/ServicesContext';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
@@ -31,15 +32,15 @@ export function DateField({ text, error, onChange, onSubmit }: DateFieldProps): 
   return (
     <>
       <Field
-        label="Date"
+        label={t('form.date')}
         value={text}
         error={error}
-        placeholder="DD.MM.YYYY"
+        placeholder={t('form.datePlaceholder')}
         keyboardType="numbers-and-punctuation"
-        maxLength={16}
+        maxLength={32}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
-        accessory={<IconButton bare icon="calendar-outline" label="Calendar" onPress={toggleCalendar} />}
+        accessory={<IconButton bare icon="calendar-outline" label={t('form.calendar')} onPress={toggleCalendar} />}
       />
       {showsCalendar && <MonthCalendar selected={parseTypedDate(text) ?? berlinDate(clock())} onPick={pick} />}
     </>

@@ -1,9 +1,19 @@
 import type { ReactElement } from 'react';
-import { Calendar, type CalendarProps } from 'react-native-calendars';
+import { Calendar, LocaleConfig, type CalendarProps } from 'react-native-calendars';
+import { LANGUAGE, t } from '../../constants/language';
 import { colors } from '../../constants/theme';
 import { Icon } from '../ui/Icon';
 
 const MONDAY = 1;
+
+LocaleConfig.locales[LANGUAGE] = {
+  monthNames: t('form.monthNames').split(' '),
+  monthNamesShort: t('time.months').split(' '),
+  dayNames: t('form.dayNames').split(' '),
+  dayNamesShort: t('time.weekdays').split(' '),
+  today: t('form.today'),
+};
+LocaleConfig.defaultLocale = LANGUAGE;
 
 const theme: CalendarProps['theme'] = {
   calendarBackground: colors.sheet,
@@ -23,7 +33,7 @@ export function MonthCalendar({ selected, onPick }: { selected: string; onPick(d
   return (
     <Calendar
       initialDate={selected}
-      markedDates={{ [selected]: { selected: true } }}
+      markedDates={{ [selected]: { selected: true, accessibilityLabel: t('form.selected') } }}
       firstDay={MONDAY}
       hideExtraDays
       theme={theme}

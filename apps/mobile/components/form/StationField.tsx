@@ -2,6 +2,7 @@ import type { StationText } from '@tjt/core/journey/draft';
 import { searchStations } from '@tjt/core/stations/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { AppText } from '../ui/AppText';
 import { Field } from '../ui/Field';
@@ -38,7 +39,7 @@ export function StationField({ label, station, error, onChange }: StationFieldPr
         label={label}
         value={station.name}
         error={error}
-        placeholder="Search stations"
+        placeholder={t('form.searchStations')}
         maxLength={100}
         onChangeText={type}
         onSubmitEditing={() => choose(suggestions[0] ?? station)}
@@ -48,9 +49,7 @@ export function StationField({ label, station, error, onChange }: StationFieldPr
           <AppText>{suggestion.name}</AppText>
         </Touchable>
       ))}
-      {isSearching && suggestions.length === 0 && (
-        <Hint style={styles.none}>No long-distance station has this name. It is kept as you typed it.</Hint>
-      )}
+      {isSearching && suggestions.length === 0 && <Hint style={styles.none}>{t('form.unknownStation')}</Hint>}
     </View>
   );
 }

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
+import { t } from '../../constants/language';
+import { errorText, type DraftFieldsProps } from './draft-fields';
 import { StationField } from './StationField';
-import type { DraftFieldsProps } from './TrainFields';
 
 export function StationFields({ draft, errors, onChange }: DraftFieldsProps): ReactElement {
   return (
     <>
       <StationField
-        label="Origin"
+        label={t('form.origin')}
         station={draft.origin}
-        error={errors.origin}
+        error={errorText(errors.origin)}
         onChange={origin => onChange({ origin })}
       />
       <StationField
-        label="Destination"
+        label={t('form.destination')}
         station={draft.destination}
-        error={errors.destination}
+        error={errorText(errors.destination)}
         onChange={destination => onChange({ destination })}
       />
     </>

@@ -1,5 +1,5 @@
-import type { StopPicks } from '@tjt/core/journey/stop-picks';
 import { arrivalOf, departureOf } from '@tjt/core/journey/leg';
+import type { LegEnd, StopPicks } from '@tjt/core/journey/stop-picks';
 import { berlinDate } from '@tjt/core/time/berlin';
 import { formatDate, formatTime } from '@tjt/core/time/format';
 import { parseInstant } from '@tjt/core/time/instant';
@@ -15,32 +15,38 @@ import { Touchable } from '../ui/Touchable';
 interface StopChoiceProps {
   picks: StopPicks;
   index: number;
-  boardingDate: string;
+  /** The end that a tap would choose. The row shows the time that would then be saved. */
+  end: LegEnd;
+  showsDate: boolean;
   onPress(): void;
 }
 
-export function StopChoice({ picks, index, boardingDate, onPress }: StopChoiceProps): ReactElement {
+export function StopChoice({ picks, index, end, showsDate, onPress }: StopChoiceProps): ReactElement {
   const { run, from, to } = picks;
   const stop = run.stopovers[index];
   const isPicked = index === from || index === to;
-  const isAfterOrigin = from !== null && index > from;
+  const isBeforeOrigin = end === 'to' && from !== null && index < from;
+  const showsArrival = end === 'to' && index > (from ?? 0);
   const time = parseInstant(
-    isAfterOrigin ? (arrivalOf(stop) ?? departureOf(stop)) : (departureOf(stop) ?? arrivalOf(stop))
+    showsArrival ? (arrivalOf(stop) ?? departureOf(stop)) : (departureOf(stop) ?? arrivalOf(stop))
   );
-  const date = time === null ? boardingDate : berlinDate(time);
-  const color = from !== null && index < from ? colors.secondary : colors.text;
+  const color = isBeforeOrigin ? colors.secondary : colors.text;
 
   return (
     <Touchable testID="stop-choice" aria-selected={isPicked} onPress={onPress} style={styles.row}>
       <StopRail {...railAt(index, run.stopovers.length, from, to)} isFilled={isPicked} />
-      <AppText bold={isPicked} color={color} style={styles.name}>
-        {stop.name}
-      </AppText>
+      <View style={styles.name}>
+        <AppText bold={isPicked} color={color}>
+          {stop.name}
+        </AppText>
+        {!stop.canBoard && index < run.stopovers.length - 1 && <Hint size="caption">{t('form.noBoarding')}</Hint>}
+        {!stop.canAlight && index > 0 && <Hint size="caption">{t('form.noAlighting')}</Hint>}
+      </View>
       <View style={styles.time}>
         <AppText bold={isPicked} color={color}>
           {formatTime(time)}
         </AppText>
-        {date !== boardingDate && <Hint size="caption">{formatDate(t, date, boardingDate)}</Hint>}
+        {showsDate && time !== null && <Hint size="caption">{formatDate(t, berlinDate(time), run.serviceDate)}</Hint>}
       </View>
     </Touchable>
   );

@@ -1,77 +1,91 @@
-import { pickDestination, pickOrigin, type StopPicks } from '@tjt/core/journey/stop-picks';
-import type { Run } from '@tjt/core/model/run';
-import { shortStationName } from '@tjt/core/stations/names';
-import { departureOf } from '@tjt/core/journey/leg';
-import { formatDate, formatTime } from '@tjt/core/time/format';
-import { parseInstant } from '@tjt/core/time/instant';
+import {
+  callsOnOtherDate,
+  firstListedRun,
+  isRestricted,
+  pickStop,
+  type LegEnd,
+  type StopPicks,
+} from '@tjt/core/journey/stop-picks';
+import { listedRuns, picksOf, withPicks } from '@tjt/core/journey/trip-form';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { space } from '../../constants/theme';
+import { confirm } from '../../context/overlays';
+import { useClock } from '../../context/ServicesContext';
+import type { FormRow } from '../../hooks/adding/useTripForms';
 import { haptics } from '../../services/haptics';
 import { AppText } from '../ui/AppText';
 import { Option } from '../ui/Option';
 import { Tag } from '../ui/Tag';
+import { RunChoice } from './RunChoice';
 import { StopChoice } from './StopChoice';
 
-interface StopPickerProps {
-  runs: Run[];
-  picks: StopPicks;
-  boardingDate: string;
-  onPick(picks: StopPicks): void;
-  onReject(problem: string): void;
+function acceptsRestriction(end: LegEnd, station: string): Promise<boolean> {
+  return confirm({
+    title: t(end === 'from' ? 'form.noBoarding' : 'form.noAlighting'),
+    message: t(`form.restricted.${end}`, { station }),
+    confirmLabel: t('form.chooseAnyway'),
+    cancelLabel: t('form.chooseAnother'),
+  });
 }
 
-type End = 'from' | 'to';
+/** The stops of a run in running order. A tap fills the origin or the destination, whichever is being chosen. */
+export function StopPicker({ row: { form, lookup, update, reject } }: { row: FormRow }): ReactElement | null {
+  const clock = useClock();
+  const [openedAt] = useState(clock);
+  const [chosenEnd, setChosenEnd] = useState<LegEnd | null>(null);
+  const runs = listedRuns(form, lookup.runs);
+  if (runs.length === 0 || !form.lookedUp) return null;
 
-/** The run's stops in running order. A tap fills the origin or the destination, whichever is being chosen. */
-export function StopPicker({ runs, picks, boardingDate, onPick, onReject }: StopPickerProps): ReactElement {
-  const [chosenEnd, setChosenEnd] = useState<End | null>(null);
+  const date = form.lookedUp.boardingDate;
+  const picks = picksOf(form, lookup.runs) ?? { run: firstListedRun(runs, date, openedAt), from: null, to: null };
   const end = chosenEnd ?? (picks.from === null ? 'from' : 'to');
   const { stopovers, demo } = picks.run;
-  const nameAt = (index: number | null): string => (index === null ? 'Tap a stop' : stopovers[index].name);
+  const showsDates = callsOnOtherDate(picks.run, date);
+  const nameAt = (index: number | null): string => (index === null ? t('form.tapStop') : stopovers[index].name);
 
-  const pickStop = (index: number): void => {
-    const result = end === 'from' ? pickOrigin(picks, index, runs, boardingDate) : pickDestination(picks, index);
-    if (!result.picks) return onReject(result.error);
+  const pick = (next: StopPicks): void => {
     haptics.tap();
     setChosenEnd(null);
-    onPick(result.picks);
+    update(withPicks(form, picks, next));
+  };
+  const tapStop = async (index: number): Promise<void> => {
+    const result = pickStop(picks, end, index);
+    if (!result.picks) return reject(t(`form.errors.${result.error}`));
+    if (isRestricted(picks.run, end, index) && !(await acceptsRestriction(end, nameAt(index)))) return;
+    pick(result.picks);
   };
 
   return (
     <View style={styles.picker}>
-      {runs.length > 1 && <AppText bold>Several runs call on this date</AppText>}
+      {runs.length > 1 && <AppText bold>{t('form.severalRuns')}</AppText>}
       {runs.length > 1 &&
         runs.map(run => (
-          <Option
+          <RunChoice
             key={run.id}
-            {...describeRun(run, boardingDate)}
+            run={run}
             isChosen={run === picks.run}
-            onPress={() => onPick({ run, from: null, to: null })}
+            onPress={() => run !== picks.run && pick({ run, from: null, to: null })}
           />
         ))}
       <View style={styles.heading}>
         <AppText role="heading" bold>
-          Where do you get {end === 'from' ? 'on' : 'off'}?
+          {t(end === 'from' ? 'form.whereOn' : 'form.whereOff')}
         </AppText>
-        {demo && <Tag text="Demo data" />}
+        {demo && <Tag text={t('common.demoData')} />}
       </View>
       <View style={styles.ends}>
-        <Option
-          caption="Origin"
-          text={nameAt(picks.from)}
-          isChosen={end === 'from'}
-          onPress={() => setChosenEnd('from')}
-          style={styles.end}
-        />
-        <Option
-          caption="Destination"
-          text={nameAt(picks.to)}
-          isChosen={end === 'to'}
-          onPress={() => setChosenEnd('to')}
-          style={styles.end}
-        />
+        {(['from', 'to'] as const).map(option => (
+          <Option
+            key={option}
+            caption={t(option === 'from' ? 'form.origin' : 'form.destination')}
+            text={nameAt(picks[option])}
+            isChosen={option === end}
+            onPress={() => setChosenEnd(option)}
+            style={styles.end}
+          />
+        ))}
       </View>
       <View>
         {stopovers.map((_, index) => (
@@ -79,21 +93,14 @@ export function StopPicker({ runs, picks, boardingDate, onPick, onReject }: Stop
             key={index}
             picks={picks}
             index={index}
-            boardingDate={boardingDate}
-            onPress={() => pickStop(index)}
+            end={end}
+            showsDate={showsDates}
+            onPress={() => tapStop(index)}
           />
         ))}
       </View>
     </View>
   );
-}
-
-function describeRun({ stopovers, serviceDate }: Run, boardingDate: string): { caption: string; text: string } {
-  const [first, last] = [stopovers[0], stopovers[stopovers.length - 1]];
-  return {
-    caption: `Starts ${formatDate(t, serviceDate, boardingDate)}, ${formatTime(parseInstant(departureOf(first)))}`,
-    text: `${shortStationName(first.name)} to ${shortStationName(last.name)}`,
-  };
 }
 
 const styles = StyleSheet.create({

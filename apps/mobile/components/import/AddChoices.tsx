@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { colors, radius, space } from '../../constants/theme';
 import { SheetBody } from '../sheet/SheetBody';
 import { AppText } from '../ui/AppText';
@@ -16,10 +17,15 @@ interface AddChoicesProps {
 export function AddChoices({ onImport, onPaste, onEnter }: AddChoicesProps): ReactElement {
   return (
     <SheetBody>
-      <Choice icon="document-text-outline" label="Import PDF" hint="A Deutsche Bahn ticket" onPress={onImport} />
-      <Choice icon="clipboard-outline" label="Paste connection" hint="From DB Navigator or bahn.de" onPress={onPaste} />
-      <Choice icon="create-outline" label="Enter manually" hint="By train number and date" onPress={onEnter} />
-      <Hint>Tickets are read on this device. Only the train, date, times and stations are kept.</Hint>
+      <Choice
+        icon="document-text-outline"
+        label={t('form.importPdf')}
+        hint={t('form.importPdfHint')}
+        onPress={onImport}
+      />
+      <Choice icon="clipboard-outline" label={t('form.paste')} hint={t('form.pasteHint')} onPress={onPaste} />
+      <Choice icon="create-outline" label={t('form.enter')} hint={t('form.enterHint')} onPress={onEnter} />
+      <Hint>{t('form.privacy')}</Hint>
     </SheetBody>
   );
 }

@@ -17,8 +17,8 @@ export function ImportFailed({ failure, source, onEnter, onBack }: ImportFailedP
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <EmptyState icon="alert-circle-outline" title={title} message={explanation}>
-      <Button label="Enter manually" onPress={onEnter} />
-      <Button label="Back" kind="secondary" onPress={onBack} />
+      <Button label={t('form.enter')} onPress={onEnter} />
+      <Button label={t('common.back')} kind="secondary" onPress={onBack} />
     </EmptyState>
   );
 }

@@ -1,46 +1,60 @@
 import type { Itinerary } from '@tjt/core/import/itinerary';
 import type { TripChoice } from '@tjt/core/journey/create';
+import { draftOf } from '@tjt/core/journey/draft';
+import { newForm, type TripForm } from '@tjt/core/journey/trip-form';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../constants/language';
 import { space } from '../../constants/theme';
-import { useImportReview } from '../../hooks/adding/useImportReview';
+import { useTripForms, type Obstacle } from '../../hooks/adding/useTripForms';
+import { footerButton, SaveFooter } from '../form/SaveFooter';
+import { typedTrain } from '../form/wording';
 import { SheetBody } from '../sheet/SheetBody';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { ErrorText } from '../ui/ErrorText';
 import { Hint } from '../ui/Hint';
-import { LegReview } from './LegReview';
+import { LegCard } from './LegCard';
 
 interface ImportReviewProps {
   itinerary: Itinerary;
+  onInput(): void;
   /** Rejects if a trip could not be saved. */
   onSave(choices: TripChoice[]): Promise<void>;
 }
 
-export function ImportReview({ itinerary: { plans, leftOut }, onSave }: ImportReviewProps): ReactElement {
-  const { rows, problem, isSaving, reject, save } = useImportReview(plans, onSave);
-  const count = rows.filter(({ leg }) => leg.isIncluded).length;
+function describe({ kind }: Obstacle, { draft }: TripForm): string {
+  return t(kind === 'invalid' ? 'form.correctFields' : 'form.chooseStops', { train: typedTrain(draft) });
+}
+
+export function ImportReview({ itinerary: { plans, leftOut }, onInput, onSave }: ImportReviewProps): ReactElement {
+  const saving = useTripForms({ initial: plans.map(plan => newForm(draftOf(plan))), describe, onInput, onSave });
+  const { rows, isSaving, save } = saving;
+  const count = rows.filter(({ form }) => form.isIncluded).length;
 
   const footer = (
-    <>
-      <ErrorText text={problem} />
-      <Button label={count > 1 ? `Save ${count} trips` : 'Save'} isBusy={isSaving} onPress={save} />
-    </>
+    <SaveFooter saving={saving}>
+      <Button
+        label={count > 1 ? t('form.saveTrips', { trips: count }) : t('common.save')}
+        isBusy={isSaving}
+        onPress={save}
+        style={footerButton}
+      />
+    </SaveFooter>
   );
 
   return (
     <SheetBody footer={footer}>
       {rows.map((row, index) => (
-        <LegReview key={index} row={row} isOneOfSeveral={rows.length > 1} onReject={reject} />
+        <LegCard key={index} row={row} canBeLeftOut={rows.length > 1} />
       ))}
       {leftOut.length > 0 && (
         <View style={styles.leftOut}>
           <AppText role="heading" size="small" bold>
-            Left out: only long-distance trains are tracked
+            {t('form.leftOut')}
           </AppText>
           {leftOut.map(({ product, origin, destination }, index) => (
             <Hint key={index}>
-              {product || 'Unnamed'} · {origin} to {destination}
+              {product || t('form.unnamedTrain')} · {t('trip.leg', { origin, destination })}
             </Hint>
           ))}
         </View>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { t } from '../../constants/language';
 import { readClipboard } from '../../services/import/clipboard';
 import { SheetBody } from '../sheet/SheetBody';
 import { Button } from '../ui/Button';
@@ -21,15 +22,22 @@ export function PasteBox({ text, onChange, onRead }: PasteBoxProps): ReactElemen
   const paste = async (): Promise<void> => {
     const copied = await readClipboard();
     if (copied.trim()) change(copied);
-    else setError('No text came from the clipboard. Copy a connection, or paste it into the box');
+    else setError(t('form.emptyClipboard'));
   };
-  const read = (): void => (text.trim() ? onRead(text) : setError('Paste a connection first'));
+  const read = (): void => (text.trim() ? onRead(text) : setError(t('form.nothingPasted')));
 
   return (
-    <SheetBody footer={<Button label="Continue" onPress={read} />}>
-      <Hint>In DB Navigator or on bahn.de, open your connection, choose Share, and copy the text.</Hint>
-      <Button label="Paste from clipboard" kind="secondary" onPress={paste} />
-      <Field label="Connection" value={text} error={error} multiline numberOfLines={10} onChangeText={change} />
+    <SheetBody footer={<Button label={t('form.continue')} onPress={read} />}>
+      <Hint>{t('form.howToCopy')}</Hint>
+      <Button label={t('form.pasteFromClipboard')} kind="secondary" onPress={paste} />
+      <Field
+        label={t('form.connection')}
+        value={text}
+        error={error}
+        multiline
+        numberOfLines={10}
+        onChangeText={change}
+      />
     </SheetBody>
   );
 }

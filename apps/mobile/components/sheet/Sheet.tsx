@@ -13,6 +13,11 @@ import { USUAL_HEADER_HEIGHT, type SheetHeading } from './SheetHeader';
 /** For content that is no `SheetBody`, or has not been measured yet. */
 const USUAL_BODY_HEIGHT = 380;
 
+/** Asks first if input would be lost. */
+export async function mayLeave(hasUnsavedInput: boolean): Promise<boolean> {
+  return !hasUnsavedInput || confirm(t('shell.discard', { returnObjects: true }));
+}
+
 interface SheetProps extends SheetHeading {
   /** Closing then asks first, and dragging no longer closes. */
   hasUnsavedInput?: boolean;
@@ -21,7 +26,7 @@ interface SheetProps extends SheetHeading {
 }
 
 /** A sheet that dims what is behind it, and is as tall as its `SheetBody` needs. */
-export function Sheet({ title, overline, hasUnsavedInput = false, children }: SheetProps): ReactElement {
+export function Sheet({ title, overline, onBack, hasUnsavedInput = false, children }: SheetProps): ReactElement {
   const sheet = useRef<BottomSheet>(null);
   const isClosing = useOverlays(state => state.isClosing);
   const [headerHeight, setHeaderHeight] = useState(USUAL_HEADER_HEIGHT);
@@ -31,7 +36,7 @@ export function Sheet({ title, overline, hasUnsavedInput = false, children }: Sh
   useInputGuard(hasUnsavedInput);
 
   const requestClose = async (): Promise<void> => {
-    if (!hasUnsavedInput || (await confirm(t('shell.discard', { returnObjects: true })))) closeSheet();
+    if (await mayLeave(hasUnsavedInput)) closeSheet();
   };
 
   return (
@@ -39,7 +44,7 @@ export function Sheet({ title, overline, hasUnsavedInput = false, children }: Sh
       {!isClosing && <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={requestClose} />}
       <SheetFrame
         sheet={sheet}
-        header={{ title, overline, onClose: requestClose, onHeightChange: setHeaderHeight }}
+        header={{ title, overline, onBack, onClose: requestClose, onHeightChange: setHeaderHeight }}
         heights={[height]}
         canDragAway={!hasUnsavedInput}
       >

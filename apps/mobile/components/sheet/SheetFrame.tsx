@@ -38,7 +38,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
 
   useBackButton(() => {
     // An open question takes the back button for itself.
-    if (!useOverlays.getState().question) header.onClose();
+    if (!useOverlays.getState().question) (header.onBack ?? header.onClose)();
   });
 
   useEffect(() => {

@@ -11,6 +11,8 @@ export interface SheetHeading {
   title: string;
   /** A line above the title. */
   overline?: string;
+  /** Leads to the step before this one. Android's back button then does the same. */
+  onBack?(): void;
 }
 
 export interface SheetHeaderProps extends SheetHeading {
@@ -29,12 +31,13 @@ export const SheetHeaderContext = createContext<SheetHeaderProps | null>(null);
 
 /** It is the sheet's handle, which takes no props of ours; so the whole header drags the sheet. */
 export function SheetHeader(): ReactElement {
-  const { title, overline, resize, onClose, onHeightChange } = use(SheetHeaderContext)!;
+  const { title, overline, resize, onBack, onClose, onHeightChange } = use(SheetHeaderContext)!;
   const { width } = useWindowDimensions();
   return (
     <View onLayout={event => onHeightChange(event.nativeEvent.layout.height)}>
       <Grabber />
       <View style={styles.header}>
+        {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
         <View style={styles.titles}>
           {overline && <Hint>{overline}</Hint>}
           <AppText role="heading" size={width < NARROW_SCREEN ? 'section' : 'heading'} bold>

@@ -2,6 +2,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { AppText } from './AppText';
@@ -40,7 +41,7 @@ export function SwipeToDelete({
     <Touchable aria-label={deleteLabel} aria-hidden={!isSwiped} onPress={onDelete} style={styles.delete}>
       <Icon name="trash-outline" color={colors.inverse} />
       <AppText size="small" bold color={colors.inverse}>
-        Delete
+        {t('common.delete')}
       </AppText>
     </Touchable>
   );

@@ -2,8 +2,10 @@ import { failure, type ImportFailure, type ImportSource } from '@tjt/core/import
 import { isFailure, type ImportResult, type Itinerary } from '@tjt/core/import/itinerary';
 import { parsePaste } from '@tjt/core/import/paste/parse-paste';
 import type { TripDraft } from '@tjt/core/journey/draft';
+import { otherTrainDraft, rideAgainDraft } from '@tjt/core/journey/saved-rides';
 import { useEffect, useState } from 'react';
-import type { Shared } from '../../context/overlays';
+import type { AddStart } from '../../context/overlays';
+import { useServices } from '../../context/ServicesContext';
 import { importTicket } from '../../services/import/ticket-file';
 import { pickTicket, sharedTicket } from '../../services/import/ticket-sources';
 
@@ -27,8 +29,11 @@ function stepAfter(result: ImportResult, source: ImportSource): AddStep {
 }
 
 /** The way through the Add sheet. What was shared is read at once. */
-export function useAddSteps({ sharedFile, sharedText }: Shared): AddSteps {
+export function useAddSteps({ sharedFile, sharedText, repeats, replaces }: AddStart): AddSteps {
+  const { store, clock } = useServices();
   const [step, goTo] = useState<AddStep>(() => {
+    const trip = store.find(replaces ?? repeats ?? '')?.trip;
+    if (trip) return { kind: 'manual', found: replaces ? otherTrainDraft(trip) : rideAgainDraft(trip, clock()) };
     if (sharedText) return stepAfter(parsePaste(sharedText), 'paste');
     return { kind: sharedFile ? 'reading' : 'choose' };
   });

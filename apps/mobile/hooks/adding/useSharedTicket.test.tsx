@@ -52,7 +52,7 @@ async function start() {
   return services;
 }
 
-const reviewShown = () => screen.findByDisplayValue('Mannheim Hbf', {}, { timeout: 100_000 });
+const reviewShown = () => screen.findByText('Mannheim Hbf', {}, { timeout: 100_000 });
 const fromAndroid = (filePath: string, contentUri: string) => ({ files: [{ filePath, contentUri, mimeType }] });
 
 beforeEach(() => {
