@@ -48,7 +48,8 @@ const NAME_MARGIN = { x: 14, y: 4 };
 const NEARER_BY = 4;
 /** Some line shows between two markers. */
 const MARKER_MARGIN = 5;
-const TRAIN_RADIUS = 16;
+/** Of the dot with its halo. */
+const TRAIN_RADIUS = 22;
 
 /** A spot's cost is its rank in `spotsAround`, plus these. */
 const COST = {

@@ -35,7 +35,7 @@ test('the ends and the next stop carry their time, an estimate marked as one, an
   const { states } = mapAt('13:00', journeyOf({ stopovers, to: 4, fetchedAt: toIso(at('13:00')) }));
   assert.deepEqual(
     Object.values(STATIONS).map(({ eva }) => texts(states[eva]!.captions)),
-    [[], ['12:46'], ['13:27  +7'], [], ['~15:57  +7']]
+    [[], ['12:46'], ['13:27 +7'], [], ['~15:57 +7']]
   );
 });
 

@@ -94,7 +94,7 @@ function timeCaption(t: Translate, call: Call): Caption[] {
   if (call.expected === null) return [];
   // The figure says what the colour says.
   const isLate = call.level === 'late' || call.level === 'veryLate';
-  return [{ text: isLate ? `${callTime(call)}  ${delayBadge(t, call)}` : callTime(call), level: call.level }];
+  return [{ text: isLate ? `${callTime(call)} ${delayBadge(t, call)}` : callTime(call), level: call.level }];
 }
 
 function callText(t: Translate, direction: Direction, call: Call): string {
