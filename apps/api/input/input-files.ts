@@ -41,9 +41,9 @@ export function withInputFiles<Result>(
   source: string,
   log: Log,
   work: (files: InputFile[]) => Promise<Result>,
-  options: SourceOptions = INPUT_LIMITS
+  options: SourceOptions = INPUT_LIMITS,
+  label = sourceLabel(source)
 ): Promise<Result> {
-  const label = sourceLabel(source);
   const open = async (localPath: string): Promise<Result> => {
     const files = await filesOnDisk(localPath, label, log).catch(error => {
       throw asInputError(label, error);

@@ -1,14 +1,18 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { truncateSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test, type TestContext } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { matchRuns, planOf } from '@tjt/core/journey/leg';
 import { toIso } from '@tjt/core/time/instant';
 import { runImport, runTjt, scratchDir, type ServerOptions, startServer } from '../testing/cli.ts';
 import { type Files, serveOnLoopback, table, writeFolder, writeScratchFile, zipOf } from '../testing/feeds.ts';
 import { liveFeed, serveLiveFeed, tripUpdate } from '../testing/live-feed.ts';
+import { feedAddress } from './feed/address.ts';
+import { pollSource } from './polled-source.ts';
 import { STATE_FILE } from './state-file.ts';
-import { at, DATE, PLATFORM_FEED } from './testing/live-bed.ts';
+import { at, DATE, liveBed, PLATFORM_FEED } from './testing/live-bed.ts';
 
 const late = (delayMin: number, madeAt = '10:05', tripId = 't') =>
   liveFeed(at(madeAt), tripUpdate(tripId, [{ stopId: 'F', delayMin }], { date: DATE }));
@@ -189,4 +193,38 @@ test("a source's own timetable is read again when its ids change", async t => {
   for (const [name, text] of Object.entries(unnumbered('new'))) writeFileSync(path.join(folder, name), text!);
   for (let round = 0; round < 4; round++) await source.publish(late(15, '10:06', 'new'));
   assert.equal((await server.delayAndAge())[0], 15);
+});
+
+test('the feed and its timetable are asked conditionally, and Retry-After is honoured', async t => {
+  const asked: string[] = [];
+  const requests = new EventEmitter();
+  let isBusy = false;
+  const origin = await serveOnLoopback(t, ({ url, headers }, response) => {
+    const status = isBusy ? 429 : headers['if-none-match'] === '"1"' ? 304 : 200;
+    const body = url === '/live.pb' ? late(12, '10:05', 'unknown') : zipOf(PLATFORM_FEED);
+    response.writeHead(status, { etag: '"1"', 'retry-after': 3600 }).end(status === 200 ? body : undefined);
+    asked.push(`${url} ${status}`);
+    requests.emit(asked.at(-1)!);
+  });
+  const { timetable } = await liveBed();
+  const source = pollSource({
+    address: feedAddress(`${origin}/live.pb`),
+    timetableSource: `${origin}/gtfs.zip`,
+    intervalMs: 1,
+    timetable: { current: timetable },
+    dataDir: scratchDir(),
+    clock: () => at('10:10'),
+    log: line => requests.emit(line.slice(0, 16)),
+  });
+  t.after(source.close);
+
+  await once(requests, '/gtfs.zip 304');
+  assert.deepEqual(asked.slice(0, 3), ['/gtfs.zip 200', '/live.pb 200', '/live.pb 304']);
+  assert.deepEqual(source.status(), { readAt: at('10:10'), fault: null });
+
+  isBusy = true;
+  await once(requests, 'No new live data');
+  await sleep(500);
+  assert.equal(asked.filter(request => request.endsWith('429')).length, 1);
+  assert.match(source.status().fault!, /live\.pb: the server answered 429/);
 });

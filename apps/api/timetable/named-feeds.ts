@@ -1,7 +1,7 @@
 import type { Station } from '@tjt/core/stations/catalog';
 import type { Database } from 'better-sqlite3';
 import type { FeedStop, FeedTrip } from './gtfs/feed.ts';
-import { toStoredTrip, TRIP_ROWS, type TripRow } from './stored-trips.ts';
+import { StoredTrip, type TripRow } from './stored-trips.ts';
 
 export type NamedStop = Pick<FeedStop, 'station' | 'platform' | 'parentId'>;
 
@@ -29,7 +29,7 @@ interface StopRow {
 }
 
 function toTrip(row: FeedTripRow, stations: Station[]): FeedTrip {
-  const { number, types, calendar, stopTimes, passedStopIds, blockId } = toStoredTrip(row, stations);
+  const { number, types, calendar, stopTimes, passedStopIds, blockId } = new StoredTrip(row, stations);
   const stopIds = JSON.parse(row.stop_ids) as string[];
   const sequences = JSON.parse(row.stop_sequences) as number[];
   return {
@@ -50,7 +50,9 @@ function toTrip(row: FeedTripRow, stations: Station[]): FeedTrip {
 
 export function readNamedFeeds(db: Database, stations: Station[]): NamedFeed[] {
   const feeds = db.prepare<[], { id: number; credit: string }>('SELECT id, credit FROM feeds').all();
-  const trips = db.prepare<[number], FeedTripRow>(`${TRIP_ROWS} WHERE feed = ?`);
+  const trips = db.prepare<[number], FeedTripRow>(
+    'SELECT * FROM feed_trips JOIN trips ON trips.id = trip WHERE feed = ?'
+  );
   const stops = db.prepare<[number], StopRow>('SELECT * FROM feed_stops WHERE feed = ?');
   const toStop = (row: StopRow): NamedStop => ({
     station: stations[row.station],

@@ -13,13 +13,18 @@ function tripsOf(reader: TripReader, train: Train): StoredTrip[] {
   return reader.withNumber(train.trainNumber).filter(trip => isListedAs(train, trip.types));
 }
 
+function platformCount({ stopTimes }: StoredTrip): number {
+  return stopTimes.filter(stopTime => stopTime.platform !== null).length;
+}
+
+/** Of two copies of one trip, that with more platforms comes first. */
 function sectionsOn(day: number, trips: StoredTrip[]): Section[] {
-  return trips
-    .filter(trip => runsOnDay(trip.calendar, day))
-    .map(trip => {
-      const serviceDate = dateOfDay(day);
-      return { trip, serviceDate, stopTimes: datedStopTimes(trip, serviceDate) };
-    });
+  const running = trips.filter(trip => runsOnDay(trip.calendar, day));
+  if (running.length === 0) return [];
+  const serviceDate = dateOfDay(day);
+  return running
+    .sort((a, b) => platformCount(b) - platformCount(a))
+    .map(trip => ({ trip, serviceDate, stopTimes: datedStopTimes(trip, serviceDate) }));
 }
 
 /** What a train's runs around a date may be made of: its own trips, and others that their vehicles work. */
@@ -33,8 +38,9 @@ export function sectionsAround(reader: TripReader, train: Train, date: string): 
 
   const own: Section[] = [];
   const others: Section[] = [];
-  const firstDay = Math.max(dayNumber(date) - LONGEST_RUN_DAYS, FIRST_DAY);
-  const lastDay = Math.min(dayNumber(date) + LONGEST_RUN_DAYS, LAST_DAY);
+  // A run that lasts that many days at most has its sections' service dates one day less apart.
+  const firstDay = Math.max(dayNumber(date) - LONGEST_RUN_DAYS + 1, FIRST_DAY);
+  const lastDay = Math.min(dayNumber(date) + LONGEST_RUN_DAYS - 1, LAST_DAY);
   for (let day = firstDay; day <= lastDay; day++) {
     const sections = sectionsOn(day, listed);
     own.push(...(sections.length > 0 ? sections : sectionsOn(day, ofTwin)));

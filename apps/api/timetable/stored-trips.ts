@@ -11,9 +11,7 @@ const CACHED_TRAINS = 3000;
 /** A block is one vehicle's day. More trips than this under one block_id show that it means something else. */
 const MOST_TRIPS_IN_BLOCK = 200;
 
-export const TRIP_ROWS = 'SELECT * FROM trips JOIN feed_trips ON trip = trips.id';
-
-/** A row of TRIP_ROWS. */
+/** A row of `trips`, with a column of `feed_trips`. */
 export interface TripRow {
   number: string;
   types: string;
@@ -24,54 +22,57 @@ export interface TripRow {
   block?: string | null;
 }
 
-export interface StoredTrip {
-  number: string;
-  types: TrainType[];
-  fingerprint: string;
-  calendar: Calendar;
-  stopTimes: StopTime[];
-  passedStopIds: string[];
-  blockId: string | null;
-}
+/** Most of a train's trips are for other days than the one that is asked for, so stop times are read on demand. */
+export class StoredTrip {
+  readonly number: string;
+  readonly types: TrainType[];
+  readonly fingerprint: string;
+  readonly calendar: Calendar;
+  readonly passedStopIds: string[];
+  readonly blockId: string | null;
+  private readonly stations: Station[];
+  private content: string | StopTime[];
 
-/** Of two copies of one trip, that with more platforms comes first. */
-export interface TripReader {
-  withNumber(number: string): StoredTrip[];
-  inBlock(blockId: string): StoredTrip[];
-}
+  constructor(row: TripRow, stations: Station[]) {
+    this.number = row.number;
+    this.types = row.types.split(',') as TrainType[];
+    this.fingerprint = row.fingerprint;
+    this.calendar = JSON.parse(row.calendar) as Calendar;
+    this.passedStopIds = JSON.parse(row.passed_stop_ids) as string[];
+    this.blockId = row.block ?? null;
+    this.stations = stations;
+    this.content = row.calls;
+  }
 
-export function toStoredTrip(row: TripRow, stations: Station[]): StoredTrip {
-  return {
-    number: row.number,
-    types: row.types.split(',') as TrainType[],
-    fingerprint: row.fingerprint,
-    calendar: JSON.parse(row.calendar) as Calendar,
-    stopTimes: (JSON.parse(row.calls) as StoredStopTime[]).map(([station, arr, dep, platform, only]) => ({
-      station: stations[station],
+  get stopTimes(): StopTime[] {
+    if (typeof this.content !== 'string') return this.content;
+    this.content = (JSON.parse(this.content) as StoredStopTime[]).map(([station, arr, dep, platform, only]) => ({
+      station: this.stations[station],
       arr,
       dep,
       platform,
       canBoard: only !== 'setDown',
       canAlight: only !== 'pickUp',
-    })),
-    passedStopIds: JSON.parse(row.passed_stop_ids) as string[],
-    blockId: row.block ?? null,
-  };
+    }));
+    return this.content;
+  }
 }
 
-function platformCount({ stopTimes }: StoredTrip): number {
-  return stopTimes.filter(stopTime => stopTime.platform !== null).length;
+export interface TripReader {
+  withNumber(number: string): StoredTrip[];
+  inBlock(blockId: string): StoredTrip[];
 }
 
 export function tripReader(db: Database, stations: Station[]): TripReader {
   function tripsBy(column: 'number' | 'block', most = Infinity): (value: string) => StoredTrip[] {
-    const select = db.prepare<[string], TripRow>(`${TRIP_ROWS} WHERE ${column} = ?`);
+    const select = db.prepare<[string], TripRow>(
+      `SELECT trips.*, passed_stop_ids FROM trips JOIN feed_trips ON trip = trips.id WHERE ${column} = ?`
+    );
     const cache = new LRUCache<string, StoredTrip[]>({
       max: CACHED_TRAINS,
       memoMethod(value) {
         const rows = select.all(value);
-        if (rows.length > most) return [];
-        return rows.map(row => toStoredTrip(row, stations)).sort((a, b) => platformCount(b) - platformCount(a));
+        return rows.length > most ? [] : rows.map(row => new StoredTrip(row, stations));
       },
     });
     return value => cache.memo(value);

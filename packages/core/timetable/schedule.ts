@@ -1,7 +1,7 @@
 import { dateSchema, type Stopover } from '../model/run.ts';
 import type { Station } from '../stations/catalog.ts';
 import { asPlanned } from '../status/stopovers.ts';
-import { berlinInstant, fromBerlinWallTime, serviceDayStart } from '../time/berlin.ts';
+import { fromBerlinWallTime, serviceDayStart } from '../time/berlin.ts';
 import { DAY, SECOND, toIso } from '../time/instant.ts';
 
 export const DAY_SECONDS = DAY / SECOND;
@@ -26,15 +26,18 @@ export function isServiceDate(text: string): boolean {
 
 /** Whether, on that date, the times mean other instants as wall times than by GTFS's rule. */
 export function meetsClockChange(stopTimes: readonly StopTime[], serviceDate: string): boolean {
-  const [start, midnight] = [serviceDayStart(serviceDate), Date.parse(serviceDate)];
-  const differs = (time: number): boolean => fromBerlinWallTime(midnight + time * SECOND) !== start + time * SECOND;
-  return differs(stopTimes[0].dep) || differs(stopTimes[stopTimes.length - 1].arr);
+  const midnight = Date.parse(serviceDate);
+  const offsetAt = (time: number): number => fromBerlinWallTime(midnight + time * SECOND) - time * SECOND;
+  const atNoon = offsetAt(DAY_SECONDS / 2);
+  return offsetAt(stopTimes[0].dep) !== atNoon || offsetAt(stopTimes[stopTimes.length - 1].arr) !== atNoon;
 }
 
 /** Counts the times from noon minus 12 hours, as GTFS defines them. */
 export function byServiceDay(stopTimes: readonly StopTime[], serviceDate: string): DatedStopTime[] {
   const start = serviceDayStart(serviceDate);
-  return stopTimes.map(stop => ({ ...stop, arr: start + stop.arr * SECOND, dep: start + stop.dep * SECOND }));
+  return stopTimes.map(({ station, arr, dep, platform, canBoard, canAlight }) => {
+    return { station, arr: start + arr * SECOND, dep: start + dep * SECOND, platform, canBoard, canAlight };
+  });
 }
 
 /** Reads the times as Berlin's clocks show them. */
@@ -71,7 +74,8 @@ export function plannedStopovers(stopTimes: readonly DatedStopTime[]): Stopover[
 
 /** Whether the train is planned to arrive or depart anywhere on a Berlin date. */
 export function callsOnDate(stopTimes: readonly DatedStopTime[], date: string): boolean {
-  const [from, until] = [berlinInstant(date), berlinInstant(date, '24:00')];
+  const midnight = Date.parse(date);
+  const [from, until] = [fromBerlinWallTime(midnight), fromBerlinWallTime(midnight + DAY)];
   const isOnDate = (time: number): boolean => time >= from && time < until;
   return stopTimes.some(({ arr, dep }, i) => (i > 0 && isOnDate(arr)) || (i < stopTimes.length - 1 && isOnDate(dep)));
 }

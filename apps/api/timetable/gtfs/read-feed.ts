@@ -16,8 +16,8 @@ import { tripStopTimes } from './trip-stop-times.ts';
 export interface ReadOptions {
   /** Keeps long-distance trips that have only a line, such as those of a live source's own timetable. */
   keepUnnumbered?: boolean;
-  /** Sent with the request, if the source is an address. */
-  headers?: Record<string, string>;
+  /** How messages name the source, if it is a download's copy. */
+  label?: string;
 }
 
 /** Each table is streamed, and narrows down what is kept of the next, so memory follows the trains that are kept. */
@@ -49,13 +49,14 @@ async function readFeed(files: FeedFiles, { keepUnnumbered = false }: ReadOption
 
 /** The long-distance trains of each GTFS feed in a folder, a zip or the zip at an address. */
 export function readFeeds(source: string, log: Log, options: ReadOptions = {}): Promise<Feed[]> {
+  const { label = sourceLabel(source) } = options;
   async function readAll(inputs: InputFile[]): Promise<Feed[]> {
     const feeds: Feed[] = [];
-    for (const files of findFeeds(sourceLabel(source), inputs)) {
+    for (const files of findFeeds(label, inputs)) {
       log(`Reading ${files.label}…`);
       feeds.push(await readFeed(files, options));
     }
     return feeds;
   }
-  return withInputFiles(source, log, readAll, { ...INPUT_LIMITS, headers: options.headers });
+  return withInputFiles(source, log, readAll, INPUT_LIMITS, label);
 }
