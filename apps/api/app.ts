@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Log } from './input/progress.ts';
 import { followHistory } from './punctuality/history-service.ts';
 import { alertRoutes } from './routes/alerts.ts';
+import { demoRoutes } from './routes/demo.ts';
 import { errorHandler } from './routes/errors.ts';
 import { healthRoute } from './routes/health.ts';
 import { describeApi } from './routes/openapi.ts';
@@ -55,6 +56,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
         v1.addHook('onError', async (_request, _reply, error) => monitor.noteError(error));
       }
       await v1.register(runRoutes, { service, clock });
+      await v1.register(demoRoutes, { service, clock });
       await v1.register(alertRoutes, { service, clock, dataDir, log });
       await v1.register(punctualityRoute, { history });
     },

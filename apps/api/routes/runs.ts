@@ -79,14 +79,4 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
       return shape ? sendShape(request, reply, shape) : reply.code(404).send(NO_SUCH_RUN);
     }
   );
-
-  app.get(
-    '/demo/runs',
-    { schema: { summary: 'The demo runs now under way', response: { 200: runsReplySchema, ...errors } } },
-    async (_request, reply) => {
-      const runs = service.demoRuns();
-      if (!runs) return reply.code(404).send({ error: 'This server has an imported timetable, and no demo trains' });
-      return reply.send({ demo: true, runs });
-    }
-  );
 };

@@ -1,4 +1,3 @@
-import { demoRunsUnderWay } from '@tjt/core/demo/under-way';
 import type { ServerInfo } from '@tjt/core/model/api';
 import type { Reading, Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
@@ -32,8 +31,6 @@ export interface TrainService {
   peek(run: Run): Reading | null;
   /** Follows the stops that the current reading serves. */
   shape(runId: string): PackedShape | null;
-  /** Null once a timetable is imported. */
-  demoRuns(): Run[] | null;
 }
 
 export interface TrainSources {
@@ -95,6 +92,5 @@ export function createTrainService({ clock, timetable, track, live, boards }: Tr
       const run = runById(runId);
       return run && packedShape(track.current, withLiveData(run));
     },
-    demoRuns: () => (timetable.current.demo ? demoRunsUnderWay(clock()) : null),
   };
 }

@@ -1,4 +1,4 @@
-import { runsReplySchema, serverInfoSchema } from '@tjt/core/model/api';
+import { ridesReplySchema, runsReplySchema, serverInfoSchema } from '@tjt/core/model/api';
 import { punctualitySchema } from '@tjt/core/model/punctuality';
 import { liveReplySchema, shapeSchema, type Run } from '@tjt/core/model/run';
 import type { TrainDataApi } from '@tjt/core/model/train-data-api';
@@ -16,5 +16,6 @@ export function createHttpTrainData(serverUrl: string): TrainDataApi {
     getPunctuality: key => requestJson(`${base}/v1/punctuality/${encodeURIComponent(key)}`, punctualitySchema),
     getServerInfo: () => requestJson(`${base}/health`, serverInfoSchema),
     getDemoRuns: () => runsAt('/v1/demo/runs'),
+    getDemoChange: async () => (await requestJson(`${base}/v1/demo/change`, ridesReplySchema))?.rides ?? [],
   };
 }

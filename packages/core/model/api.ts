@@ -17,6 +17,10 @@ export const runQuerySchema = z.object({ type: trainTypeSchema, number: trainNum
 export const runParamsSchema = z.object({ id: runIdSchema });
 
 export const runsReplySchema = z.object({ demo: demoSchema, runs: z.array(runSchema) });
+export const ridesReplySchema = z.object({
+  demo: demoSchema,
+  rides: z.array(z.object({ run: runSchema, from: z.int(), to: z.int() })),
+});
 export const errorReplySchema = z.object({
   error: z.string(),
   reason: z

@@ -1,3 +1,4 @@
+import type { Ride } from '../journey/leg.ts';
 import type { ServerInfo } from './api.ts';
 import type { Punctuality } from './punctuality.ts';
 import type { LiveReply, Run, Shape } from './run.ts';
@@ -26,4 +27,6 @@ export interface TrainDataApi {
   getServerInfo(): Promise<ServerInfo | null>;
   /** The stand-in's runs that are now under way; none on a server with real data. */
   getDemoRuns(): Promise<Run[]>;
+  /** Two of the stand-in's rides, with a change between them; none on a server with real data. */
+  getDemoChange(): Promise<Ride[]>;
 }

@@ -2,19 +2,25 @@ import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { outlineOf } from '../map/outline.ts';
-import type { Stopover } from '../model/run.ts';
+import type { Segment, Stopover } from '../model/run.ts';
 import { HOUR, MINUTE, SECOND, toIso } from '../time/instant.ts';
-import { at, cancelled, delayed, journeyOf, NIGHT_TRAIN, plannedStops } from '../testing/journeys.ts';
+import { at, cancelled, delayed, journeyOf, NIGHT_TRAIN, plannedStops, readingOf } from '../testing/journeys.ts';
+import { tripState } from '../status/trip-state.ts';
+import { translate } from '../text/translate.ts';
+import { describePosition } from '../wording/position.ts';
 import { curvedShape } from '../testing/tracks.ts';
 import { buildCourse, isShownAt, positionAt, timeToNextChange } from './course.ts';
-import { describePosition } from './describe.ts';
 import { nearestOnPath, pointAt } from './path.ts';
 import { buildRoute } from './route.ts';
 
-function ride(stopovers: Stopover[], options: Parameters<typeof journeyOf>[0] = {}) {
-  const journey = journeyOf({ stopovers, segments: curvedShape(stopovers), ...options });
-  const route = buildRoute(outlineOf(journey)!.stops, journey.segments);
-  const course = buildCourse(journey, route)!;
+type Options = Parameters<typeof journeyOf>[0] & { segments?: Segment[] };
+
+/** By default with a reading that stays fresh. */
+function ride(stopovers: Stopover[], { segments = curvedShape(stopovers), ...options }: Options = {}) {
+  const journey = journeyOf({ stopovers, fetchedAt: '2030-01-01T00:00:00Z', ...options });
+  const state = tripState(journey, Date.parse(stopovers[0].plannedDep!));
+  const route = buildRoute(outlineOf(state)!.stops, segments);
+  const course = buildCourse(journey.trip.id, state, route)!;
   return {
     course,
     /** The share of the way from one stop to another, to three places. */
@@ -115,11 +121,23 @@ test('a night train moves on over midnight, until 30 minutes after arrival', () 
   assert.ok(!isShownAt(night(at('26:16')).course, at('26:16')));
 });
 
-test('someone who boards at 01:48 sees the train from midnight', () => {
-  const { course } = ride(plannedStops(NIGHT_TRAIN), { from: 3, to: 4, ...readAt(at('23:58')) });
-  assert.ok(!isShownAt(course, at('23:59')));
-  assert.equal(timeToNextChange(course, at('23:59'), 100), MINUTE);
-  assert.ok(isShownAt(course, at('24:00')));
+test('someone who boards at 01:48 sees the train on the evening before', () => {
+  const { course } = ride(plannedStops(NIGHT_TRAIN), { from: 3, to: 4, ...readAt(at('22:58')) });
+  assert.ok(isShownAt(course, at('23:00')));
+});
+
+test('a train that has left a fresh feed moves on by its last delay, in grey', () => {
+  const stopovers = delayed(plannedStops(), 12);
+  const reading = readingOf(stopovers, at('14:00'), { fetchedAt: toIso(at('13:52')) });
+  const { course, share } = ride(stopovers, { reading });
+  assert.deepEqual([positionAt(course, at('14:01')).level, positionAt(course, at('14:05')).level], ['late', 'unknown']);
+  assert.equal(timeToNextChange(course, at('14:01'), 1e6), MINUTE);
+  assert.equal(share(at('14:05'), 2, 3), 0.5);
+  assert.deepEqual([isShownAt(course, at('14:09')), isShownAt(course, at('14:10'))], [true, false]);
+});
+
+test('a train that cannot be boarded has no dot', () => {
+  assert.equal(ride(cancelled(plannedStops(), [1])).course, null);
 });
 
 for (const [season, date, hours] of [
@@ -148,7 +166,7 @@ test('it shows for ten minutes after a reading, and never without one', () => {
   assert.ok(isShownAt(course, at('13:10') - 1));
   assert.ok(!isShownAt(course, at('13:10')));
   assert.equal(timeToNextChange(course, at('13:10'), 100), Infinity);
-  assert.ok(!isShownAt(ride(plannedStops()).course, at('13:00')));
+  assert.ok(ride(plannedStops(), { fetchedAt: undefined }).course === null);
 });
 
 test('the next change is a step, a departure or the end of the reading, whichever comes first', () => {
@@ -160,7 +178,8 @@ test('the next change is a step, a departure or the end of the reading, whicheve
 });
 
 test('a screen reader is told the place and the delay', () => {
-  const say = (stopovers: Stopover[], time: string) => describePosition(positionAt(ride(stopovers).course, at(time)));
+  const say = (stopovers: Stopover[], time: string) =>
+    describePosition(translate.en, positionAt(ride(stopovers).course, at(time)));
   assert.equal(say(delayed(plannedStops(), 12), '15:00'), 'Train between Fulda and Hannover Hbf, 12 minutes late');
   assert.equal(say(plannedStops(), '14:21'), 'Train at Fulda, by the timetable, no live data');
 });
@@ -174,6 +193,7 @@ test('under any one reading the dot stays on the track and never goes backwards'
   await fc.assert(
     fc.property(delays, dropped, seconds, (minutes, indexes, offsets) => {
       const { course } = ride(cancelled(delayed(plannedStops(), minutes), indexes), { segments: shape });
+      fc.pre(course !== null);
       let reached = 0;
       for (const offset of offsets.toSorted((a, b) => a - b)) {
         const { distance } = positionAt(course, at('11:00') + offset * SECOND);

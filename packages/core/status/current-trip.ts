@@ -49,7 +49,9 @@ function givesWay(state: TripState, other: TripState): boolean {
 /** A trip that has arrived keeps its 30 minutes, unless the next leaves sooner or is the train to change to. */
 function takesOver(next: TripState, arrived: TripState): boolean {
   if (arrived.changeAfter?.onward.trip.id === next.journey.trip.id) return true;
-  return (next.departure.expected ?? Infinity) < endOf(arrived.journey) + AFTER_ARRIVAL;
+  const leavesAt = next.departure.expected ?? Infinity;
+  const hasGivenWayBefore = next.arrival.expected === null && leavesAt < (arrived.departure.expected ?? 0);
+  return leavesAt < endOf(arrived.journey) + AFTER_ARRIVAL && !hasGivenWayBefore;
 }
 
 /** The instants at which, with no new data, a trip's state or the choice of the current trip can change. */

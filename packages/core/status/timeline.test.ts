@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { at, cancelled, delayed, plannedStops } from '../testing/journeys.ts';
+import { at, cancelled, changed, delayed, plannedStops } from '../testing/journeys.ts';
 import { checkProperty } from '../testing/property.ts';
 import { delayLevel, delayMinutes } from './delay.ts';
 import { routeStops } from './stopovers.ts';
-import { expectedTimeline } from './timeline.ts';
+import { expectedStops, expectedTimeline } from './timeline.ts';
 
 test('delays are green under 5 minutes, amber to 14 and red from 15; unknown is not on time', () => {
   const levels = [null, -2, 4, 5, 14, 15].map(delayLevel);
@@ -19,12 +19,12 @@ test('a delay is the difference of the times as shown', () => {
 });
 
 test('a delay carries forward to stops without live data, and running early does not', () => {
-  const late = expectedTimeline(delayed(plannedStops(), [null, 12]));
+  const late = expectedStops(delayed(plannedStops(), [null, 12]));
   assert.deepEqual(
-    late.map(stop => stop.arrDelayMin),
-    [null, 12, 12, 12, 12]
+    late.map(({ arrival }) => `${arrival.basis} ${arrival.delayMin}`),
+    ['planned null', 'live 12', 'carried 12', 'carried 12', 'carried 12']
   );
-  assert.equal(late[3].arr, at('14:32'));
+  assert.equal(late[3].arrival.expected, at('14:32'));
   assert.equal(expectedTimeline(delayed(plannedStops(), [0, -3]))[2].arr, at('13:20'));
 });
 
@@ -57,4 +57,11 @@ test('a route leaves out a skipped stop, but keeps cancelled ends', () => {
   assert.deepEqual(joined([2]), [0, 1, 3, 4]);
   assert.deepEqual(joined([0, 3, 4]), [0, 1, 2, 3, 4]);
   assert.deepEqual(joined([0, 1, 2, 3, 4]), [0, 1, 2, 3, 4]);
+});
+
+test('an arrival can have a platform of its own, and other sectors are no other platform', () => {
+  const moved = { platform: '2 A-C', arrPlatform: { planned: '7', expected: '8' } };
+  const { arrival, departure } = expectedStops(changed(plannedStops(), 1, moved))[1];
+  assert.deepEqual([arrival.platform, arrival.formerPlatform], ['8', '7']);
+  assert.deepEqual([departure.platform, departure.formerPlatform], ['2 A-C', null]);
 });

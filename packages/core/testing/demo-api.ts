@@ -8,6 +8,7 @@ import { DEMO_HISTORY_NOTICE, demoHistory } from '../demo/history.ts';
 import { demoReading } from '../demo/live.ts';
 import { DEMO_NOTICE, demoRunById, demoRunsOn } from '../demo/timetable.ts';
 import { demoRunsUnderWay } from '../demo/under-way.ts';
+import { demoJourneyWithChange } from '../demo/with-change.ts';
 
 function straightSegments(stops: Stopover[]): Segment[] {
   return stops.slice(1).map((to, index) => {
@@ -53,6 +54,7 @@ export function createDemoApi(clock: Clock): TrainDataApi {
         notices: [DEMO_NOTICE, DEMO_HISTORY_NOTICE],
       };
     },
+    getDemoChange: async () => demoJourneyWithChange(clock()),
     async getDemoRuns() {
       return demoRunsUnderWay(clock());
     },

@@ -4,6 +4,7 @@ import type { Reading, Run, Stopover } from '../model/run.ts';
 import { stopDelay } from '../status/delay.ts';
 import { planOf } from '../journey/leg.ts';
 import { asPlanned, hasLiveData, plannedReading } from '../status/stopovers.ts';
+import { tripState, type TripState } from '../status/trip-state.ts';
 import { berlinInstant } from '../time/berlin.ts';
 import { MINUTE, toIso } from '../time/instant.ts';
 
@@ -17,10 +18,14 @@ export const STATIONS = {
   mannheim: { eva: '8000244', name: 'Mannheim Hbf', lat: 49.479, lon: 8.469 },
   frankfurt: { eva: '8000105', name: 'Frankfurt(Main)Hbf', lat: 50.107, lon: 8.663 },
   fulda: { eva: '8000115', name: 'Fulda', lat: 50.555, lon: 9.684 },
+  koeln: { eva: '8000207', name: 'Köln Hbf', lat: 50.943, lon: 6.959 },
+  deutz: { eva: '8073368', name: 'Köln Messe/Deutz Gl.11-12', lat: 50.941, lon: 6.974 },
+  berlin: { eva: '8011160', name: 'Berlin Hbf', lat: 52.526, lon: 13.37 },
+  berlinLow: { eva: '8098160', name: 'Berlin Hbf (tief)', lat: 52.526, lon: 13.37 },
   hannover: { eva: '8000152', name: 'Hannover Hbf', lat: 52.377, lon: 9.741 },
 };
 
-type Row = [station: keyof typeof STATIONS, arr: string | null, dep: string | null];
+export type Row = [station: keyof typeof STATIONS, arr: string | null, dep: string | null];
 
 const DAY_TRAIN: Row[] = [
   ['stuttgart', null, '12:00'],
@@ -98,4 +103,13 @@ export function journeyOf({ id = 'trip', from = 1, to = 3, fetchedAt, ...rest }:
     demo: false,
     ...rest,
   };
+}
+
+export function changed(stopovers: Stopover[], index: number, change: Partial<Stopover>): Stopover[] {
+  return stopovers.map((stop, i) => (i === index ? { ...stop, ...change } : stop));
+}
+
+/** The journey's state at a Berlin time on the test date. */
+export function stateAt(journey: Journey, time: string, saved: Journey[] = []): TripState {
+  return tripState(journey, at(time), saved);
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
-import { colors } from '../../constants/theme';
+import { colors, space } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
 import { useDemoTrip } from '../../hooks/adding/useDemoTrip';
 import { AppText } from '../ui/AppText';
@@ -13,8 +14,24 @@ export function NoTrips(): ReactElement {
       <AppText color={colors.secondary}>{t('trip.home.intro')}</AppText>
       <Button label={t('common.add')} onPress={() => openSheet({ kind: 'add' })} />
       {demo.isOffered && (
-        <Button label={t('trip.home.followDemo')} kind="secondary" isBusy={demo.isAdding} onPress={demo.add} />
+        <View style={styles.demos}>
+          {(['train', 'change'] as const).map(kind => (
+            <Button
+              key={kind}
+              label={t(`trip.home.demo.${kind}`)}
+              kind="secondary"
+              isBusy={demo.adding === kind}
+              onPress={() => demo.add(kind)}
+              style={styles.demo}
+            />
+          ))}
+        </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  demos: { flexDirection: 'row', gap: space.sm },
+  demo: { flex: 1, paddingHorizontal: space.sm },
+});

@@ -141,7 +141,7 @@ export const trip: Catalogue['trip'] = {
   },
   home: {
     intro: 'Füge einen Zug hinzu und verfolge ihn auf seiner echten Strecke.',
-    followDemo: 'Einem Demozug folgen',
+    demo: { train: 'Demozug verfolgen', change: 'Demo mit Umstieg' },
     backToNext: 'Zurück zur nächsten Reise',
     locateMe: 'Mein Standort',
   },

@@ -139,7 +139,7 @@ export const trip = {
   },
   home: {
     intro: 'Add a train and follow it along its real route.',
-    followDemo: 'Follow a demo train',
+    demo: { train: 'Follow a demo train', change: 'Demo with a change' },
     backToNext: 'Back to the next trip',
     locateMe: 'Locate me',
   },
