@@ -32,13 +32,23 @@ function scheduleOf({ trainType, trainNumber, stopovers }: Run): Schedule {
   return { types: [trainType], number: trainNumber, stopTimes };
 }
 
+/** The nearest in time, since a train may stop twice at one station. -1 if there is none. */
+function positionIn({ stopTimes }: Schedule, wanted: DatedStopTime, isSame: typeof isSameStopTime): number {
+  const gap = (position: number): number => Math.abs(stopTimes[position].arr - wanted.arr);
+  let nearest = -1;
+  stopTimes.forEach((stopTime, position) => {
+    if (isSame(wanted, stopTime) && (nearest < 0 || gap(position) < gap(nearest))) nearest = position;
+  });
+  return nearest;
+}
+
 /** Null if the two cannot be one train. */
 function compare<Trip extends TripSchedule>(
   ours: Schedule,
   trip: Trip,
   isSame = isSameStopTime
 ): Counterpart<Trip> | null {
-  const positions = ours.stopTimes.map(stopTime => trip.stopTimes.findIndex(other => isSame(stopTime, other)));
+  const positions = ours.stopTimes.map(stopTime => positionIn(trip, stopTime, isSame));
   const shared = positions.filter(position => position >= 0).length;
   if (shared < 2) return null;
   const [first, last] = [positions.findIndex(at => at >= 0), positions.findLastIndex(at => at >= 0)];
@@ -54,8 +64,7 @@ function compare<Trip extends TripSchedule>(
 }
 
 /** The numbers under which the timetable lists a run: its own or else its night twin's, and those that it changes to. */
-function numbersOf(run: Run, ours: Schedule, numbered: TripIndex): (string | null)[] {
-  const met = numbered.meeting(ours);
+function numbersOf(run: Run, ours: Schedule, met: DatedTrip[]): (string | null)[] {
   const isListed = met.some(trip => trip.number === run.trainNumber);
   const number = isListed ? run.trainNumber : (nightTwinOf(run)?.trainNumber ?? run.trainNumber);
   const sections = met.flatMap(trip => compare(ours, trip) ?? []);
@@ -87,9 +96,9 @@ export function overlap(a: Counterpart, b: Counterpart): boolean {
  */
 export function counterpartsOf(run: Run, source: TripIndex, numbered: TripIndex): Counterpart<DatedTrip>[] {
   const ours = scheduleOf(run);
-  const numbers = numbersOf(run, ours, numbered);
-  const candidates = source
-    .meeting(ours)
+  const met = source.meeting(ours);
+  const numbers = numbersOf(run, ours, source === numbered ? met : numbered.meeting(ours));
+  const candidates = met
     .filter(trip => trip.number === null || numbers.includes(trip.number))
     .flatMap(trip => compare(ours, trip) ?? [])
     .sort((a, b) => b.likeness - a.likeness);
@@ -109,7 +118,7 @@ function isRetimed(a: DatedStopTime, b: DatedStopTime): boolean {
 export function formerCounterpartsOf(run: Run, trips: TripSchedule[], numbered: TripIndex): Counterpart[] {
   if (trips.length === 0) return [];
   const ours = scheduleOf(run);
-  const numbers = numbersOf(run, ours, numbered);
+  const numbers = numbersOf(run, ours, numbered.meeting(ours));
   return trips.flatMap(trip => {
     if (trip.number !== null) return numbers.includes(trip.number) ? (compare(ours, trip, isRetimed) ?? []) : [];
     const counterpart = compare(ours, trip);

@@ -148,6 +148,9 @@ test('a station that is called at twice', async () => {
     )
   );
   assert.equal(times(bed.read()), '/? 10:39/10:39 11:06/11:06 11:32/11:32 12:12/');
+  const before = bed.read();
+  await bed.restart(at('10:05'));
+  assert.deepEqual(bed.read(), before);
 });
 
 test("after midnight, an update without a date is about yesterday's run", async () => {
