@@ -8,6 +8,7 @@ import { QuestionDialog } from './components/ui/QuestionDialog';
 import { colors } from './constants/theme';
 import { ServicesProvider } from './context/ServicesProvider';
 import { Home } from './screens/Home';
+import { StartProblemScreen } from './screens/StartProblemScreen';
 import { openAppServices } from './services/app-services';
 import type { Services } from './services/services';
 
@@ -15,7 +16,10 @@ export function App({ openServices = openAppServices }: { openServices?: () => P
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesProvider open={openServices}>
+        <ServicesProvider
+          open={openServices}
+          fallback={(problem, retry) => <StartProblemScreen problem={problem} onRetry={retry} />}
+        >
           <CrashBoundary>
             <Home />
           </CrashBoundary>

@@ -2,7 +2,7 @@
 import './services/reports/start';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { prepareStart } from './screens/prepare-start';
+import { prepareStart } from './prepare-start';
 import { openAppServices } from './services/app-services';
 import { startBackgroundTask } from './services/background-task';
 import './widgets/widget-task';

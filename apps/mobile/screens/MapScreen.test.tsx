@@ -54,12 +54,12 @@ test('the dot moves without rendering the map, its polylines or the sheet', asyn
     rendered.mockClear();
   }
 
-  await pass(45 * SECOND);
+  await pass(20 * SECOND);
   expect(dotLatitude()).toBeLessThan(before);
   for (const rendered of renders) expect(rendered).not.toHaveBeenCalled();
 
   // The next minute renews the sheet's countdown and reading, and still no line.
-  await pass(20 * SECOND);
+  await pass(45 * SECOND);
   expect(mockSheetCommit).toHaveBeenCalled();
   expect(nativeMap.renderPolyline).not.toHaveBeenCalled();
 });

@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useStore } from 'zustand';
-import { useServices } from '../../context/ServicesContext';
-import { reportError } from '../../services/reports/error-reports';
+import { useCrashHandling } from '../../hooks/ui/useCrashHandling';
 import { CrashScreen } from './CrashScreen';
 
 interface CrashBoundaryProps {
@@ -13,15 +11,11 @@ interface CrashBoundaryProps {
 
 const wholeScreen = (retry: () => void): ReactElement => <CrashScreen onRetry={retry} />;
 
-/** Keeps a crash to one part of the app. That part tries again when a trip is deleted, which may have been the cause. */
+/** Keeps a crash to one part of the app. */
 export function CrashBoundary({ children, fallback = wholeScreen }: CrashBoundaryProps): ReactElement {
-  const tripCount = useStore(useServices().store.state, state => state.journeys.length);
+  const handling = useCrashHandling();
   return (
-    <ErrorBoundary
-      fallbackRender={({ resetErrorBoundary }) => fallback(() => resetErrorBoundary())}
-      onError={reportError}
-      resetKeys={[tripCount]}
-    >
+    <ErrorBoundary fallbackRender={({ resetErrorBoundary }) => fallback(() => resetErrorBoundary())} {...handling}>
       {children}
     </ErrorBoundary>
   );

@@ -2,11 +2,11 @@ import { BottomTabBar, BottomTabView } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { Map } from 'leaflet';
 import { Animated, Pressable, Text } from 'react-native';
-import { JourneyMap } from '../components/map/JourneyMap';
-import { measureText } from '../components/map/measureText';
-import { LANGUAGE } from '../constants/language';
-import { openAppServices } from '../services/app-services';
-import { Tabs } from './Tabs';
+import { JourneyMap } from './components/map/JourneyMap';
+import { measureText } from './components/map/measureText';
+import { LANGUAGE } from './constants/language';
+import { openAppServices } from './services/app-services';
+import { Tabs } from './screens/Tabs';
 
 /** What the first screen needs. A module runs when it is first named (see metro.config.js). */
 const STEPS: (() => unknown)[] = [
