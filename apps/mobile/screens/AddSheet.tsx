@@ -30,9 +30,9 @@ export function AddSheet({ start }: { start: AddStart }): ReactElement {
   const [hasTyped, setHasTyped] = useState(false);
   const hasUnsavedInput = hasTyped || step.kind === 'review' || (step.kind === 'paste' && pasted !== '');
 
-  const save = async (choices: TripChoice[], source: TripSource): Promise<void> => {
+  const save = async (choices: TripChoice[], source: TripSource, notify = false): Promise<void> => {
     if (start.replaces) await trips.edit(start.replaces, choices[0]);
-    else await trips.add(choices, source);
+    else await trips.add(choices, source, notify);
     goToMap();
     closeSheet();
   };
@@ -64,7 +64,7 @@ export function AddSheet({ start }: { start: AddStart }): ReactElement {
           <ImportReview
             itinerary={step.itinerary}
             onInput={() => setHasTyped(true)}
-            onSave={choices => save(choices, step.source)}
+            onSave={(choices, notify) => save(choices, step.source, notify)}
           />
         );
       case 'failed':

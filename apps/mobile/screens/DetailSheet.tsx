@@ -50,7 +50,7 @@ function TripDetail({ journey }: { journey: Journey }): ReactElement {
       </View>
       <View style={styles.section}>
         <NoteField tripId={trip.id} onFocusChange={setIsWritingNote} />
-        <TripButtons trip={trip} />
+        <TripButtons trip={trip} isPast={state.phase === 'over'} />
       </View>
     </>
   );

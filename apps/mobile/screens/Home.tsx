@@ -10,6 +10,7 @@ import { useGlances } from '../hooks/glances/useGlances';
 import { useStoredPunctuality } from '../hooks/punctuality/usePunctuality';
 import { useAutoRefresh } from '../hooks/sync/useAutoRefresh';
 import { useDamagedTrips } from '../hooks/trips/useDamagedTrips';
+import { useTwinMerging } from '../hooks/trips/useTwinMerging';
 import { useHasPainted } from '../hooks/ui/useHasPainted';
 import { useTabBarHeight } from '../hooks/ui/useTabBarHeight';
 import { MapScreen } from './MapScreen';
@@ -68,6 +69,7 @@ function Upkeep(): null {
   useAlerts();
   useStoredPunctuality();
   useDamagedTrips();
+  useTwinMerging();
   return null;
 }
 

@@ -53,10 +53,14 @@ export class JourneyStore {
 
       const id = randomUUID();
       const journey = createJourney(choice, { id, notify: false, source, createdAt: toIso(this.clock()) });
-      await insertJourney(this.database, journey);
-      this.state.setState({ journeys: [...this.all, journey] });
+      await this.insert(journey);
       return { id, isNew: true };
     });
+  }
+
+  /** Puts a deleted journey back under its id. */
+  restore(journey: Journey): Promise<void> {
+    return this.inTurn(() => this.insert(journey));
   }
 
   /** Applies a change to the journey as it is when its turn comes. A deleted journey stays deleted. */
@@ -76,6 +80,11 @@ export class JourneyStore {
       this.state.setState({ journeys: this.all.filter(journey => journey.trip.id !== id) });
       for (const listener of this.removalListeners) listener(id);
     });
+  }
+
+  private async insert(journey: Journey): Promise<void> {
+    await insertJourney(this.database, journey);
+    this.state.setState({ journeys: [...this.all, journey] });
   }
 
   private replacing(changed: Journey): Journey[] {

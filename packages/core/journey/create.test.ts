@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { at, journeyOf } from '../testing/journeys.ts';
+import { at, journeyOf, runOf } from '../testing/journeys.ts';
 import { toIso } from '../time/instant.ts';
-import { createJourney, editJourney, isSameTrip } from './create.ts';
+import { choiceOf, createJourney, editJourney, isSameTrip } from './create.ts';
 import { checkPlan, draftOf } from './draft.ts';
+import { findTwins, mergeNotes, mergeTwins } from './twins.ts';
 
 const { trip } = journeyOf();
 const unknownRun = createJourney({ plan: { ...trip, originName: 'mannheim hauptbahnhof' }, ride: null }, trip);
@@ -28,4 +29,25 @@ test('a shortened name is the same station only at the same times', () => {
   const printed = { ...trip, originEva: null, originName: 'Mannh. Hbf' };
   assert.ok(isSameTrip(trip, printed));
   assert.ok(!isSameTrip(trip, { ...printed, plannedArrival: toIso(at('14:30')) }));
+});
+
+test('an edit keeps what is known of the run only while the run stays', () => {
+  const journey = journeyOf();
+  const longer = editJourney(journey, choiceOf({ run: runOf(), from: 0, to: 4 }));
+  assert.deepEqual([longer.trip.destName, longer.stopovers], ['Hannover Hbf', journey.stopovers]);
+  const other = editJourney(journey, { plan: { ...trip, trainNumber: '71' }, ride: null });
+  assert.deepEqual([other.trip.id, other.trip.remoteTripId, other.stopovers], ['trip', null, []]);
+});
+
+test('twins become one trip, with the known run and the alerts and notes of both', () => {
+  const found = journeyOf({ id: 'found' });
+  found.trip.notify = true;
+  const otherLeg = journeyOf({ id: 'longer', to: 4 });
+  assert.equal(findTwins([found, otherLeg]), null);
+  assert.deepEqual(findTwins([found, otherLeg, unknownRun]), [found, unknownRun]);
+  assert.deepEqual(mergeTwins(unknownRun, found), { ...found, trip: { ...found.trip, id: unknownRun.trip.id } });
+  assert.deepEqual(
+    [mergeNotes('Coach 9', 'Seat 41'), mergeNotes('', 'Seat 41'), mergeNotes('Coach 9', '')],
+    ['Coach 9\nSeat 41', 'Seat 41', 'Coach 9']
+  );
 });

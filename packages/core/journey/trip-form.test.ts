@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DEMO_SERVICES } from '../demo/services.ts';
+import { demoRunsOn } from '../demo/timetable.ts';
 import type { Run } from '../model/run.ts';
 import { at, DATE, journeyOf, NIGHT_TRAIN, plannedStops, runOf } from '../testing/journeys.ts';
+import { checkTappedRideIsSaved } from '../testing/tapped-ride.ts';
 import { addDays } from '../time/berlin.ts';
 import { toIso } from '../time/instant.ts';
-import { createJourney } from './create.ts';
+import { createJourney, editJourney } from './create.ts';
 import { draftOf, emptyDraft } from './draft.ts';
 import { outcomeOf } from './form-outcome.ts';
 import { otherTrainDraft, recentTrips, rideAgainDraft, savedRuns } from './saved-rides.ts';
@@ -166,4 +169,26 @@ test('saved trips start new ones', () => {
     recentTrips(all, 4).map(({ id }) => id),
     ['c', 'b']
   );
+});
+
+test("an imported arrival that is not the timetable's is asked about too", () => {
+  const form = newForm(draftOf({ ...journey.trip, plannedArrival: toIso(at('14:30')) }));
+  assert.partialDeepStrictEqual(outcomeOf(form, runs), { kind: 'timeConflict', end: 'to', own: at('14:30') });
+  assert.deepEqual(savedTimes({ ...form, timeChoice: 'own' }, runs), times(DATE, '12:44', '14:30'));
+});
+
+test('"keep mine" is remembered, so the next edit does not ask again', () => {
+  const unmatched = createJourney(
+    { plan: { ...journey.trip, plannedDeparture: toIso(at('09:00')) }, ride: null },
+    journey.trip
+  );
+  assert.equal(outcomeOf(editForm(unmatched), runs).kind, 'timeConflict');
+  const kept = editJourney(unmatched, saved({ ...editForm(unmatched), timeChoice: 'own' }, runs));
+  assert.equal(savedTimes(editForm(kept), runs)[0], toIso(at('09:00')));
+});
+
+test('in the invented timetable, the ride that is tapped is the one that is saved', async () => {
+  const dates = [DATE, '2027-03-28', '2027-10-31'];
+  const counts = await checkTappedRideIsSaved(demoRunsOn, [...DEMO_SERVICES], dates, 1000);
+  assert.ok(counts.saved > 200 && counts.afterMidnight > 5, JSON.stringify(counts));
 });

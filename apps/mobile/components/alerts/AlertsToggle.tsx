@@ -3,14 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
-import { useAlertSwitch } from '../../hooks/alerts/useAlertSwitch';
+import { useAlertSwitch, type AlertSwitch } from '../../hooks/alerts/useAlertSwitch';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
 import { Hint } from '../ui/Hint';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function AlertsToggle({ journey }: { journey: Journey }): ReactElement {
-  const { isOn, isDenied, obstacle, error, set, openSettings } = useAlertSwitch(journey);
+  return <AlertSwitchRow {...useAlertSwitch(journey)} />;
+}
+
+export function AlertSwitchRow({ isOn, isDenied, obstacle, error, set, openSettings }: AlertSwitch): ReactElement {
   return (
     <View style={styles.section}>
       <SwitchRow label={t('alerts.switch.label')} hint={t('alerts.switch.hint')} isOn={isOn} onChange={set} />

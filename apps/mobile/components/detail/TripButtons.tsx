@@ -17,7 +17,7 @@ export function deleteQuestion(trip: Trip): Question {
   };
 }
 
-export function TripButtons({ trip }: { trip: Trip }): ReactElement {
+export function TripButtons({ trip, isPast }: { trip: Trip; isPast: boolean }): ReactElement {
   const trips = useTripActions();
 
   const askToDelete = async (): Promise<void> => {
@@ -27,6 +27,13 @@ export function TripButtons({ trip }: { trip: Trip }): ReactElement {
 
   return (
     <View style={styles.buttons}>
+      {isPast && (
+        <Button
+          label={t('form.rideAgain')}
+          onPress={() => openSheet({ kind: 'add', repeats: trip.id })}
+          style={styles.wide}
+        />
+      )}
       <Button
         label={t('common.edit')}
         kind="secondary"
@@ -39,6 +46,7 @@ export function TripButtons({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  wide: { width: '100%' },
   button: { flex: 1 },
 });

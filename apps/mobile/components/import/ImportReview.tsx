@@ -6,7 +6,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { space } from '../../constants/theme';
+import { useAlertOffer } from '../../hooks/adding/useAlertOffer';
 import { useTripForms, type Obstacle } from '../../hooks/adding/useTripForms';
+import { AlertSwitchRow } from '../alerts/AlertsToggle';
 import { footerButton, SaveFooter } from '../form/SaveFooter';
 import { typedTrain } from '../form/wording';
 import { SheetBody } from '../sheet/SheetBody';
@@ -19,7 +21,7 @@ interface ImportReviewProps {
   itinerary: Itinerary;
   onInput(): void;
   /** Rejects if a trip could not be saved. */
-  onSave(choices: TripChoice[]): Promise<void>;
+  onSave(choices: TripChoice[], notify: boolean): Promise<void>;
 }
 
 function describe({ kind }: Obstacle, { draft }: TripForm): string {
@@ -27,7 +29,13 @@ function describe({ kind }: Obstacle, { draft }: TripForm): string {
 }
 
 export function ImportReview({ itinerary: { plans, leftOut }, onInput, onSave }: ImportReviewProps): ReactElement {
-  const saving = useTripForms({ initial: plans.map(plan => newForm(draftOf(plan))), describe, onInput, onSave });
+  const alerts = useAlertOffer();
+  const saving = useTripForms({
+    initial: plans.map(plan => newForm(draftOf(plan))),
+    describe,
+    onInput,
+    onSave: choices => onSave(choices, alerts.isOn),
+  });
   const { rows, isSaving, save } = saving;
   const count = rows.filter(({ form }) => form.isIncluded).length;
 
@@ -47,6 +55,7 @@ export function ImportReview({ itinerary: { plans, leftOut }, onInput, onSave }:
       {rows.map((row, index) => (
         <LegCard key={index} row={row} canBeLeftOut={rows.length > 1} />
       ))}
+      <AlertSwitchRow {...alerts} />
       {leftOut.length > 0 && (
         <View style={styles.leftOut}>
           <AppText role="heading" size="small" bold>

@@ -1,6 +1,6 @@
 import type { Journey } from '@tjt/core/model/journey';
 import { trainName } from '@tjt/core/model/train';
-import { spokenTrip } from '@tjt/core/wording/trip';
+import { liveDataNote, spokenTrip } from '@tjt/core/wording/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
@@ -9,6 +9,8 @@ import { openSheet } from '../../context/overlays';
 import { useTripActions } from '../../hooks/trips/useTripActions';
 import { useTripState } from '../../hooks/trips/useTripState';
 import { goToMap } from '../../context/navigation';
+import { Hint } from '../ui/Hint';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { SwipeToDelete } from '../ui/SwipeToDelete';
 import { ChangeLine } from './ChangeLine';
@@ -19,6 +21,7 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
   const state = useTripState(journey, now);
   const train = trainName(journey.trip);
   const { id } = journey.trip;
+  const runNote = journey.match === 'found' ? null : liveDataNote(t, state);
 
   const showOnMap = (): void => {
     trips.show(id);
@@ -30,7 +33,7 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
       <SwipeToDelete
         itemId={id}
         testID="trip-row"
-        label={spokenTrip(t, state)}
+        label={runNote ? `${spokenTrip(t, state)}. ${runNote}` : spokenTrip(t, state)}
         deleteLabel={t('trip.list.delete', { train })}
         onPress={showOnMap}
         accessory={
@@ -41,10 +44,11 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
             onPress={() => openSheet({ kind: 'detail', tripId: id })}
           />
         }
-        onDelete={() => trips.remove(id)}
+        onDelete={() => trips.removeWithUndo(id)}
       >
         <View style={styles.row}>
           <TripCard state={state} />
+          {runNote && <RunNote journey={journey} text={runNote} />}
         </View>
       </SwipeToDelete>
       {state.changeAfter && state.phase !== 'over' && (
@@ -56,7 +60,23 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
   );
 }
 
+/** Why a trip is not followed. It is amber where the traveller can do something about it. */
+function RunNote({ journey: { match, trip }, text }: { journey: Journey; text: string }): ReactElement {
+  const needsAnswer = match === 'ambiguous' || match === 'missing' || (match === 'differs' && !trip.keepsOwnTimes);
+  const color = needsAnswer ? colors.amber : colors.secondary;
+  return (
+    <View style={styles.note}>
+      <Icon name={needsAnswer ? 'alert-circle-outline' : 'help-circle-outline'} size={18} color={color} />
+      <Hint color={color} style={styles.noteText}>
+        {text}
+      </Hint>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { paddingLeft: space.md, paddingVertical: space.lg },
+  note: { flexDirection: 'row', gap: space.sm, paddingLeft: space.sm, paddingTop: space.sm },
+  noteText: { flex: 1 },
   change: { paddingHorizontal: space.xl, paddingVertical: space.sm, backgroundColor: colors.raised },
 });
