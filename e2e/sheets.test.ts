@@ -138,7 +138,7 @@ test('Add takes the height that it needs, a double tap adds one demo train, and 
 
   await button(page, 'Follow a demo train').evaluate((element: HTMLElement) => [element.click(), element.click()]);
   await page.getByTestId('train-dot').waitFor();
-  assert.equal(requests.filter(({ url }) => url.includes('/demo')).length, 1);
+  assert.equal(requests.filter(({ url }) => url.endsWith('/demo/runs')).length, 1);
 
   const marker = page.getByTestId('user-location');
   await button(page, 'Locate me').click();

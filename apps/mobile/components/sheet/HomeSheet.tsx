@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { space } from '../../constants/theme';
 import { haptics } from '../../services/haptics';
 import { SheetSummary, useSummaryHeight } from './SheetSummary';
@@ -45,13 +45,15 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
   const height = isPushedDown ? low : usual;
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
 
-  // The library opens a sheet for a new `index`, but does not close one.
+  // The whole layer slides away, and the sheet in it is back at its usual height when it returns.
+  const drop = isAway ? usual + SWIPE_REACH : 0;
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: withTiming(drop) }] }));
   useEffect(() => {
-    if (isAway) sheet.current?.close();
+    if (isAway) sheet.current?.snapToIndex(USUAL);
   }, [isAway]);
 
   const onRest = (index: number): void => {
-    if (index >= 0 && isPushedDown !== (index === PUSHED_DOWN)) haptics.tap();
+    if (isPushedDown !== (index === PUSHED_DOWN)) haptics.tap();
     setIsPushedDown(index === PUSHED_DOWN);
   };
   const onRelease = (_from: number, to: number): void => {
@@ -61,11 +63,11 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
 
   const showsSummary = isPushedDown && Boolean(summary);
   return (
-    <View collapsable={false} aria-hidden={isAway} style={styles.layer}>
+    <Animated.View collapsable={false} aria-hidden={isAway} style={[styles.layer, sliding]}>
       <BottomSheet
         {...SHEET_BEHAVIOUR}
         ref={sheet}
-        index={isAway ? -1 : USUAL}
+        index={USUAL}
         snapPoints={onOpen ? [low, usual, usual + SWIPE_REACH] : [low, usual]}
         animatedIndex={animatedIndex}
         animateOnMount={false}
@@ -98,7 +100,7 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
           </View>
         )}
       </BottomSheet>
-    </View>
+    </Animated.View>
   );
 }
 
