@@ -1,6 +1,7 @@
 import { DELAYED_TRAIN, MISSING_TRAIN, NIGHT_TRAIN, ON_TIME_TRAIN } from '@tjt/core/demo/fixtures';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import type { Page } from 'playwright-core';
 import { openApp, reopen } from './testing/preview.ts';
 import {
   addTrip,
@@ -11,6 +12,7 @@ import {
   openManualForm,
   openTab,
   sheetClosed,
+  slowLookups,
   stopChoice,
   swipeToDelete,
   visibleText,
@@ -78,6 +80,8 @@ test('a train that is not found is saved with stations from the bundled list', a
   await visibleText(page, 'This run is not in the timetable');
   await page.getByTestId('route-leg').waitFor({ state: 'attached' });
   assert.equal(await page.getByTestId('train-dot').count(), 0);
+  await openTab(page, 'Trips');
+  await visibleText(page.getByTestId('trip-row'), 'This run is not in the timetable');
 });
 
 test('boarding a night train after midnight takes the run of the day before, in any time zone', async t => {
@@ -90,6 +94,113 @@ test('boarding a night train after midnight takes the run of the day before, in 
   await page.getByTestId('train-dot').waitFor();
   assert.ok(requests.some(({ url }) => /2027-03-10\/live$/.test(url)));
   assert.ok(!requests.some(({ url }) => /Bonn|8000044/.test(url)), 'the leg stays on the device');
+});
+
+test('a stop tapped after midnight is on the run that is listed, and the date follows', async t => {
+  const { page } = await openApp(t);
+  await lookUp(page, NIGHT_TRAIN);
+  await page.getByRole('radio', { name: /^Starts Wed 10 Mar/ }).click();
+  await stopChoice(page, 'Bonn').click();
+  await visibleText(page, 'The train leaves Bonn Hbf on Thu 11 Mar, so the date has changed.');
+  assert.equal(await field(page, 'Date').inputValue(), '11.03.2027');
+  await stopChoice(page, 'Zürich').click();
+  await button(page, 'Save').click();
+  await visibleText(page.getByTestId('next-trip'), 'NJ 403 · Thu 11 Mar');
+  await visibleText(page.getByTestId('next-trip'), '00:12');
+});
+
+async function openDetail(page: Page, train: string) {
+  await openTab(page, 'Trips');
+  await button(page, `Details of ${train}`).click();
+}
+
+/** The detail's buttons are at the end of a list that draws only what is in view. */
+async function atEndOfDetail(page: Page) {
+  await page.getByTestId('board').hover();
+  await eventually(async () => {
+    await page.mouse.wheel(0, 3000);
+    assert.ok(await button(page, 'Edit').isVisible());
+  });
+}
+
+async function openEdit(page: Page) {
+  await atEndOfDetail(page);
+  await button(page, 'Edit').click();
+}
+
+async function closeSheet(page: Page) {
+  await button(page, 'Close').click();
+  await sheetClosed(page);
+}
+
+test('edits save the right times offline and on a slow network, and never leave two rows for one trip', async t => {
+  const { page, context } = await openApp(t);
+  const [board, rows] = [page.getByTestId('board'), page.getByTestId('trip-row')];
+  const date = '12.03.2027';
+  await addTrip(page, DELAYED_TRAIN, { from: 'Köln', to: 'Mannheim', date });
+  await openDetail(page, 'ICE 105');
+  await atEndOfDetail(page);
+  await field(page, 'Note').fill('Coach 9');
+  await openEdit(page);
+  await button(page, 'Back').click();
+
+  await context.setOffline(true);
+  await openEdit(page);
+  await page.getByRole('radio', { name: /^Origin/ }).click();
+  await stopChoice(page, 'Düsseldorf').click();
+  await button(page, 'Save').click();
+  await visibleText(board, '14:21');
+  await visibleText(board, '16:19');
+  await closeSheet(page);
+
+  await openManualForm(page);
+  await field(page, 'Date').fill(date);
+  await page.getByTestId('recent-train').click();
+  await page.getByRole('radio', { name: 'Origin: Düsseldorf Hbf' }).waitFor();
+  await button(page, 'Save').click();
+  await visibleText(page, 'Already in your trips: ICE 105');
+  await sheetClosed(page);
+  await context.setOffline(false);
+
+  await addTrip(page, { trainType: 'ICE', trainNumber: '107' }, { from: 'Düsseldorf', to: 'Mannheim', date });
+  await slowLookups(page);
+  await openDetail(page, 'ICE 107');
+  await openEdit(page);
+  await field(page, 'Train number').fill('103');
+  await button(page, 'Save').click();
+  await visibleText(board, '10:21');
+
+  await openEdit(page);
+  await field(page, 'Train number').fill('105');
+  await button(page, 'Save').click();
+  await visibleText(page, 'ICE 105 was already in your trips');
+  await closeSheet(page);
+  await openTab(page, 'Trips');
+  await eventually(async () => assert.equal(await rows.count(), 1));
+
+  await context.setOffline(true);
+  await swipeToDelete(page, rows);
+  await button(page, 'Undo').click();
+  await openDetail(page, 'ICE 105');
+  await visibleText(board, '14:21');
+  await atEndOfDetail(page);
+  assert.equal(await field(page, 'Note').inputValue(), 'Coach 9');
+});
+
+test('a past trip can be ridden again, and each step leads back to the three choices', async t => {
+  const { page } = await openApp(t);
+  await addTrip(page, DELAYED_TRAIN, { from: 'Köln', to: 'Mannheim', date: '1 Mar 2027' });
+  await openDetail(page, 'ICE 105');
+  await atEndOfDetail(page);
+  await button(page, 'Ride again').click();
+  await button(page, 'Save').click();
+  await visibleText(page.getByTestId('next-trip'), 'ICE 105 · Thu 11 Mar');
+
+  await openManualForm(page);
+  await button(page, 'Back').click();
+  await button(page, 'Paste connection').click();
+  await button(page, 'Back').click();
+  await button(page, 'Import PDF').waitFor();
 });
 
 test('the list sorts trips, puts one on the map, and deletes by a swipe for good', async t => {

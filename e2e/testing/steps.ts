@@ -35,6 +35,14 @@ export async function lookUp(page: Page, { trainType, trainNumber }: Train, date
   await button(page, 'Look up run').click();
 }
 
+/** From now on, each look-up of a run takes a second and a half. */
+export function slowLookups(page: Page) {
+  return page.context().route(/\/v1\/runs\?/, async route => {
+    await sleep(1500);
+    await route.continue();
+  });
+}
+
 export const stopChoice = (page: Page, name: string) => page.getByTestId('stop-choice').filter({ hasText: name });
 
 /** Adds a trip by hand, by default over the whole run. */

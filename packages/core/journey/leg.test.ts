@@ -56,6 +56,7 @@ test('a run in the other direction is no match', () => {
 test('portions that run coupled over the leg are one ride', () => {
   const runs = [runOf(), runOf(plannedStops().slice(0, 4), { id: 'portion' })];
   assert.equal(matchRuns(runs, journeyOf().trip).length, 1);
+  assert.equal(matchRuns(runs, { ...journeyOf().trip, remoteTripId: 'portion' })[0].run.id, 'portion');
 });
 
 test('a departure retimed over midnight is still found', () => {

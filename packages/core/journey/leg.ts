@@ -91,13 +91,14 @@ export function findLeg(stopovers: readonly Stopover[], plan: TripPlan): Leg | n
 }
 
 /** The rides that fit a plan equally well. One is a match; with several, the traveller has to choose. */
-export function matchRuns(runs: readonly Run[], plan: TripPlan): Ride[] {
+export function matchRuns(runs: readonly Run[], plan: TripPlan & { remoteTripId?: string | null }): Ride[] {
   const legs = runs.flatMap(run => possibleLegs(run.stopovers, plan).map(leg => ({ run, ...leg })));
   const byDeparture = closest(legs, ({ run, from }) =>
     timeGap(departureOf(run.stopovers[from]), plan.plannedDeparture)
   );
   const best = closest(byDeparture, ({ run, to }) => timeGap(arrivalOf(run.stopovers[to]), plan.plannedArrival));
-  // Portions that run coupled over the whole leg are one ride to the traveller.
+  // Portions that run coupled over the whole leg are one ride to the traveller. A saved trip stays on its own.
+  best.sort((a, b) => Number(b.run.id === plan.remoteTripId) - Number(a.run.id === plan.remoteTripId));
   const timesOf = ({ run, from, to }: Ride): string =>
     `${departureOf(run.stopovers[from])} ${arrivalOf(run.stopovers[to])}`;
   return best.filter((leg, index) => best.findIndex(other => timesOf(other) === timesOf(leg)) === index);
