@@ -28,7 +28,10 @@ test('a zeroed page is found, whichever it is', async () => {
   const { dataDir, file, whole } = await folderWith(feedOf({ trains: 100 }));
   for (let page = 0; page < whole.length / PAGE; page++) {
     writeFileSync(file, zeroed(whole, page));
-    assert.throws(() => openServedTimetable(dataDir), /timetable\.sqlite: the file is damaged .*Import its data again/);
+    await assert.rejects(
+      openServedTimetable(dataDir),
+      /timetable\.sqlite: the file is damaged .*Import its data again/
+    );
   }
 });
 

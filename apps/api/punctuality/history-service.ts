@@ -3,6 +3,7 @@ import { demoService } from '@tjt/core/demo/timetable';
 import type { DataNotice } from '@tjt/core/model/api';
 import type { Punctuality } from '@tjt/core/model/punctuality';
 import { type Train, trainKey } from '@tjt/core/model/train';
+import { about } from '@tjt/core/text/en/about';
 import type { Clock } from '@tjt/core/time/clock';
 import { toIso } from '@tjt/core/time/instant';
 import { followDataFile } from '../db/follow.ts';
@@ -12,7 +13,7 @@ import { openHistory } from './open-history.ts';
 
 const IMPORTED_NOTICE = {
   subject: 'Punctuality',
-  credit: 'Deutsche Bahn, collected by piebro/deutsche-bahn-data (CC BY 4.0); averaged by month',
+  credit: about.notices.history,
 };
 
 export interface HistoryService {

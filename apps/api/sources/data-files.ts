@@ -30,7 +30,7 @@ export async function followDataFiles({ dataDir, allowsDemo, log, onChange }: Da
   const timetable = await followDataFile<ServedTimetable>({
     dataDir,
     fileName: TIMETABLE_FILE.name,
-    open: () => openServedTimetable(dataDir) ?? absent,
+    open: async () => (await openServedTimetable(dataDir)) ?? absent,
     fallback: () => NO_TIMETABLE,
     close: earlier => earlier.close(),
     onChange,

@@ -1,17 +1,15 @@
-import { setImmediate } from 'node:timers/promises';
 import type { RunningTrains } from '@tjt/core/model/health';
 import type { Reading, Run } from '@tjt/core/model/run';
 import { READING_LIFETIME } from '@tjt/core/status/freshness';
 import { hasLiveData } from '@tjt/core/status/stopovers';
 import { berlinDate } from '@tjt/core/time/berlin';
 import type { Clock } from '@tjt/core/time/clock';
+import { runInTurns, type Steps } from '../db/steps.ts';
 import { trainsOf } from '../service/warm-up.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 
 /** Every app asks /health, so the trains are not counted anew for each. */
 const RECOUNT_MS = 1000;
-/** How many trains are gone through before waiting requests get their turn. */
-const BATCH = 50;
 
 export interface RunningTrainsOptions {
   timetable: { readonly current: Timetable };
@@ -34,38 +32,35 @@ export function createTrainCounter({ timetable, read, clock }: RunningTrainsOpti
   let day: { timetable: Timetable; date: string; runs: Run[] } | undefined;
   let latest: { result: Promise<RunningTrains>; expiresAt: number } | undefined;
 
-  async function runsOn(date: string): Promise<Run[]> {
+  function* runsOn(date: string): Steps<Run[]> {
     const { current } = timetable;
     if (day?.timetable === current && day.date === date) return day.runs;
     const runs: Run[] = [];
-    for (const [index, train] of trainsOf(current).entries()) {
-      if (index % BATCH === 0) await setImmediate();
-      if (timetable.current !== current) return runsOn(date);
+    for (const train of trainsOf(current)) {
       runs.push(...current.runsOn(train, date));
+      yield;
+      // It was replaced and closed meanwhile.
+      if (timetable.current !== current) return yield* runsOn(date);
     }
     day = { timetable: current, date, runs };
     return runs;
   }
 
-  async function count(): Promise<RunningTrains> {
-    const now = clock();
-    const running = (await runsOn(berlinDate(now))).filter(run => isRunning(run, now));
+  function* count(now: number): Steps<RunningTrains> {
+    const running = (yield* runsOn(berlinDate(now))).filter(run => isRunning(run, now));
     let withLiveData = 0;
-    for (const [index, run] of running.entries()) {
-      if (index % BATCH === 0) await setImmediate();
+    for (const run of running) {
       if (isLive(read(run), now)) withLiveData++;
+      yield;
     }
-    return {
-      count: running.length,
-      withLiveData,
-      liveShare: running.length > 0 ? withLiveData / running.length : null,
-    };
+    const liveShare = running.length > 0 ? withLiveData / running.length : null;
+    return { count: running.length, withLiveData, liveShare };
   }
 
   return () => {
     if (!latest || performance.now() > latest.expiresAt) {
       const next = {
-        result: count().finally(() => (next.expiresAt = performance.now() + RECOUNT_MS)),
+        result: runInTurns(count(clock())).finally(() => (next.expiresAt = performance.now() + RECOUNT_MS)),
         expiresAt: Infinity,
       };
       latest = next;

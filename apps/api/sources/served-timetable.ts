@@ -1,9 +1,10 @@
 import path from 'node:path';
 import { DamagedFileError } from '../db/data-file.ts';
+import { runInTurns } from '../db/steps.ts';
 import { openTimetable } from '../timetable/open-timetable.ts';
 import { TIMETABLE_FILE } from '../timetable/timetable-file.ts';
 import type { Timetable } from '../timetable/timetable.ts';
-import { type Period, periodOf, trainsByDay } from './timetable-period.ts';
+import { countTrains, type Period, periodOf } from './timetable-period.ts';
 
 export interface ServedTimetable extends Timetable {
   /** Null unless it was imported. */
@@ -22,13 +23,13 @@ export const NO_TIMETABLE: ServedTimetable = {
 };
 
 /** Null if no timetable was imported. It reads every trip, so damage that SQLite cannot see shows now. */
-export function openServedTimetable(dataDir: string): ServedTimetable | null {
+export async function openServedTimetable(dataDir: string): Promise<ServedTimetable | null> {
   const timetable = openTimetable(dataDir);
   if (!timetable) return null;
   try {
-    // Kept, because several parts of the server ask for them, and reading them holds requests up.
-    const feeds = timetable.feeds();
-    const period = periodOf(trainsByDay(feeds.flatMap(feed => feed.trips)));
+    // Kept, because several parts of the server ask for them.
+    const feeds = await timetable.feedsInTurns();
+    const period = periodOf(await runInTurns(countTrains(feeds.flatMap(feed => feed.trips))));
     return { ...timetable, feeds: () => feeds, period };
   } catch {
     timetable.close();

@@ -1,4 +1,5 @@
 import { addDays } from '@tjt/core/time/berlin';
+import { runAtOnce, type Steps } from '../db/steps.ts';
 import { type Calendar, calendarSpan, dayNumber, runsOnDay } from '../timetable/calendar.ts';
 import type { FeedTrip } from '../timetable/gtfs/feed.ts';
 
@@ -29,7 +30,7 @@ function daysOf(calendar: Calendar): number[] {
   return days.filter(day => !removed.has(day));
 }
 
-export function trainsByDay(trips: FeedTrip[]): TrainsByDay {
+export function* countTrains(trips: FeedTrip[]): Steps<TrainsByDay> {
   // Numbers with the same calendars are counted together, since an open-ended calendar has very many days.
   const calendarsByNumber = Map.groupBy(trips, trip => trip.number)
     .values()
@@ -37,8 +38,13 @@ export function trainsByDay(trips: FeedTrip[]): TrainsByDay {
   const counts: TrainsByDay = new Map();
   for (const numbers of Map.groupBy(calendarsByNumber, calendars => JSON.stringify(calendars)).values()) {
     for (const day of new Set(numbers[0].flatMap(daysOf))) counts.set(day, (counts.get(day) ?? 0) + numbers.length);
+    yield;
   }
   return counts;
+}
+
+export function trainsByDay(trips: FeedTrip[]): TrainsByDay {
+  return runAtOnce(countTrains(trips));
 }
 
 /** Null if no train ever runs. */

@@ -1,5 +1,6 @@
 import type { Station } from '@tjt/core/stations/catalog';
 import type { Database } from 'better-sqlite3';
+import type { Steps } from '../db/steps.ts';
 import type { FeedStop, FeedTrip } from './gtfs/feed.ts';
 import { StoredTrip, type TripRow } from './stored-trips.ts';
 
@@ -48,7 +49,7 @@ function toTrip(row: FeedTripRow, stations: Station[]): FeedTrip {
   };
 }
 
-export function readNamedFeeds(db: Database, stations: Station[]): NamedFeed[] {
+export function* readNamedFeeds(db: Database, stations: Station[]): Steps<NamedFeed[]> {
   const feeds = db.prepare<[], { id: number; credit: string }>('SELECT id, credit FROM feeds').all();
   const trips = db.prepare<[number], FeedTripRow>(
     'SELECT * FROM feed_trips JOIN trips ON trips.id = trip WHERE feed = ?'
@@ -59,9 +60,14 @@ export function readNamedFeeds(db: Database, stations: Station[]): NamedFeed[] {
     platform: row.platform,
     parentId: row.parent_id,
   });
-  return feeds.map(({ id, credit }) => ({
-    credit,
-    trips: trips.all(id).map(row => toTrip(row, stations)),
-    stops: new Map(stops.all(id).map(row => [row.stop_id, toStop(row)])),
-  }));
+  const named: NamedFeed[] = [];
+  for (const { id, credit } of feeds) {
+    const feedTrips: FeedTrip[] = [];
+    for (const row of trips.iterate(id)) {
+      feedTrips.push(toTrip(row, stations));
+      yield;
+    }
+    named.push({ credit, trips: feedTrips, stops: new Map(stops.all(id).map(row => [row.stop_id, toStop(row)])) });
+  }
+  return named;
 }

@@ -5,6 +5,7 @@ import { callsOnDate, plannedStopovers } from '@tjt/core/timetable/schedule';
 import type { Database } from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 import { readDataFile } from '../db/data-file.ts';
+import { runAtOnce, runInTurns } from '../db/steps.ts';
 import { mergeRuns } from './merge-runs.ts';
 import { readNamedFeeds } from './named-feeds.ts';
 import { formatRunId, joinedFingerprint, parseRunId } from './run-id.ts';
@@ -64,7 +65,8 @@ function readTimetable(db: Database): ImportedTimetable {
       );
       return found ? runOf(key, found) : null;
     },
-    feeds: () => readNamedFeeds(db, stations),
+    feeds: () => runAtOnce(readNamedFeeds(db, stations)),
+    feedsInTurns: () => runInTurns(readNamedFeeds(db, stations)),
     stopPairs: () =>
       db
         .prepare<[], [number, number, number]>('SELECT from_station, to_station, minutes FROM stop_pairs')

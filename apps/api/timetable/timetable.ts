@@ -17,6 +17,8 @@ export interface Timetable {
 }
 
 export interface ImportedTimetable extends Timetable {
+  /** Reads `feeds` without holding requests up. */
+  feedsInTurns(): Promise<NamedFeed[]>;
   /** Each pair of consecutive stops once, in either direction, with its median scheduled minutes. */
   stopPairs(): StopPair[];
 }

@@ -26,6 +26,9 @@ export const about = {
     map: 'Karte',
     icons: 'Symbole',
     demoTrains: 'Demodaten: Züge, Zeiten, Gleise und Verspätungen sind erfunden',
+    dbTrack: 'DB InfraGO AG (früher DB Netz AG), CC BY 4.0; vereinfacht',
+    unknownTrack: 'Strecken ohne Quellenangabe, möglicherweise © OpenStreetMap-Mitwirkende, ODbL',
+    history: 'Deutsche Bahn, gesammelt von piebro/deutsche-bahn-data (CC BY 4.0); je Monat gemittelt',
     demoHistory: 'Demodaten: Die Statistik ist erfunden',
   },
 };

@@ -25,6 +25,9 @@ export const about = {
     map: 'Map',
     icons: 'Icons',
     demoTrains: 'Demo data: the trains, times, platforms and delays are invented',
+    dbTrack: 'DB InfraGO AG (formerly DB Netz AG), CC BY 4.0; simplified',
+    unknownTrack: 'Lines of no stated source, which may be © OpenStreetMap contributors, ODbL',
+    history: 'Deutsche Bahn, collected by piebro/deutsche-bahn-data (CC BY 4.0); averaged by month',
     demoHistory: 'Demo data: the history is invented',
   },
 } as const;
