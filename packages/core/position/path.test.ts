@@ -67,7 +67,7 @@ test('skipping steps does not miss the nearest place', () => {
   const offset = fc.integer({ min: -200, max: 200 }).map(thousandths => thousandths / 1000);
   const place = fc.tuple(offset, offset).map(([north, east]): LatLon => [50 + north, 8 + east]);
   fc.assert(
-    fc.property(fc.array(place, { minLength: 2, maxLength: 60, size: 'max' }), place, (points, target) => {
+    fc.property(fc.array(place, { minLength: 2, maxLength: 200, size: 'max' }), place, (points, target) => {
       const path = measurePath(points);
       const least = Math.min(...points.slice(1).map((_, step) => nearestOnStep(path, step, target).offset));
       assert.ok(Math.abs(nearestOnPath(path, target).offset - least) < 1);

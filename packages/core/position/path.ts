@@ -74,22 +74,30 @@ export function nearestOnStep<Point>(
   return { distance, offset: surface.metresBetween(place, target) };
 }
 
-/** Where the part of the path between two distances comes closest to the target. */
+const POINTS_PER_SAMPLE = 32;
+
+/** Where the part of the path between two distances comes closest to the target; of equal places, the first. */
 export function nearestOnPath<Point>(
   path: MeasuredPath<Point>,
   target: Point,
   from = 0,
   to = path.length
 ): NearestPlace {
-  const { surface, distances } = path;
+  const { surface, points, distances } = path;
   let nearest = { distance: from, offset: surface.metresBetween(pointAt(path, from), target) };
   let step = indexAt(distances, from);
-  while (step < distances.length - 1 && distances[step] <= to) {
+
+  let offsetToBeat = nearest.offset;
+  for (let i = step + POINTS_PER_SAMPLE; i < points.length && distances[i] <= to; i += POINTS_PER_SAMPLE) {
+    offsetToBeat = Math.min(offsetToBeat, surface.metresBetween(points[i], target));
+  }
+
+  while (step < points.length - 1 && distances[step] <= to) {
     const candidate = nearestOnStep(path, step, target, from, to);
     if (candidate.offset < nearest.offset) nearest = candidate;
+    offsetToBeat = Math.min(offsetToBeat, candidate.offset);
     // Each metre along the path leads at most a metre nearer, so the steps that cannot get near enough are skipped.
-    const surplus = candidate.offset - nearest.offset;
-    step = Math.max(step + 1, indexAt(distances, candidate.distance + surplus));
+    step = Math.max(step + 1, indexAt(distances, candidate.distance + candidate.offset - offsetToBeat));
   }
   return nearest;
 }
