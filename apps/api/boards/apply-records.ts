@@ -16,7 +16,7 @@ export function hasBoardChanges({ stop, current }: PlacedStop, feedAt: number | 
 }
 
 function plannedTime(event: BoardEvent | undefined): string | null {
-  return event?.planned.time === undefined || event.planned.isAdded ? null : toIso(event.planned.time);
+  return event?.planned.time === undefined ? null : toIso(event.planned.time);
 }
 
 /** The timetable's time stays the planned one, since it is on the ticket. A board that plans another expects that. */
@@ -42,10 +42,13 @@ function applyPlatforms(stop: Stopover, regular: BoardStop, current: BoardStop, 
 }
 
 /** Writes a stop's own records over what the timetable and the feed have said of it. */
-export function applyRecords({ stop, regular, current }: PlacedStop, hasChanges: boolean): void {
+export function applyRecords({ stop, regular, current, isAdded }: PlacedStop, hasChanges: boolean): void {
   if (!current) return;
-  stop.plannedArr ??= plannedTime(regular?.arr);
-  stop.plannedDep ??= plannedTime(regular?.dep);
+  // An extra stop has no planned times.
+  if (!isAdded) {
+    stop.plannedArr ??= plannedTime((regular ?? current).arr);
+    stop.plannedDep ??= plannedTime((regular ?? current).dep);
+  }
   if (current.arr?.planned.time !== undefined) stop.canAlight = !current.arr.planned.isHidden;
   if (current.dep?.planned.time !== undefined) stop.canBoard = !current.dep.planned.isHidden;
   applyPlatforms(stop, regular ?? current, current, hasChanges);

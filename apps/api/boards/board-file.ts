@@ -28,7 +28,7 @@ const SCHEMA = `
 export interface BoardFile {
   /** As they were when the file was opened. */
   saved: { stops: BoardStop[]; plans: PlanRead[]; pausedUntil: number };
-  save(stops: BoardStop[], plan: PlanRead | null): void;
+  save(stops: BoardStop[], plans: PlanRead[]): void;
   /** Notes until when, by the system's clock, the source has asked to be left alone. */
   savePause(until: number): void;
   forgetBefore(instant: number): void;
@@ -53,9 +53,9 @@ function prepare(db: Database.Database, source: string): BoardFile {
       ),
       pausedUntil: Number(column('SELECT until FROM pauses WHERE source = ?', source).at(0) ?? 0),
     },
-    save: db.transaction((stops: BoardStop[], plan: PlanRead | null) => {
+    save: db.transaction((stops: BoardStop[], plans: PlanRead[]) => {
       for (const stop of stops) putStop.run(stop.id, stop.runStart, JSON.stringify(stop));
-      if (plan) putPlan.run(source, plan.board, plan.hour, JSON.stringify(plan));
+      for (const plan of plans) putPlan.run(source, plan.board, plan.hour, JSON.stringify(plan));
     }),
     savePause: until => void db.prepare('REPLACE INTO pauses VALUES (?, ?)').run(source, until),
     forgetBefore(instant) {

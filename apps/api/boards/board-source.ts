@@ -8,6 +8,7 @@ import type { BoardFile } from './board-file.ts';
 import { BoardStore } from './board-store.ts';
 import { BoardTrains } from './board-trains.ts';
 import { DemandSurvey } from './demand.ts';
+import { FollowedRuns } from './followed-runs.ts';
 import type { Answer } from './records.ts';
 import { type BoardRequest, Scheduler } from './scheduler.ts';
 
@@ -26,19 +27,20 @@ export class BoardSource {
   readonly scheduler: Scheduler;
   private readonly store = new BoardStore();
   private readonly trains = new BoardTrains(this.store);
+  private readonly followed = new FollowedRuns(this.store, id => this.trains.runById(id));
   private readonly clock: Clock;
   private readonly file: BoardSourceOptions['file'];
   private tidiedAt = -Infinity;
 
   constructor({ timetable, ratePerMinute, clock, file }: BoardSourceOptions) {
-    const { store, trains } = this;
+    const { store, followed } = this;
     this.clock = clock;
     this.file = file;
     const demand = new DemandSurvey(store, timetable);
     this.scheduler = new Scheduler({
       store,
       ratePerMinute,
-      survey: now => demand.take(trains.followedViews(now), now),
+      survey: now => demand.take(followed.views(now), now),
     });
   }
 
@@ -62,7 +64,7 @@ export class BoardSource {
     const { records, isEmpty } = answer ?? { records: [], isEmpty: true };
     const plan = hour === undefined ? null : { board, hour, readAt: now, isEmpty };
     const stops = plan ? store.takePlan(plan, records) : store.takeChanges(board, records, now);
-    file?.save(stops, plan);
+    file?.save(stops, plan ? [plan] : []);
 
     if (now - this.tidiedAt < HOUR) return;
     this.tidiedAt = now;
@@ -81,7 +83,7 @@ export class BoardSource {
 
   /** Somebody has asked for this run, so its stations are read first for a while. */
   follow(run: Run): void {
-    if (this.trains.follow(run, this.clock())) this.scheduler.surveySoon();
+    if (this.followed.add(run, this.clock())) this.scheduler.surveySoon();
   }
 
   /** The boards laid over the feed's reading of a run, from memory. Null until either has answered. */

@@ -131,6 +131,12 @@ export class BoardStore {
     return [...(this.byReplacedNumber.get(trainNumber) ?? [])];
   }
 
+  /** Changes whenever there is news of a train with that number, or of its replacement. */
+  revisionOf(trainNumber: string): number {
+    const runs = [...this.runsNumbered(trainNumber), ...this.runsReplacing(trainNumber)];
+    return runs.reduce((sum, run) => sum + run.revision, 0);
+  }
+
   /** Only one of two coupled runs names the other. */
   runsCoupledTo(run: BoardRun): BoardRun[] {
     const named = [...run.stops.values()].flatMap(wingsOf).flatMap(key => this.runs.get(key) ?? []);

@@ -1,8 +1,9 @@
 import type { Reading, Run, Stopover } from '@tjt/core/model/run';
 import { type Train, trainKey } from '@tjt/core/model/train';
+import { remember } from '@tjt/core/status/remember';
 import { type Language, translate } from '@tjt/core/text/translate';
 import { berlinDate } from '@tjt/core/time/berlin';
-import { MINUTE, SECOND, toIso } from '@tjt/core/time/instant';
+import { SECOND, toIso } from '@tjt/core/time/instant';
 import { LRUCache } from 'lru-cache';
 import { parseRunId } from '../timetable/run-id.ts';
 import { boardRunId, runFromBoards, sharesStop, trainsOf } from './board-run.ts';
@@ -10,12 +11,10 @@ import type { BoardRun, BoardStore } from './board-store.ts';
 import { type BoardView, viewRun } from './board-view.ts';
 import type { Remark } from './remarks.ts';
 
-/** Longer than two alert checks. */
-const FOLLOWED_FOR = 11 * MINUTE;
 /** A view also depends on the time and on other trains, so it is made anew this often even without news. */
 const VIEW_LIFETIME = 10 * SECOND;
 /** More than there are long-distance runs in two days. */
-const MOST_RUNS = 5000;
+export const MOST_RUNS = 5000;
 
 type Worded = Pick<Reading, 'stopovers' | 'messages'>;
 
@@ -37,17 +36,17 @@ function word({ stops, remarks }: BoardView, feed: Reading | null, language: Lan
   };
 }
 
-function callsOn({ stopovers, serviceDate }: Run, date: string): boolean {
-  const times = stopovers.flatMap(stop => [stop.plannedArr, stop.plannedDep]);
-  return serviceDate === date || times.some(time => time !== null && berlinDate(Date.parse(time)) === date);
+function datesOf({ stopovers, serviceDate }: Run): Set<string> {
+  const times = stopovers.flatMap(stop => [stop.plannedArr, stop.plannedDep]).filter(time => time !== null);
+  return new Set([serviceDate, ...times.map(time => berlinDate(Date.parse(time)))]);
 }
+const callingDatesOf = remember(datesOf);
 
-/** Answers for trains from what the boards have said so far, and notes which of them somebody follows. */
+/** Answers for trains from what the boards have said so far. */
 export class BoardTrains {
   private readonly store: BoardStore;
   private readonly built = new LRUCache<string, { run: Run | null; revision: number }>({ max: MOST_RUNS });
   private readonly views = new LRUCache<string, CachedView>({ max: MOST_RUNS });
-  private readonly followers = new LRUCache<string, { run: Run; until: number }>({ max: MOST_RUNS });
 
   constructor(store: BoardStore) {
     this.store = store;
@@ -55,12 +54,13 @@ export class BoardTrains {
 
   /** The runs of that train on that date that are not among those of the timetable. */
   runsOn(train: Train, date: string, inTimetable: Run[]): Run[] {
-    return this.store
-      .runsNumbered(train.trainNumber)
-      .filter(each => !inTimetable.some(run => sharesStop(each, run.stopovers)))
-      .sort((a, b) => a.start - b.start)
-      .flatMap(each => this.build(each, train) ?? [])
-      .filter(run => callsOn(run, date));
+    const sources = this.store.runsNumbered(train.trainNumber).sort((a, b) => a.start - b.start);
+    return sources.flatMap(source => {
+      const run = this.build(source, train);
+      const isWanted =
+        run && callingDatesOf(run).has(date) && !inTimetable.some(other => sharesStop(source, other.stopovers));
+      return isWanted ? run : [];
+    });
   }
 
   runById(id: string): Run | null {
@@ -69,28 +69,13 @@ export class BoardTrains {
     return found ? this.build(found, train) : null;
   }
 
-  /** Returns whether nobody followed the run before. */
-  follow(run: Run, now: number): boolean {
-    const isNew = (this.followers.peek(run.id)?.until ?? 0) < now;
-    this.followers.set(run.id, { run, until: now + FOLLOWED_FOR });
-    return isNew;
-  }
-
-  followedViews(now: number): BoardView[] {
-    const followed = [...this.followers.values()].filter(({ until }) => until >= now);
-    return followed.map(({ run }) => {
-      const cached = this.views.peek(run.id);
-      if (cached && this.isCurrent(cached, run, now)) return cached.view;
-      return viewRun(this.runById(run.id) ?? run, null, this.store, now);
-    });
-  }
-
   /** The boards laid over the feed's reading. `sourceAt` is when either last answered. */
   read(run: Run, feed: Reading | null, now: number, sourceAt: number, language: Language): Reading {
+    const revision = this.store.revisionOf(run.trainNumber);
     let cached = this.views.get(run.id);
-    if (!cached || cached.feedStops !== feed?.stopovers || !this.isCurrent(cached, run, now)) {
+    if (cached?.revision !== revision || cached.feedStops !== feed?.stopovers || now - cached.madeAt > VIEW_LIFETIME) {
       const view = viewRun(run, feed, this.store, now);
-      cached = { view, feedStops: feed?.stopovers, revision: this.revisionOf(run), madeAt: now, worded: {} };
+      cached = { view, feedStops: feed?.stopovers, revision, madeAt: now, worded: {} };
       this.views.set(run.id, cached);
     }
     const { readAt, coupledWith, replacement } = cached.view;
@@ -104,15 +89,6 @@ export class BoardTrains {
       coupledWith,
       replacement,
     };
-  }
-
-  private isCurrent({ revision, madeAt }: CachedView, run: Run, now: number): boolean {
-    return revision === this.revisionOf(run) && now - madeAt < VIEW_LIFETIME;
-  }
-
-  private revisionOf({ trainNumber }: Run): number {
-    const runs = [...this.store.runsNumbered(trainNumber), ...this.store.runsReplacing(trainNumber)];
-    return runs.reduce((sum, run) => sum + run.revision, 0);
   }
 
   private build(source: BoardRun, train: Train): Run | null {

@@ -22,16 +22,14 @@ export interface ViewedStop extends PlacedStop {
 /** A run at one instant, with the boards laid over its timetable and its feed. It is not yet in any language. */
 export interface BoardView extends Pick<Reading, 'coupledWith' | 'replacement'> {
   stops: ViewedStop[];
-  /** The position of the stop that the train stands at or reaches next; after the run, that of its last. */
-  next: number;
-  /** When the data for that stop was read; null if no source has said how this train is running. */
+  /** When the data for the train's next stop was read; null if no source has said how this train is running. */
   readAt: number | null;
   /** The remarks that apply there. */
   remarks: Remark[];
 }
 
 /** The boards' runs that are this run, or sections of it. Their type may differ, as EC and ECE often do. */
-export function matchingRuns(run: Run, store: BoardStore): BoardRun[] {
+function matchingRuns(run: Run, store: BoardStore): BoardRun[] {
   const matches = store.runsNumbered(run.trainNumber).filter(each => sharesStop(each, run.stopovers));
   return matches.sort((a, b) => a.start - b.start);
 }
@@ -43,7 +41,8 @@ function dueTimes(stopovers: Stopover[], fallback: number): number[] {
   return estimateTimes(stopovers, times);
 }
 
-function nextPosition(stops: ViewedStop[], now: number): number {
+/** The position of the stop that the train stands at or reaches next; after the run, that of its last. */
+export function nextPosition(stops: ViewedStop[], now: number): number {
   const served = stops.filter(({ stop }) => !stop.cancelled);
   const candidates = served.length > 0 ? served : stops;
   return stops.indexOf(candidates.find(({ dueAt }) => dueAt >= now) ?? candidates[candidates.length - 1]);
@@ -94,7 +93,6 @@ export function viewRun(run: Run, feed: Reading | null, store: BoardStore, now: 
   const boardsAt = speaker === undefined ? null : stops[speaker].current!.readAt;
   return {
     stops,
-    next,
     readAt: fromFeed.has(kept[next]) ? feedAt : (boardsAt ?? feedAt),
     remarks: speaker === undefined ? [] : stops[speaker].remarks,
     coupledWith: coupledTrains(run, runs, store),

@@ -8,7 +8,7 @@ import type { Timetable } from '../timetable/timetable.ts';
 import { plannedInstantOf, plannedPath } from './board-run.ts';
 import type { BoardRun, BoardStore } from './board-store.ts';
 import { hourOf } from './board-time.ts';
-import type { BoardView } from './board-view.ts';
+import { type BoardView, nextPosition, type ViewedStop } from './board-view.ts';
 import { estimateTimes } from './estimate-times.ts';
 import { expectedTimeOf, plannedTimeOf } from './records.ts';
 import { boardsOf } from './stations.ts';
@@ -23,14 +23,17 @@ const FOLLOWED_AHEAD = 2 * HOUR;
 /** Where a stop's time is only an estimate, its plan is looked for in these hours around it. */
 const HOURS_AROUND_ESTIMATE = [0, 1, -1, 2, -2];
 
+/** By board. */
+type StopCounts = Map<string, number>;
+
 /** What is worth asking for at one instant. */
 export interface Demand {
   /** The boards of the followed trains' next stops. */
-  next: Set<string>;
+  next: StopCounts;
   /** Those of their later stops. */
-  followed: Set<string>;
+  followed: StopCounts;
   /** Those where any train is due. */
-  due: Set<string>;
+  due: StopCounts;
   /** The hours of plan that all these stops lie in, the followed trains' first. Some may have been read. */
   plans: { board: string; hour: number }[];
 }
@@ -82,7 +85,7 @@ export class DemandSurvey {
   }
 
   take(followed: BoardView[], now: number): Demand {
-    const demand: Demand = { next: new Set(), followed: new Set(), due: new Set(), plans: [] };
+    const demand: Demand = { next: new Map(), followed: new Map(), due: new Map(), plans: [] };
     for (const view of followed) addFollowed(demand, view, now);
 
     const addIfDue = (visit: Visit): void => {
@@ -119,33 +122,34 @@ export class DemandSurvey {
   }
 }
 
-function addVisit(demand: Demand, group: Set<string> | null, { boards, planHours }: Visit): void {
+function addVisit(demand: Demand, group: StopCounts | null, { boards, planHours }: Visit): void {
   for (const board of boards) {
-    group?.add(board);
+    group?.set(board, (group.get(board) ?? 0) + 1);
     for (const hour of planHours) demand.plans.push({ board, hour });
   }
 }
 
-function addFollowed(demand: Demand, { stops, next }: BoardView, now: number): void {
-  const visits = stops.map(({ stop, current, dueAt }): Visit => {
-    // A cancelled stop may have moved to another of the station's boards.
-    const boards = current && !stop.cancelled ? [current.board] : boardsOf(stop);
-    if (current && plannedTimeOf(current) !== undefined) return { boards, dueAt, planHours: [] };
-    const hours = plannedHours(stop);
-    return { boards, dueAt, planHours: hours.length > 0 ? hours : hoursAround(dueAt) };
-  });
+function followedVisit({ stop, current, dueAt }: ViewedStop): Visit {
+  // A cancelled stop may have moved to another of the station's boards.
+  const boards = current && !stop.cancelled ? [current.board] : boardsOf(stop);
+  if (current && plannedTimeOf(current) !== undefined) return { boards, dueAt, planHours: [] };
+  const hours = plannedHours(stop);
+  return { boards, dueAt, planHours: hours.length > 0 ? hours : hoursAround(dueAt) };
+}
 
-  const isRunning = visits[0].dueAt <= now + FOLLOWED_AHEAD;
-  const isOver = visits.every(({ dueAt }) => dueAt < now - DUE_AFTER);
-  let isNextFound = !isRunning;
-  visits.slice(next).forEach((visit, offset) => {
-    addVisit(demand, isOver ? null : isNextFound ? demand.followed : demand.next, visit);
-    const { stop } = stops[next + offset];
-    if (visit.boards.length > 0 && visit.dueAt > now + NEXT_AHEAD && stop.cancelled === stops[next].stop.cancelled) {
-      isNextFound = true;
-    }
-  });
-  // The stops behind it complete the run. For a train that has left Germany, the last of them is all there is to read.
-  const behind = visits.slice(0, next).filter(visit => visit.boards.length > 0);
-  for (const visit of behind) addVisit(demand, !isOver && visit === behind.at(-1) ? demand.followed : null, visit);
+function addFollowed(demand: Demand, { stops }: BoardView, now: number): void {
+  const ahead = stops.slice(nextPosition(stops, now));
+  const behind = stops.slice(0, -ahead.length);
+  const isOver = ahead.every(({ dueAt }) => dueAt < now - DUE_AFTER);
+  const isSoon = stops[0].dueAt <= now + FOLLOWED_AHEAD;
+  // Where no board lists the next stop, as abroad, the nearest stop that is listed speaks for the train.
+  const speaker = ahead.find(({ current }) => current) ?? behind.findLast(({ current }) => current);
+  const nextStops = [ahead[0], stops[nextPosition(stops, now + NEXT_AHEAD)], speaker];
+
+  // The stops behind it are wanted only for their plans, which complete the run.
+  for (const stop of [...ahead, ...behind]) {
+    let group: StopCounts | null = ahead.includes(stop) ? demand.followed : null;
+    if (isSoon && nextStops.includes(stop)) group = demand.next;
+    addVisit(demand, isOver ? null : group, followedVisit(stop));
+  }
 }

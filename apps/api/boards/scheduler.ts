@@ -6,17 +6,17 @@ import { longDistanceBoards } from './stations.ts';
 
 /** The budget that the periods below are made for. With a larger one they shrink. */
 export const USUAL_RATE = 60;
+const FASTEST_PACE = 1 / 50;
 
 /** How old each group's changes may get before they are overdue. */
 const PERIODS = { next: 75 * SECOND, followed: 5 * MINUTE, due: 6 * MINUTE, hub: 15 * MINUTE, idle: 3 * HOUR };
-/** Special trains stand only in the changes, and nearly all of them pass one of the most important stations. */
+/** Special trains stand only in the changes, and nearly all of them pass one of the busiest stations. */
 const HUBS = 40;
 /** Spare requests go to changes no sooner than after this share of their period. */
 const EARLIEST_SHARE = 0.25;
 /** A board that was never read counts as this old. */
 const NEVER_READ_AGE = HOUR;
 const SURVEY_EVERY = 15 * SECOND;
-const SHORTEST_SURVEY_PAUSE = 200;
 
 /** The source keeps plans from 14 hours back to some time tomorrow. */
 const PLAN_HOURS_BACK = 13;
@@ -38,12 +38,12 @@ export function pathOf({ board, hour }: BoardRequest): string {
   return hour === undefined ? `fchg/${board}` : `plan/${board}/${formatPlanHour(hour)}`;
 }
 
-/** Every board with every hour from now, the important stations and the near hours first. */
-function stockOrder(boards: string[]): { board: string; offset: number }[] {
+/** Every board's rank with every hour from now, the busy stations and the near hours first. */
+function stockOrder(boardCount: number): { rank: number; offset: number }[] {
   const entries = [];
-  for (const [rank, board] of boards.entries()) {
+  for (let rank = 0; rank < boardCount; rank++) {
     for (let offset = -PLAN_HOURS_BACK; offset <= PLAN_HOURS_AHEAD; offset++) {
-      entries.push({ board, offset, cost: (rank + 5) * (offset < 0 ? 1 - 2 * offset : 1 + offset) });
+      entries.push({ rank, offset, cost: (rank + 5) * (offset < 0 ? 1 - 2 * offset : 1 + offset) });
     }
   }
   return entries.sort((a, b) => a.cost - b.cost);
@@ -70,9 +70,11 @@ export class Scheduler {
   readonly pace: number;
   private readonly options: SchedulerOptions;
   private readonly boards = longDistanceBoards();
-  private readonly stock = stockOrder(this.boards);
+  /** The same boards, those with the most trains due first. */
+  private ranked = this.boards;
+  /** The plans to keep in stock, so that any of today's trains can be looked up. */
+  private readonly stock = stockOrder(this.boards.length);
   private stockPosition = 0;
-  private stockSince = -Infinity;
   private readonly changesAskedAt = new Map<string, number>();
   private readonly plansAskedAt = new Map<string, number>();
   private nextPeriods = new Map<string, number>();
@@ -85,7 +87,7 @@ export class Scheduler {
 
   constructor(options: SchedulerOptions) {
     this.options = options;
-    this.pace = Math.min(1, USUAL_RATE / options.ratePerMinute);
+    this.pace = Math.min(1, Math.max(USUAL_RATE / options.ratePerMinute, FASTEST_PACE));
   }
 
   /** Demand has changed, and the next request should know. */
@@ -137,8 +139,8 @@ export class Scheduler {
     if (wantedPlans.length > 0) return { request: wantedPlans.at(-1)!, urgency: 1 };
 
     for (; this.stockPosition < stock.length; this.stockPosition++) {
-      const { board, offset } = stock[this.stockPosition];
-      const request = { board, hour: hourOf(now) + offset };
+      const { rank, offset } = stock[this.stockPosition];
+      const request = { board: this.ranked[rank], hour: hourOf(now) + offset };
       if (!this.lacksPlan(request, now)) continue;
       // With no timetable, the first plans are how we learn that any train is due.
       const urgency = this.stockPosition < HUBS ? 1 : (this.requestsSincePlan + 1) / STOCK_PLAN_EVERY;
@@ -159,19 +161,17 @@ export class Scheduler {
   }
 
   private survey(now: number): void {
-    this.surveyAt = now + Math.max(SURVEY_EVERY * this.pace, SHORTEST_SURVEY_PAUSE);
-    const retryAfter = Math.max(PLAN_RETRY_AFTER * this.pace, 10 * SECOND);
+    this.surveyAt = now + SURVEY_EVERY * this.pace;
+    const retryAfter = PLAN_RETRY_AFTER * this.pace;
     for (const [key, askedAt] of this.plansAskedAt) if (now - askedAt > retryAfter) this.plansAskedAt.delete(key);
-    if (now - this.stockSince > retryAfter) {
-      this.stockPosition = 0;
-      this.stockSince = now;
-    }
 
     const { next, followed, due, plans } = this.options.survey(now);
     this.wantedPlans = plans.reverse();
-    this.nextPeriods = new Map([...next].map(board => [board, PERIODS.next]));
-    this.otherPeriods = new Map(this.boards.map((board, rank) => [board, rank < HUBS ? PERIODS.hub : PERIODS.idle]));
-    for (const board of due) this.otherPeriods.set(board, PERIODS.due);
-    for (const board of followed) this.otherPeriods.set(board, PERIODS.followed);
+    this.ranked = this.boards.toSorted((a, b) => (due.get(b) ?? 0) - (due.get(a) ?? 0));
+    this.stockPosition = 0;
+    this.nextPeriods = new Map([...next.keys()].map(board => [board, PERIODS.next]));
+    this.otherPeriods = new Map(this.ranked.map((board, rank) => [board, rank < HUBS ? PERIODS.hub : PERIODS.idle]));
+    for (const board of due.keys()) this.otherPeriods.set(board, PERIODS.due);
+    for (const board of followed.keys()) this.otherPeriods.set(board, PERIODS.followed);
   }
 }

@@ -48,9 +48,9 @@ export function plannedReading({ serviceDate, demo, stopovers }: Run, sourceAt: 
   };
 }
 
-/** A stop that the live source added to the timetable's. */
+/** A stop that the live source added to the timetable's. One with no time at all is on the way, but no source lists it. */
 export function isExtraStop(stop: Stopover): boolean {
-  return stop.plannedArr === null && stop.plannedDep === null;
+  return stop.plannedArr === null && stop.plannedDep === null && (stop.arr !== null || stop.dep !== null);
 }
 
 /** The run as the timetable has it. */
