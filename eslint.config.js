@@ -8,6 +8,20 @@ const forbidImports = (group, message) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns: [{ group, message, allowTypeImports: true }] }],
 });
 
+/** The app's folders from the top. Each may import only those below it. */
+const LAYERS = ['screens', 'components', 'hooks', 'widgets', 'context', 'services', 'utils', 'constants'];
+
+const mobile = folder => `${import.meta.dirname}/apps/mobile/${folder}`;
+const layerZones = LAYERS.flatMap((layer, index) =>
+  LAYERS.slice(0, index).map(above => ({
+    target: mobile(layer),
+    from: mobile(above),
+    // The map's hooks drive its parts.
+    except: layer === 'hooks' && above === 'components' ? ['./map'] : [],
+    message: `${layer}/ lies below ${above}/.`,
+  }))
+);
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{ios,android}/', 'data/', 'test-results/']),
   expo,
@@ -36,10 +50,15 @@ export default defineConfig([
     rules: forbidImports(['node:*', 'react*', 'expo*', '@tjt/*'], 'Core knows nothing of React, Expo or Node.'),
   },
   {
+    files: ['apps/mobile/**'],
+    ignores: tests,
+    rules: { 'import/no-restricted-paths': ['error', { zones: layerZones }] },
+  },
+  {
     files: ['apps/mobile/{screens,components}/**'],
     ignores: tests,
     rules: {
-      ...forbidImports(['expo-sqlite'], 'Screens reach storage through hooks.'),
+      ...forbidImports(['expo-sqlite', '**/services/**', '**/widgets/**'], 'Screens reach services through hooks.'),
       'no-restricted-globals': ['error', { name: 'fetch', message: 'Screens reach the network through hooks.' }],
     },
   },

@@ -5,8 +5,10 @@ import { App } from './App';
 import { prepareStart } from './prepare-start';
 import { openAppServices } from './services/app-services';
 import { startBackgroundTask } from './services/background-task';
+import { updateGlances } from './widgets/update-glances';
 import './widgets/widget-task';
 
-startBackgroundTask(openAppServices);
+// Wrapped, so that the widgets' code is not loaded until the task runs.
+startBackgroundTask(openAppServices, services => updateGlances(services));
 prepareStart();
 registerRootComponent(App);

@@ -1,7 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { servicesWithSubscription } from '../testing/alerts';
-import { updateGlances } from '../widgets/update-glances';
 import { startBackgroundTask } from './background-task';
 import type { Services } from './services';
 
@@ -10,10 +9,11 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => {}),
 }));
-jest.mock('../widgets/update-glances', () => ({ updateGlances: jest.fn() }));
+
+const updateGlances = jest.fn();
 
 function start(services: Services) {
-  startBackgroundTask(async () => services);
+  startBackgroundTask(async () => services, updateGlances);
   const [name, task] = jest.mocked(defineTask).mock.lastCall!;
   return { name, run: task as () => Promise<BackgroundTaskResult> };
 }
@@ -29,7 +29,7 @@ test('with the app closed, it shows an alert, refreshes that trip and then the w
   const services = await reopen();
   const steps: string[] = [];
   jest.spyOn(services.sync, 'refresh').mockImplementation(async tripId => void steps.push(tripId));
-  jest.mocked(updateGlances).mockImplementation(async () => void steps.push('widget'));
+  updateGlances.mockImplementation(async () => void steps.push('widget'));
 
   expect(await start(services).run()).toBe(BackgroundTaskResult.Success);
   expect(notifier.show.mock.calls).toMatchObject([[{ tripId: id, kind: 'departurePlatform' }]]);

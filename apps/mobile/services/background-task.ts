@@ -1,6 +1,5 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { updateGlances } from '../widgets/update-glances';
 import type { Services } from './services';
 
 const TASK_NAME = 'collect-alerts';
@@ -9,7 +8,10 @@ const TASK_NAME = 'collect-alerts';
 const INTERVAL_MINUTES = 15;
 
 /** Call it as the bundle loads: the system may start the app for this task alone, with no screen. */
-export function startBackgroundTask(openServices: () => Promise<Services>): void {
+export function startBackgroundTask(
+  openServices: () => Promise<Services>,
+  updateGlances: (services: Services) => Promise<void>
+): void {
   defineTask(TASK_NAME, async () => {
     const services = await openServices();
     await services.mirrors.reconcile();

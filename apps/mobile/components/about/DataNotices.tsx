@@ -1,13 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import type { DataNotice } from '@tjt/core/model/api';
 import { STATIONS_CREDIT } from '@tjt/core/stations/catalog';
 import { wordNotices } from '@tjt/core/text/notices';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { t } from '../../constants/language';
-import { useServices } from '../../context/ServicesContext';
-import { useServerInfo } from '../../hooks/sync/useServerInfo';
-import { readKeptNotices } from '../../services/server-info';
+import { useDataNotices } from '../../hooks/sync/useDataNotices';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
 import { MAP_NOTICE } from './map-notice';
@@ -21,15 +18,12 @@ const APP_NOTICES: DataNotice[] = [
 
 /** The credits of the data that the server has loaded, and of the data that comes with the app. */
 export function DataNotices(): ReactElement {
-  const services = useServices();
-  const info = useServerInfo();
-  const kept = useQuery({ queryKey: ['kept-notices'], queryFn: () => readKeptNotices(services) });
-  const serverNotices = info.data?.notices ?? kept.data;
+  const { serverNotices, isUnreachable } = useDataNotices();
   const notices = wordNotices(t, [...(serverNotices ?? []), ...APP_NOTICES]);
 
   return (
     <Section title={t('about.data')}>
-      {info.isError && <Hint>{serverNotices ? t('about.lastNamedSources') : t('about.sourcesUnknown')}</Hint>}
+      {isUnreachable && <Hint>{serverNotices ? t('about.lastNamedSources') : t('about.sourcesUnknown')}</Hint>}
       {notices.map(({ subject, credits }) => (
         <View key={subject}>
           <AppText>{subject}</AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useCrashHandling } from '../../hooks/ui/useCrashHandling';
+import { useCrashHandling } from '../../hooks/reports/useCrashHandling';
 import { CrashScreen } from './CrashScreen';
 
 interface CrashBoundaryProps {

@@ -14,7 +14,7 @@ import { space } from '../../constants/theme';
 import { confirm } from '../../context/overlays';
 import { useClock } from '../../context/ServicesContext';
 import type { FormRow } from '../../hooks/adding/useTripForms';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../utils/haptics';
 import { AppText } from '../ui/AppText';
 import { Option } from '../ui/Option';
 import { Tag } from '../ui/Tag';

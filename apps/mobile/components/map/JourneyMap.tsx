@@ -12,7 +12,7 @@ import { useStore } from 'zustand';
 import { t } from '../../constants/language';
 import { colors } from '../../constants/theme';
 import { showTrain } from '../../context/camera';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../utils/haptics';
 import type { CanvasHandle } from './canvas';
 import { createDotStore } from './dot';
 import { useCamera } from '../../hooks/map/useCamera';

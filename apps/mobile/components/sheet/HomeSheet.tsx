@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { space } from '../../constants/theme';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../utils/haptics';
 import { SheetSummary, useSummaryHeight } from './SheetSummary';
 import { FloatingSurface, Grabber, GRABBER_HEIGHT, SHEET_BEHAVIOUR, sheetMargin } from './SheetSurface';
 

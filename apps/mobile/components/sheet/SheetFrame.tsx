@@ -5,7 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { space } from '../../constants/theme';
 import { removeSheet, useOverlays } from '../../context/overlays';
 import { useBackButton } from '../../hooks/ui/useBackButton';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../utils/haptics';
 import { useTopInset } from '../ui/Notices';
 import { SheetHeader, SheetHeaderContext, type SheetHeaderProps } from './SheetHeader';
 import { SHEET_BEHAVIOUR, sheetMargin, SheetSurface } from './SheetSurface';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius } from '../../constants/theme';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../utils/haptics';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 

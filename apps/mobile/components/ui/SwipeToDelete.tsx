@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

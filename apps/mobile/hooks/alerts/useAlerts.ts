@@ -22,6 +22,8 @@ export function useAlerts(): void {
   // A change of this starts both the sending and the listening afresh, so that neither waits out its pause.
   const isOffline = useIsOffline();
 
+  useEffect(() => notifier.onMessage?.(showToast), [notifier]);
+
   useEffect(() => store.state.subscribe(() => void mirrors.reconcile()), [store, mirrors]);
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { currentTrip } from '@tjt/core/status/current-trip';
 import { t } from '../../constants/language';
 import { showToast } from '../../context/overlays';
 import { useServices } from '../../context/ServicesContext';
-import { haptics } from '../../services/haptics';
+import { haptics } from '../../utils/haptics';
 import { logger } from '../../services/logger';
 import { readRecord, restoreRecord, type TripRecord } from '../../services/trip-records';
 

@@ -16,4 +16,6 @@ export interface Notifier {
   dismiss(tripId: string): Promise<void>;
   /** Also reports the tap that started the app. Returns how to stop listening. */
   onTap(listener: (tripId: string) => void): () => void;
+  /** Only in a browser, where the page has to say some things itself. Returns how to stop listening. */
+  onMessage?(listener: (text: string) => void): () => void;
 }

@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
+import { t } from '../../constants/language';
 import type { Notifier } from './notifier';
 
 const CHANNEL_ID = 'trip-alerts';
@@ -21,7 +22,7 @@ export const systemNotifier: Notifier = {
   async askPermission() {
     // Android 13 shows its prompt only to an app that has a channel. On iOS this does nothing.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Delays, platforms and cancellations',
+      name: t('shell.alertChannel'),
       importance: Notifications.AndroidImportance.HIGH,
     });
     return (await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;

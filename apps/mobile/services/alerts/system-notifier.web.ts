@@ -1,9 +1,14 @@
-import { showToast } from '../../context/overlays';
+import { t } from '../../constants/language';
 import type { Notifier } from './notifier';
 
 const tapListeners = new Set<(tripId: string) => void>();
+const messageListeners = new Set<(text: string) => void>();
 const shown = new Map<string, Notification[]>();
 const hasNotifications = 'Notification' in window;
+
+function sayInPage(text: string): void {
+  for (const listener of messageListeners) listener(text);
+}
 
 export const systemNotifier: Notifier = {
   askPermission: async () => hasNotifications && (await Notification.requestPermission()) === 'granted',
@@ -12,10 +17,10 @@ export const systemNotifier: Notifier = {
     hasNotifications && (await navigator.permissions.query({ name: 'notifications' })).state === 'granted',
 
   // A page cannot open the browser's settings.
-  openSettings: async () => showToast("Allow notifications in the site settings, beside the browser's address"),
+  openSettings: async () => sayInPage(t('alerts.siteSettings')),
 
   async show({ tripId, kind, title, body }) {
-    showToast(`${title}: ${body}`);
+    sayInPage(`${title}: ${body}`);
     try {
       const notification = new Notification(title, { body, tag: `${tripId}/${kind}` });
       shown.set(tripId, [...(shown.get(tripId) ?? []), notification]);
@@ -36,5 +41,10 @@ export const systemNotifier: Notifier = {
   onTap(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);
+  },
+
+  onMessage(listener) {
+    messageListeners.add(listener);
+    return () => messageListeners.delete(listener);
   },
 };

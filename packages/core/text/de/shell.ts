@@ -8,7 +8,7 @@ export const shell: Catalogue['shell'] = {
     none: 'Noch keine Reisen',
     noneHint: 'Hier stehen die Reisen, die du hinzufügst.',
   },
-  sheet: { expand: 'Ansicht vergrößern', shrink: 'Ansicht verkleinern', showDetail: 'Details zeigen' },
+  sheet: { expand: 'Ansicht vergrößern', shrink: 'Ansicht verkleinern' },
   controls: {
     fit: 'Meine Reise zeigen',
     fitGermany: 'Ganz Deutschland zeigen',
@@ -56,5 +56,6 @@ export const shell: Catalogue['shell'] = {
     notOpened: 'Deine Reisen konnten nicht geöffnet werden',
     notOpenedHint: 'Es wurde nichts verändert. Ursache: {{cause}}',
   },
+  alertChannel: 'Verspätungen, Gleiswechsel und Ausfälle',
   widget: { name: 'Nächste Reise', description: 'Zeiten, Verspätung und Gleis deines nächsten Zuges.' },
 };

@@ -6,7 +6,7 @@ export const shell = {
     none: 'No trips yet',
     noneHint: 'Trips that you add are listed here.',
   },
-  sheet: { expand: 'Expand the sheet', shrink: 'Shrink the sheet', showDetail: 'Show the details' },
+  sheet: { expand: 'Expand the sheet', shrink: 'Shrink the sheet' },
   controls: {
     fit: 'Fit my trip',
     fitGermany: 'Show all of Germany',
@@ -54,5 +54,6 @@ export const shell = {
     notOpened: 'Your trips could not be opened',
     notOpenedHint: 'Nothing was changed. The cause: {{cause}}',
   },
+  alertChannel: 'Delays, platforms and cancellations',
   widget: { name: 'Next trip', description: 'Times, delay and platform of your next train.' },
 } as const;
