@@ -1,3 +1,4 @@
+import { NoDataError, OutsideTimetableError, UnreachableError } from '@tjt/core/model/train-data-api';
 import { runOf } from '@tjt/core/testing/journeys';
 import { createHttpTrainData } from './http-train-data';
 
@@ -12,6 +13,7 @@ test('a look-up names the train and the date, and nothing else', async () => {
   expect(await api.lookupRun('ICE', '70', '2027-03-10')).toEqual([runOf()]);
   expect(fetch).toHaveBeenCalledWith('http://127.0.0.1:1/v1/runs?type=ICE&number=70&date=2027-03-10', {
     credentials: 'omit',
+    headers: { 'accept-language': 'en' },
     signal: expect.anything(),
   });
 });
@@ -43,4 +45,19 @@ test('a reply that stalls is given up after 10 s', async () => {
   await jest.advanceTimersByTimeAsync(1);
   expect(failed).toHaveBeenCalled();
   jest.useRealTimers();
+});
+
+test('only a server that cannot be reached is unreachable', async () => {
+  answer(503, { error: 'The live source has not answered yet' });
+  await expect(api.getLive('run')).rejects.toBeInstanceOf(NoDataError);
+  answer(404, { error: 'Too far ahead', reason: 'outsideTimetable' });
+  await expect(api.lookupRun('ICE', '70', '2031-01-01')).rejects.toBeInstanceOf(OutsideTimetableError);
+  answer(500, { error: 'A fault' });
+  await expect(api.getLive('run')).rejects.not.toBeInstanceOf(UnreachableError);
+
+  const hotspotPage = { status: 200, ok: true, json: () => Promise.reject(new SyntaxError('Unexpected <')) };
+  for (const fetch of [async () => hotspotPage, () => Promise.reject(new TypeError('Network request failed'))]) {
+    globalThis.fetch = fetch as jest.Mock;
+    await expect(api.getLive('run')).rejects.toBeInstanceOf(UnreachableError);
+  }
 });

@@ -1,6 +1,10 @@
 import { DELAYED_TRAIN, ON_TIME_TRAIN } from '@tjt/core/demo/fixtures';
+import { NoDataError, UnreachableError } from '@tjt/core/model/train-data-api';
+import { tripState } from '@tjt/core/status/trip-state';
+import { createDemoApi } from '@tjt/core/testing/demo-api';
 import { at, DATE } from '@tjt/core/testing/journeys';
 import { addDays } from '@tjt/core/time/berlin';
+import { MINUTE } from '@tjt/core/time/instant';
 import { addDemoTrip, demoChoice, testServices } from '../testing/services';
 import { OTHER_DAYS_PER_ROUND } from './journey-sync';
 
@@ -17,36 +21,70 @@ test("a round takes today's trips and some others, and the next round the rest",
   expect(waiting()).toEqual([]);
 });
 
-describe('after a restart, with a later trip due', () => {
-  async function restart() {
-    const before = await testServices({ clock: () => at('01:00') });
-    await addDemoTrip(before, ON_TIME_TRAIN);
-    const id = await addDemoTrip(before, DELAYED_TRAIN, addDays(DATE, 5));
-    const services = await testServices({ database: before.database });
-    return { ...services, id, saved: before.store.find(id)!, getShape: jest.spyOn(services.api, 'getShape') };
-  }
+test('a round neither downloads a stored route nor holds it; a look at the trip renews it once', async () => {
+  const before = await testServices({ clock: () => at('01:00') });
+  await addDemoTrip(before, ON_TIME_TRAIN);
+  const id = await addDemoTrip(before, DELAYED_TRAIN, addDays(DATE, 5));
+  const { trip, syncedAt } = before.store.find(id)!;
+  const { store, routes, sync, api } = await testServices({ database: before.database });
+  const getShape = jest.spyOn(api, 'getShape');
+  const downloads = () => getShape.mock.calls.filter(([runId]) => runId === trip.remoteTripId).length;
 
-  test('a round neither downloads its route nor holds it, and does not lose it', async () => {
-    const { store, sync, id, saved, getShape } = await restart();
-    await sync.refreshDue();
-    expect(store.find(id)!.syncedAt).not.toBe(saved.syncedAt);
-    expect(store.find(id)!.segments).toEqual([]);
-    expect(getShape).not.toHaveBeenCalledWith(saved.trip.remoteTripId);
+  await sync.refreshDue();
+  expect(store.find(id)!.syncedAt).not.toBe(syncedAt);
+  expect([routes.get(id), downloads()]).toEqual([undefined, 0]);
 
-    await sync.refresh(id);
-    expect(getShape).toHaveBeenCalledWith(saved.trip.remoteTripId);
-    expect(store.find(id)!.segments).toEqual(saved.segments);
-  });
+  await routes.load(id);
+  const stored = routes.get(id);
+  await sync.refresh(id);
+  await sync.refresh(id);
+  expect(downloads()).toBe(1);
+  expect(routes.get(id)).toBe(stored);
+});
 
-  test('picking it during its refresh still brings its route', async () => {
-    const { store, sync, api, id, saved } = await restart();
-    const { lookupRun } = api;
-    jest.spyOn(api, 'lookupRun').mockImplementation((...train) => {
-      void sync.refresh(id);
-      return lookupRun(...train);
-    });
-    await sync.refreshDue();
-    expect(store.hasRoute(id)).toBe(true);
-    expect(store.find(id)!.segments).toEqual(saved.segments);
-  });
+test('an unchanged reading writes no stops', async () => {
+  let now = at('15:00');
+  const services = await testServices({ clock: () => now });
+  const id = await addDemoTrip(services, DELAYED_TRAIN);
+  const { stopovers } = services.store.find(id)!;
+  const write = jest.spyOn(services.database, 'runAsync');
+  now += MINUTE;
+  await services.sync.refresh(id);
+  expect(services.store.find(id)!.stopovers).toBe(stopovers);
+  expect(write.mock.calls.map(([sql]) => sql)).toEqual(['UPDATE trips SET reading = ?,synced_at = ? WHERE id = ?']);
+});
+
+test('only an unreachable server is offline; a source that is down still leaves the route', async () => {
+  const services = await testServices();
+  const getLive = jest.spyOn(services.api, 'getLive').mockRejectedValue(new NoDataError());
+  const id = await addDemoTrip(services, DELAYED_TRAIN);
+  await services.routes.load(id);
+  expect(services.sync.state.getState()).toEqual({ isOffline: false, hasFailed: false });
+  expect(services.routes.get(id)!.length).toBeGreaterThan(5);
+
+  getLive.mockRejectedValue(new UnreachableError());
+  await services.sync.refresh(id);
+  expect(services.sync.state.getState()).toEqual({ isOffline: true, hasFailed: false });
+});
+
+test('a full disk is logged and told as what it is', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { store, sync, database } = await testServices();
+  const { id } = await store.add(await demoChoice(DELAYED_TRAIN), 'manual');
+  await database.execAsync('PRAGMA query_only = ON');
+  await sync.refresh(id);
+  expect(sync.state.getState()).toEqual({ isOffline: false, hasFailed: true });
+  expect(logged).toHaveBeenCalledWith('Could not refresh a trip', expect.objectContaining({ code: 'SQLITE_READONLY' }));
+});
+
+test.each([11, -11])('with the phone %i minutes fast, the app goes by the server’s clock', async minutes => {
+  let error = minutes * MINUTE;
+  const services = await testServices({ clock: () => at('15:00') + error, api: createDemoApi(() => at('15:00')) });
+  const id = await addDemoTrip(services, DELAYED_TRAIN);
+  const { status, dot } = tripState(services.store.find(id)!, services.clock());
+  expect([services.clock(), status, dot?.end]).toEqual([at('15:00'), 'live', at('15:10')]);
+
+  error = 0;
+  await services.sync.refresh(id);
+  expect(services.serverClock.offset).toBe(0);
 });

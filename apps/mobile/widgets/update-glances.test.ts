@@ -49,7 +49,7 @@ describe('the widget', () => {
     const phone = await phoneWith();
     await open(phone);
     phone.setTime('08:01');
-    await phone.services.store.update('trip', journey => ({ ...journey, trip: { ...journey.trip, note: 'Seat 45' } }));
+    await phone.services.store.update('trip', journey => ({ ...journey, trip: { ...journey.trip, notify: true } }));
     await open(phone);
     expect([ios.timelines.length, onScreen()[0].writes]).toEqual([1, 1]);
 

@@ -37,7 +37,7 @@ async function openDamaged(sql?: string, { isOffline = false } = {}) {
   const before = await testServices();
   const id = await addDemoTrip(before, DELAYED_TRAIN);
   const otherId = await addDemoTrip(before, ON_TIME_TRAIN, '2027-03-12');
-  await before.store.update(id, journey => ({ ...journey, trip: { ...journey.trip, note: 'Seat 61' } }));
+  await before.notes.write(id, 'Seat 61');
   if (sql) await before.database.execAsync(sql.replace('$id', `'${id}'`));
 
   const services = await testServices({ database: before.database });
@@ -59,7 +59,7 @@ test('a sheet that crashes can be tried again or closed, and loses no trip', asy
   expect(hasCrashed()).toBe(true);
   expect(jest.mocked(reportError).mock.calls.at(-1)![0]).toBe(fault);
   await press('Close');
-  expect(screen.getByText('Next trip')).toBeTruthy();
+  expect(screen.getByText(/Next trip|Under way/)).toBeTruthy();
 
   await act(() => openSheet({ kind: 'detail', tripId: id }));
   mockRunList.mockReturnValue(null);
@@ -76,19 +76,19 @@ test('a trip that crashes the screens every time can be deleted, which brings th
   expect(hasCrashed()).toBe(true);
   await press(`Delete EC ${DELAYED_TRAIN.trainNumber}`);
   await press('Delete trip');
-  expect(screen.getByText('Next trip')).toBeTruthy();
+  expect(screen.getByText(/Next trip|Under way/)).toBeTruthy();
   expect(await savedIds()).toEqual([otherId]);
 });
 
 test('a route that crashes the map can be reloaded, and the trip keeps its note', async () => {
-  const { id, store } = await openDamaged(
+  const { id, notes } = await openDamaged(
     `UPDATE routes SET segments = json_set(segments, '$[0].points', NULL) WHERE trip_id = $id`,
     { isOffline: true }
   );
   expect(hasCrashed()).toBe(true);
   await press(`Reload ${NAME}`);
   expect(screen.getByText('+12')).toBeTruthy();
-  expect(store.find(id)!.trip.note).toBe('Seat 61');
+  expect(await notes.read(id)).toBe('Seat 61');
 });
 
 test.each([
@@ -97,10 +97,10 @@ test.each([
   `UPDATE routes SET segments = '[{' WHERE trip_id = $id`,
   `INSERT OR REPLACE INTO settings VALUES ('mirrors', '{"')`,
 ])('damage to what can be fetched again mends itself: %s', async sql => {
-  const { id, store } = await openDamaged(sql);
+  const { id, notes, routes } = await openDamaged(sql);
   expect(screen.getByText('+12')).toBeTruthy();
-  expect(store.find(id)!.trip.note).toBe('Seat 61');
-  expect(store.find(id)!.segments).not.toEqual([]);
+  expect(await notes.read(id)).toBe('Seat 61');
+  expect(routes.get(id)?.length).toBeGreaterThan(5);
 });
 
 test.each([
@@ -111,6 +111,6 @@ test.each([
   await dropUnusedHistories(database);
   expect(screen.getByText('A saved trip is damaged')).toBeTruthy();
   await press(answer);
-  expect(screen.getByText('Next trip')).toBeTruthy();
+  expect(screen.getByText(/Next trip|Under way/)).toBeTruthy();
   expect(await savedIds()).toHaveLength(rowsLeft);
 });

@@ -1,12 +1,13 @@
 import { DELAYED_TRAIN } from '@tjt/core/demo/fixtures';
 import { editJourney } from '@tjt/core/journey/create';
 import { SubscriptionRefusedError } from '@tjt/core/model/push-service';
+import { UnreachableError } from '@tjt/core/model/train-data-api';
 import { at } from '@tjt/core/testing/journeys';
 import { servicesWithSubscription, servicesWithTrip } from '../../testing/alerts';
 import { addDemoTrip, demoChoice } from '../../testing/services';
 import { readSetting } from '../storage/settings-table';
 
-const OFFLINE = new TypeError('Network request failed');
+const OFFLINE = new UnreachableError();
 
 test('a phone that never switched notifications on contacts nobody', async () => {
   const { push, mirrors, inbox, store, id } = await servicesWithTrip();
@@ -22,7 +23,7 @@ test('only the chosen trip is mirrored, again after an edit, and not for its not
   const { services, push, mirrors, store, id } = await servicesWithSubscription();
   const subscribe = jest.spyOn(push, 'subscribe');
   await addDemoTrip(services, DELAYED_TRAIN, '2027-03-11');
-  await store.update(id, journey => ({ ...journey, trip: { ...journey.trip, note: 'Seat 42' } }));
+  await services.notes.write(id, 'Seat 42');
   await mirrors.reconcile();
   expect(subscribe).not.toHaveBeenCalled();
 
@@ -109,4 +110,17 @@ test('a mirror left by an earlier install is erased, and its event is not shown'
   await inbox.collect();
   expect(notifier.show.mock.calls).toMatchObject([[{ tripId: id }]]);
   expect([...push.subscriptions.keys()]).toEqual([id]);
+});
+
+test('a server that has lost a subscription but kept the id gets it again', async () => {
+  const { push, inbox, id } = await servicesWithSubscription();
+  push.subscriptions.clear();
+  await inbox.collect();
+  expect([...push.subscriptions.keys()]).toEqual([id]);
+});
+
+test('a deleted trip’s notifications are taken away', async () => {
+  const { store, notifier, id } = await servicesWithSubscription();
+  await store.remove(id);
+  expect(notifier.dismiss.mock.calls).toEqual([[id]]);
 });

@@ -1,6 +1,7 @@
 import { widgetTimeline } from '@tjt/core/glance/widget-timeline';
 import { delayed, plannedStops } from '@tjt/core/testing/journeys';
 import { AppRegistry } from 'react-native';
+import { t } from '../../constants/language';
 import { openAppServices } from '../../services/app-services';
 import { phoneWith } from '../testing/phone';
 import { writeWidget } from '../write-widget.android';
@@ -20,7 +21,7 @@ const textsOf = ({ props, children }) => (props.text ? [props.text] : children.f
 test('the app draws the trip, with its link and words for a screen reader', async () => {
   const phone = await phoneWith(undefined, '13:00');
   await phone.receive(delayed(plannedStops(), 12));
-  await writeWidget(widgetTimeline(phone.services.store.all, phone.services.clock()));
+  await writeWidget(widgetTimeline(t, phone.services.store.all, phone.services.clock()));
 
   expect(textsOf(drawn()).join('|')).toBe(
     'ICE 70|Wed 10 Mar|Mannheim to Fulda|14:32|+12|Arrives · Pl. 4|Updated 13:00'

@@ -1,6 +1,7 @@
 import { glanceOf } from '@tjt/core/glance/glance';
-import { NO_TRIPS } from '@tjt/core/glance/widget-timeline';
-import { at, cancelled, delayed, journeyOf, plannedStops } from '@tjt/core/testing/journeys';
+import { noTrips } from '@tjt/core/glance/widget-timeline';
+import { cancelled, delayed, journeyOf, plannedStops, stateAt } from '@tjt/core/testing/journeys';
+import { t } from '../../constants/language';
 import { palette } from '../palette';
 import { activityLayout } from './activity-layout';
 import { widgetLayout } from './widget-layout';
@@ -8,8 +9,8 @@ import { widgetLayout } from './widget-layout';
 import { evaluateLayout, textsOf } from '../testing/extension';
 
 const journey = journeyOf({ stopovers: delayed(plannedStops(), 12), fetchedAt: '2027-03-10T11:30:00Z', demo: true });
-const [glance, laterGlance] = [glanceOf(journey, at('12:30')), glanceOf(journey, at('13:00'))];
-const disrupted = glanceOf(journeyOf({ stopovers: cancelled(plannedStops(), [1]) }), at('12:30'));
+const [glance, laterGlance] = [glanceOf(t, stateAt(journey, '12:30')), glanceOf(t, stateAt(journey, '13:00'))];
+const disrupted = glanceOf(t, stateAt(journeyOf({ stopovers: cancelled(plannedStops(), [1]) }), '12:30'));
 const url = 'trainjourneytracker://trip/trip';
 const widgetContentMargins = { top: 16, bottom: 16, leading: 16, trailing: 16 };
 
@@ -30,7 +31,7 @@ describe.each([
 
   test('shows a disruption and the empty state', () => {
     expect(textsOf(draw({ glance: disrupted }))).toContain('Does not stop at Mannheim Hbf');
-    expect(textsOf(draw(NO_TRIPS))).toEqual(['No upcoming trips', 'Add one in the app']);
+    expect(textsOf(draw(noTrips(t)))).toEqual(['No upcoming trips', 'Add one in the app']);
   });
 });
 

@@ -1,6 +1,5 @@
-import { at, journeyOf } from '@tjt/core/testing/journeys';
-import { toIso } from '@tjt/core/time/instant';
-import { writeJourney } from '../../services/storage/journey-table';
+import { at, journeyOf, readingOf } from '@tjt/core/testing/journeys';
+import { insertJourney } from '../../services/storage/journey-table';
 import { createServices } from '../../services/services';
 import { testServices } from '../../testing/services';
 
@@ -8,7 +7,7 @@ import { testServices } from '../../testing/services';
 export async function phoneWith(journeys = [journeyOf()], time = '08:00') {
   let now = at(time);
   const { clock, api, database, ...rest } = await testServices({ clock: () => now });
-  for (const journey of journeys) await writeJourney(database, journey);
+  for (const journey of journeys) await insertJourney(database, journey);
   const startApp = () => createServices({ ...rest, clock, api, database });
 
   const phone = {
@@ -16,7 +15,7 @@ export async function phoneWith(journeys = [journeyOf()], time = '08:00') {
     setTime: (later: string) => void (now = at(later)),
     restart: async () => void (phone.services = await startApp()),
     receive: (stopovers, id = 'trip') =>
-      phone.services.store.update(id, journey => ({ ...journey, stopovers, fetchedAt: toIso(now) })),
+      phone.services.store.update(id, journey => ({ ...journey, stopovers, reading: readingOf(stopovers, now) })),
   };
   return phone;
 }
