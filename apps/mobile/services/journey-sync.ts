@@ -50,7 +50,7 @@ export class JourneySync {
     const due = roundAt(store.all, clock());
     // With nothing to ask, the banner would outlast an outage, and a corrected clock its cause.
     if (due.length === 0 && (this.state.getState().isOffline || serverClock.offset !== 0)) {
-      await this.noteOutcome(api.getServerInfo());
+      await this.noteOutcome(() => api.getServerInfo());
     }
 
     let isReachable = true;
@@ -64,17 +64,17 @@ export class JourneySync {
   refresh(id: string): Promise<void> {
     let work = this.running.get(id);
     if (!work) {
-      work = this.noteOutcome(this.fetchAndSave(id)).finally(() => this.running.delete(id));
+      work = this.noteOutcome(() => this.fetchAndSave(id)).finally(() => this.running.delete(id));
       this.running.set(id, work);
     }
     return work;
   }
 
-  private async noteOutcome(work: Promise<unknown>): Promise<void> {
+  private async noteOutcome(work: () => Promise<unknown>): Promise<void> {
     const disconnectsBefore = this.disconnects;
     const outcome: SyncState = { isOffline: false, hasFailed: false };
     try {
-      await work;
+      await work();
     } catch (error) {
       outcome.isOffline = error instanceof UnreachableError;
       outcome.hasFailed = !outcome.isOffline && !(error instanceof NoDataError);

@@ -1,10 +1,10 @@
 import type { TrainDataApi } from '@tjt/core/model/train-data-api';
 import type { Clock } from '@tjt/core/time/clock';
-import { SECOND } from '@tjt/core/time/instant';
+import { MINUTE } from '@tjt/core/time/instant';
 import { createStore } from 'zustand/vanilla';
 
-/** Above the time that a reply can take, so that a slow network never moves the clock. */
-const TOLERANCE = 30 * SECOND;
+/** A smaller error is left alone, so that countdowns agree with the time in the phone's status bar. */
+const TOLERANCE = 3 * MINUTE;
 
 /** The phone's clock, put right by the server's. A reading's age and the dot's place both depend on it. */
 export class ServerClock {
@@ -34,7 +34,7 @@ export class ServerClock {
     const askedAt = this.phoneClock();
     const reply = await ask();
     // A reply that waited while the app was suspended says nothing of the present.
-    if (!reply || Math.abs(this.phoneClock() - askedAt) > TOLERANCE) return reply;
+    if (!reply || Math.abs(this.phoneClock() - askedAt) > MINUTE) return reply;
 
     const offset = Date.parse(reply.now) - this.phoneClock();
     if (Math.abs(offset - this.offset) > TOLERANCE) {

@@ -5,7 +5,7 @@ import { stopDelay } from '../status/delay.ts';
 import { planOf } from '../journey/leg.ts';
 import { asPlanned, hasLiveData, plannedReading } from '../status/stopovers.ts';
 import { tripState, type TripState } from '../status/trip-state.ts';
-import { berlinInstant } from '../time/berlin.ts';
+import { berlinDate, berlinInstant } from '../time/berlin.ts';
 import { MINUTE, toIso } from '../time/instant.ts';
 
 export const DATE = '2027-03-10';
@@ -85,7 +85,8 @@ interface JourneyOptions extends Partial<Omit<Journey, 'trip'>> {
 
 /** By default Mannheim 12:44 to Fulda 14:20, as planned, with no reading. */
 export function journeyOf({ id = 'trip', from = 1, to = 3, fetchedAt, ...rest }: JourneyOptions = {}): Journey {
-  const run = runOf(rest.stopovers);
+  const { stopovers = plannedStops() } = rest;
+  const run = runOf(stopovers, { serviceDate: berlinDate(Date.parse(stopovers[0].plannedDep!)) });
   return {
     trip: {
       ...planOf({ run, from, to }),

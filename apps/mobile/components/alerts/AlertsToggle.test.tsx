@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { UnreachableError } from '@tjt/core/model/train-data-api';
 import { SubscriptionRefusedError } from '@tjt/core/model/push-service';
 import { useOverlays } from '../../context/overlays';
 import { ServicesProvider } from '../../context/ServicesProvider';
@@ -55,7 +56,7 @@ test('a denied permission turns the switch back off, explains, offers the settin
 
 test('offline it says that it is not active yet, and a later refusal turns it off with the reason', async () => {
   const app = await servicesWithTrip();
-  const subscribe = jest.spyOn(app.push, 'subscribe').mockRejectedValue(new TypeError('Network request failed'));
+  const subscribe = jest.spyOn(app.push, 'subscribe').mockRejectedValue(new UnreachableError());
   await show(app);
   await switchTo(true);
   await screen.findByText(/Not active yet/);

@@ -13,7 +13,7 @@ export function LostChangeChoices({ tripId }: { tripId: string }): ReactElement 
     <View style={styles.choices}>
       <Button
         label={t('trip.change.tookAnother')}
-        onPress={() => openSheet({ kind: 'edit', tripId })}
+        onPress={() => openSheet({ kind: 'add', replaces: tripId })}
         style={styles.choice}
       />
       <Button label={t('trip.change.madeIt')} kind="secondary" onPress={answers.madeIt} style={styles.choice} />

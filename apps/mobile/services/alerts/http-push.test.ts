@@ -1,5 +1,6 @@
 import { mirrorOf } from '@tjt/core/alerts/mirror';
 import { NotRegisteredError, SubscriptionRefusedError } from '@tjt/core/model/push-service';
+import { NoDataError } from '@tjt/core/model/train-data-api';
 import { journeyOf } from '@tjt/core/testing/journeys';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { createHttpPush } from './http-push';
@@ -44,8 +45,8 @@ test('only 401 asks for a new id, and only 400 and 409 are final', async () => {
     SubscriptionRefusedError,
     SubscriptionRefusedError,
     Error,
-    Error,
-    Error,
+    NoDataError,
+    NoDataError,
   ]);
 });
 

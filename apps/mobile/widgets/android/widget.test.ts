@@ -42,7 +42,7 @@ test("with the app closed, Android's own updates move the widget on", async () =
 
   await task({ widgetAction: 'WIDGET_ADDED', widgetId: 7 });
   expect(textsOf(drawn())).toContain('Departs · Pl. 2');
-  phone.setTime('14:20');
+  phone.setTime('14:50');
   await task({ widgetAction: 'WIDGET_UPDATE', widgetId: 7 });
   expect(textsOf(drawn())).toEqual(['No upcoming trips', 'Add one in the app']);
 });
