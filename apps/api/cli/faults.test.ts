@@ -71,6 +71,10 @@ test('damaged files are named, what is whole is served, and importing again mend
   writeFileSync(file, zeroed(readFileSync(file), 3));
   await t.waitFor(async () => assert.match((await health()).sources.timetable.problem ?? '', /damaged/), PATIENCE);
   assert.equal((await get(LOOK_UP)).status, 200);
+
+  writeFileSync(inFolder('alerts.sqlite'), Buffer.alloc(damagedAlerts.length, 'x'));
+  assert.equal((await get('/v1/alerts/registrations', 'POST')).status, 503);
+  assert.match((await health()).sources.alerts.problem, /alerts\.sqlite is damaged/);
 });
 
 test('a second server on a folder is refused, and an expired timetable is warned of', async t => {

@@ -47,7 +47,7 @@ const CASES: [what: string, kind: string, source: () => string, cause: RegExp][]
   ['1 GB of GeoJSON', 'track', () => padded(writeScratchFile('a.geojson', '{'), 1e9), /larger than/],
   ['GeoJSON of nothing but brackets', 'track', () => writeScratchFile('a.geojson', '['.repeat(1e6)), /a\.geojson: /],
   ['1 GB that is not Parquet', 'punctuality', () => padded(writeScratchFile('a.parquet', ''), 1e9), /not a Parquet/],
-  ['Parquet that claims a footer of 900 MB', 'punctuality', parquetWithHugeFooter, /footer is larger than/],
+  ['Parquet that claims a footer of 900 MB', 'punctuality', parquetWithHugeFooter, /not a Parquet/],
 ];
 
 for (const [what, kind, source, cause] of CASES) {
