@@ -89,7 +89,7 @@ test('a shape travels compressed, and not at all if the client has it', async t 
 test('a shape follows the stops that are served', async t => {
   const { get } = await open(t);
   const callsAtBingen = async (date: string) =>
-    (await get(`/v1/runs/demo-IC-2013-${date}/shape`)).body.includes('8000039');
+    (await get(`/v1/runs/demo-IC-2013-${date}/shape`)).json().segments.some(({ toEva }) => toEva === '8000039');
   assert.equal(await callsAtBingen(DATE), false);
   assert.equal(await callsAtBingen('2030-03-15'), true);
 });
@@ -141,7 +141,7 @@ test('the OpenAPI description is valid, and asks for an id exactly where the ser
   const { app, get } = await open(t);
   const description = (await get('/openapi.json')).json();
   assert.deepEqual(await new Validator().validate(description), { valid: true });
-  assert.equal(Object.keys(description.paths).length, 10);
+  assert.equal(Object.keys(description.paths).length, 11);
   for (const [url, operations] of Object.entries<object>(description.paths)) {
     for (const [method, { security, responses }] of Object.entries(operations)) {
       const { statusCode } = await app.inject({ method, url: url.replace(/{.*}/, 'x') });
