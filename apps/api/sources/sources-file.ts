@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { DAY_SECONDS } from '@tjt/core/timetable/schedule';
 import JSON5 from 'json5';
 import * as z from 'zod';
 import { checkSource, sourceLabel, withoutAddresses } from '../input/address.ts';
@@ -11,7 +12,6 @@ import { SOURCE_KINDS } from './kinds.ts';
 export const MONTH_PLACEHOLDER = '{month}';
 
 const MAX_FILE_BYTES = 100_000;
-const DAY_SECONDS = 86_400;
 
 const locationSchema = z.string().trim().min(1);
 const locationsSchema = z.preprocess(

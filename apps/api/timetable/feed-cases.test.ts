@@ -146,6 +146,7 @@ test('numbers as pandas and spreadsheets save them', async () => {
   for (const [written, number] of [
     ['598.0', 598],
     ['2,011', 2011],
+    ['2.011E+03', 2011],
     ['2.011', 2011],
     ['2\u202f011', 2011],
     ['2,011.00', 2011],

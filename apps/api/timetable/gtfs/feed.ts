@@ -14,7 +14,7 @@ export interface FeedStop {
 }
 
 export interface FeedStopTime extends StopTime {
-  /** The feed's own stop_id and stop_sequence, by which live data names this call. */
+  /** The feed's own stop_id and stop_sequence, by which live data names it. */
   stopId: string;
   sequence: number;
 }

@@ -120,7 +120,7 @@ export async function readStopTimes(
       const canAlight = integerIn(row, 'drop_off_type') !== NOT_AVAILABLE;
       if (!canBoard && !canAlight) {
         trip.passedStopIds.push(textIn(row, 'stop_id'));
-        return tally.count('calls left out: nobody gets on or off');
+        return tally.count('stop times left out: nobody gets on or off');
       }
       const sequence = integerIn(row, 'stop_sequence');
       if (sequence === null) throw row.error('stop_sequence is empty');

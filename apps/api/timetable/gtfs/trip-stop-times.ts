@@ -33,7 +33,7 @@ function interpolate(stopTimes: FeedStopTime[], tally: Tally): void {
     for (let i = before + 1; i < after; i++) {
       const share = (metres[i] - metres[before]) / (metres[after] - metres[before]) || 0;
       stopTimes[i].arr = stopTimes[i].dep = dep + 60 * Math.floor((share * (arr - dep)) / 60);
-      tally.count('calls without times, estimated by distance');
+      tally.count('stop times without times, estimated by distance');
     }
     before = after;
   });
@@ -45,7 +45,7 @@ function servedStopTimes(rows: StopTimeRow[], stops: Map<string, FeedStop>, tall
     const { station, platform, isBorderPoint } = stops.get(stopId)!;
     const previous = stopTimes.at(-1);
     if (isBorderPoint) {
-      tally.count('calls left out: border points');
+      tally.count('stop times left out: border points');
     } else if (previous?.station.eva === station.eva) {
       // Listed twice in a row, as when a train is shunted to another platform.
       previous.dep = dep ?? arr ?? previous.dep;

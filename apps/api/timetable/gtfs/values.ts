@@ -11,6 +11,9 @@ const WHOLE_DECIMAL = /^(\d+)[.,]0{1,2}$/;
 /** "2,011", "2.011", "2 011" and "2'011", also with ".0" */
 const GROUPED = /^([1-9]\d{0,2})[,.'’\s](\d{3})(?:[.,]0{1,2})?$/;
 
+/** "2.011E+03" */
+const SCIENTIFIC = /^\d(?:[.,]\d+)?e\+\d\d?$/i;
+
 /** pandas writes a column of numbers that has gaps as decimals, even if they are ids. */
 export function plainId(text: string): string {
   return text.endsWith('.0') ? text.replace(WHOLE_DECIMAL, '$1') : text;
@@ -18,6 +21,7 @@ export function plainId(text: string): string {
 
 /** A whole number without what pandas and spreadsheets add to it. Any other text stays as it is. */
 export function plainNumber(text: string): string {
+  if (SCIENTIFIC.test(text)) return String(Number(text.replace(',', '.')));
   return text.replace(GROUPED, '$1$2').replace(WHOLE_DECIMAL, '$1');
 }
 
