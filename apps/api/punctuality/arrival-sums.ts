@@ -40,9 +40,9 @@ function sumsStatement(arrivals: string): string {
           WHEN (type, number, eva, planned) IN (FROM seen) THEN '${REPEATED}'
         END,
         min(date), max(date), count(*),
-        count(*) FILTER (NOT is_cancelled AND delay < ${ON_TIME_UNDER_MIN}),
+        count_if(NOT is_cancelled AND delay < ${ON_TIME_UNDER_MIN}),
         sum(CASE WHEN NOT is_cancelled AND delay > 0 THEN delay ELSE 0 END),
-        count(*) FILTER (is_cancelled)
+        count_if(is_cancelled)
       FROM (${arrivals}) GROUP BY ALL
     )`;
 }

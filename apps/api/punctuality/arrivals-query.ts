@@ -50,8 +50,8 @@ export function arrivalsQuery({ numberColumn, cancelledColumn, hasInstants }: La
         ) AS digits,
         try_cast(eva AS INTEGER) AS eva,
         coalesce(time, arrival_planned_time)::DATE AS date,
-        epoch_ms(arrival_planned_time) // 60000 AS planned,
-        epoch_ms(arrival_change_time) // 60000 AS actual,
+        epoch_ns(arrival_planned_time) // 60_000_000_000 AS planned,
+        epoch_ns(arrival_change_time) // 60_000_000_000 AS actual,
         coalesce(${cancelledColumn}::BOOLEAN, false) AS is_cancelled
       FROM ${PARQUET_FILE}
       WHERE upper(trim(train_type)) IN (${[...TRAIN_TYPES, 'RJX'].map(type => `'${type}'`).join(', ')})

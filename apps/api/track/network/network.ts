@@ -14,7 +14,7 @@ export interface Network {
   edgeMetres: Float32Array;
   edgeKmh: Uint16Array;
   edgeTraits: Uint8Array;
-  /** No route leads from one island to another. */
+  /** The number of the connected part that the edge lies in. */
   edgeIsland: Uint32Array;
   /** An arc's turns run from its entry here up to the next arc's. */
   arcFirstTurn: Uint32Array;
