@@ -1,16 +1,12 @@
 import { createHmac, randomBytes } from 'node:crypto';
-import type { IncomingMessage } from 'node:http';
+import { isIP } from 'node:net';
 import proxyAddr from '@fastify/proxy-addr';
+import { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
 import type { Clock } from '@tjt/core/time/clock';
-import { HOUR, SECOND } from '@tjt/core/time/instant';
-import ipaddr from 'ipaddr.js';
-import { LRUCache } from 'lru-cache';
+import { HOUR } from '@tjt/core/time/instant';
 import { asInputError } from '../input/input-error.ts';
 
 const REMEMBERED_CLIENTS = 100_000;
-
-/** Counts a request. Returns 0 if it is within the limit, or else the seconds until it would be. */
-export type ClientLimit = (request: IncomingMessage) => number;
 
 function trustedProxies(): ReturnType<typeof proxyAddr.compile> {
   try {
@@ -20,31 +16,30 @@ function trustedProxies(): ReturnType<typeof proxyAddr.compile> {
   }
 }
 
-/** One IPv6 customer has a whole /64 to choose addresses from. Some proxies append the port. */
+/** An IPv4 address, or the /64 from which one IPv6 customer can choose. Some proxies append the port. */
 function networkOf(forwarded = ''): string {
   const address = forwarded.replace(/^(?:\[(.*)\]|([\d.]+)):\d+$/, '$1$2');
-  if (!ipaddr.isValid(address)) return '';
-  const bytes = ipaddr.process(address).toByteArray();
-  return bytes.slice(0, 8).join('.');
+  return isIP(address) ? normalizeIP(address) : '';
 }
 
-/** Counts in memory, under a keyed hash of the address. Key and counts are thrown away every hour. */
-export function createHourlyLimit(max: number, clock: Clock): ClientLimit {
+/** A route's settings for @fastify/rate-limit. It counts by a hash of the address, whose key is replaced every hour. */
+export function hourlyLimit(max: number, clock: Clock): RateLimitOptions {
   const isTrusted = trustedProxies();
-  const counts = new LRUCache<string, number>({ max: REMEMBERED_CLIENTS });
   let key = randomBytes(32);
-  let resetAt = clock() + HOUR;
+  let replaceAt = clock() + HOUR;
 
-  return request => {
-    if (clock() >= resetAt) {
-      counts.clear();
-      key = randomBytes(32);
-      resetAt = clock() + HOUR;
-    }
-    const network = networkOf(proxyAddr(request, isTrusted));
-    const client = createHmac('sha256', key).update(network).digest('base64');
-    const count = (counts.get(client) ?? 0) + 1;
-    counts.set(client, count);
-    return count <= max ? 0 : Math.ceil((resetAt - clock()) / SECOND);
+  return {
+    max,
+    timeWindow: HOUR,
+    cache: REMEMBERED_CLIENTS,
+    keyGenerator(request) {
+      if (clock() >= replaceAt) {
+        key = randomBytes(32);
+        replaceAt = clock() + HOUR;
+      }
+      return createHmac('sha256', key)
+        .update(networkOf(proxyAddr(request.raw, isTrusted)))
+        .digest('base64');
+    },
   };
 }

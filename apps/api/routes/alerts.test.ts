@@ -78,7 +78,9 @@ test('registrations are limited for each client, also behind a proxy, and no add
     (await register({ remoteAddress, headers: { 'x-forwarded-for': client } })).statusCode;
   for (let i = 0; i < REGISTRATIONS_PER_HOUR; i++) assert.equal(await statusFrom(`2001:db8::${i}`), 201);
 
-  assert.equal(await statusFrom('2001:db8::ffff'), 429);
+  const refusal = await register({ headers: { 'x-forwarded-for': '2001:db8::ffff' } });
+  assert.deepEqual([refusal.statusCode, refusal.json()], [429, { error: 'Too many requests from this address' }]);
+  assert.ok(Number(refusal.headers['retry-after']) > 0);
   assert.equal(await statusFrom('[2001:db8::1]:4711'), 429);
   assert.equal(await statusFrom('192.0.2.1', '2001:db8::1'), 429, 'only a trusted proxy may name the client');
   assert.equal(await statusFrom('2001:db8:0:1::1'), 201);

@@ -1,3 +1,4 @@
+import rateLimit from '@fastify/rate-limit';
 import { mirrorExpiry } from '@tjt/core/alerts/mirror';
 import {
   acknowledgedSchema,
@@ -18,8 +19,8 @@ import { SECOND } from '@tjt/core/time/instant';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { openAlertsFile } from '../alerts/alerts-file.ts';
-import { createHourlyLimit } from '../alerts/client-limit.ts';
 import { collectionChecker } from '../alerts/check-subscription.ts';
+import { hourlyLimit } from '../alerts/client-limit.ts';
 import { type Device, devicesIn } from '../alerts/devices.ts';
 import { cycleLength, repeatCheckCycle } from '../alerts/schedule.ts';
 import { subscriptionsIn } from '../alerts/subscriptions.ts';
@@ -52,14 +53,11 @@ export interface AlertOptions {
   log: Log;
 }
 
-function tooOften(reply: FastifyReply, seconds: number): FastifyReply {
-  return reply.code(429).header('retry-after', seconds).send({ error: 'Too many requests from this address' });
-}
-
 export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { service, clock, dataDir, log }) => {
   const length = cycleLength();
-  const registrationLimit = createHourlyLimit(REGISTRATIONS_PER_HOUR, clock);
-  const mirrorLimit = createHourlyLimit(MIRRORS_PER_HOUR, clock);
+  const registrationLimit = hourlyLimit(REGISTRATIONS_PER_HOUR, clock);
+  const mirrorLimit = hourlyLimit(MIRRORS_PER_HOUR, clock);
+  await app.register(rateLimit, { global: false });
   const db = openAlertsFile(dataDir);
   const devices = devicesIn(db);
   const subscriptions = subscriptionsIn(db, devices);
@@ -97,15 +95,13 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
   app.post(
     '/alerts/registrations',
     {
+      config: { rateLimit: registrationLimit },
       schema: {
         summary: 'Get an anonymous id',
         response: { 201: registrationSchema, 429: errorReplySchema, 503: errorReplySchema },
       },
     },
-    async (request, reply) => {
-      const wait = registrationLimit(request.raw);
-      return wait > 0 ? tooOften(reply, wait) : reply.code(201).send({ anonId: devices.register(clock()) });
-    }
+    async (_request, reply) => reply.code(201).send({ anonId: devices.register(clock()) })
   );
 
   const response = { ...subscription.response, 409: errorReplySchema, 429: errorReplySchema };
@@ -113,12 +109,11 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
     SUBSCRIPTION,
     {
       onRequest: identify,
+      config: { rateLimit: mirrorLimit },
       schema: { ...subscription, summary: 'Turn on or update the alerts of a trip', body: mirrorSchema, response },
     },
     async (request, reply) => {
       const [device, { tripId }, mirror] = [deviceOf(request), request.params, request.body];
-      const wait = mirrorLimit(request.raw);
-      if (wait > 0) return tooOften(reply, wait);
       const t = translate[languageOf(request)];
       if (daysBetween(berlinDate(clock()), mirror.boardingDate) > MAX_DAYS_AHEAD) {
         return reply.code(409).send({ error: t('alerts.tooFarAhead') });

@@ -5,6 +5,7 @@ import type { Log } from '../input/progress.ts';
 type ErrorHandler = (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void;
 
 function refusal(error: FastifyError): string {
+  if (error.statusCode === 429) return 'Too many requests from this address';
   if (!hasZodFastifySchemaValidationErrors(error)) return 'The request is malformed';
   const [{ keyword, instancePath, message }] = error.validation;
   // The schemas' own messages are written for travellers, and name their field themselves.
