@@ -82,6 +82,7 @@ test('a wrong key is named, and never logged; a damaged file is started anew', a
   const api = await startBoardsApi(t, { ...OPTIONS, url: `${source.url}/?token=secret`, dataDir, env });
   await until('it has failed thrice', () => source.requests.length > 2 && api.boards.status().fault);
 
+  assert.equal((await api.app.inject(LOOK_UP)).statusCode, 503);
   const { headers } = source.requests[0];
   assert.deepEqual([headers['db-client-id'], headers['db-api-key']], ['secret-id', 'secret-key']);
   assert.equal(api.lines.length, 2);

@@ -8,6 +8,7 @@ import { toIso } from '@tjt/core/time/instant';
 import type { Boards } from '../boards/start-boards.ts';
 import { DEMO_LIVE_SOURCE } from '../demo/stand-in.ts';
 import { type LiveSource, NO_LIVE_SOURCE } from '../realtime/live-source.ts';
+import { NO_TIMETABLE } from '../sources/served-timetable.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { Track } from '../track/track.ts';
 import { createShapeCache, type PackedShape } from './shape-cache.ts';
@@ -15,6 +16,7 @@ import { createShapeCache, type PackedShape } from './shape-cache.ts';
 /** Answered with 503, so that a phone keeps the delays that it has and takes nothing for fresh. */
 class NoReadingError extends Error {
   readonly statusCode = 503;
+  override readonly message = 'The live source has not answered yet';
 }
 
 /**
@@ -65,7 +67,7 @@ export function createTrainService({ clock, timetable, track, live, boards }: Tr
       if (!run) return null;
       boards?.follow(run);
       const reading = read(run, language);
-      if (!reading) throw new NoReadingError('The live source has not answered yet');
+      if (!reading) throw new NoReadingError();
       return reading;
     },
     peek: run => read(run),
@@ -83,6 +85,7 @@ export function createTrainService({ clock, timetable, track, live, boards }: Tr
       ],
     }),
     lookup(train, date, language) {
+      if (timetable.current === NO_TIMETABLE && boards?.status().readAt === null) throw new NoReadingError();
       const planned = timetable.current.runsOn(train, date);
       const runs = [...planned, ...(boards?.runsOn(train, date, planned) ?? [])];
       for (const run of runs) boards?.follow(run);

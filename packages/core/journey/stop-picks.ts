@@ -13,7 +13,7 @@ export interface StopPicks {
 
 export type LegEnd = keyof Leg;
 
-export type PickError = 'lastStop' | 'destinationOrder';
+export type PickError = 'lastStop' | 'noDeparture' | 'destinationOrder';
 export type PickResult = { picks: StopPicks; error?: undefined } | { picks?: undefined; error: PickError };
 
 /** Until this long after midnight, someone who enters today's date most likely means the night that is under way. */
@@ -63,7 +63,8 @@ export function pickStop(picks: StopPicks, end: LegEnd, index: number): PickResu
     return index > (picks.from ?? 0) ? { picks: { ...picks, to: index } } : { error: 'destinationOrder' };
   }
   const { stopovers } = picks.run;
-  if (index === stopovers.length - 1 || departureOf(stopovers[index]) === null) return { error: 'lastStop' };
+  if (index === stopovers.length - 1) return { error: 'lastStop' };
+  if (departureOf(stopovers[index]) === null) return { error: 'noDeparture' };
   const keepsDestination = picks.to !== null && picks.to > index;
   return { picks: { ...picks, from: index, to: keepsDestination ? picks.to : null } };
 }

@@ -50,6 +50,7 @@ export const form: Catalogue['form'] = {
     noOrigin: 'Wähle, wo du einsteigst',
     noDestination: 'Wähle, wo du aussteigst',
     sameStation: 'Wähle zwei verschiedene Bahnhöfe',
+    noDeparture: 'Die Abfahrt dort ist noch unbekannt. Versuch es gleich noch einmal oder wähle einen anderen Halt',
     lastStop: 'Dort endet der Zug. Wähle einen früheren Halt',
     destinationOrder: 'Das Ziel muss nach dem Start liegen',
   },

@@ -48,6 +48,7 @@ export const form = {
     noOrigin: 'Choose where you get on',
     noDestination: 'Choose where you get off',
     sameStation: 'Choose two different stations',
+    noDeparture: 'The departure there is not known yet. Try again in a minute, or choose another stop',
     lastStop: 'The train ends there. Choose an earlier stop',
     destinationOrder: 'The destination must come after the origin',
   },
