@@ -16,7 +16,7 @@ const distance = (a: Box, b: Box) => Math.hypot(a.x - b.x, a.y - b.y);
 
 /** The map above the sheet, whose top edge is a little above its title. */
 async function freeArea(page: Page): Promise<Box> {
-  const title = await boxOf(page.getByText('Next trip'));
+  const title = await boxOf(page.getByText(/^(Next trip|Under way)$/));
   return { x: 0, y: 0, width: page.viewportSize()!.width, height: title.y - 16 };
 }
 
@@ -65,14 +65,14 @@ for (const viewport of [
       const controls = await boxesOf(button(page, /^(Fit my trip|About|Follow the train)$/));
       assert.equal(await ends.count(), 2);
       assert.ok(encloses(free, leg));
-      assert.ok(encloses(free, await boxOf(page.getByText(/^Track ©/))));
+      assert.ok(encloses(free, await boxOf(page.getByText(/^© OpenStreetMap/))));
       assert.ok(leg.width > free.width / 2 || leg.height > free.height / 2);
       for (const name of await boxesOf(ends)) {
         assert.ok(encloses(free, name) && !controls.some(control => overlaps(control, name)));
       }
     });
     const isCutShort = (names: Element[]) =>
-      names.flatMap(name => [...name.children]).some(line => line.scrollWidth > line.clientWidth);
+      names.flatMap(name => [...name.firstElementChild!.children]).some(line => line.scrollWidth > line.clientWidth);
     assert.equal(await page.getByTestId('place-name').evaluateAll(isCutShort), false);
   });
 }
@@ -95,6 +95,32 @@ test('zooming in brings more names, which never overlap, and keeps the dot on th
     counts.push(await page.getByTestId('place-name').count());
   }
   assert.ok(counts[1] > counts[0], `${counts}`);
+});
+
+test('stops carry their times and open a card, and the land around has towns, rivers and a scale', async t => {
+  const { page } = await openApp(t);
+  const names = page.getByTestId('place-name');
+  await names.filter({ hasText: 'Berlin' }).waitFor();
+  assert.ok((await boxOf(page.getByTestId('rivers'))).height > 300);
+
+  await addTrip(page, DELAYED_TRAIN);
+  await page.getByTestId('train-dot').waitFor();
+  await names.filter({ hasText: /^Basel.*\d\d:\d\d \+12$/ }).waitFor();
+  assert.equal(await stopMarker(page, 'Dortmund Hbf').getAttribute('data-passed'), 'true');
+  assert.equal(await stopMarker(page, 'Mannheim Hbf').getAttribute('data-passed'), 'false');
+
+  const { x, y } = centreOf(await restingBox(stopMarker(page, 'Mannheim Hbf')));
+  await page.mouse.click(x + 10, y);
+  const card = page.getByTestId('stop-card');
+  assert.match(await card.innerText(), /^Mannheim Hbf\nArr\. \S+ · \+12\nDep\. \S+ · \+12\nPl\. \d/);
+  assert.ok(encloses(await freeArea(page), await boxOf(card)));
+  await page.mouse.click(20, 200);
+  await card.waitFor({ state: 'detached' });
+
+  await button(page, 'Follow the train').click();
+  await page.getByTestId('map-scale').getByText('2 km').waitFor();
+  await page.getByTestId('nonStop-marker').first().waitFor();
+  await assertNamesApart(page);
 });
 
 test('a tapped dot is followed until the user pans', async t => {

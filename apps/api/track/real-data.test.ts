@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, before, describe, test } from 'node:test';
+import { TRAIN_TYPES } from '@tjt/core/model/train';
+import { nameFaultsOfRun } from '@tjt/core/testing/map-views';
 import Papa from 'papaparse';
 import { openData, REAL_TIMETABLE, REAL_TRACK_FILES, withoutOpenData } from '../../../scripts/open-data.ts';
+import { stationsPassed } from '../service/stations-passed.ts';
 import { scratchDir } from '../testing/cli.ts';
 import { importTimetable } from '../timetable/import-timetable.ts';
 import { openTimetable } from '../timetable/open-timetable.ts';
@@ -87,5 +90,18 @@ describe('the real track and the 2019 timetable', { skip: withoutOpenData }, () 
         assert.ok(atStop < 60 || atStop > 140, where);
       });
     }
+  });
+
+  test('on the map of every run of a day, each name stands by its own marker and inside the screen', () => {
+    const runs = TRAIN_TYPES.flatMap(trainType =>
+      Array.from({ length: 3000 }, (_, n) => timetable.runsOn({ trainType, trainNumber: `${n}` }, '2019-03-14')).flat()
+    );
+    assert.ok(runs.length > 600);
+    const faults = runs.flatMap((run, index) => {
+      const segments = track.shapeOf(run.stopovers).map(segment => ({ ...segment, passes: stationsPassed(segment) }));
+      // Every other traveller boards on the way.
+      return nameFaultsOfRun(run, segments, (index % 2) * Math.floor(run.stopovers.length / 3));
+    });
+    assert.deepEqual(faults, []);
   });
 });

@@ -135,11 +135,18 @@ test('a change says its state in words, and its card has both trains', () => {
   );
   assert.deepEqual(texts(fuldaWith(8).details), [
     'Tight change',
-    'ICE 70 Arr. 14:28 · +8',
+    'ICE 70 · Arr. 14:28 · +8',
     'Pl. 4',
-    'ICE 3 Dep. 14:31',
+    'ICE 3 · Dep. 14:31',
     'Pl. 2',
   ]);
+});
+
+test('a change looks passed once the traveller has gone on, but not when the train has gone without them', () => {
+  const behind = mapAt('13:00', journeyOf(), [first]).stop('mannheim');
+  assert.deepEqual([behind.isPassed, ...texts(behind.captions)], [true, '12:44']);
+  const lost = mapAt('14:35', journeyOf({ stopovers: delayed(plannedStops(), 25) }), [last]).stop('fulda');
+  assert.deepEqual([lost.isPassed, lost.change?.state], [false, 'atRisk']);
 });
 
 test('the names of a chain keep the rule on every phone, in both languages, and each change has its own', () => {

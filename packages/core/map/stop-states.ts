@@ -12,6 +12,8 @@ import type { StopState, StopStates } from './place.ts';
 /** Where a station occurs more than once, the map speaks of the stopover that matters most. */
 const WEIGHT = { offLeg: 0, otherLeg: 1, onLeg: 2, next: 3, legEnd: 4, change: 5 };
 
+type Direction = 'arrival' | 'departure';
+
 interface Entry {
   id: string;
   weight: number;
@@ -20,21 +22,25 @@ interface Entry {
 
 /** What the map says at each stop of a chain. All times are those of the trips' states. */
 export function stopStates(t: Translate, chain: readonly TripState[], currentId: string | undefined): StopStates {
+  const entries = chain.flatMap((trip, index) =>
+    entriesOf(t, trip, trip.journey.trip.id === currentId, chain.at(index + 1))
+  );
   const chosen = new Map<string, Entry>();
-  for (const [index, trip] of chain.entries()) {
-    const change = index < chain.length - 1 ? trip.changeAfter : null;
-    for (const entry of entriesOf(t, trip, trip.journey.trip.id === currentId, change)) {
-      const rival = chosen.get(entry.id);
-      const isLaterCall = rival?.weight === entry.weight && rival.state.isPassed;
-      if (!rival || entry.weight > rival.weight || isLaterCall) chosen.set(entry.id, entry);
-    }
+  for (const entry of entries) {
+    const rival = chosen.get(entry.id);
+    const isLaterCall = rival?.weight === entry.weight && rival.state.isPassed;
+    if (!rival || entry.weight > rival.weight || isLaterCall) chosen.set(entry.id, entry);
   }
   return Object.fromEntries([...chosen].map(([id, { state }]) => [id, state]));
 }
 
-function entriesOf(t: Translate, trip: TripState, isCurrent: boolean, change: Change | null): Entry[] {
+function hasLeft({ isRideable, phase }: TripState): boolean {
+  return isRideable && phase !== 'upcoming';
+}
+
+function entriesOf(t: Translate, trip: TripState, isCurrent: boolean, onward: TripState | undefined): Entry[] {
   const { stops = [], leg = null } = outlineOf(trip) ?? {};
-  const { nextStop, reached, departure, arrival } = trip;
+  const { nextStop, reached, departure, arrival, changeAfter } = trip;
 
   return stops.flatMap(({ eva: id }, index): Entry | [] => {
     const isOnLeg = leg !== null && index >= leg.from && index <= leg.to;
@@ -43,14 +49,15 @@ function entriesOf(t: Translate, trip: TripState, isCurrent: boolean, change: Ch
     const state = { isPassed: false, isNext, change: null };
 
     if (index === leg?.to) {
-      if (change) return { id, weight: WEIGHT.change, state: { ...state, ...changeState(t, change) } };
+      if (onward && changeAfter) {
+        return { id, weight: WEIGHT.change, state: { ...state, ...changeState(t, changeAfter, hasLeft(onward)) } };
+      }
       const words = { captions: timeCaption(t, arrival), details: detailsOf(t, { arrival }) };
       return { id, weight: WEIGHT.legEnd, state: { ...state, ...words } };
     }
     if (index === leg?.from) {
       const words = { captions: timeCaption(t, departure), details: detailsOf(t, { departure }) };
-      const isPassed = trip.isRideable && trip.phase !== 'upcoming';
-      return { id, weight: WEIGHT.legEnd, state: { ...state, ...words, isPassed } };
+      return { id, weight: WEIGHT.legEnd, state: { ...state, ...words, isPassed: hasLeft(trip) } };
     }
 
     const legWeight = isCurrent ? WEIGHT.onLeg : WEIGHT.otherLeg;
@@ -67,27 +74,31 @@ function entriesOf(t: Translate, trip: TripState, isCurrent: boolean, change: Ch
   });
 }
 
-function changeState(t: Translate, change: Change): Omit<StopState, 'isNext'> {
+/** Once the traveller has gone on, the place of a change is only where they boarded. */
+function changeState(t: Translate, change: Change, isPassed: boolean): Omit<StopState, 'isNext'> {
   const { incoming, onward, arrival, departure, state, level } = change;
-  const title = { text: changeTitle(t, change), level };
-  const times: Caption = { text: `${callTime(arrival)} – ${callTime(departure)}`, level: 'unknown' };
   const withPlatform = (direction: Direction, call: Call, train: string): Caption[] => [
-    { text: `${train} ${callText(t, direction, call)}`, level: call.level },
+    { text: `${train} · ${callText(t, direction, call)}`, level: call.level },
     ...platformCaption(t, call),
   ];
-  return {
-    isPassed: state === 'made',
-    change: { state, level },
-    captions: arrival.cancelled || departure.cancelled ? [title] : [title, times],
-    details: [
-      title,
-      ...withPlatform('arrival', arrival, trainName(incoming.trip)),
-      ...withPlatform('departure', departure, trainName(onward.trip)),
-    ],
-  };
-}
+  const calls = [
+    ...withPlatform('arrival', arrival, trainName(incoming.trip)),
+    ...withPlatform('departure', departure, trainName(onward.trip)),
+  ];
+  if (isPassed) {
+    return {
+      isPassed,
+      change: { state: 'made', level: 'unknown' },
+      captions: timeCaption(t, departure),
+      details: calls,
+    };
+  }
 
-type Direction = 'arrival' | 'departure';
+  const title = { text: changeTitle(t, change), level };
+  const times: Caption = { text: `${callTime(arrival)} – ${callTime(departure)}`, level: 'unknown' };
+  const captions = arrival.cancelled || departure.cancelled ? [title] : [title, times];
+  return { isPassed, change: { state, level }, captions, details: [title, ...calls] };
+}
 
 function timeCaption(t: Translate, call: Call): Caption[] {
   if (call.cancelled) return [{ text: t('map.cancelled'), level: call.level }];

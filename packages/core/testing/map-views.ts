@@ -1,6 +1,16 @@
-import { freeArea, screenProjection, type Viewport } from '../map/camera.ts';
+import { choiceOf, createJourney } from '../journey/create.ts';
+import { fitCamera, freeArea, screenProjection, type Viewport } from '../map/camera.ts';
 import { centreOf, distanceBetween, distanceToBox, encloses, grow, overlaps, type Box } from '../map/geometry.ts';
-import type { LayoutOptions, Marker } from '../map/markers.ts';
+import { estimateTextWidth } from '../map/label-text.ts';
+import { layOutMarkers, type LayoutOptions, type Marker } from '../map/markers.ts';
+import { outlineOf } from '../map/outline.ts';
+import { buildScene } from '../map/scene.ts';
+import { stopStates } from '../map/stop-states.ts';
+import type { Run, Segment } from '../model/run.ts';
+import { trainName } from '../model/train.ts';
+import { tripState } from '../status/trip-state.ts';
+import { translate } from '../text/translate.ts';
+import { toIso } from '../time/instant.ts';
 
 const phone = (width: number, height: number, top: number): Viewport => ({
   width,
@@ -42,4 +52,30 @@ export function nameFaults(markers: readonly Marker[], options: LayoutOptions): 
     }
   }
   return faults;
+}
+
+/**
+ * The faults of a run's map on each phone, halfway through a ride from `from` to its end: in the fitted view, where
+ * both ends must have their name, and at two closer zooms.
+ */
+export function nameFaultsOfRun(run: Run, segments: Segment[], from: number): string[] {
+  const details = { id: run.id, notify: false, source: 'manual', createdAt: toIso(0) } as const;
+  const journey = createJourney(choiceOf({ run, from, to: run.stopovers.length - 1 }), details);
+  const { plannedDeparture, plannedArrival } = journey.trip;
+  const state = tripState(journey, (Date.parse(plannedDeparture!) + Date.parse(plannedArrival!)) / 2);
+  const scene = buildScene(outlineOf(state)!, segments);
+  const states = stopStates(translate.de, [state], run.id);
+
+  return PHONES.flatMap(viewport => {
+    const fitted = fitCamera(scene.focus, viewport);
+    const center = scene.focus[scene.focus.length >> 1];
+    return [fitted, { center, zoom: fitted.zoom + 1.5 }, { center, zoom: 10 }].flatMap(camera => {
+      const options = { camera, viewport, states, fontScale: 1, measure: estimateTextWidth };
+      const markers = layOutMarkers(scene, options);
+      const unnamed = camera === fitted ? markers.filter(({ role, label }) => role === 'legEnd' && !label) : [];
+      return [...nameFaults(markers, options), ...unnamed.map(({ name }) => `${name} has no name`)].map(
+        fault => `${trainName(run)} at ${viewport.width} pt: ${fault}`
+      );
+    });
+  });
 }
