@@ -44,8 +44,8 @@ export interface Surroundings extends Limits {
 export const LINE_STEP = 3;
 /** Two names side by side need a wide space, or they read as one. */
 const NAME_MARGIN = { x: 14, y: 4 };
-/** Any other marker is further from a label than its own by this share of the label's height. */
-const NEARER_BY = 0.25;
+/** Any other marker is this much further from a label than its own, or from a single row half as much. */
+const NEARER_BY = 8;
 /** Some line shows between two markers. */
 const MARKER_MARGIN = 5;
 /** Of the dot with its halo. */
@@ -66,7 +66,7 @@ const COST = {
 function isAmbiguous(name: Box, own: Point, other: Point): boolean {
   const middle = centreOf(name);
   return (
-    distanceToBox(name, other) < distanceToBox(name, own) + NEARER_BY * name.height ||
+    distanceToBox(name, other) < distanceToBox(name, own) + Math.min(name.height / 4, NEARER_BY) ||
     distanceBetween(middle, other) < distanceBetween(middle, own) + 1
   );
 }
