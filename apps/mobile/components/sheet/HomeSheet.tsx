@@ -63,7 +63,13 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
 
   const showsSummary = isPushedDown && Boolean(summary);
   return (
-    <Animated.View collapsable={false} aria-hidden={isAway} style={[styles.layer, sliding]}>
+    // As a prop, since on the web Reanimated inlines styles, and CSS has no "box-none".
+    <Animated.View
+      collapsable={false}
+      aria-hidden={isAway}
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, sliding]}
+    >
       <BottomSheet
         {...SHEET_BEHAVIOUR}
         ref={sheet}
@@ -105,7 +111,6 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   content: { paddingHorizontal: space.xl, paddingBottom: space.md },
   underGrabber: { ...StyleSheet.absoluteFill, top: GRABBER_HEIGHT },
 });
