@@ -144,7 +144,7 @@ test('a ticket is read offline, and a leg can be left out', async t => {
 test('a trip saved offline with shortened names finds its run later', async t => {
   const { page, context } = await openApp(t);
   await context.setOffline(true);
-  await paste(page, connection('15:33 F-Flughafen Fernbf.', '17:40 Freiburg(Brsg)Hbf'));
+  await paste(page, connection('15:48 F-Flughafen Fernbf.', '17:53 Freiburg(Brsg)Hbf'));
   await visibleText(page, 'the route follows once you are online');
   await save(page);
   await context.setOffline(false);
@@ -206,6 +206,7 @@ test("a time that is not the timetable's is asked about, however late the run ar
   assert.equal(await alerts.isChecked(), true);
   await save(page, 'Close');
 
+  await context.unrouteAll({ behavior: 'wait' });
   await context.setOffline(true);
   await paste(page, connection('19:00 Karlsruhe Hbf', '20:00 Basel SBB'));
   await save(page);

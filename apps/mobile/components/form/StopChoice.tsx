@@ -39,8 +39,8 @@ export function StopChoice({ picks, index, end, showsDate, onPress }: StopChoice
         <AppText bold={isPicked} color={color}>
           {stop.name}
         </AppText>
-        {!stop.canBoard && index < run.stopovers.length - 1 && <Hint size="caption">{t('form.noBoarding')}</Hint>}
-        {!stop.canAlight && index > 0 && <Hint size="caption">{t('form.noAlighting')}</Hint>}
+        {!stop.canBoard && index < run.stopovers.length - 1 && <Hint size="caption">{t('trip.stops.noBoarding')}</Hint>}
+        {!stop.canAlight && index > 0 && <Hint size="caption">{t('trip.stops.noAlighting')}</Hint>}
       </View>
       <View style={styles.time}>
         <AppText bold={isPicked} color={color}>

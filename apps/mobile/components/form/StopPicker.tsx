@@ -23,7 +23,7 @@ import { StopChoice } from './StopChoice';
 
 function acceptsRestriction(end: LegEnd, station: string): Promise<boolean> {
   return confirm({
-    title: t(end === 'from' ? 'form.noBoarding' : 'form.noAlighting'),
+    title: t(end === 'from' ? 'trip.stops.noBoarding' : 'trip.stops.noAlighting'),
     message: t(`form.restricted.${end}`, { station }),
     confirmLabel: t('form.chooseAnyway'),
     cancelLabel: t('form.chooseAnother'),

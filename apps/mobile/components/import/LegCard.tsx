@@ -64,8 +64,7 @@ export function LegCard({ row, canBeLeftOut }: { row: FormRow; canBeLeftOut: boo
           onPress={() => setIsOpen(!isOpen)}
           style={styles.summary}
         >
-          <LegSummary draft={draft} train={name} />
-          <Icon name={showsFields ? 'chevron-up' : 'create-outline'} color={colors.secondary} />
+          <LegSummary draft={draft} isOpen={showsFields} />
         </Touchable>
       </View>
       {form.isIncluded && (
@@ -120,6 +119,6 @@ const styles = StyleSheet.create({
   },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   checkbox: { marginTop: -2, marginRight: -space.xs },
-  summary: { flex: 1, flexDirection: 'row', gap: space.xs },
+  summary: { flex: 1 },
   notes: { gap: space.xs },
 });

@@ -5,13 +5,15 @@ import { parseInstant } from '@tjt/core/time/instant';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
-import { space } from '../../constants/theme';
+import { colors, space } from '../../constants/theme';
 import { useClock } from '../../context/ServicesContext';
+import { typedTrain } from '../form/wording';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
+import { Icon } from '../ui/Icon';
 
 /** A leg's train, date, times and stations. While a field is wrong, it shows what is typed. */
-export function LegSummary({ draft, train }: { draft: TripDraft; train: string }): ReactElement {
+export function LegSummary({ draft, isOpen }: { draft: TripDraft; isOpen: boolean }): ReactElement {
   const clock = useClock();
   const [today] = useState(() => berlinDate(clock()));
   const plan = checkPlan(draft).value;
@@ -19,9 +21,10 @@ export function LegSummary({ draft, train }: { draft: TripDraft; train: string }
     <View style={styles.summary}>
       <View style={styles.heading}>
         <AppText size="large" bold>
-          {train}
+          {typedTrain(draft)}
         </AppText>
-        <Hint>{plan ? formatDate(t, plan.boardingDate, today) : draft.date}</Hint>
+        <Hint style={styles.date}>{plan ? formatDate(t, plan.boardingDate, today) : draft.date}</Hint>
+        <Icon name={isOpen ? 'chevron-up' : 'create-outline'} size={20} color={colors.secondary} />
       </View>
       <Stop time={plan?.plannedDeparture ?? null} name={draft.origin.name} />
       <Stop time={plan?.plannedArrival ?? null} name={draft.destination.name} />
@@ -41,8 +44,9 @@ function Stop({ time, name }: { time: string | null; name: string }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, gap: space.xs },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
+  summary: { gap: space.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  date: { flex: 1 },
   stop: { flexDirection: 'row', gap: space.sm },
   time: { minWidth: 46 },
   name: { flex: 1 },

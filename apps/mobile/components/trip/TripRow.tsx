@@ -1,5 +1,6 @@
 import type { Journey } from '@tjt/core/model/journey';
 import { trainName } from '@tjt/core/model/train';
+import type { TripState } from '@tjt/core/status/trip-state';
 import { liveDataNote, spokenTrip } from '@tjt/core/wording/trip';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -48,7 +49,7 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
       >
         <View style={styles.row}>
           <TripCard state={state} />
-          {runNote && <RunNote journey={journey} text={runNote} />}
+          {runNote && <RunNote state={state} text={runNote} />}
         </View>
       </SwipeToDelete>
       {state.changeAfter && state.phase !== 'over' && (
@@ -61,8 +62,10 @@ export function TripRow({ journey, now }: { journey: Journey; now: number }): Re
 }
 
 /** Why a trip is not followed. It is amber where the traveller can do something about it. */
-function RunNote({ journey: { match, trip }, text }: { journey: Journey; text: string }): ReactElement {
-  const needsAnswer = match === 'ambiguous' || match === 'missing' || (match === 'differs' && !trip.keepsOwnTimes);
+function RunNote({ state, text }: { state: TripState; text: string }): ReactElement {
+  const { match, trip } = state.journey;
+  const isInDoubt = match === 'ambiguous' || match === 'missing' || (match === 'differs' && !trip.keepsOwnTimes);
+  const needsAnswer = isInDoubt && state.phase !== 'over';
   const color = needsAnswer ? colors.amber : colors.secondary;
   return (
     <View style={styles.note}>

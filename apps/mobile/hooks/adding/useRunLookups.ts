@@ -51,6 +51,8 @@ export function useRunLookups(trains: (TrainOnDate | null)[]): RunLookups {
       queryFn: train ? () => fetchRuns(train) : skipToken,
       // The list must not change under the traveller's finger.
       staleTime: Infinity,
+      refetchOnWindowFocus: false,
+      refetchOnReconnect: false,
       gcTime: 0,
     })),
   });

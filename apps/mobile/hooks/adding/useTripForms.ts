@@ -27,10 +27,15 @@ export interface TripFormsOptions {
   onSave(choices: TripChoice[]): Promise<void>;
 }
 
+/** Saving goes on once this is answered. */
+export interface TimeQuestion {
+  conflict: TimeConflict;
+  answer(choice: TripForm['timeChoice']): void;
+}
+
 export interface Saving {
   problem: string | null;
-  /** Saving goes on once this is answered. */
-  question: { conflict: TimeConflict; answer(choice: TripForm['timeChoice']): void } | null;
+  question: TimeQuestion | null;
   isSaving: boolean;
   save(): void;
 }
@@ -39,7 +44,7 @@ export interface Saving {
 export function useTripForms({ initial, describe, onInput, onSave }: TripFormsOptions): Saving & { rows: FormRow[] } {
   const [forms, setForms] = useState(initial);
   const [problem, setProblem] = useState<string | null>(null);
-  const [question, setQuestion] = useState<Saving['question']>(null);
+  const [question, setQuestion] = useState<TimeQuestion | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const { lookups, settle, retry } = useRunLookups(forms.map(form => form.lookedUp));
 
@@ -103,7 +108,7 @@ export function useTripForms({ initial, describe, onInput, onSave }: TripFormsOp
     };
     const lookUp = (): void => {
       if (form.lookedUp) retry(index);
-      else update({ ...withLookup(form), errors: checkTrain(form.draft).errors ?? {} });
+      update({ ...withLookup(form), keepsStations: false, errors: checkTrain(form.draft).errors ?? {} });
     };
     return { form, lookup: lookups[index], update, lookUp, reject: setProblem };
   });

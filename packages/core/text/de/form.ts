@@ -58,7 +58,7 @@ export const form: Catalogue['form'] = {
   lookup: {
     idle: 'Der Zug wird gesucht, sobald Zug und Datum vollständig sind.',
     loading: 'Zug wird gesucht …',
-    found: 'Die Bahnhöfe bleiben, wie sie sind, ohne Strecke und Live-Daten.',
+    found: 'Die Bahnhöfe bleiben, wie sie sind, ohne Strecke und Echtzeitdaten.',
     missing:
       'Zug nicht gefunden. Prüfe Zug und Datum oder speichere trotzdem: Die Strecke folgt, sobald er bekannt ist.',
     outsideTimetable:
@@ -72,8 +72,6 @@ export const form: Catalogue['form'] = {
   whereOn: 'Wo steigst du ein?',
   whereOff: 'Wo steigst du aus?',
   tapStop: 'Halt antippen',
-  noBoarding: 'Nur Ausstieg',
-  noAlighting: 'Nur Einstieg',
   restricted: {
     from: 'Laut Fahrplan kann man in {{station}} nicht in diesen Zug einsteigen.',
     to: 'Laut Fahrplan kann man in {{station}} nicht aus diesem Zug aussteigen.',
@@ -88,8 +86,6 @@ export const form: Catalogue['form'] = {
     from: '{{train}} fährt in {{station}} um {{timetable}} ab, nicht um {{own}}.',
     to: '{{train}} kommt in {{station}} um {{timetable}} an, nicht um {{own}}.',
   },
-  useTimetable: 'Fahrplan übernehmen',
-  keepMine: 'Meine Zeit behalten',
 
   editLeg: '{{train}} bearbeiten',
   includeLeg: '{{train}} speichern',

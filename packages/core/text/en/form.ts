@@ -68,8 +68,6 @@ export const form = {
   whereOn: 'Where do you get on?',
   whereOff: 'Where do you get off?',
   tapStop: 'Tap a stop',
-  noBoarding: 'Set down only',
-  noAlighting: 'Pick up only',
   restricted: {
     from: 'The timetable lets nobody board this train at {{station}}.',
     to: 'The timetable lets nobody leave this train at {{station}}.',
@@ -84,8 +82,6 @@ export const form = {
     from: '{{train}} leaves {{station}} at {{timetable}}, not at {{own}}.',
     to: '{{train}} reaches {{station}} at {{timetable}}, not at {{own}}.',
   },
-  useTimetable: 'Use the timetable',
-  keepMine: 'Keep mine',
 
   editLeg: 'Edit {{train}}',
   includeLeg: 'Save {{train}}',

@@ -155,7 +155,7 @@ export const trip = {
     switchTo: 'Switch to {{train}}',
     replacementElsewhere: '{{train}} does not serve both of your stations. Choose your stops',
     timetableTimes: 'The timetable has {{timetable}}. You saved {{own}}.',
-    useTimetable: 'Use the timetable’s',
+    useTimetable: 'Use the timetable',
     keepMine: 'Keep mine',
     notSaved: 'This could not be saved. Try again',
     deleteTitle: 'Delete {{train}}?',
