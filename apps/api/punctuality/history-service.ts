@@ -45,6 +45,8 @@ export async function followHistory(sources: HistorySources): Promise<HistorySer
     of(train) {
       const isDemo = hasDemoTimetable();
       if (isDemo && !imported.current) return demoHistory(train, clock());
+      // An empty answer would say that the train is not in the data, and replace what a phone has stored.
+      if (imported.fault && !imported.current) throw Object.assign(new Error(imported.fault), { statusCode: 503 });
       const key = trainKey(train);
       const figures = imported.current?.of(key) ?? { months: [], perStop: {}, loadedAt: toIso(clock()) };
       return { trainKey: key, demo: false, demoNamesake: isDemo && demoService(train) !== null, ...figures };

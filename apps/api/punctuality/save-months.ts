@@ -28,15 +28,6 @@ export function storedMonths(dataDir: string, log?: Log): ArrivalsByMonth {
   }
 }
 
-/** The stored months that need no further import. Those of 0.1.0 do, since they lack the cancellations. */
-export function completeMonths(dataDir: string): Set<string> {
-  using cleanUp = new DisposableStack();
-  const db = cleanUp.adopt(openToExtend(dataDir, HISTORY_FILE), opened => opened?.close());
-  if (!db) return new Set();
-  const months = db.prepare<[], string>(`SELECT DISTINCT month FROM ${stopsTable(db)} WHERE cancelled IS NOT NULL`);
-  return new Set(months.pluck().all());
-}
-
 function copyOtherMonths(from: Database.Database, to: Database.Database, except: Set<string>): void {
   for (const [table, source] of Object.entries({ months: 'months', stops: stopsTable(from) })) {
     const select = from.prepare(`SELECT * FROM ${source} WHERE month NOT IN (SELECT value FROM json_each(?))`).raw();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { createReadStream, readFileSync } from 'node:fs';
+import { createReadStream, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
@@ -58,6 +58,14 @@ test('an imported timetable has no demo history', async t => {
   t.after(history.close);
   const { demo, months } = history.of({ trainType: 'ICE', trainNumber: '105' });
   assert.deepEqual([demo, months, history.notices()], [false, [], []]);
+});
+
+test('a damaged history file gives 503, not "no history", and does not stop the start', async t => {
+  const dataDir = scratchDir();
+  writeFileSync(path.join(dataDir, HISTORY_FILE.name), 'no database');
+  const history = await followHistory({ dataDir, clock: () => 0, hasDemoTimetable: () => false, log() {} });
+  t.after(history.close);
+  assert.throws(() => history.of({ trainType: 'ICE', trainNumber: '598' }), { statusCode: 503 });
 });
 
 test('a killed import changes nothing, and imports at the same time keep all their months', async t => {
