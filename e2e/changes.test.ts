@@ -26,8 +26,12 @@ const TIMETABLE = {
     'hannover,Hannover Hbf,52.3768,9.7410,7'
   ),
   'stop_times.txt': stopTimes(
-    ...['12:51,12:51,stuttgart,1', '13:29,13:32,mannheim,2', '14:08,14:14,frankfurt,3', '15:07,15:07,fulda-6,4'].map(row => `first,${row}`),
-    ...['14:35,14:35,hanau,1', '15:16,15:18,fulda-7,2', '15:52,15:54,kassel,3', '16:56,16:56,hannover,4'].map(row => `onward,${row}`),
+    ...['12:51,12:51,stuttgart,1', '13:29,13:32,mannheim,2', '14:08,14:14,frankfurt,3', '15:07,15:07,fulda-6,4'].map(
+      row => `first,${row}`
+    ),
+    ...['14:35,14:35,hanau,1', '15:16,15:18,fulda-7,2', '15:52,15:54,kassel,3', '16:56,16:56,hannover,4'].map(
+      row => `onward,${row}`
+    ),
     ...['16:03,16:03,fulda-7,1', '16:35,16:37,kassel,2', '17:32,17:32,hannover,3'].map(row => `later,${row}`)
   ),
 };
@@ -40,7 +44,9 @@ const late = (first: number, onward: number) => [
 test('a change goes from safe to tight to at risk, back when the onward train is late too, and is missed', async t => {
   const dataDir = scratchDir();
   await runImport('timetable', [writeFolder(TIMETABLE)], dataDir);
-  const { page, report, moveTo, picture, widget, notified, requests } = await openLiveDay(t, DATE, '14:45', { dataDir });
+  const { page, report, moveTo, picture, widget, notified, requests } = await openLiveDay(t, DATE, '14:45', {
+    dataDir,
+  });
   const change = (text: string | RegExp) => visibleText(page.getByTestId('change'), text);
   const sheet = page.getByTestId('next-trip');
 
@@ -52,7 +58,10 @@ test('a change goes from safe to tight to at risk, back when the onward train is
   await picture('change-safe');
 
   await sheet.click();
-  await Promise.all([page.waitForResponse(/subscriptions/), page.getByRole('switch', { name: 'Notifications' }).click()]);
+  await Promise.all([
+    page.waitForResponse(/subscriptions/),
+    page.getByRole('switch', { name: 'Notifications' }).click(),
+  ]);
   await report(...late(8, 0));
   await notified('Now 8 min late. Reaches Fulda at 15:15. Tight change at Fulda');
   await picture('change-tight-detail');

@@ -4,7 +4,7 @@ import type { TestContext } from 'node:test';
 import { berlinInstant } from '@tjt/core/time/berlin';
 import { toIso } from '@tjt/core/time/instant';
 import { startServer } from '../../apps/api/testing/cli.ts';
-import { liveFeed, serveLiveFeed } from '../../apps/api/testing/live-feed.ts';
+import { liveFeed, serveLiveFeed, tripUpdate } from '../../apps/api/testing/live-feed.ts';
 import { type AppOptions, openApp } from './preview.ts';
 import { eventually } from './steps.ts';
 
@@ -13,7 +13,7 @@ type Entities = Parameters<typeof liveFeed>[1][];
 /** The app on a day whose time and live feed the test sets. */
 export async function openLiveDay(t: TestContext, date: string, time: string, options: AppOptions) {
   let now = berlinInstant(date, time);
-  const source = await serveLiveFeed(t, liveFeed(now));
+  const source = await serveLiveFeed(t, liveFeed(now, tripUpdate('a regional train', [])));
   const serverOptions = { dataDir: options.dataDir, args: source.args, env: { TJT_ALERT_INTERVAL: '0.5' } };
   const phone = { permissions: ['notifications'], ...options.phone };
   const app = await openApp(t, { ...serverOptions, phone, now: toIso(now) });
@@ -31,7 +31,8 @@ export async function openLiveDay(t: TestContext, date: string, time: string, op
       }
     };
   });
-  const notified = (text: string) => eventually(async () => assert.ok(notifications.at(-1)?.startsWith(text), notifications.join('\n')));
+  const notified = (text: string) =>
+    eventually(async () => assert.ok(notifications.at(-1)?.startsWith(text), notifications.join('\n')));
 
   /** Lets the feed say this, and the app's next round come. */
   async function report(...entities: Entities) {
@@ -53,7 +54,10 @@ export async function openLiveDay(t: TestContext, date: string, time: string, op
     const folder = process.env.SCREENSHOTS;
     if (!folder) return;
     const size = page.viewportSize()!;
-    for (const [width, height] of [[320, 568], [size.width, size.height]]) {
+    for (const [width, height] of [
+      [320, 568],
+      [size.width, size.height],
+    ]) {
       await page.setViewportSize({ width, height });
       await page.waitForTimeout(1500);
       await page.screenshot({ path: path.join(folder, `${name}-${width}.png`) });

@@ -60,6 +60,11 @@ test('a change goes from safe to tight to at risk as the first train is late', (
   ]);
 });
 
+test('a train that may not be reached is not shown as on time', () => {
+  const saved = [first({ delay: 25 }), second({ delay: 0 })];
+  assert.equal(stateAt(saved[1], '14:00', saved).departure.level, 'unknown');
+});
+
 test('the onward train’s own delay counts', () => {
   assert.equal(changeOf([first({ delay: 25 }), second({ delay: 20 })])?.state, 'safe');
 });

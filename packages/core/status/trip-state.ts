@@ -80,7 +80,7 @@ export function tripState(journey: Journey, now: number, saved: readonly Journey
   const before = changeBefore(journey, saved, now);
   const isLeftBehind = showsLiveData && before?.isLost === true;
   let outlook = showsLiveData ? known : plannedOutlookOf(journey);
-  if (isLeftBehind) outlook = inGrey(outlook);
+  if (before?.risk) outlook = inGrey(outlook);
   const { stops, timeline, leg, departure, arrival } = outlook;
 
   const isRideable = !departure.cancelled && !isLeftBehind;

@@ -33,9 +33,9 @@ function platformsText(t: Translate, { arrival, departure }: Change): string | n
 }
 
 /** What stands under the heading: the time left or the reason, the walk and both platforms. */
-export function changeDetails(t: Translate, change: Change): string {
+export function changeDetails(t: Translate, change: Change): string[] {
   const { state, minutes, walkMin, departure, risk } = change;
-  if (state === 'made') return '';
+  if (state === 'made') return [];
   const canStillTry = risk === null || (risk === 'noTime' && !change.isLost);
   const parts = [
     state === 'tight' && formatDuration(t, minutes),
@@ -43,7 +43,7 @@ export function changeDetails(t: Translate, change: Change): string {
     canStillTry && walkMin > 0 && t('trip.change.walk', { minutes: walkMin, station: departure.station }),
     canStillTry && platformsText(t, change),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(part => typeof part === 'string');
 }
 
 export function isWorrying({ state }: Change): boolean {
@@ -52,6 +52,6 @@ export function isWorrying({ state }: Change): boolean {
 
 /** The whole change in one line. */
 export function changeText(t: Translate, change: Change): string {
-  const details = changeDetails(t, change);
+  const details = changeDetails(t, change).join(' · ');
   return details ? `${changeHeading(t, change)}: ${details}` : changeHeading(t, change);
 }

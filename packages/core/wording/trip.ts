@@ -78,11 +78,7 @@ export function readingAge(t: Translate, { reading, now }: TripState): string | 
   const takenAt = Date.parse(reading.fetchedAt);
   const time = formatMoment(t, takenAt, now);
   if (now < readingExpiry(reading.fetchedAt)) return t('trip.data.updated', { time });
-  const minutes = minutesBetween(takenAt, now);
-  return t('trip.data.updatedAgo', {
-    time,
-    duration: formatDuration(t, minutes < 60 ? minutes : minutes - (minutes % 60)),
-  });
+  return t('trip.data.updatedAgo', { time, duration: formatDuration(t, minutesBetween(takenAt, now)) });
 }
 
 /** When what is shown of a trip was last renewed; null if never. */

@@ -19,7 +19,11 @@ export function ChangeLine({ change }: { change: Change }): ReactElement {
         <AppText size="small" bold color={color}>
           {changeHeading(t, change)}
         </AppText>
-        {details !== '' && <Hint style={styles.details}>{details}</Hint>}
+        {details.map(detail => (
+          <Hint key={detail} style={styles.details}>
+            {detail}
+          </Hint>
+        ))}
       </View>
     </View>
   );
