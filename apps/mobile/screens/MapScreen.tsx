@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { JourneyMap } from '../components/map/JourneyMap';
 import { CONTROLS_ROOM } from '../components/map/MapControls';
 import { HomeSheet, USUAL_SHEET_HEIGHT } from '../components/sheet/HomeSheet';
+import { CLIPPING } from '../components/sheet/SheetSurface';
 import { ShownTrip } from '../components/trip/ShownTrip';
 import { TripLine } from '../components/trip/TripLine';
 import { useTopInset } from '../components/ui/Notices';
@@ -33,7 +34,7 @@ export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
   const bottom = detailHeight === null ? homeHeight : detailHeight - tabBarHeight;
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, CLIPPING]}>
       <JourneyMap
         state={state}
         chain={chain}
@@ -57,4 +58,4 @@ export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({ screen: { flex: 1 } });

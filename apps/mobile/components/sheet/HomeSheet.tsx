@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { space } from '../../constants/theme';
+import { useIsAbove } from '../../hooks/ui/useIsAbove';
 import { haptics } from '../../utils/haptics';
 import { SheetSummary, useSummaryHeight } from './SheetSummary';
-import { FloatingSurface, Grabber, GRABBER_HEIGHT, SHEET_BEHAVIOUR, sheetMargin } from './SheetSurface';
+import { FloatingSurface, Grabber, GRABBER_HEIGHT, SHEET_BEHAVIOUR, sheetStyle } from './SheetSurface';
 
 const SIDE_GAP = 10;
 /** How far the sheet follows a swipe up, before the detail takes its place. */
@@ -48,16 +49,20 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
   // The whole layer slides away, and the sheet in it is back at its usual height when it returns.
   const drop = isAway ? usual + SWIPE_REACH : 0;
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: withTiming(drop) }] }));
+  useEffect(() => sheet.current?.snapToIndex(USUAL), [isAway]);
+
+  // By the sheet's place, since the library reports nothing of a swipe that ends at the very top.
+  const isSwipedUp = useIsAbove(animatedIndex, SWIPED_UP - 0.1);
+  const openBySwipe = useEffectEvent(() => {
+    if (!isAway) onOpen?.();
+  });
   useEffect(() => {
-    if (isAway) sheet.current?.snapToIndex(USUAL);
-  }, [isAway]);
+    if (isSwipedUp) openBySwipe();
+  }, [isSwipedUp]);
 
   const onRest = (index: number): void => {
     if (isPushedDown !== (index === PUSHED_DOWN)) haptics.tap();
     setIsPushedDown(index === PUSHED_DOWN);
-  };
-  const onRelease = (_from: number, to: number): void => {
-    if (to === SWIPED_UP) onOpen?.();
   };
   const onTap = (): void => (onOpen ? onOpen() : sheet.current?.snapToIndex(USUAL));
 
@@ -77,11 +82,10 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
         snapPoints={onOpen ? [low, usual, usual + SWIPE_REACH] : [low, usual]}
         animatedIndex={animatedIndex}
         animateOnMount={false}
-        onAnimate={onRelease}
         onChange={onRest}
         handleComponent={null}
         backgroundComponent={FloatingSurface}
-        style={{ marginHorizontal: sheetMargin(width, SIDE_GAP) }}
+        style={sheetStyle(width, SIDE_GAP)}
       >
         <BottomSheetScrollView showsVerticalScrollIndicator={false}>
           {/* A screen reader uses the buttons inside. */}

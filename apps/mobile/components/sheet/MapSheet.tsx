@@ -1,16 +1,17 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 import { t } from '../../constants/language';
 import { useAim } from '../../context/camera';
 import { closeSheet, useMapCover, useOverlays } from '../../context/overlays';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
+import { useIsAbove } from '../../hooks/ui/useIsAbove';
 import { SheetFrame, useFullHeight } from './SheetFrame';
 import { USUAL_HEADER_HEIGHT, type SheetHeading } from './SheetHeader';
 import { SheetSummary, useSummaryHeight } from './SheetSummary';
+import { CLIPPING } from './SheetSurface';
 
 const LOW = 0;
 const HALF = 1;
@@ -39,14 +40,8 @@ export function MapSheet({ title, overline, summary, children }: MapSheetProps):
 
   // The content ends at the screen's edge, so that its last row can be scrolled to. It grows as soon as the sheet
   // rises above half, which takes one layout and not one for each frame.
-  const [isAboveHalf, setIsAboveHalf] = useState(false);
   const animatedIndex = useSharedValue(-1);
-  useAnimatedReaction(
-    () => animatedIndex.get() > HALF + 0.02,
-    (isAbove, wasAbove) => {
-      if (isAbove !== wasAbove) scheduleOnRN(setIsAboveHalf, isAbove);
-    }
-  );
+  const isAboveHalf = useIsAbove(animatedIndex, HALF + 0.02);
 
   // At full height the camera stays as it was at half, since nobody sees it.
   useLayoutEffect(() => {
@@ -73,7 +68,7 @@ export function MapSheet({ title, overline, summary, children }: MapSheetProps):
       : { label: t('shell.sheet.expand'), onPress: raise };
 
   return (
-    <View role="dialog" aria-label={title} style={[styles.layer, isClosing && styles.leaving]}>
+    <View role="dialog" aria-label={title} style={[styles.layer, CLIPPING, isClosing && styles.leaving]}>
       <SheetFrame
         sheet={sheet}
         header={{ title, overline, resize, onClose: closeSheet, onHeightChange: setHeaderHeight }}

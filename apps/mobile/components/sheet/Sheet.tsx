@@ -9,6 +9,7 @@ import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { BodyHeightContext } from './SheetBody';
 import { SheetFrame, useFullHeight } from './SheetFrame';
 import { USUAL_HEADER_HEIGHT, type SheetHeading } from './SheetHeader';
+import { CLIPPING } from './SheetSurface';
 
 /** For content that is no `SheetBody`, or has not been measured yet. */
 const USUAL_BODY_HEIGHT = 380;
@@ -40,7 +41,12 @@ export function Sheet({ title, overline, onBack, hasUnsavedInput = false, childr
   };
 
   return (
-    <View role="dialog" aria-modal aria-label={title} style={[StyleSheet.absoluteFill, isClosing && styles.leaving]}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[StyleSheet.absoluteFill, CLIPPING, isClosing && styles.leaving]}
+    >
       {!isClosing && <Pressable aria-hidden tabIndex={-1} style={styles.backdrop} onPress={requestClose} />}
       <SheetFrame
         sheet={sheet}

@@ -8,7 +8,7 @@ import { useBackButton } from '../../hooks/ui/useBackButton';
 import { haptics } from '../../utils/haptics';
 import { useTopInset } from '../ui/Notices';
 import { SheetHeader, SheetHeaderContext, type SheetHeaderProps } from './SheetHeader';
-import { SHEET_BEHAVIOUR, sheetMargin, SheetSurface } from './SheetSurface';
+import { SHEET_BEHAVIOUR, sheetStyle, SheetSurface } from './SheetSurface';
 
 const CLOSING_TIME = 220;
 
@@ -70,7 +70,7 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
         onClose={removeSheet}
         handleComponent={SheetHeader}
         backgroundComponent={SheetSurface}
-        style={{ marginHorizontal: sheetMargin(width, 0) }}
+        style={sheetStyle(width, 0)}
       >
         {children}
       </BottomSheet>

@@ -1,24 +1,31 @@
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 
 /** The props that every sheet gives the library. Its own label would hide the content from screen readers. */
 export const SHEET_BEHAVIOUR = {
   enableDynamicSizing: false,
+  // Otherwise the library changes the content's padding, and so lays it out again, in every frame of a move.
+  detached: true,
   animationConfigs: { damping: 55, stiffness: 520, mass: 1, overshootClamping: true },
   accessible: false,
   accessibilityRole: null,
   accessibilityLabel: null,
 };
 
+/** For the view that a sheet reaches beyond. It is no `StyleSheet`, so that a rule in public/index.html finds it. */
+export const CLIPPING = { overflow: 'hidden' } as const;
+
 export const GRABBER_HEIGHT = space.xl;
 
 /** On a tablet or in a wide browser window a sheet keeps a phone's proportions. */
 const MAX_SHEET_WIDTH = 560;
 
-export function sheetMargin(windowWidth: number, least: number): number {
-  return Math.max(least, (windowWidth - MAX_SHEET_WIDTH) / 2);
+export function sheetStyle(windowWidth: number, leastMargin: number): ViewStyle {
+  const marginHorizontal = Math.max(leastMargin, (windowWidth - MAX_SHEET_WIDTH) / 2);
+  // A browser then moves the sheet without painting it again.
+  return { marginHorizontal, willChange: 'transform' } as ViewStyle;
 }
 
 export function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElement {
