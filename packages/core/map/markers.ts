@@ -60,13 +60,26 @@ const FOOT_HEIGHT = 20;
 /** Minor places keep this far from each other, so that the map stays calm. */
 const MINOR_SPACING = { nonStop: 36, town: 64 };
 
+/** One required name may take the room that the next needs. They are then set tightly, and then in another order. */
+interface Attempt {
+  isTight: boolean;
+  isReversed: boolean;
+}
+const FIRST_ATTEMPT: Attempt = { isTight: false, isReversed: false };
+const FURTHER_ATTEMPTS: Attempt[] = [
+  { isTight: true, isReversed: false },
+  { isTight: true, isReversed: true },
+];
+
 /** The markers and labels to draw in one view, by the rule that `Labeller` keeps. */
 export function layOutMarkers(scene: Scene | null, options: LayoutOptions): Marker[] {
   const view = new View(scene, options);
-  const roomy = view.placeStops(false);
-  // One required name may have taken the room that the next one needs.
-  const tight = view.countLost(roomy) > 0 ? view.placeStops(true) : roomy;
-  const labeller = view.countLost(tight) < view.countLost(roomy) ? tight : roomy;
+  let labeller = view.placeStops(FIRST_ATTEMPT);
+  for (const attempt of FURTHER_ATTEMPTS) {
+    if (view.countLost(labeller) === 0) break;
+    const other = view.placeStops(attempt);
+    if (view.countLost(other) < view.countLost(labeller)) labeller = other;
+  }
   view.placeMinors(labeller);
 
   return [...labeller.markers].map(candidate => {
@@ -100,7 +113,7 @@ class View {
   }
 
   /** All stops get a marker that can, also beyond the edge, so that a pan uncovers them. */
-  placeStops(isTight: boolean): Labeller<Candidate> {
+  placeStops({ isTight, isReversed }: Attempt): Labeller<Candidate> {
     const { viewport, train, selectedId, states } = this.options;
     const labeller = new Labeller<Candidate>({
       area: this.safe,
@@ -116,6 +129,7 @@ class View {
     };
     const stops = (this.scene?.stops ?? []).map(stop => this.candidateOf(stop)).sort((a, b) => urgency(b) - urgency(a));
     for (const stop of stops) labeller.addMarker(stop);
+    if (isReversed) stops.reverse().sort((a, b) => urgency(b) - urgency(a));
     for (const stop of stops) {
       if (labeller.markers.has(stop) && this.isToBeNamed(stop)) this.name(labeller, stop, isTight);
     }

@@ -34,7 +34,7 @@ test('the ends and the next stop carry their time, an estimate marked as one, an
   const stopovers = delayed(plannedStops(), [0, 2, 7]);
   const { states } = mapAt('13:00', journeyOf({ stopovers, to: 4, fetchedAt: toIso(at('13:00')) }));
   assert.deepEqual(
-    Object.values(STATIONS).map(({ eva }) => texts(states[eva]!.captions)),
+    stopovers.map(({ eva }) => texts(states[eva]!.captions)),
     [[], ['12:46'], ['13:27 +7'], [], ['~15:57 +7']]
   );
 });
