@@ -22,6 +22,8 @@ const NEXT_AHEAD = MINUTE;
 const FOLLOWED_AHEAD = 2 * HOUR;
 /** Where a stop's time is only an estimate, its plan is looked for in these hours around it. */
 const HOURS_AROUND_ESTIMATE = [0, 1, -1, 2, -2];
+/** For its plan, a followed train's stop counts as this many others. */
+const FOLLOWED_WEIGHT = 100;
 
 /** By board. */
 type StopCounts = Map<string, number>;
@@ -34,15 +36,15 @@ export interface Demand {
   followed: StopCounts;
   /** Those where any train is due. */
   due: StopCounts;
-  /** The hours of plan that all these stops lie in, the followed trains' first. Some may have been read. */
-  plans: { board: string; hour: number }[];
+  /** The hours of plan that all these stops lie in, each with a weight for the stops that wait for it. */
+  plans: Map<string, { board: string; hour: number; weight: number }>;
 }
 
 /** A stop at a German station. */
 interface Visit {
   boards: string[];
   dueAt: number;
-  /** The hours in which to look for its plan; none once that is known. */
+  /** The hours in which to look for its plan, the likeliest first; none once that is known. */
   planHours: number[];
 }
 
@@ -85,7 +87,7 @@ export class DemandSurvey {
   }
 
   take(followed: BoardView[], now: number): Demand {
-    const demand: Demand = { next: new Map(), followed: new Map(), due: new Map(), plans: [] };
+    const demand: Demand = { next: new Map(), followed: new Map(), due: new Map(), plans: new Map() };
     for (const view of followed) addFollowed(demand, view, now);
 
     const addIfDue = (visit: Visit): void => {
@@ -125,7 +127,12 @@ export class DemandSurvey {
 function addVisit(demand: Demand, group: StopCounts | null, { boards, planHours }: Visit): void {
   for (const board of boards) {
     group?.set(board, (group.get(board) ?? 0) + 1);
-    for (const hour of planHours) demand.plans.push({ board, hour });
+    planHours.forEach((hour, guess) => {
+      const key = `${board} ${hour}`;
+      const plan = demand.plans.get(key) ?? { board, hour, weight: 0 };
+      plan.weight += (group === demand.due ? 1 : FOLLOWED_WEIGHT) / 2 ** guess;
+      demand.plans.set(key, plan);
+    });
   }
 }
 

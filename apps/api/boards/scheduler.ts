@@ -166,7 +166,7 @@ export class Scheduler {
     for (const [key, askedAt] of this.plansAskedAt) if (now - askedAt > retryAfter) this.plansAskedAt.delete(key);
 
     const { next, followed, due, plans } = this.options.survey(now);
-    this.wantedPlans = plans.reverse();
+    this.wantedPlans = [...plans.values()].sort((a, b) => b.weight - a.weight).reverse();
     this.ranked = this.boards.toSorted((a, b) => (due.get(b) ?? 0) - (due.get(a) ?? 0));
     this.stockPosition = 0;
     this.nextPeriods = new Map([...next.keys()].map(board => [board, PERIODS.next]));
