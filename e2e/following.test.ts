@@ -48,7 +48,7 @@ test('a trip saved offline gets its run and route by itself', async t => {
   await field(page, 'Origin').fill('Dortmund Hauptbahnhof');
   await field(page, 'Destination').fill('karlsruhe hbf');
   await button(page, 'Save').click();
-  await visibleText(page, 'Route and times follow once you are online');
+  await visibleText(page, 'Route and times follow once the server answers');
 
   await context.setOffline(false);
   await visibleText(page.getByTestId('next-trip'), '+12');
