@@ -26,6 +26,8 @@ function restingBox(element: Locator) {
     const before = await boxOf(element);
     await sleep(500);
     assert.ok(distance(before, await boxOf(element)) < 1);
+    // During a flight the markers are hidden, and stand still.
+    assert.ok(await element.evaluate(shown => shown.checkVisibility({ opacityProperty: true })));
     return before;
   });
 }

@@ -6,7 +6,7 @@ import { stopStates } from '@tjt/core/map/stop-states';
 import { isShownAt, positionAt, type Course } from '@tjt/core/position/course';
 import { pointAt } from '@tjt/core/position/path';
 import type { TripState } from '@tjt/core/status/trip-state';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { t } from '../../constants/language';
@@ -80,7 +80,14 @@ function SizedMap({
   const tripId = state?.journey.trip.id;
   const states = useStable(useMemo(() => stopStates(t, chain, tripId), [chain, tripId]));
   const train = useStable(state && course && trainPoint(course, state.now));
-  const { markers, select } = useMarkers({ scene, states, train, camera: camera.seen, viewport });
+  // A new viewport usually moves the camera too. Deferred, the names are placed once for both.
+  const { markers, select } = useMarkers({
+    scene,
+    states,
+    train,
+    camera: camera.seen,
+    viewport: useDeferredValue(viewport),
+  });
   useMovingDot(dot, course, camera.seen.zoom, active);
 
   return (

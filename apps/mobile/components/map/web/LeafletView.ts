@@ -4,11 +4,10 @@ import { centreOf } from '@tjt/core/map/geometry';
 import { SECOND } from '@tjt/core/time/instant';
 import { DomUtil, map as createMap, point, type LatLng, type Map, type Point } from 'leaflet';
 import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas';
+import { glide, hidePlaces, isNear, redrawWhileZooming } from './motion';
 
 /** How far, in points, following may shift the picture before Leaflet is told. */
 const DRIFT = 40;
-/** While zooming Leaflet scales the picture. After this many levels it is drawn afresh, before lines swell. */
-const STRETCH = 1;
 
 type Listeners = Pick<CanvasProps, 'onCameraChange' | 'onGesture'>;
 
@@ -17,7 +16,6 @@ export class LeafletView implements CanvasHandle {
   readonly map: Map;
   private readonly listeners: Listeners;
   private viewport: Viewport;
-  private drawnZoom: number;
   private drift = 0;
   /** True while a move of ours starts. Leaflet's events do not say who caused them. */
   private isSteering = false;
@@ -26,7 +24,6 @@ export class LeafletView implements CanvasHandle {
   constructor(element: HTMLElement, viewport: Viewport, camera: Camera, listeners: Listeners) {
     this.listeners = listeners;
     this.viewport = viewport;
-    this.drawnZoom = camera.zoom;
     this.map = createMap(element, {
       zoomControl: false,
       attributionControl: false,
@@ -41,6 +38,7 @@ export class LeafletView implements CanvasHandle {
     this.map.latLngToLayerPoint = place => this.map.project(place).subtract(this.map.getPixelOrigin());
     this.map.getPane('mapPane')!.style.willChange = 'transform';
     this.map.setView(this.leafletCentre(camera), camera.zoom);
+    redrawWhileZooming(this.map);
     this.watchCamera(listeners);
     this.watchHand(element, listeners);
   }
@@ -59,8 +57,9 @@ export class LeafletView implements CanvasHandle {
     const isThere = this.offsetOf(camera.center).distanceTo([0, 0]) < 1.5 && this.map.getZoom() === camera.zoom;
     this.isSteering = true;
     if (isThere) this.map.stop();
-    else if (animated) this.flyTo(centre, camera);
-    else this.map.setView(centre, camera.zoom, { animate: false });
+    else if (!animated) this.map.setView(centre, camera.zoom, { animate: false });
+    else if (isNear(this.map, centre, camera.zoom)) glide(this.map, centre, camera.zoom);
+    else this.flyTo(centre, camera);
     this.isSteering = false;
   }
 
@@ -78,10 +77,11 @@ export class LeafletView implements CanvasHandle {
     this.map.remove();
   }
 
-  /** Names are placed once for a flight, for its wider end, so that they never overlap on the way. */
+  /** The places are laid out for its end while they are hidden, so that landing only has to show them. */
   private flyTo(centre: LatLng, camera: Camera): void {
     this.map.flyTo(centre, camera.zoom, { duration: FLIGHT_DURATION / SECOND });
-    if (camera.zoom < this.map.getZoom()) this.listeners.onCameraChange(camera, false);
+    hidePlaces(this.map);
+    this.listeners.onCameraChange(camera, false);
   }
 
   private middle(): Point {
@@ -103,22 +103,10 @@ export class LeafletView implements CanvasHandle {
     return { center: [lat, lng], zoom: this.map.getZoom() };
   }
 
-  private redraw(): void {
-    this.drawnZoom = this.map.getZoom();
-    this.map.fire('viewreset');
-  }
-
   private watchCamera({ onCameraChange }: Listeners): void {
-    this.map.on('zoom', event => {
-      if ('pinch' in event) onCameraChange(this.camera(), false);
-      else if (!('flyTo' in event)) return;
-      if (Math.abs(this.map.getZoom() - this.drawnZoom) >= STRETCH) this.redraw();
-    });
-    this.map.on('zoomend', () => (this.drawnZoom = this.map.getZoom()));
+    this.map.on('zoom', event => 'pinch' in event && onCameraChange(this.camera(), false));
     this.map.on('moveend', () => {
       this.drift = 0;
-      // A flight that a drag cuts short has no "zoomend", and Leaflet would leave its lines at the wrong scale.
-      if (this.drawnZoom !== this.map.getZoom()) this.redraw();
       onCameraChange(this.camera(), true);
     });
   }

@@ -10,6 +10,7 @@ import { markerOrder, markerTestID, strokesOf } from '../look';
 import { PlaceLabel } from '../PlaceLabel';
 import { DOT_SIZE, DotSymbol, PlaceSymbol, USER_SIZE, UserSymbol } from '../symbols';
 import { drawFigures } from './drawing';
+import { arePlacesHidden, PLACE_PANE } from './motion';
 import { pin } from './pin';
 
 /** How far, in points, the drawn line may lie from the route. */
@@ -36,12 +37,16 @@ interface PinnedProps {
 
 function Pinned({ map, point, order, children }: PinnedProps): ReactElement {
   const element = useRef<HTMLDivElement>(null);
-  useLayoutEffect(() => pin(map, element.current!, { place: () => point, snap: true }).release, [map, point]);
+  const pane = order > markerOrder.dot ? 'markerPane' : PLACE_PANE;
+  useLayoutEffect(() => {
+    const place = (): LatLon | undefined => (pane === PLACE_PANE && arePlacesHidden(map) ? undefined : point);
+    return pin(map, element.current!, { place, snap: true }).release;
+  }, [map, point, pane]);
   return createPortal(
     <div ref={element} className="leaflet-zoom-animated" style={{ ...PIN_STYLE, zIndex: order }}>
       {children}
     </div>,
-    map.getPane('markerPane')!
+    map.getPane(pane)!
   );
 }
 
