@@ -122,7 +122,7 @@ test('stops carry their times and open a card, and the land around has towns, ri
   await button(page, 'Follow the train').click();
   await page.getByTestId('map-scale').getByText('2 km').waitFor();
   await page.getByTestId('nonStop-marker').first().waitFor();
-  await assertNamesApart(page);
+  await eventually(() => assertNamesApart(page));
 });
 
 test('a tapped dot is followed until the user pans', async t => {

@@ -147,7 +147,7 @@ function cornerAt(left: number, top = left): CSSProperties {
   return { position: 'absolute', left, top };
 }
 
-const PIN_STYLE = { ...cornerAt(0), pointerEvents: 'none', userSelect: 'none', willChange: 'transform' } as const;
+const PIN_STYLE = { ...cornerAt(0), pointerEvents: 'none', userSelect: 'none' } as const;
 
 const DOT_STYLE = {
   ...cornerAt(-DOT_SIZE / 2),

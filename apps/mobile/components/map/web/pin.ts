@@ -1,5 +1,5 @@
 import type { LatLon } from '@tjt/core/geo/distance';
-import { DomUtil, type Map, type Point, type ZoomAnimEvent } from 'leaflet';
+import type { Map, Point, ZoomAnimEvent } from 'leaflet';
 
 export interface Pin {
   /** To be called when the place has changed. */
@@ -19,7 +19,11 @@ interface PinOptions {
  */
 export function pin(map: Map, element: HTMLElement, { place, snap }: PinOptions): Pin {
   let isZooming = false;
-  const moveTo = (point: Point): void => DomUtil.setPosition(element, snap ? point.round() : point);
+  // Leaflet's own transform is 3D. That gives each element a layer, and many layers slow down every frame.
+  const moveTo = (point: Point): void => {
+    const { x, y } = snap ? point.round() : point;
+    element.style.transform = `translate(${x}px, ${y}px)`;
+  };
 
   const update = (): void => {
     const point = place();
