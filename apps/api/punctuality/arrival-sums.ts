@@ -37,7 +37,8 @@ function sumsStatement(arrivals: string): string {
           WHEN number IS NULL THEN 'without a train number'
           WHEN coalesce(eva, 0) NOT BETWEEN 100000 AND 99999999 OR (delay IS NULL AND NOT is_cancelled)
             THEN 'without a time or station'
-          WHEN (type, number, eva, planned) IN (FROM seen) THEN '${REPEATED}'
+          WHEN (type, number, eva, planned) IN (FROM seen WHERE planned BETWEEN $first AND $last)
+            THEN '${REPEATED}'
         END,
         min(date), max(date), count(*),
         count_if(NOT is_cancelled AND delay < ${ON_TIME_UNDER_MIN}),
@@ -78,7 +79,10 @@ export class ArrivalSums {
     const file = this.fileCount++;
     const path = literalPath(parquetFile.localPath);
     try {
-      await this.db.run(sumsStatement(arrivals), { file, path });
+      // Repeats are sought only within the file's own period, or each month would be compared with all before it.
+      const period = `SELECT min(planned), max(planned) FROM (${arrivals})`;
+      const [first, last] = file === 0 ? [0, 0] : (await this.db.runAndReadAll(period, { path })).getRows()[0];
+      await this.db.run(sumsStatement(arrivals), { file, path, first, last });
       if (!isLast) {
         const identities = `SELECT type, number, eva, planned FROM (${arrivals}) WHERE is_cancelled OR delay IS NOT NULL`;
         await this.db.run(`INSERT INTO seen ${identities}`, { path });

@@ -12,7 +12,7 @@ export async function openDuckDb(spillFolder: string, cleanUp: DisposableStack):
     autoload_known_extensions: 'false',
     enable_external_file_cache: 'false',
     preserve_insertion_order: 'false',
-    memory_limit: '300MB',
+    memory_limit: '250MB',
     temp_directory: spillFolder,
     threads: String(Math.min(availableParallelism(), MAX_THREADS)),
   });
