@@ -38,6 +38,7 @@ const OWN_NAMES: Record<string, string> = {
   Milan: 'Milano',
   Munich: 'München',
   Naples: 'Napoli',
+  Ostend: 'Oostende',
   Pilsen: 'Plzeň',
   Prague: 'Praha',
   Rome: 'Roma',

@@ -23,7 +23,7 @@ interface CachedView {
   feedStops: Stopover[] | undefined;
   revision: number;
   madeAt: number;
-  worded: Partial<Record<Language, Worded>>;
+  worded: Worded;
 }
 
 function word({ stops, remarks }: BoardView, feed: Reading | null, language: Language): Worded {
@@ -72,15 +72,16 @@ export class BoardTrains {
   /** The boards laid over the feed's reading. `sourceAt` is when either last answered. */
   read(run: Run, feed: Reading | null, now: number, sourceAt: number, language: Language): Reading {
     const revision = this.store.revisionOf(run.trainNumber);
-    let cached = this.views.get(run.id);
+    const key = `${language} ${run.id}`;
+    let cached = this.views.get(key);
     if (cached?.revision !== revision || cached.feedStops !== feed?.stopovers || now - cached.madeAt > VIEW_LIFETIME) {
       const view = viewRun(run, feed, this.store, now);
-      cached = { view, feedStops: feed?.stopovers, revision, madeAt: now, worded: {} };
-      this.views.set(run.id, cached);
+      cached = { view, feedStops: feed?.stopovers, revision, madeAt: now, worded: word(view, feed, language) };
+      this.views.set(key, cached);
     }
     const { readAt, coupledWith, replacement } = cached.view;
     return {
-      ...(cached.worded[language] ??= word(cached.view, feed, language)),
+      ...cached.worded,
       isReported: readAt !== null,
       fetchedAt: toIso(readAt ?? sourceAt),
       sourceAt: toIso(sourceAt),

@@ -1,6 +1,7 @@
 import type { DataNotice } from '@tjt/core/model/api';
 import type { Reading, Run } from '@tjt/core/model/run';
 import { plannedReading } from '@tjt/core/status/stopovers';
+import type { Language } from '@tjt/core/text/translate';
 
 export interface SourceStatus {
   /** When the source last gave a usable answer; null if it never has. */
@@ -13,7 +14,7 @@ export interface SourceStatus {
 export interface LiveSource {
   readonly notices: DataNotice[];
   /** The latest reading of a planned run, from memory. Null until the source has answered for the first time. */
-  read(run: Run, now: number): Reading | null;
+  read(run: Run, now: number, language?: Language): Reading | null;
   status?(): SourceStatus;
 }
 

@@ -182,6 +182,31 @@ test('alerts become remarks where and while they apply, and credit lines do not'
   ]);
 });
 
+test("an alert is read in the traveller's language, or else the publisher's, also after a restart", async () => {
+  const translated = (about: object, texts: Record<string, string>) => ({
+    alert: {
+      informedEntity: [{ trip: { tripId: 't' }, ...about }],
+      headerText: { translation: Object.entries(texts).map(([language, text]) => ({ language, text })) },
+    },
+  });
+  const bed = await liveBed();
+  await bed.take(
+    liveFeed(
+      at('10:10'),
+      update([{ stopId: 'F', delayMin: 3 }]),
+      translated({}, { fr: 'Grève', 'en-GB': 'Strike', 'DE-de': 'Streik' }),
+      translated({ stopId: 'M' }, { en: 'No lift', '': 'Kein Aufzug' }),
+      translated({ stopId: 'K' }, { fr: 'Travaux', en: 'Works' }),
+      translated({ stopId: 'O' }, { de: 'Kein WLAN' })
+    )
+  );
+  await bed.restart(at('10:11'));
+  const remarksIn = language => bed.tryToRead(bed.run(), language)!.stopovers.flatMap(stop => stop.remarks);
+  assert.deepEqual(remarksIn('de'), ['Streik', 'Kein Aufzug', 'Works', 'Kein WLAN']);
+  assert.deepEqual(remarksIn('en'), ['Strike', 'No lift', 'Works', 'Kein WLAN']);
+  assert.deepEqual(bed.tryToRead(bed.run(), 'de')!.messages, [{ header: 'Streik', text: null }]);
+});
+
 test('alerts for a whole agency or route type count', async () => {
   const routes = table('route_id,route_long_name,route_type', 'r,ICE 71,101');
   const bed = await liveBed([{ ...PLATFORM_FEED, 'routes.txt': routes }]);

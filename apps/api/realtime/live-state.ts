@@ -1,5 +1,6 @@
 import { LONGEST_RUN_DAYS, type Reading, type Run } from '@tjt/core/model/run';
 import { plannedReading } from '@tjt/core/status/stopovers';
+import { inEachLanguage, type Language, type Translated } from '@tjt/core/text/translate';
 import { berlinDate, daysBetween } from '@tjt/core/time/berlin';
 import { HOUR, toIso } from '@tjt/core/time/instant';
 import type { ServiceAlert, Snapshot } from './feed/snapshot.ts';
@@ -31,7 +32,7 @@ interface Poll extends Omit<SavedState, 'reports'> {
   tripCount: number;
   /** Reported trips that `source` does not have, since they are from an earlier edition. */
   formerTrips: TripSchedule[];
-  readings: WeakMap<Run, Reading | null>;
+  readings: Translated<WeakMap<Run, Reading | null>>;
 }
 
 function isCurrent(serviceDate: string, asOf: number): boolean {
@@ -62,7 +63,7 @@ export class LiveState {
       tripAlerts: new Map(),
       tripCount: 0,
       formerTrips: this.reports.all().map(report => report.trip),
-      readings: new WeakMap(),
+      readings: inEachLanguage(() => new WeakMap()),
     };
   }
 
@@ -96,7 +97,8 @@ export class LiveState {
     const reports = this.reports.all();
     const formerTrips = reports.map(report => report.trip).filter(trip => !source.has(trip));
     const tripCount = placed.length;
-    this.latest = { asOf, digest, source, alerts, tripAlerts, tripCount, formerTrips, readings: new WeakMap() };
+    const readings: Poll['readings'] = inEachLanguage(() => new WeakMap());
+    this.latest = { asOf, digest, source, alerts, tripAlerts, tripCount, formerTrips, readings };
     return { asOf, digest, reports };
   }
 
@@ -104,14 +106,15 @@ export class LiveState {
    * Null until the source has answered, unless the run's report was saved before a restart.
    * `numbered` is the timetable that the run is from.
    */
-  read(run: Run, numbered: () => TripIndex): Reading | null {
+  read(run: Run, numbered: () => TripIndex, language: Language): Reading | null {
     const { latest } = this;
     if (!latest) return null;
-    if (!latest.readings.has(run)) latest.readings.set(run, this.compose(run, latest, numbered));
-    return latest.readings.get(run)!;
+    const readings = latest.readings[language];
+    if (!readings.has(run)) readings.set(run, this.compose(run, latest, numbered, language));
+    return readings.get(run)!;
   }
 
-  private compose(run: Run, poll: Poll, numbered: () => TripIndex): Reading | null {
+  private compose(run: Run, poll: Poll, numbered: () => TripIndex, language: Language): Reading | null {
     const counterparts = isCurrent(run.serviceDate, poll.asOf) ? this.counterpartsOf(run, poll, numbered()) : [];
     const isReported = counterparts.some(({ report }) => report);
     if (!isReported && !poll.source) return null;
@@ -119,8 +122,8 @@ export class LiveState {
       ...plannedReading(run, poll.asOf),
       isReported,
       fetchedAt: toIso(isReported ? Math.max(...counterparts.map(reportTime)) : poll.asOf),
-      stopovers: liveStopovers(run.stopovers, counterparts),
-      messages: messagesOf(counterparts),
+      stopovers: liveStopovers(run.stopovers, counterparts, language),
+      messages: messagesOf(counterparts, language),
     };
   }
 

@@ -5,6 +5,7 @@ import { isSameStation } from '@tjt/core/stations/same-station';
 import { stopDelay } from '@tjt/core/status/delay';
 import { expectTimes } from '@tjt/core/status/expected-times';
 import { asPlanned, isRunCancelled } from '@tjt/core/status/stopovers';
+import type { Language } from '@tjt/core/text/translate';
 import { parseInstant, toIso } from '@tjt/core/time/instant';
 import type { Counterpart } from './join.ts';
 import type { LastReport } from './last-reports.ts';
@@ -26,17 +27,17 @@ function isoOf(instant: number | null): string | null {
 }
 
 /** Fills in what earlier counterparts have left unknown. */
-function overlay(stops: Stopover[], { trip, positions, report, texts }: ReportedCounterpart): void {
+function overlay(stops: Stopover[], { trip, positions, report, texts }: ReportedCounterpart, language: Language): void {
   const first = positions.findIndex(position => position >= 0);
   const last = positions.findLastIndex(position => position >= 0);
-  stops[first].remarks.push(...texts.flatMap(({ messages }) => messages.map(message => message.header)));
+  stops[first].remarks.push(...texts.flatMap(({ messages }) => messages.map(message => message[language].header)));
 
   stops.forEach((stop, index) => {
     const position = positions[index];
     if (position < 0) return;
     const { platform } = trip.stopTimes[position];
     if (platform !== null && stop.plannedPlatform === null) stop.plannedPlatform = stop.platform = platform;
-    stop.remarks.push(...texts.flatMap(({ remarks }) => remarks[position]));
+    stop.remarks.push(...texts.flatMap(({ remarks }) => remarks[position].map(remark => remark[language])));
 
     const live = report?.stopTimes[position];
     if (!live) return;
@@ -93,9 +94,13 @@ export function settleEnds(stops: Stopover[]): void {
 }
 
 /** A run's planned stops with all that the source says of its counterparts. */
-export function liveStopovers(planned: Stopover[], counterparts: ReportedCounterpart[]): Stopover[] {
+export function liveStopovers(
+  planned: Stopover[],
+  counterparts: ReportedCounterpart[],
+  language: Language
+): Stopover[] {
   const stops = planned.map(stop => ({ ...stop, remarks: [...stop.remarks] }));
-  for (const counterpart of counterparts) overlay(stops, counterpart);
+  for (const counterpart of counterparts) overlay(stops, counterpart, language);
   for (const stop of stops) {
     stop.remarks = [...new Set(stop.remarks)].slice(0, MAX_TEXTS);
     stop.cancelled = (stop.arrCancelled || !stop.plannedArr) && (stop.depCancelled || !stop.plannedDep);
@@ -106,8 +111,10 @@ export function liveStopovers(planned: Stopover[], counterparts: ReportedCounter
 }
 
 /** What the source says of the whole train, each header once. */
-export function messagesOf(counterparts: ReportedCounterpart[]): Message[] {
-  const messages = counterparts.flatMap(({ texts }) => texts.flatMap(each => each.messages));
+export function messagesOf(counterparts: ReportedCounterpart[], language: Language): Message[] {
+  const messages = counterparts.flatMap(({ texts }) =>
+    texts.flatMap(each => each.messages.map(message => message[language]))
+  );
   const byHeader = Map.groupBy(messages, message => message.header);
   return [...byHeader.values()].map(([first]) => first).slice(0, MAX_TEXTS);
 }

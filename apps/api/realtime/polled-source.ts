@@ -40,7 +40,7 @@ export interface PolledSource extends LiveSource {
 const LONGEST_PAUSE_INTERVALS = 5;
 
 function publisherOf({ location }: FeedAddress): string {
-  return `The GTFS-Realtime feed ${isUrl(location) ? `of ${new URL(location).hostname}` : path.basename(location)}`;
+  return `GTFS-Realtime: ${isUrl(location) ? new URL(location).hostname : path.basename(location)}`;
 }
 
 /** Polls a GTFS-Realtime feed for all users, one poll at a time. */
@@ -138,7 +138,7 @@ export function pollSource(options: PollOptions): PolledSource {
     get notices() {
       return [{ subject: 'Live data', credit: options.credit ?? [...new Set(credits)].join('; ') }];
     },
-    read: run => state.read(run, numbered),
+    read: (run, _now, language = 'en') => state.read(run, numbered, language),
     status: () => ({ readAt, fault: pollFault ?? own?.fault ?? saveFault }),
     close() {
       stop.abort();

@@ -1,4 +1,5 @@
 import type { Message } from '@tjt/core/model/run';
+import { inEachLanguage, type Translated } from '@tjt/core/text/translate';
 import type { AlertScope, ServiceAlert } from './feed/snapshot.ts';
 import type { DatedTrip } from './trip-index.ts';
 import type { TripReport } from './trip-report.ts';
@@ -6,9 +7,9 @@ import type { TripReport } from './trip-report.ts';
 /** What service alerts say of one trip. */
 export interface TripTexts {
   /** About the whole train. */
-  messages: Message[];
+  messages: Translated<Message>[];
   /** For each of the trip's stop times. */
-  remarks: string[][];
+  remarks: Translated<string>[][];
 }
 
 /** Railways as a whole, in GTFS's basic and in its extended route types. */
@@ -43,8 +44,8 @@ export function alertsByTrip(alerts: ServiceAlert[]): Map<string, ServiceAlert[]
 /** An alert applies where the train is, by plan or by its report, during one of the alert's periods. */
 export function textsOf(alerts: ServiceAlert[], dated: DatedTrip, report: TripReport | undefined): TripTexts {
   const { stopTimes, trip, feed } = dated;
-  const messages: Message[] = [];
-  const remarks = stopTimes.map((): string[] => []);
+  const messages: Translated<Message>[] = [];
+  const remarks = stopTimes.map((): Translated<string>[] => []);
 
   function isActive({ periods }: ServiceAlert, first: number, last: number): boolean {
     const from = stopTimes[first].arr;
@@ -66,7 +67,8 @@ export function textsOf(alerts: ServiceAlert[], dated: DatedTrip, report: TripRe
         continue;
       }
       for (const index of stopTimes.keys()) {
-        if (isAt(scope.stopId, index) && isActive(alert, index, index)) remarks[index].push(alert.message.header);
+        if (!isAt(scope.stopId, index) || !isActive(alert, index, index)) continue;
+        remarks[index].push(inEachLanguage(language => alert.message[language].header));
       }
     }
   }

@@ -51,8 +51,8 @@ export function createTrainService({ clock, timetable, track, live, boards }: Tr
   const runById = (id: string): Run | null => timetable.current.runById(id) ?? boards?.runById(id) ?? null;
 
   function read(run: Run, language: Language = 'en'): Reading | null {
-    if (!boards) return liveSource().read(run, clock());
-    const feed = live && timetable.current.runById(run.id) ? live.read(run, clock()) : null;
+    if (!boards) return liveSource().read(run, clock(), language);
+    const feed = live && timetable.current.runById(run.id) ? live.read(run, clock(), language) : null;
     return boards.read(run, feed, language);
   }
 

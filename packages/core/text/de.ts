@@ -2,6 +2,7 @@ import type { Catalogue } from './catalogue.ts';
 import { about } from './de/about.ts';
 import { alerts } from './de/alerts.ts';
 import { common } from './de/common.ts';
+import { demo } from './de/demo.ts';
 import { form } from './de/form.ts';
 import { importing } from './de/importing.ts';
 import { map } from './de/map.ts';
@@ -11,4 +12,17 @@ import { shell } from './de/shell.ts';
 import { time } from './de/time.ts';
 import { trip } from './de/trip.ts';
 
-export const de: Catalogue = { about, alerts, common, form, importing, map, punctuality, remarks, shell, time, trip };
+export const de: Catalogue = {
+  about,
+  alerts,
+  common,
+  demo,
+  form,
+  importing,
+  map,
+  punctuality,
+  remarks,
+  shell,
+  time,
+  trip,
+};

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DEMO_HISTORY_NOTICE } from '../demo/history.ts';
 import { DEMO_NOTICE } from '../demo/timetable.ts';
+import { STATIONS_CREDIT } from '../stations/catalog.ts';
 import { wordNotices } from './notices.ts';
 import { translate } from './translate.ts';
 
@@ -17,4 +18,9 @@ test("subjects and demo credits are translated, and a publisher's credit is kept
     { subject: 'Pünktlichkeit', credits: ['Demodaten: Die Statistik ist erfunden'] },
     { subject: 'Weather', credits: ['DWD'] },
   ]);
+});
+
+test("the generated station list's credit is one that the catalogue knows", () => {
+  const [{ credits }] = wordNotices(translate.de, [{ subject: 'Stations', credit: STATIONS_CREDIT }]);
+  assert.match(credits[0], /OpenStreetMap-Mitwirkende/);
 });

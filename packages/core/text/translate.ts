@@ -25,10 +25,21 @@ const i18n = createInstance({
 });
 void i18n.init();
 
-export const translate: Record<Language, Translate> = { en: i18n.getFixedT('en'), de: i18n.getFixedT('de') };
+export type Translated<Value> = Record<Language, Value>;
+
+export function inEachLanguage<Value>(make: (language: Language) => Value): Translated<Value> {
+  return { en: make('en'), de: make('de') };
+}
+
+export const translate: Translated<Translate> = inEachLanguage(language => i18n.getFixedT(language));
+
+/** Whether a tag such as "de-AT" names that language. */
+export function isLanguage(tag: string, language: Language): boolean {
+  return tag.split(/[-_]/)[0].toLowerCase() === language;
+}
 
 /** The first that we speak, of tags such as "de-AT" in order of preference. */
 export function chooseLanguage(tags: readonly string[]): Language {
-  const spoken = tags.flatMap(tag => LANGUAGES.filter(language => language === tag.split('-')[0].toLowerCase()));
+  const spoken = tags.flatMap(tag => LANGUAGES.filter(language => isLanguage(tag, language)));
   return spoken[0] ?? LANGUAGES[0];
 }

@@ -32,7 +32,7 @@ function keep(entity: Gtfs.FeedEntity, wanted: WantedIds, { trips, alerts, credi
 
   const alert = entity.alert && toServiceAlert(entity.alert, wanted);
   if (!alert) return tripItems;
-  const { header } = alert.message;
+  const { header } = alert.message.de;
   if (CREDIT_LINE.test(header)) {
     if (credits.length < MAX_CREDITS && !credits.includes(header)) credits.push(header);
     return tripItems;

@@ -1,3 +1,5 @@
+import type { Message } from '@tjt/core/model/run';
+import { inEachLanguage, isLanguage, type Language } from '@tjt/core/text/translate';
 import { SECOND } from '@tjt/core/time/instant';
 import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
 import { isRailRoute } from '../../timetable/gtfs/train-identity.ts';
@@ -86,26 +88,35 @@ function toScope(selector: Gtfs.IEntitySelector, wanted: WantedIds): AlertScope 
   return isOurs ? { tripId, serviceDate: serviceDateOf(selector.trip), agencyId, routeType, routeId, stopId } : [];
 }
 
-/** In the app's language if the feed has it. */
-function textOf(translated: Gtfs.ITranslatedString | null | undefined): string {
+/** A text with no language is mostly in the publisher's own, so it goes before English. */
+function textOf(translated: Gtfs.ITranslatedString | null | undefined, wanted: Language): string {
   const texts = (translated?.translation ?? []).filter(({ text }) => text.trim());
-  const chosen = texts.find(({ language }) => language?.startsWith('en')) ?? texts.find(({ language }) => !language);
-  return (chosen ?? texts.at(0))?.text.replace(/\s+/g, ' ').trim() ?? '';
+  const chosen =
+    texts.find(({ language }) => isLanguage(language ?? '', wanted)) ??
+    texts.find(({ language }) => !language) ??
+    texts.find(({ language }) => isLanguage(language ?? '', 'en')) ??
+    texts.at(0);
+  return chosen?.text.replace(/\s+/g, ' ').trim() ?? '';
 }
 
 function shortened(text: string, length: number): string {
   return text.length > length ? `${text.slice(0, length - 1).toWellFormed()}…` : text;
 }
 
+function messageOf(alert: Gtfs.IAlert, language: Language): Message {
+  const description = textOf(alert.descriptionText, language);
+  const header = shortened(textOf(alert.headerText, language) || description, MAX_HEADER_LENGTH);
+  return { header, text: description && description !== header ? shortened(description, MAX_TEXT_LENGTH) : null };
+}
+
 /** Null unless it has a text and concerns our trains. */
 export function toServiceAlert(alert: Gtfs.IAlert, wanted: WantedIds): ServiceAlert | null {
   const scopes = (alert.informedEntity ?? []).flatMap(selector => toScope(selector, wanted));
   if (scopes.length === 0 || (alert.activePeriod?.length ?? 0) > FEED_LIMITS.periodsPerAlert) return null;
-  const description = textOf(alert.descriptionText);
-  const header = shortened(textOf(alert.headerText) || description, MAX_HEADER_LENGTH);
-  if (!header) return null;
+  const message = inEachLanguage(language => messageOf(alert, language));
+  if (!message.en.header) return null;
   return {
-    message: { header, text: description && description !== header ? shortened(description, MAX_TEXT_LENGTH) : null },
+    message,
     scopes,
     periods: (alert.activePeriod ?? []).map(({ start, end }) => ({
       start: instantOf(start) ?? -Infinity,

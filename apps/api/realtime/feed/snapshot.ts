@@ -2,6 +2,7 @@
 // Times and delays are in milliseconds, and null is "not given".
 
 import type { Message } from '@tjt/core/model/run';
+import type { Translated } from '@tjt/core/text/translate';
 
 export interface EventUpdate {
   time: number | null;
@@ -39,7 +40,7 @@ export interface AlertScope {
 }
 
 export interface ServiceAlert {
-  message: Message;
+  message: Translated<Message>;
   scopes: AlertScope[];
   /** Empty means always. */
   periods: { start: number; end: number }[];

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { type Reading, readingSchema, type Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
+import type { Language } from '@tjt/core/text/translate';
 import { berlinInstant, berlinTime } from '@tjt/core/time/berlin';
 import { scratchDir } from '../../testing/cli.ts';
 import { type Files, SMALL_FEED, stopTimes, table, writeFolder } from '../../testing/feeds.ts';
@@ -71,7 +72,7 @@ export async function liveBed(imports: (Files | string)[] = [PLATFORM_FEED], own
       state = new LiveState(loadState(dataDir, assert.fail), now);
     },
     run: (train = ICE_71, date = DATE): Run => bed.timetable.runsOn(train, date).find(run => run.serviceDate === date)!,
-    tryToRead: (run: Run): Reading | null => state.read(run, () => bed.numbered),
+    tryToRead: (run: Run, language: Language = 'en'): Reading | null => state.read(run, () => bed.numbered, language),
     readRun: (run: Run): Reading => readingSchema.parse(bed.tryToRead(run)),
     read: (train = ICE_71, date = DATE): Reading => bed.readRun(bed.run(train, date)),
   };

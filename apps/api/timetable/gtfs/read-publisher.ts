@@ -42,7 +42,7 @@ async function namesIn(files: FeedFiles, table: string, name: string, url: strin
   return names;
 }
 
-/** Whom the feed says to credit. GTFS has no field for a licence. */
+/** Whom the feed says to credit. GTFS has no field for a licence. It is shown in every language. */
 export async function readCredit(files: FeedFiles): Promise<string> {
   const publishers = [
     ...(await namesIn(files, 'feed_info', 'feed_publisher_name', 'feed_publisher_url')),
@@ -50,6 +50,6 @@ export async function readCredit(files: FeedFiles): Promise<string> {
   ];
   const named = publishers.length > 0 ? publishers : await namesIn(files, 'agency', 'agency_name', 'agency_url');
   const names = [...new Set(named)];
-  if (names.length > MAX_CREDITED) return `${names.slice(0, MAX_CREDITED).join('; ')} and others`;
-  return names.join('; ') || `The GTFS feed ${path.basename(files.label)}`;
+  if (names.length > MAX_CREDITED) return `${names.slice(0, MAX_CREDITED).join('; ')}; …`;
+  return names.join('; ') || `GTFS: ${path.basename(files.label)}`;
 }

@@ -2,7 +2,7 @@ import { about } from '@tjt/core/text/en/about';
 
 export const CREDITS = {
   db: about.notices.dbTrack,
-  openStreetMap: '© OpenStreetMap contributors, ODbL',
+  openStreetMap: about.notices.openStreetMap,
   /** Lines without attributes are nearly always traced from OpenStreetMap, whose licence asks for credit. */
   unknown: about.notices.unknownTrack,
 } as const;

@@ -1,5 +1,6 @@
 import type { DataNotice } from '@tjt/core/model/api';
 import { STATIONS_CREDIT } from '@tjt/core/stations/catalog';
+import { about } from '@tjt/core/text/en/about';
 import { wordNotices } from '@tjt/core/text/notices';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,8 +13,8 @@ import { Section } from './Section';
 
 const APP_NOTICES: DataNotice[] = [
   MAP_NOTICE,
-  { subject: 'Stations', credit: STATIONS_CREDIT },
-  { subject: 'Icons', credit: 'Ionicons, © Ionic (MIT)' },
+  { subject: about.notices.stations, credit: STATIONS_CREDIT },
+  { subject: about.notices.icons, credit: about.notices.iconsCredit },
 ];
 
 /** The credits of the data that the server has loaded, and of the data that comes with the app. */

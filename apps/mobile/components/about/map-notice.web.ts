@@ -1,3 +1,4 @@
 import type { DataNotice } from '@tjt/core/model/api';
+import { about } from '@tjt/core/text/en/about';
 
-export const MAP_NOTICE: DataNotice = { subject: 'Map', credit: 'Natural Earth (public domain); GeoNames (CC BY 4.0)' };
+export const MAP_NOTICE: DataNotice = { subject: about.notices.map, credit: about.notices.previewMap };

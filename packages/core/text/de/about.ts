@@ -1,4 +1,6 @@
-export const about = {
+import type { Catalogue } from '../catalogue.ts';
+
+export const about: Catalogue['about'] = {
   title: 'Über die App',
   privacy: 'Datenschutz',
   privacyText:
@@ -26,6 +28,10 @@ export const about = {
     map: 'Karte',
     icons: 'Symbole',
     demoTrains: 'Demodaten: Züge, Zeiten, Gleise und Verspätungen sind erfunden',
+    stationsCredit: 'DB InfraGO (CC BY 4.0) und © OpenStreetMap-Mitwirkende (ODbL), über db-hafas-stations',
+    iconsCredit: 'Ionicons, © Ionic (MIT)',
+    previewMap: 'Natural Earth (gemeinfrei); GeoNames (CC BY 4.0)',
+    openStreetMap: '© OpenStreetMap-Mitwirkende, ODbL',
     dbTrack: 'DB InfraGO AG (früher DB Netz AG), CC BY 4.0; vereinfacht',
     unknownTrack: 'Strecken ohne Quellenangabe, möglicherweise © OpenStreetMap-Mitwirkende, ODbL',
     history: 'Deutsche Bahn, gesammelt von piebro/deutsche-bahn-data (CC BY 4.0); je Monat gemittelt',
