@@ -18,6 +18,8 @@ export interface Dot {
   heading: number | null;
   level: DelayLevel;
   description: string;
+  /** The next arrival or departure. Until then the description is not worded again in every frame. */
+  describedUntil: number;
 }
 
 /** The dot lives outside React's state, so that a move reaches only its marker and a camera that follows it. */
@@ -34,19 +36,21 @@ const FRAME = 17;
 /** Bounds how long the dot is wrong after the phone's clock was changed. */
 const LONGEST_WAIT = 5 * SECOND;
 
-function dotAt(course: Course, now: number, zoom: number, lag = 0): Dot | null {
+function dotAt(course: Course, now: number, zoom: number, lag = 0, shown: Dot | null = null): Dot | null {
   if (!isShownAt(course, now)) return null;
   const position = positionAt(course, now);
   const distance = position.distance + lag;
   const point = pointAt(course.path, distance);
   const reach = HEADING_REACH * metresPerPoint({ center: point, zoom });
+  const isSameStretch = shown?.course === course && shown.describedUntil === position.steadyUntil;
   return {
     course,
     distance,
     point,
     heading: position.speed > 0 ? headingAt(course.path, distance, reach) : null,
     level: position.level,
-    description: describePosition(t, position),
+    description: isSameStretch ? shown.description : describePosition(t, position),
+    describedUntil: position.steadyUntil,
   };
 }
 
@@ -89,7 +93,7 @@ export function driveDot(store: DotStore, { course, clock, zoom, glide }: Drive)
       const timer = setTimeout(move, Math.min(Math.ceil(wait), LONGEST_WAIT));
       cancel = () => clearTimeout(timer);
     }
-    store.setState(dotAt(course, now, zoom, remaining), true);
+    store.setState(dotAt(course, now, zoom, remaining, store.getState()), true);
   };
 
   move();

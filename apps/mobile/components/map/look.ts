@@ -8,6 +8,7 @@ export const mapColors = {
   water: '#08080A',
   river: '#1D2631',
   border: '#303036',
+  coast: '#48484F',
   casing: '#000000',
   leg: colors.text,
   otherLeg: '#A4A4AB',

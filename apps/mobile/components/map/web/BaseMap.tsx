@@ -9,9 +9,10 @@ const TOLERANCE = 1;
 /** The rivers are drawn to a few kilometres. Closer up they would run on the wrong side of the track. */
 const RIVERS_UNTIL_ZOOM = 9;
 
-const LAND = { fill: mapColors.land, stroke: mapColors.border, 'stroke-width': 1 };
+// A hairline, and corners that are not rounded, take the browser far less time to paint.
+const LAND = { fill: mapColors.land, stroke: mapColors.coast, 'stroke-width': 0.5, 'stroke-linejoin': 'bevel' };
 const LAKE = { fill: mapColors.river };
-const RIVER = { stroke: mapColors.river, 'stroke-width': 1.5, 'data-testid': 'rivers' };
+const RIVER = { stroke: mapColors.river, 'stroke-width': 1.5, 'stroke-linejoin': 'bevel', 'data-testid': 'rivers' };
 
 /** A line is stored as steps of latitude and longitude, in whole units. */
 function decodeLine(steps: number[], unit: number): LatLon[] {
