@@ -208,7 +208,7 @@ test("a time that is not the timetable's is asked about, however late the run ar
 
   await context.unrouteAll({ behavior: 'wait' });
   await context.setOffline(true);
-  await paste(page, connection('19:00 Karlsruhe Hbf', '20:00 Basel SBB'));
+  await paste(page, connection('19:00 Karlsruhe Hbf', '20:00 Basel SBB').replace('ICE 105', 'ICE 107'));
   await save(page);
   await context.setOffline(false);
   await openTab(page, 'Trips');

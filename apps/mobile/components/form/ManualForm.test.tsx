@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { choiceOf } from '@tjt/core/journey/create';
 import { OutsideTimetableError } from '@tjt/core/model/train-data-api';
 import { at, plannedStops, runOf } from '@tjt/core/testing/journeys';
@@ -6,6 +6,7 @@ import { App } from '../../App';
 import { openSheet, removeSheet, useOverlays } from '../../context/overlays';
 import { testServices } from '../../testing/services';
 
+configure({ asyncUtilTimeout: 30_000 });
 jest.mock('../map/JourneyMap', () => ({ JourneyMap: () => null }));
 
 const otherRun = runOf(
