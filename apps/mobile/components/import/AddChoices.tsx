@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
-import { colors, radius, space } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { SheetBody } from '../sheet/SheetBody';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { cardStyle } from './card-style';
 
 interface AddChoicesProps {
   onImport(): void;
@@ -51,15 +52,6 @@ function Choice({ icon, label, hint, onPress }: ChoiceProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  choice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.raised,
-  },
+  choice: { ...cardStyle, flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { currentDraft, listedRuns, ownDraft, withFields, withLookup } from '@tjt
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
-import { colors, radius, space } from '../../constants/theme';
+import { colors, space } from '../../constants/theme';
 import type { RunLookup } from '../../hooks/adding/useRunLookups';
 import type { FormRow } from '../../hooks/adding/useTripForms';
 import { useJourneys } from '../../hooks/trips/useJourneys';
@@ -20,6 +20,7 @@ import { ErrorText } from '../ui/ErrorText';
 import { Hint } from '../ui/Hint';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { cardStyle } from './card-style';
 import { LegSummary } from './LegSummary';
 
 /** An imported leg and what the timetable says of it. A tap opens its fields. */
@@ -43,7 +44,7 @@ export function LegCard({ row, canBeLeftOut }: { row: FormRow; canBeLeftOut: boo
   const fields = { draft, errors: form.errors, onChange };
 
   return (
-    <View role="group" aria-label={name} style={styles.card}>
+    <View role="group" aria-label={name} style={cardStyle}>
       <View style={styles.top}>
         {canBeLeftOut && (
           <Touchable
@@ -109,14 +110,6 @@ function Finding({ outcome, state }: { outcome: FormOutcome; state: RunLookup['s
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: space.md,
-    padding: space.lg,
-    borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.raised,
-  },
   top: { flexDirection: 'row', alignItems: 'flex-start' },
   checkbox: { marginTop: -2, marginRight: -space.xs },
   summary: { flex: 1 },
