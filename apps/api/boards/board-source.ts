@@ -1,8 +1,9 @@
-import type { Reading, Run } from '@tjt/core/model/run';
+import { LONGEST_RUN_DAYS, type Reading, type Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
+import { plannedReading } from '@tjt/core/status/stopovers';
 import type { Language } from '@tjt/core/text/translate';
 import type { Clock } from '@tjt/core/time/clock';
-import { HOUR } from '@tjt/core/time/instant';
+import { DAY, HOUR } from '@tjt/core/time/instant';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { BoardFile } from './board-file.ts';
 import { BoardStore } from './board-store.ts';
@@ -18,6 +19,12 @@ export interface BoardSourceOptions {
   clock: Clock;
   /** Without one, nothing outlasts the process. */
   file?: Pick<BoardFile, 'save' | 'forgetBefore'>;
+}
+
+/** The boards know nothing of a run after tomorrow, and we keep none for longer than it can last. */
+function isWithinReach({ serviceDate }: Run, now: number): boolean {
+  const sinceServiceDate = now - Date.parse(serviceDate);
+  return sinceServiceDate > -DAY && sinceServiceDate < (LONGEST_RUN_DAYS + 1) * DAY;
 }
 
 /** The station boards apart from the network: what to ask next, what the answers said, and what that means for a train. */
@@ -83,13 +90,16 @@ export class BoardSource {
 
   /** Somebody has asked for this run, so its stations are read first for a while. */
   follow(run: Run): void {
-    if (this.followed.add(run, this.clock())) this.scheduler.surveySoon();
+    const now = this.clock();
+    if (isWithinReach(run, now) && this.followed.add(run, now)) this.scheduler.surveySoon();
   }
 
   /** The boards laid over the feed's reading of a run, from memory. Null until either has answered. */
   read(run: Run, feed: Reading | null, language: Language): Reading | null {
     if (!feed && this.readAt === null) return null;
     const sourceAt = Math.max(this.readAt ?? 0, feed ? Date.parse(feed.sourceAt) : 0);
-    return this.trains.read(run, feed, this.clock(), sourceAt, language);
+    const now = this.clock();
+    if (!isWithinReach(run, now)) return feed ?? plannedReading(run, sourceAt);
+    return this.trains.read(run, feed, now, sourceAt, language);
   }
 }

@@ -1,7 +1,7 @@
 import type { Stopover } from '@tjt/core/model/run';
 import type { Station } from '@tjt/core/stations/catalog';
 import { berlinDate } from '@tjt/core/time/berlin';
-import { HOUR, MINUTE } from '@tjt/core/time/instant';
+import { DAY, HOUR, MINUTE } from '@tjt/core/time/instant';
 import { LRUCache } from 'lru-cache';
 import { trainsOf } from '../service/warm-up.ts';
 import type { Timetable } from '../timetable/timetable.ts';
@@ -147,6 +147,7 @@ function followedVisit({ stop, current, dueAt }: ViewedStop): Visit {
 function addFollowed(demand: Demand, { stops }: BoardView, now: number): void {
   const ahead = stops.slice(nextPosition(stops, now));
   const behind = stops.slice(0, -ahead.length);
+  if (stops[0].dueAt > now + DAY) return;
   const isOver = ahead.every(({ dueAt }) => dueAt < now - DUE_AFTER);
   const isSoon = stops[0].dueAt <= now + FOLLOWED_AHEAD;
   // Where no board lists the next stop, as abroad, the nearest stop that is listed speaks for the train.

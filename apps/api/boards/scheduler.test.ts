@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '@tjt/core/time/instant';
+import { DAY, MINUTE } from '@tjt/core/time/instant';
 import { requestSpacing } from './budget.ts';
 import { parseAnswer } from './parse-answer.ts';
 import { pathOf } from './scheduler.ts';
@@ -43,6 +43,13 @@ test('a followed train’s next stop comes first and most often, until nobody as
 
   spend(boards, 2);
   assert.equal(count(spend(boards, 12), `fchg/${FRANKFURT}`), 2);
+});
+
+test('a train of next week costs no requests', () => {
+  const [boards, idle] = [boardsAt('10:10'), boardsAt('10:10')];
+  for (const { clock } of [boards, idle]) clock.now -= 7 * DAY;
+  boards.source.follow(timetableRun());
+  assert.deepEqual(spend(boards, 1), spend(idle, 1));
 });
 
 test('no hour of plan is read twice, but for one that was empty long before its time', () => {
