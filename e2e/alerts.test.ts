@@ -9,7 +9,7 @@ import { runImport, scratchDir } from '../apps/api/testing/cli.ts';
 import { writeFolder } from '../apps/api/testing/feeds.ts';
 import { liveFeed, serveLiveFeed, tripUpdate } from '../apps/api/testing/live-feed.ts';
 import { type AppOptions, openApp, reopen } from './testing/preview.ts';
-import { addTrip, button, eventually, field, openTab, visibleText } from './testing/steps.ts';
+import { addTrip, button, deleteTrip, eventually, field, openTab, visibleText } from './testing/steps.ts';
 
 const CYCLE_SECONDS = 1;
 const NOTE = 'Meet Alex at the bakery';
@@ -35,12 +35,6 @@ async function openTrip(t: TestContext, options: AppOptions = {}, train = PLATFO
     return async () => (await (await fetch(url, { headers })).json()).active;
   }
   return { ...app, dataDir, alertRequests, subscribe };
-}
-
-async function deleteTrip(page: Page) {
-  await button(page, 'Delete').click();
-  await button(page, 'Delete trip').click();
-  await visibleText(page, 'No trips yet');
 }
 
 test('acceptance check 8: a platform change arrives within one check cycle, and the mirror has no note', async t => {

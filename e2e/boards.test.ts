@@ -3,14 +3,13 @@ import { test } from 'node:test';
 import type { Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
 import { toIso } from '@tjt/core/time/instant';
-import type { Page } from 'playwright-core';
 import { at, board, DATE, FRANKFURT, FULDA, planned, stop } from '../apps/api/boards/testing/invented.ts';
 import { recordedInstant, replay, skipOtherPlans } from '../apps/api/boards/testing/recordings.ts';
 import { EMPTY_BOARD, serveBoards, until } from '../apps/api/boards/testing/stand-in.ts';
 import { scratchDir } from '../apps/api/testing/cli.ts';
 import { withoutOpenData } from '../scripts/open-data.ts';
 import { openApp } from './testing/preview.ts';
-import { addTrip, button, visibleText } from './testing/steps.ts';
+import { addTrip, button, deleteTrip, visibleText } from './testing/steps.ts';
 
 const argsFor = (url: string) => ['--boards', url, '--boards-rate', '3000'];
 
@@ -24,12 +23,6 @@ function untilListed(server: string, { trainType, trainNumber }: Train, date: st
     },
     200
   );
-}
-
-async function deleteTrip(page: Page) {
-  await button(page, 'Delete').click();
-  await button(page, 'Delete trip').click();
-  await visibleText(page, 'No trips yet');
 }
 
 test('the Berlin boards show a platform change, a cause of delay and an FLX', { skip: withoutOpenData }, async t => {

@@ -58,6 +58,13 @@ export async function addTrip(page: Page, train: Train, leg: { from?: string; to
   await sheetClosed(page);
 }
 
+/** Deletes the only trip from its detail sheet. */
+export async function deleteTrip(page: Page) {
+  await button(page, 'Delete').click();
+  await button(page, 'Delete trip').click();
+  await visibleText(page, 'No trips yet');
+}
+
 export async function swipeToDelete(page: Page, row: Locator) {
   const box = (await row.boundingBox())!;
   const y = box.y + box.height / 2;

@@ -50,7 +50,7 @@ export function plannedPath(run: BoardRun): PathStop[] {
 }
 
 /** The names under which a run is listed; it can change its type or number on the way. */
-export function trainsOf(run: BoardRun): Train[] {
+export function labelsOf(run: BoardRun): Train[] {
   return [...new Map(stopsInOrder(run).map(({ train }) => [trainKey(train), train])).values()];
 }
 

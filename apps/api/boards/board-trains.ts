@@ -6,7 +6,7 @@ import { berlinDate } from '@tjt/core/time/berlin';
 import { SECOND, toIso } from '@tjt/core/time/instant';
 import { LRUCache } from 'lru-cache';
 import { parseRunId } from '../timetable/run-id.ts';
-import { boardRunId, runFromBoards, sharesStop, trainsOf } from './board-run.ts';
+import { boardRunId, runFromBoards, sharesStop, labelsOf } from './board-run.ts';
 import type { BoardRun, BoardStore } from './board-store.ts';
 import { type BoardView, viewRun } from './board-view.ts';
 import type { Remark } from './remarks.ts';
@@ -96,7 +96,7 @@ export class BoardTrains {
     const key = `${trainKey(train)} ${source.key}`;
     let built = this.built.get(key);
     if (built?.revision !== source.revision) {
-      const isThisTrain = trainsOf(source).some(each => trainKey(each) === trainKey(train));
+      const isThisTrain = labelsOf(source).some(each => trainKey(each) === trainKey(train));
       built = { run: isThisTrain ? runFromBoards(source, train) : null, revision: source.revision };
       this.built.set(key, built);
     }

@@ -4,7 +4,7 @@ import { stopDelay } from '@tjt/core/status/delay';
 import { expectedTimeline } from '@tjt/core/status/timeline';
 import { settleEnds } from '../realtime/live-stopovers.ts';
 import { applyRecords, hasBoardChanges } from './apply-records.ts';
-import { boardRunId, plannedInstantOf, sharesStop, trainsOf } from './board-run.ts';
+import { boardRunId, plannedInstantOf, sharesStop, labelsOf } from './board-run.ts';
 import type { BoardRun, BoardStore } from './board-store.ts';
 import { cancelDroppedStops } from './dropped-stops.ts';
 import { estimateTimes } from './estimate-times.ts';
@@ -53,13 +53,13 @@ function replacementOf(run: Run, stopovers: Stopover[], store: BoardStore): Read
   const isRunning = (other: BoardRun): boolean => ![...other.stops.values()].every(isCancelledStop);
   const other = store.runsReplacing(run.trainNumber).find(each => isRunning(each) && sharesStop(each, stopovers));
   if (!other) return null;
-  const [train] = trainsOf(other);
+  const [train] = labelsOf(other);
   return { ...train, runId: boardRunId(other, train) };
 }
 
 function coupledTrains(run: Run, runs: BoardRun[], store: BoardStore): Train[] {
   const others = new Set(runs.flatMap(each => store.runsCoupledTo(each)));
-  return [...others].map(other => trainsOf(other)[0]).filter(train => train.trainNumber !== run.trainNumber);
+  return [...others].map(other => labelsOf(other)[0]).filter(train => train.trainNumber !== run.trainNumber);
 }
 
 export function viewRun(run: Run, feed: Reading | null, store: BoardStore, now: number): BoardView {

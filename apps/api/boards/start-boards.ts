@@ -12,7 +12,7 @@ import { createBudget } from './budget.ts';
 import { fetchAnswer } from './fetch-answer.ts';
 import { parseAnswer } from './parse-answer.ts';
 import { type BoardRequest, USUAL_RATE } from './scheduler.ts';
-import { SourceHealth } from './source-health.ts';
+import { FailureTracker } from './failure-tracker.ts';
 
 /** Enough that slow answers do not leave the budget unspent. */
 const MOST_OPEN_REQUESTS = 8;
@@ -44,7 +44,7 @@ export function startBoards(options: BoardsOptions): Boards {
   const { saved, ...file } = openBoardFile(dataDir, url, log);
   const source = new BoardSource({ timetable, ratePerMinute, clock, file });
   source.restore(saved);
-  const health = new SourceHealth(sourceLabel(url), source.scheduler.pace, log);
+  const failures = new FailureTracker(sourceLabel(url), source.scheduler.pace, log);
   let { pausedUntil } = saved;
   let openRequests = 0;
   let isClosed = false;
@@ -69,11 +69,11 @@ export function startBoards(options: BoardsOptions): Boards {
       const xml = await fetchAnswer(address, request);
       answer = xml === null ? null : parseAnswer(xml);
     } catch (error) {
-      if (!isClosed) pauseFor(health.failed(error));
+      if (!isClosed) pauseFor(failures.failed(error));
       return;
     }
     if (isClosed) return;
-    if (answer) health.succeeded();
+    if (answer) failures.succeeded();
     source.take(request, answer);
   }
 
@@ -96,7 +96,7 @@ export function startBoards(options: BoardsOptions): Boards {
 
   return {
     notices: [{ subject: 'Station boards', credit }],
-    status: () => ({ readAt: source.readAt, fault: health.fault }),
+    status: () => ({ readAt: source.readAt, fault: failures.fault }),
     runsOn: (...query) => source.runsOn(...query),
     runById: id => source.runById(id),
     follow: run => source.follow(run),

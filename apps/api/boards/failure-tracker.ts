@@ -32,7 +32,7 @@ function describe(label: string, error: unknown): string {
 }
 
 /** Follows successes and failures: says when the source is at fault, logs each cause once, and sets the pauses. */
-export class SourceHealth {
+export class FailureTracker {
   fault: string | null = null;
   private failures = 0;
   private readonly logged = new LRUCache<string, true>({ max: 100, ttl: LOG_AGAIN_AFTER });
