@@ -54,5 +54,9 @@ function slid(spot: Spot, { area, controls }: Limits): Spot {
   const { box } = spot;
   const isBesideControls = overlaps({ ...box, x: controls.x }, controls) && box.x < controls.x;
   const right = isBesideControls ? controls.x - CONTROLS_GAP : area.x + area.width;
-  return { ...spot, box: { ...box, x: Math.max(area.x, Math.min(box.x, right - box.width)) } };
+  const x = Math.max(area.x, Math.min(box.x, right - box.width));
+  const moved = { ...spot, box: { ...box, x } };
+  // After a long slide, short rows keep to the end where the marker is.
+  if (Math.abs(x - box.x) < box.width / 4) return moved;
+  return { ...moved, align: x < box.x ? 'right' : 'left' };
 }

@@ -57,7 +57,7 @@ const CARD_GAP = 18;
 const EDGE_MARGIN = 6;
 /** Along the bottom stand Google's logo, or the preview's credit and scale. */
 const FOOT_HEIGHT = 20;
-/** Minor places keep this far from each other, so that the map stays calm. */
+/** Minor places keep this far from all that are named, so that the map stays calm. */
 const MINOR_SPACING = { nonStop: 36, town: 64 };
 
 /** One required name may take the room that the next needs. They are then set tightly, and then in another order. */
@@ -112,7 +112,7 @@ class View {
     this.line = scene?.paths.flatMap(path => this.trace(path)) ?? [];
   }
 
-  /** All stops get a marker that can, also beyond the edge, so that a pan uncovers them. */
+  /** Stops beyond the edge get their marker too, so that a pan uncovers it, but no name. */
   placeStops({ isTight, isReversed }: Attempt): Labeller<Candidate> {
     const { viewport, train, selectedId, states } = this.options;
     const labeller = new Labeller<Candidate>({
@@ -140,7 +140,7 @@ class View {
     return [...markers].filter(marker => marker.isRequired && this.isToBeNamed(marker) && !labels.has(marker)).length;
   }
 
-  /** Passed stations and towns fill what room is left, and show only with their name. */
+  /** Stations without a stop, and towns, fill what room is left, and show only with their name. */
   placeMinors(labeller: Labeller<Candidate>): void {
     const { camera, towns, previous = [] } = this.options;
     const { stops = [], passes = [] } = this.scene ?? {};
@@ -153,7 +153,7 @@ class View {
 
     for (const place of places) {
       const minor = this.candidateOf(place);
-      if (!contains(this.safe, minor.at) || !this.isToBeNamed(minor)) continue;
+      if (!this.isToBeNamed(minor)) continue;
       const spacing = MINOR_SPACING[place.role === 'town' ? 'town' : 'nonStop'];
       const isCrowded = [...labeller.labels.keys()].some(({ at }) => distanceBetween(at, minor.at) < spacing);
       if (isCrowded || !labeller.addMarker(minor)) continue;
@@ -175,9 +175,10 @@ class View {
   }
 
   private isToBeNamed({ place, at, isRequired }: Candidate): boolean {
-    const { viewport, camera } = this.options;
-    const isInSight = contains(this.free, at) && !contains(viewport.controls, at);
-    return isInSight && (isRequired || camera.zoom >= ROLES[place.role].namedFromZoom);
+    const { viewport, camera, states } = this.options;
+    if (contains(viewport.controls, at)) return false;
+    if (isRequired || states?.[place.id]?.isNext) return contains(this.free, at);
+    return contains(this.safe, at) && camera.zoom >= ROLES[place.role].namedFromZoom;
   }
 
   private name(labeller: Labeller<Candidate>, candidate: Candidate, isTight: boolean): boolean {

@@ -128,9 +128,9 @@ test('a change says its state in words, and its card has both trains', () => {
   assert.deepEqual(
     [0, 8, 25].map(delay => texts(fuldaWith(delay).captions)),
     [
-      ['11 min to change', '14:20 – 14:31'],
-      ['Tight change', '14:28 – 14:31'],
-      ['Change at risk', '14:45 – 14:31'],
+      ['11 min to change', 'arr. 14:20, dep. 14:31'],
+      ['Tight change', 'arr. 14:28, dep. 14:31'],
+      ['Change at risk', 'arr. 14:45, dep. 14:31'],
     ]
   );
   assert.deepEqual(texts(fuldaWith(8).details), [

@@ -95,7 +95,8 @@ function changeState(t: Translate, change: Change, isPassed: boolean): Omit<Stop
   }
 
   const title = { text: changeTitle(t, change), level };
-  const times: Caption = { text: `${callTime(arrival)} – ${callTime(departure)}`, level: 'unknown' };
+  const text = t('map.changeTimes', { arrival: callTime(arrival), departure: callTime(departure) });
+  const times: Caption = { text, level: 'unknown' };
   const captions = arrival.cancelled || departure.cancelled ? [title] : [title, times];
   return { isPassed, change: { state, level }, captions, details: [title, ...calls] };
 }

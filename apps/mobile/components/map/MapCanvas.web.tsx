@@ -26,7 +26,10 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
 
   useLayoutEffect(() => {
     const created = createView(container.current!);
-    created.map.on('click', ({ latlng }) => onPress([latlng.lat, latlng.lng]));
+    created.map.on('click', ({ latlng, originalEvent }) => {
+      const isOnDot = (originalEvent.target as Element).closest('button') !== null;
+      if (!isOnDot) onPress([latlng.lat, latlng.lng]);
+    });
     setView(created);
     return () => created.dispose();
   }, []);

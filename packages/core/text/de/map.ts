@@ -5,6 +5,7 @@ export const map: Catalogue['map'] = {
   ofRoute: 'Karte der Strecke von {{origin}} nach {{destination}}',
   arrival: 'an {{time}}',
   departure: 'ab {{time}}',
+  changeTimes: 'an {{arrival}}, ab {{departure}}',
   cancelled: 'Fällt aus',
   credit: '© OpenStreetMap, GeoNames u. a.',
 };

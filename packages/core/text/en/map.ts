@@ -3,6 +3,7 @@ export const map = {
   ofRoute: 'Map of the route from {{origin}} to {{destination}}',
   arrival: 'Arr. {{time}}',
   departure: 'Dep. {{time}}',
+  changeTimes: 'arr. {{arrival}}, dep. {{departure}}',
   cancelled: 'Cancelled',
   credit: '© OpenStreetMap, GeoNames, others',
 } as const;
