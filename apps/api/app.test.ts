@@ -8,8 +8,10 @@ import { Validator } from '@seriousme/openapi-schema-validator';
 import { DEMO_SERVICES } from '@tjt/core/demo/services';
 import { demoRun } from '@tjt/core/demo/timetable';
 import { runsReplySchema, serverInfoSchema } from '@tjt/core/model/api';
-import { readingSchema, shapeSchema } from '@tjt/core/model/run';
+import { readingSchema, type Run, shapeSchema } from '@tjt/core/model/run';
 import { UNSUPPORTED_TYPE_MESSAGE } from '@tjt/core/model/train';
+import { plannedReading } from '@tjt/core/status/stopovers';
+import { delayed } from '@tjt/core/testing/journeys';
 import { berlinInstant } from '@tjt/core/time/berlin';
 import { buildApp } from './app.ts';
 import { DEMO_TIMETABLE } from './demo/stand-in.ts';
@@ -52,6 +54,27 @@ test('a look-up forgives case and padding, and its id gives the same live data',
   const reading = readingSchema.parse((await get(`/v1/runs/${runs[0].id}/live`)).json());
   assert.deepEqual(reading.stopovers, runs[0].stopovers);
   assert.equal(reading.stopovers.at(-1)?.delayMin, 12);
+});
+
+test('a client that has the stops gets only the ages, until the stops change', async t => {
+  let [now, delayMin] = [NOW, 5];
+  const read = (run: Run) => ({ ...plannedReading(run, now), stopovers: delayed(run.stopovers, delayMin) });
+  const timetable = { current: { ...DEMO_TIMETABLE, demo: false } };
+  const { get } = await open(t, { clock: () => now, timetable, live: { notices: [], read } });
+  const url = `/v1/runs/demo-ICE-105-${DATE}/live`;
+  const known = { 'stopovers-tag': (await get(url)).headers['stopovers-tag'] };
+
+  now += 30_000;
+  const { stopovers, ...ages } = (await get(url)).json();
+  const unchanged = await get(url, known);
+  assert.deepEqual(unchanged.json(), ages);
+  assert.deepEqual([ages.now, ages.fetchedAt], Array(2).fill('2030-03-14T14:00:30.000Z'));
+  assert.equal(unchanged.headers['cache-control'], 'no-store');
+
+  delayMin = 6;
+  const changed = await get(url, known);
+  assert.deepEqual([stopovers.at(-1).delayMin, changed.json().stopovers.at(-1).delayMin], [5, 6]);
+  assert.notEqual(changed.headers['stopovers-tag'], known['stopovers-tag']);
 });
 
 test('a refusal says why', async t => {

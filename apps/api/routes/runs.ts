@@ -1,6 +1,8 @@
+import { hash } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { errorReplySchema, runParamsSchema, runQuerySchema, runsReplySchema } from '@tjt/core/model/api';
-import { liveReplySchema, shapeSchema } from '@tjt/core/model/run';
+import { conditionalLiveReplySchema, shapeSchema, type Stopover, STOPOVERS_TAG } from '@tjt/core/model/run';
+import { remember } from '@tjt/core/status/remember';
 import type { Clock } from '@tjt/core/time/clock';
 import { toIso } from '@tjt/core/time/instant';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -11,6 +13,8 @@ import { languageOf } from './language.ts';
 
 const errors = { 400: errorReplySchema, 404: errorReplySchema, 503: errorReplySchema };
 const NO_SUCH_RUN = { error: 'There is no run with this id; look the train up again' };
+
+const tagOf = remember((stopovers: Stopover[]) => hash('sha256', JSON.stringify(stopovers), 'base64url').slice(0, 22));
 
 async function sendShape({ headers }: FastifyRequest, reply: FastifyReply, shape: PackedShape): Promise<FastifyReply> {
   const { etag } = shape;
@@ -56,12 +60,15 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
       schema: {
         summary: 'The stops of a run, with live data',
         params: runParamsSchema,
-        response: { 200: liveReplySchema, ...errors },
+        response: { 200: conditionalLiveReplySchema, ...errors },
       },
     },
     async (request, reply) => {
       const reading = service.reading(request.params.id, languageOf(request));
-      return reading ? reply.send({ ...reading, now: toIso(clock()) }) : reply.code(404).send(NO_SUCH_RUN);
+      if (!reading) return reply.code(404).send(NO_SUCH_RUN);
+      const tag = tagOf(reading.stopovers);
+      const stopovers = request.headers[STOPOVERS_TAG] === tag ? undefined : reading.stopovers;
+      return reply.header(STOPOVERS_TAG, tag).send({ ...reading, stopovers, now: toIso(clock()) });
     }
   );
 

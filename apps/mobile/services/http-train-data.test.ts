@@ -1,11 +1,13 @@
 import { NoDataError, OutsideTimetableError, UnreachableError } from '@tjt/core/model/train-data-api';
-import { runOf } from '@tjt/core/testing/journeys';
+import { plannedReading } from '@tjt/core/status/stopovers';
+import { delayed, runOf } from '@tjt/core/testing/journeys';
 import { createHttpTrainData } from './http-train-data';
 
 const api = createHttpTrainData('http://127.0.0.1:1/');
 
-function answer(status: number, body: unknown = {}) {
-  return (globalThis.fetch = jest.fn(async () => ({ status, ok: status < 300, json: async () => body })) as jest.Mock);
+function answer(status: number, body: unknown = {}, headers = {}) {
+  const response = { status, ok: status < 300, headers: new Headers(headers), json: async () => body };
+  return (globalThis.fetch = jest.fn(async () => response) as jest.Mock);
 }
 
 test('a look-up names the train and the date, and nothing else', async () => {
@@ -16,6 +18,22 @@ test('a look-up names the train and the date, and nothing else', async () => {
     headers: { 'accept-language': 'en' },
     signal: expect.anything(),
   });
+});
+
+test('stops that have not changed are not fetched again, while their age is', async () => {
+  const replyAt = (now: string) => ({ ...plannedReading(runOf(), Date.parse(now)), now });
+  const [first, second] = [replyAt('2027-03-10T12:00:00.000Z'), replyAt('2027-03-10T12:00:30.000Z')];
+  const late = { ...second, stopovers: delayed(second.stopovers, 12) };
+  async function ask(runId: string, body: object, tag: string) {
+    const fetch = answer(200, body, { 'stopovers-tag': tag });
+    return [await api.getLive(runId), fetch.mock.calls[0][1].headers['stopovers-tag']];
+  }
+
+  expect(await ask('one', first, 'a')).toEqual([first, undefined]);
+  expect(await ask('one', { ...second, stopovers: undefined }, 'a')).toEqual([second, 'a']);
+  expect(await ask('one', late, 'b')).toEqual([late, 'a']);
+  expect(await ask('one', { ...late, stopovers: undefined }, 'b')).toEqual([late, 'b']);
+  await expect(ask('other', { ...late, stopovers: undefined }, 'b')).rejects.toThrow('no stops');
 });
 
 test.each([400, 404, 429])('%i is not found, and is not tried again', async status => {

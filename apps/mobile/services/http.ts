@@ -53,12 +53,14 @@ export async function readJson<Reply>(response: Response, schema: ZodType<Reply>
   throw new Error(message);
 }
 
-/** The validated reply, or null for a 4xx. Rejects on any other failure. */
+/** The validated body, or null for a 4xx. Rejects on any other failure. */
+export async function readFound<Reply>(response: Response, schema: ZodType<Reply>): Promise<Reply | null> {
+  if (response.status < 400 || response.status >= 500) return readJson(response, schema);
+  const refusal = errorReplySchema.safeParse(await response.json().catch(() => null)).data;
+  if (refusal?.reason === 'outsideTimetable') throw new OutsideTimetableError(refusal.error);
+  return null;
+}
+
 export function requestJson<Reply>(url: string, schema: ZodType<Reply>): Promise<Reply | null> {
-  return request(url, {}, async response => {
-    if (response.status < 400 || response.status >= 500) return readJson(response, schema);
-    const refusal = errorReplySchema.safeParse(await response.json().catch(() => null)).data;
-    if (refusal?.reason === 'outsideTimetable') throw new OutsideTimetableError(refusal.error);
-    return null;
-  });
+  return request(url, {}, response => readFound(response, schema));
 }

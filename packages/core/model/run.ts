@@ -72,6 +72,17 @@ export const liveReplySchema = readingSchema.extend({
 });
 export type LiveReply = z.infer<typeof liveReplySchema>;
 
+/**
+ * This header of a live reply is a hash of its stops, the same for every client. A request that repeats it is answered
+ * without `stopovers` while they are unchanged. An ETag would not do, since the reading's ages change all the time.
+ */
+export const STOPOVERS_TAG = 'stopovers-tag';
+export const conditionalLiveReplySchema = liveReplySchema.extend({
+  stopovers: readingSchema.shape.stopovers
+    .optional()
+    .describe(`Left out only if the request's ${STOPOVERS_TAG} header equals that of the reply`),
+});
+
 const passSchema = z.object({
   eva: z.string(),
   name: z.string(),
