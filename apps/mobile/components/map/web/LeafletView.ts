@@ -8,6 +8,8 @@ import { glide, hidePlaces, isNear, redrawWhileZooming } from './motion';
 
 /** How far, in points, following may shift the picture before Leaflet is told. */
 const DRIFT = 40;
+/** A slow train's drift is reported sooner, or names would hang over the edge for most of a minute. */
+const SLOW_DRIFT = { points: 5, time: 3 * SECOND };
 
 type Listeners = Pick<CanvasProps, 'onCameraChange' | 'onGesture'>;
 
@@ -17,6 +19,7 @@ export class LeafletView implements CanvasHandle {
   private readonly listeners: Listeners;
   private viewport: Viewport;
   private drift = 0;
+  private restedAt = 0;
   /** True while a move of ours starts. Leaflet's events do not say who caused them. */
   private isSteering = false;
   private readonly disposal = new AbortController();
@@ -69,7 +72,8 @@ export class LeafletView implements CanvasHandle {
     const offset = this.offsetOf(place);
     DomUtil.setPosition(pane, DomUtil.getPosition(pane).subtract(offset));
     this.drift += offset.distanceTo([0, 0]);
-    if (this.drift > DRIFT) this.map.fire('moveend');
+    const limit = performance.now() - this.restedAt > SLOW_DRIFT.time ? SLOW_DRIFT.points : DRIFT;
+    if (this.drift > limit) this.map.fire('moveend');
   }
 
   dispose(): void {
@@ -107,6 +111,7 @@ export class LeafletView implements CanvasHandle {
     this.map.on('zoom', event => 'pinch' in event && onCameraChange(this.camera(), false));
     this.map.on('moveend', () => {
       this.drift = 0;
+      this.restedAt = performance.now();
       onCameraChange(this.camera(), true);
     });
   }
