@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { type Reading, readingSchema } from '@tjt/core/model/run';
 import { isExtraStop, plannedReading } from '@tjt/core/status/stopovers';
-import { toIso } from '@tjt/core/time/instant';
+import { DAY, toIso } from '@tjt/core/time/instant';
 import { parseAnswer } from './parse-answer.ts';
 import {
   at,
@@ -255,6 +255,17 @@ test('coupled trains name each other, although only one of them has wings', () =
   const [run] = boards.source.runsOn({ trainType: 'ICE', trainNumber: '1070' }, DATE, []);
   assert.deepEqual(boards.read().coupledWith, [{ trainType: 'ICE', trainNumber: '1070' }]);
   assert.deepEqual(boards.read({ run }).coupledWith, [ICE_70]);
+});
+
+test('a run is forgotten after three days', () => {
+  const boards = plannedDay();
+  const [{ id }] = boards.source.runsOn(ICE_70, DATE, []);
+  const isKeptAfter = (days: number) => {
+    boards.clock.now = at('07:00') + days * DAY;
+    boards.changes(FULDA);
+    return boards.source.runById(id) !== null;
+  };
+  assert.deepEqual([isKeptAfter(3), isKeptAfter(4)], [true, false]);
 });
 
 test('in the night when the clocks go back, times run forward through the doubled hour', () => {

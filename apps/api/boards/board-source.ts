@@ -71,12 +71,12 @@ export class BoardSource {
     const { records, isEmpty } = answer ?? { records: [], isEmpty: true };
     const plan = hour === undefined ? null : { board, hour, readAt: now, isEmpty };
     const stops = plan ? store.takePlan(plan, records) : store.takeChanges(board, records, now);
+    if (now - this.tidiedAt >= HOUR) {
+      this.tidiedAt = now;
+      const cutoff = store.forgetOld(now);
+      file?.forgetBefore(cutoff);
+    }
     file?.save(stops, plan ? [plan] : []);
-
-    if (now - this.tidiedAt < HOUR) return;
-    this.tidiedAt = now;
-    const cutoff = store.forgetOld(now);
-    file?.forgetBefore(cutoff);
   }
 
   /** The runs of that train on that date that are not among those of the timetable. */

@@ -1,5 +1,4 @@
 import type { Stopover } from '@tjt/core/model/run';
-import type { Station } from '@tjt/core/stations/catalog';
 import { berlinDate } from '@tjt/core/time/berlin';
 import { DAY, HOUR, MINUTE } from '@tjt/core/time/instant';
 import { LRUCache } from 'lru-cache';
@@ -18,7 +17,7 @@ const DUE_AHEAD = 2 * HOUR + 8 * MINUTE;
 const DUE_AFTER = 8 * MINUTE;
 /** A followed train's stop counts as its next a little before the train leaves the one before. */
 const NEXT_AHEAD = MINUTE;
-/** Until then, a followed train that has not set out is read like any other. */
+/** From this long before it sets out, a followed train's first stop counts as its next. */
 const FOLLOWED_AHEAD = 2 * HOUR;
 /** Where a stop's time is only an estimate, its plan is looked for in these hours around it. */
 const HOURS_AROUND_ESTIMATE = [0, 1, -1, 2, -2];
@@ -60,7 +59,7 @@ function visitsOf(run: BoardRun): Visit[] {
   const path = plannedPath(run);
   const times = path.map(({ record }, at) => (record && plannedTimeOf(record)) ?? (at === 0 ? run.start : undefined));
   const estimates = estimateTimes(
-    path.map((stop): Station => stop.station),
+    path.map(stop => stop.station),
     times
   );
   const unlisted = path.flatMap(({ station, record }, at): Visit[] => {
@@ -93,8 +92,9 @@ export class DemandSurvey {
     const addIfDue = (visit: Visit): void => {
       if (visit.dueAt >= now - DUE_AFTER && visit.dueAt <= now + DUE_AHEAD) addVisit(demand, demand.due, visit);
     };
-    for (const date of new Set([berlinDate(now), berlinDate(now + DUE_AHEAD)]))
+    for (const date of new Set([berlinDate(now), berlinDate(now + DUE_AHEAD)])) {
       this.timetableVisits(date).forEach(addIfDue);
+    }
     for (const run of this.store.runs.values()) {
       if (run.start <= now + DUE_AHEAD) this.boardVisits(run).forEach(addIfDue);
     }
@@ -116,8 +116,7 @@ export class DemandSurvey {
         trains
           .flatMap(train => current.runsOn(train, day))
           .flatMap(run => run.stopovers)
-          .map(stop => ({ boards: boardsOf(stop), dueAt: plannedInstantOf(stop)!, planHours: plannedHours(stop) }))
-          .sort((a, b) => a.dueAt - b.dueAt);
+          .map(stop => ({ boards: boardsOf(stop), dueAt: plannedInstantOf(stop)!, planHours: plannedHours(stop) }));
       this.days.set(current, new LRUCache({ max: 2, memoMethod }));
     }
     return this.days.get(current)!.memo(date);
@@ -145,9 +144,9 @@ function followedVisit({ stop, current, dueAt }: ViewedStop): Visit {
 }
 
 function addFollowed(demand: Demand, { stops }: BoardView, now: number): void {
+  if (stops[0].dueAt > now + DAY) return;
   const ahead = stops.slice(nextPosition(stops, now));
   const behind = stops.slice(0, -ahead.length);
-  if (stops[0].dueAt > now + DAY) return;
   const isOver = ahead.every(({ dueAt }) => dueAt < now - DUE_AFTER);
   const isSoon = stops[0].dueAt <= now + FOLLOWED_AHEAD;
   // Where no board lists the next stop, as abroad, the nearest stop that is listed speaks for the train.
