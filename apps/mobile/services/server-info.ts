@@ -1,4 +1,5 @@
 import type { DataNotice, ServerInfo } from '@tjt/core/model/api';
+import { logger } from './logger';
 import type { Environment } from './services';
 import { readSetting, writeSetting } from './storage/settings-table';
 
@@ -7,7 +8,10 @@ const SETTING = 'data-notices';
 /** Asks the server about itself, and keeps its notices: its data stays on the phone, so its credits do too. */
 export async function fetchServerInfo({ api, database }: Environment): Promise<ServerInfo | null> {
   const info = await api.getServerInfo();
-  if (info) await writeSetting(database, SETTING, info.notices).catch(() => {});
+  if (info)
+    await writeSetting(database, SETTING, info.notices).catch(error =>
+      logger.error('Could not keep the notices', error)
+    );
   return info;
 }
 

@@ -40,7 +40,9 @@ export function TripProgress({ state, whereabouts }: { state: TripState; whereab
 }
 
 export function progressLines(state: TripState, whereabouts: string | null): string[] {
-  return [nextStopText(t, state), whereabouts, liveDataNote(t, state)].filter(line => line !== null);
+  const isRetimed = state.timetableTimes !== null && state.journey.match === 'found';
+  const question = isRetimed ? t('trip.data.differs') : null;
+  return [nextStopText(t, state), whereabouts, liveDataNote(t, state), question].filter(line => line !== null);
 }
 
 const styles = StyleSheet.create({

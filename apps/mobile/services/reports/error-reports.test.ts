@@ -73,7 +73,7 @@ test('a report is the kind of error and its place in the code, and nothing else'
         timestamp: expect.any(Number),
         platform: 'javascript',
         level: 'error',
-        release: 'train-journey-tracker@0.1.0',
+        release: 'train-journey-tracker@0.2.0',
         environment: 'development',
         tags: { os: 'ios' },
         exception: {
