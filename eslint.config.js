@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import i18next from 'eslint-plugin-i18next';
 import globals from 'globals';
 
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
@@ -21,6 +22,32 @@ const layerZones = LAYERS.flatMap((layer, index) =>
     message: `${layer}/ lies below ${above}/.`,
   }))
 );
+
+/** Props that are shown or spoken, and props that hold more JSX. */
+const TEXT_PROPS =
+  /(label|title|hint|placeholder|text|message|caption|error|description|aria-valuetext)$|^(render|accessory|fallback)|Component$/i;
+const TEXT_KEYS = '/(^|[a-z])(label|title|hint|placeholder|text|message|body)$/i';
+/** A word with a capital, or two words. */
+const PROSE = '/^[ (·,]*[A-ZÄÖÜ][a-zäöüß]+($|[ .,:!?…])|[a-z]{2} [a-z]{2}/';
+const LETTERS = '/[a-z]{2}/i';
+const USE_THE_CATALOGUE = 'Text for travellers belongs in packages/core/text';
+
+const stringLike = pattern => `:matches(Literal[value=${pattern}][raw=/^['"]/], TemplateElement[value.raw=${pattern}])`;
+const NOT_FOR_TRAVELLERS = [
+  '[value=/^(Map|Trips)$/]',
+  'CallExpression[callee.name="t"] > TemplateLiteral > *',
+  'NewExpression[callee.name=/Error$/] *',
+  'CallExpression[callee.object.name="logger"] *',
+  'ExpressionStatement[directive] > *',
+  'CallExpression[callee.property.name="on"] > *',
+  'TSLiteralType > *',
+  'BinaryExpression[operator=/==/] > *',
+].join();
+const bareStrings = [
+  `${stringLike(PROSE)}:not(${NOT_FOR_TRAVELLERS})`,
+  `Property[key.name=${TEXT_KEYS}] > ${stringLike('/^[a-z]{2,}$/i')}.value`,
+  `CallExpression[callee.name="showToast"] > ${stringLike(LETTERS)}`,
+].map(selector => ({ selector, message: `${USE_THE_CATALOGUE}.` }));
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{ios,android}/', 'data/', 'test-results/']),
@@ -60,6 +87,29 @@ export default defineConfig([
     rules: {
       ...forbidImports(['expo-sqlite', '**/services/**', '**/widgets/**'], 'Screens reach services through hooks.'),
       'no-restricted-globals': ['error', { name: 'fetch', message: 'Screens reach the network through hooks.' }],
+    },
+  },
+  {
+    files: [
+      `apps/mobile/{${LAYERS.slice(0, 5)}}/**`,
+      'packages/core/{wording,glance}/**',
+      'packages/core/*/wording.ts',
+    ],
+    ignores: tests,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'should-validate-template': true,
+          'jsx-attributes': { include: [TEXT_PROPS] },
+          callees: { exclude: ['t', 'map', 'line'] },
+          words: { exclude: [/^\P{L}*$/u] },
+          message: USE_THE_CATALOGUE,
+        },
+      ],
+      'no-restricted-syntax': ['error', ...bareStrings],
     },
   },
   {

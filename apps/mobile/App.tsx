@@ -7,12 +7,14 @@ import { CrashBoundary } from './components/crash/CrashBoundary';
 import { QuestionDialog } from './components/ui/QuestionDialog';
 import { colors } from './constants/theme';
 import { ServicesProvider } from './context/ServicesProvider';
+import { useReloadOnLanguageChange } from './hooks/ui/useReloadOnLanguageChange';
 import { Home } from './screens/Home';
 import { StartProblemScreen } from './screens/StartProblemScreen';
 import { openAppServices } from './services/app-services';
 import type { Services } from './services/services';
 
 export function App({ openServices = openAppServices }: { openServices?: () => Promise<Services> }): ReactElement {
+  useReloadOnLanguageChange();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

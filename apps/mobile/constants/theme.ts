@@ -44,5 +44,8 @@ export const fontSize = {
   caption: 12,
 } as const;
 
+/** How much text may grow with the user's text size. */
+export const MAX_FONT_SCALE = 2;
+
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.6;

@@ -11,7 +11,7 @@ import { APP_VERSION } from '../constants/version';
 
 export function AboutSheet(): ReactElement {
   return (
-    <Sheet title={t('about.title')} overline={`Train Journey Tracker ${APP_VERSION}`}>
+    <Sheet title={t('about.title')} overline={t('common.appVersion', { version: APP_VERSION })}>
       <SheetBody>
         <Section title={t('about.privacy')}>
           <AppText>{t('about.privacyText')}</AppText>

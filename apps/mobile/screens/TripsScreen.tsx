@@ -45,7 +45,7 @@ export function TripsScreen(): ReactElement {
         <IconButton icon="add" label={t('common.addTrip')} onPress={addTrip} />
       </View>
       {items.length === 0 ? (
-        <EmptyState icon="train-outline" title={t('shell.trips.none')} message={t('shell.trips.noneHint')}>
+        <EmptyState icon="train-outline" title={t('trip.title.none')} message={t('shell.trips.noneHint')}>
           <Button label={t('common.add')} onPress={addTrip} />
         </EmptyState>
       ) : (

@@ -22,5 +22,5 @@ test('a release build needs an HTTPS address, and a development build does not',
 test('with an unusable address the app names the setting, and does not pass for offline', async () => {
   const problem = await openAppServices().catch(error => error);
   await render(<StorageProblem problem={problem} onRetry={() => {}} />);
-  expect(screen.getByText(/EXPO_PUBLIC_API_URL is http:\/\/trains.example.org\. .*https:/)).toBeTruthy();
+  expect(screen.getByText(/EXPO_PUBLIC_API_URL="http:\/\/trains.example.org"\. .*https:/)).toBeTruthy();
 });

@@ -12,8 +12,7 @@ let opening: Promise<Services> | undefined;
 
 /** The real services, opened once for the screens and for work in the background. A failure can be tried again. */
 export function openAppServices(): Promise<Services> {
-  if (!IS_API_URL_USABLE)
-    return Promise.reject(new ServerAddressError(`EXPO_PUBLIC_API_URL is ${API_URL || 'not set'}`));
+  if (!IS_API_URL_USABLE) return Promise.reject(new ServerAddressError(`EXPO_PUBLIC_API_URL="${API_URL}"`));
   if (!opening) {
     opening = openDatabase().then(database =>
       createServices({

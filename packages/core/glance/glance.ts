@@ -87,5 +87,5 @@ function describeCall(t: Translate, verb: string, call: Call, boardingDate: stri
 
 function describeDelay(t: Translate, call: Call): string {
   if (call.cancelled) return t('trip.status.cancelled');
-  return call.basis === 'planned' ? t('trip.data.none') : (delayBadge(t, call) ?? '');
+  return call.basis === 'planned' ? t('trip.glance.noLiveData') : (delayBadge(t, call) ?? '');
 }

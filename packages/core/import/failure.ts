@@ -32,7 +32,7 @@ export function describeFailure(
   source: ImportSource
 ): { title: string; explanation: string } {
   return {
-    title: t(`importing.failed.${cause === 'regional-only' ? 'unsupported' : source}`),
+    title: cause === 'regional-only' ? t('form.errors.unsupportedType') : t(`importing.failed.${source}`),
     explanation: t(`importing.causes.${cause}`, { limit: LIMITS[cause], types: TRAIN_TYPES.join(', ') }),
   };
 }

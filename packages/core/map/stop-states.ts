@@ -102,7 +102,7 @@ function changeState(t: Translate, change: Change, isPassed: boolean): Omit<Stop
 }
 
 function timeCaption(t: Translate, call: Call): Caption[] {
-  if (call.cancelled) return [{ text: t('map.cancelled'), level: call.level }];
+  if (call.cancelled) return [{ text: t('trip.status.cancelled'), level: call.level }];
   if (call.expected === null) return [];
   // The figure says what the colour says.
   const isLate = call.level === 'late' || call.level === 'veryLate';
@@ -111,7 +111,7 @@ function timeCaption(t: Translate, call: Call): Caption[] {
 
 function callText(t: Translate, direction: Direction, call: Call): string {
   const time = t(`map.${direction}`, { time: callTime(call) });
-  const news = call.cancelled ? t('map.cancelled') : delayBadge(t, call);
+  const news = call.cancelled ? t('trip.status.cancelled') : delayBadge(t, call);
   return news ? `${time} · ${news}` : time;
 }
 

@@ -31,7 +31,7 @@ export function countdownOf(t: Translate, state: TripState): Countdown {
   if (until === null) {
     const { boardingDate } = state.journey.trip;
     if (phase === 'underWay') return { symbol: 'departed', caption: [t('trip.countdown.dueOut')] };
-    if (boardingDate === berlinDate(now)) return { symbol: 'today', caption: [t('trip.countdown.today')] };
+    if (boardingDate === berlinDate(now)) return { symbol: 'today', caption: [t('time.today')] };
     return inDays(t, boardingDate, now);
   }
   if (until - now >= DAY) return inDays(t, berlinDate(until), now);

@@ -56,10 +56,10 @@ function Suspect({ journey: { trip }, onReloaded }: { journey: Journey; onReload
     <View style={styles.row}>
       <View style={styles.texts}>
         <AppText bold>{`${name} · ${trip.boardingDate}`}</AppText>
-        <Hint>{t('shell.crash.leg', { from: trip.originName, to: trip.destName })}</Hint>
+        <Hint>{t('trip.leg', { origin: trip.originName, destination: trip.destName })}</Hint>
       </View>
       <IconButton icon="refresh" label={t('shell.crash.reload', { train: name })} onPress={reload} />
-      <IconButton icon="trash-outline" label={t('shell.crash.delete', { train: name })} onPress={askToDelete} />
+      <IconButton icon="trash-outline" label={t('trip.list.delete', { train: name })} onPress={askToDelete} />
     </View>
   );
 }

@@ -11,7 +11,8 @@ LocaleConfig.locales[LANGUAGE] = {
   monthNamesShort: t('time.months').split(' '),
   dayNames: t('form.dayNames').split(' '),
   dayNamesShort: t('time.weekdays').split(' '),
-  today: t('form.today'),
+  today: t('time.today'),
+  formatAccessibilityLabel: t('form.spokenDateFormat'),
 };
 LocaleConfig.defaultLocale = LANGUAGE;
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { t } from '../../constants/language';
 import { Field } from '../ui/Field';
 import { errorText, type DraftFieldsProps } from './draft-fields';
 
@@ -8,7 +9,7 @@ export function TimeField({ label, draft, errors, onChange }: DraftFieldsProps &
       label={label}
       value={draft.time}
       error={errorText(errors.time)}
-      placeholder="HH:MM"
+      placeholder={t('form.timePlaceholder')}
       keyboardType="numbers-and-punctuation"
       maxLength={8}
       onChangeText={time => onChange({ time })}

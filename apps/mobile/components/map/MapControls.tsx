@@ -35,7 +35,7 @@ export function MapControls({ box, hasRoute, hasDot, following, onOpenAbout }: M
           label={t(hasRoute ? 'shell.controls.fit' : 'shell.controls.fitGermany')}
           onPress={showLeg}
         />
-        <IconButton bare icon="information-circle-outline" label={t('shell.controls.about')} onPress={onOpenAbout} />
+        <IconButton bare icon="information-circle-outline" label={t('about.title')} onPress={onOpenAbout} />
       </View>
       {/* The dot itself may be off the screen, and a screen reader cannot reach a native map's markers. */}
       {hasDot && (

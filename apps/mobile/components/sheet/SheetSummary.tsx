@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { colors, fontSize, space } from '../../constants/theme';
+import { colors, fontSize, MAX_FONT_SCALE, space } from '../../constants/theme';
+import { useFontScale } from '../../utils/font-scale';
 import { Touchable } from '../ui/Touchable';
 
 /** Room for one line at the user's text size. */
 export function useSummaryHeight(): number {
-  return Math.ceil(2 * space.lg + fontSize.section * Math.min(useWindowDimensions().fontScale, 2));
+  return Math.ceil(2 * space.lg + fontSize.section * Math.min(useFontScale(), MAX_FONT_SCALE));
 }
 
 interface SheetSummaryProps {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, fontSize } from '../../constants/theme';
+import { colors, fontSize, MAX_FONT_SCALE } from '../../constants/theme';
+import { scaledFontSize } from '../../utils/font-scale';
 
 export interface AppTextProps extends TextProps {
   size?: keyof typeof fontSize;
@@ -14,14 +15,17 @@ export function AppText({
   color = colors.text,
   bold,
   struck,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: AppTextProps): ReactElement {
+  // As in the system's own type scale, headlines grow less than body text.
+  const maxScale = maxFontSizeMultiplier ?? (fontSize[size] >= fontSize.heading ? 1.3 : MAX_FONT_SCALE);
+  const look = { fontSize: scaledFontSize(fontSize[size], maxScale), color };
   return (
     <Text
-      // As in the system's own type scale, headlines grow less than body text.
-      maxFontSizeMultiplier={fontSize[size] >= fontSize.heading ? 1.3 : 2}
-      style={[styles.text, { fontSize: fontSize[size], color }, bold && styles.bold, struck && styles.struck, style]}
+      maxFontSizeMultiplier={maxScale}
+      style={[styles.text, look, bold && styles.bold, struck && styles.struck, style]}
       {...rest}
     />
   );

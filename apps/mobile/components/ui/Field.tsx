@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { colors, fontSize, radius, space } from '../../constants/theme';
+import { colors, fontSize, MAX_FONT_SCALE, radius, space } from '../../constants/theme';
+import { scaledFontSize } from '../../utils/font-scale';
 import { ErrorText } from './ErrorText';
 import { Hint } from './Hint';
 
@@ -32,7 +33,7 @@ export function Field({
           keyboardAppearance="dark"
           autoCorrect={false}
           autoComplete="off"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, input.multiline && styles.multiline]}
           {...input}
         />
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
     minHeight: 46,
     padding: space.md,
     borderRadius: radius.md,
-    fontSize: fontSize.body,
+    fontSize: scaledFontSize(fontSize.body, MAX_FONT_SCALE),
     color: colors.text,
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },

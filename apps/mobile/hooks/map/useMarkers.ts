@@ -6,8 +6,8 @@ import type { StopStates } from '@tjt/core/map/place';
 import type { Scene } from '@tjt/core/map/scene';
 import { tappedStop } from '@tjt/core/map/tap';
 import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { measureText } from '../../components/map/measureText';
+import { useFontScale } from '../../utils/font-scale';
 import { useTowns } from './useTowns';
 
 interface MarkersInput {
@@ -26,7 +26,7 @@ interface Markers {
 
 /** The markers and labels for the present view. Those that stay as they are keep their identity, and are not redrawn. */
 export function useMarkers({ scene, states, train, camera, viewport }: MarkersInput): Markers {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const towns = useTowns();
   const [selection, setSelection] = useState<{ id: string; scene: Scene | null } | null>(null);
   const selectedId = selection?.scene === scene ? selection.id : null;

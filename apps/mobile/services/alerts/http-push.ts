@@ -14,6 +14,7 @@ import {
 } from '@tjt/core/model/push-service';
 import { SECOND } from '@tjt/core/time/instant';
 import type { ZodType } from 'zod';
+import { t } from '../../constants/language';
 import { readBody, readJson, request, REQUEST_TIMEOUT, type RequestOptions } from '../http';
 import { readAnonymousId, writeAnonymousId } from './anonymous-id';
 
@@ -34,7 +35,9 @@ export function createHttpPush(serverUrl: string): PushService {
       if (response.status !== 401 && !REFUSALS.includes(response.status)) return readJson(response, schema);
       // A hotspot's own error page fails here, and so counts as being offline.
       const { error } = errorReplySchema.parse(await readBody(response));
-      throw response.status === 401 ? new NotRegisteredError(error) : new SubscriptionRefusedError(error);
+      if (response.status === 401) throw new NotRegisteredError(error);
+      // Only a 409 is worded for travellers, in their language.
+      throw new SubscriptionRefusedError(response.status === 409 ? error : t('alerts.notAccepted'));
     });
   }
 

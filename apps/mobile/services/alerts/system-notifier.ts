@@ -15,22 +15,28 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** Makes Android's channel, or names it again in the current language. On iOS this does nothing. */
+async function setChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t('shell.alertChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 /** Local notifications only. The library contacts nobody unless it is asked for a push token, which we never do. */
 export const systemNotifier: Notifier = {
   openSettings,
 
   async askPermission() {
-    // Android 13 shows its prompt only to an app that has a channel. On iOS this does nothing.
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: t('shell.alertChannel'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    // Android 13 shows its prompt only to an app that has a channel.
+    await setChannel();
     return (await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).granted;
   },
 
   isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
 
   async show({ tripId, kind, title, body }) {
+    await setChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: `${tripId}/${kind}`,
       content: { title, body, sound: true, data: { tripId } },

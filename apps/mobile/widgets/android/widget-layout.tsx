@@ -65,7 +65,7 @@ function CallColumn({ call }: { call: GlanceRow }): ReactElement {
         <Line text={call.time} size={fontSize.section} isBold />
         <Line text={call.delay} color={palette.delay[call.level]} isBold />
       </FlexWidget>
-      <Line text={`${call.verb} · ${call.platform}`} />
+      <Line text={`${call.verb} · ${call.platform}`} maxLines={2} />
     </FlexWidget>
   );
 }
@@ -75,11 +75,12 @@ interface LineProps {
   size?: number;
   color?: string;
   isBold?: boolean;
+  maxLines?: number;
 }
 
-function Line({ text, size = fontSize.caption, color = palette.text, isBold }: LineProps): ReactElement {
+function Line({ text, size = fontSize.caption, color = palette.text, isBold, maxLines = 1 }: LineProps): ReactElement {
   const style = { fontSize: size, color: color as HexColor, fontWeight: isBold ? 'bold' : 'normal' } as const;
-  return <TextWidget text={text} maxLines={1} truncate="END" style={style} />;
+  return <TextWidget text={text} maxLines={maxLines} truncate="END" style={style} />;
 }
 
 /** The widget is a picture, so a screen reader needs its words. */

@@ -4,6 +4,7 @@ import {
   font,
   foregroundStyle,
   lineLimit,
+  minimumScaleFactor,
   monospacedDigit,
   padding,
 } from '@expo/ui/swift-ui/modifiers';
@@ -29,17 +30,27 @@ export function activityLayout(props: ActivityProps, environment: LiveActivityEn
   const tone = glance.warning ? palette.delay[glance.warningLevel] : palette.delay[leading.level];
 
   const regular = (text: string, size: number, color: string): ReactElement => (
-    <Text modifiers={[font({ size }), foregroundStyle(color), lineLimit(1)]}>{text}</Text>
+    <Text modifiers={[font({ size }), foregroundStyle(color), lineLimit(1), minimumScaleFactor(0.7)]}>{text}</Text>
   );
-  const strong = (text: string, size: number, color: string): ReactElement => (
-    <Text modifiers={[font({ size, weight: 'bold' }), monospacedDigit(), foregroundStyle(color)]}>{text}</Text>
+  const strong = (text: string, size: number, color: string, lines = 1): ReactElement => (
+    <Text
+      modifiers={[
+        font({ size, weight: 'bold' }),
+        monospacedDigit(),
+        foregroundStyle(color),
+        lineLimit(lines),
+        minimumScaleFactor(0.7),
+      ]}
+    >
+      {text}
+    </Text>
   );
 
   const icon = <Image systemName={glance.warning ? 'exclamationmark.triangle.fill' : 'tram.fill'} color={tone} />;
   const train = strong(glance.train, 16, palette.text);
   const details = (
     <VStack alignment="leading" spacing={2}>
-      {glance.warning ? strong(glance.warning, 14, palette.delay[glance.warningLevel]) : null}
+      {glance.warning ? strong(glance.warning, 14, palette.delay[glance.warningLevel], 2) : null}
       {glance.calls.map(call => (
         <HStack key={call.verb} alignment="firstTextBaseline" spacing={8}>
           {regular(call.verb, 14, palette.secondary)}

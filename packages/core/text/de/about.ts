@@ -4,19 +4,19 @@ export const about: Catalogue['about'] = {
   title: 'Über die App',
   privacy: 'Datenschutz',
   privacyText:
-    'Es gibt kein Konto und kein Tracking: Reisen und Notizen bleiben auf diesem Handy, und Tickets werden gelesen, aber nie gespeichert. Der Server wird nach deinen Zügen gefragt und speichert eine Reise nur, wenn du ihre Mitteilungen einschaltest.',
+    'Es gibt kein Konto und kein Tracking: Reisen und Notizen bleiben auf diesem Gerät, und Tickets werden gelesen, aber nie gespeichert. Die App fragt den Server nach deinen Zügen. Er speichert eine Reise nur, wenn du ihre Mitteilungen einschaltest.',
   reports: 'Fehlerberichte',
   reportsHint:
-    'Meldet Sentry, welche Art von Fehler wo im Code aufgetreten ist. Keine Reisen, Tickets, Namen oder Screenshots.',
-  noReportsHint: 'Diese Version sendet keine. Deine Wahl gilt für eine, die es tut.',
-  choiceNotSaved: 'Deine Wahl konnte nicht gespeichert werden. Versuch es noch einmal.',
+    'Meldet Sentry, welcher Fehler an welcher Stelle der App auftrat. Ohne Reisen, Tickets, Namen oder Bildschirmfotos.',
+  noReportsHint: 'Diese Version sendet keine. Deine Wahl gilt auch für spätere Versionen.',
+  choiceNotSaved: 'Deine Wahl konnte nicht gespeichert werden. Versuche es erneut.',
   data: 'Daten',
   lastNamedSources: 'Der Server ist nicht erreichbar. Diese Quellen hat er zuletzt genannt.',
   sourcesUnknown: 'Die Quellen des Servers stehen hier, sobald er erreichbar ist.',
   googleMaps:
-    'Google Maps, © Google. Es gelten die Nutzungsbedingungen (maps.google.com/help/terms_maps) und die Datenschutzerklärung von Google.',
+    'Google Maps, © Google. Es gelten die Bedingungen (maps.google.com/help/terms_maps) und die Hinweise zum Datenschutz von Google.',
   licences: 'Open-Source-Lizenzen',
-  licencesNotLoaded: 'Die Lizenzen konnten nicht geladen werden. Versuch es noch einmal.',
+  licencesNotLoaded: 'Die Lizenzen konnten nicht geladen werden. Versuche es erneut.',
   notices: {
     timetable: 'Fahrplan',
     timetableAndLiveData: 'Fahrplan und Echtzeitdaten',

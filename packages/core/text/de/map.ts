@@ -6,6 +6,5 @@ export const map: Catalogue['map'] = {
   arrival: 'an {{time}}',
   departure: 'ab {{time}}',
   changeTimes: 'an {{arrival}}, ab {{departure}}',
-  cancelled: 'Fällt aus',
   credit: '© OpenStreetMap, GeoNames u. a.',
 };

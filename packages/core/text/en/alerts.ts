@@ -10,6 +10,7 @@ export const alerts = {
   refused: 'Notifications are off. {{reason}}',
   tooManyTrips: 'At most {{limit}} trips can have notifications on',
   tooFarAhead: 'This trip is more than two years away',
+  notAccepted: 'The server did not accept this trip',
   tripDeleted: 'This trip has been deleted',
   blocked: 'Notifications are blocked in the system settings, so they were switched off',
   siteSettings: 'Allow notifications in the site settings, beside the browser’s address',

@@ -1,6 +1,7 @@
 export const common = {
   add: 'Add',
   addTrip: 'Add trip',
+  appVersion: 'Train Journey Tracker {{version}}',
   back: 'Back',
   close: 'Close',
   delete: 'Delete',

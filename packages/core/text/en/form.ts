@@ -25,6 +25,7 @@ export const form = {
   date: 'Date',
   datePlaceholder: 'DD.MM.YYYY',
   time: 'Departure time',
+  timePlaceholder: 'HH:MM',
   optionalTime: 'Departure time (optional)',
   origin: 'Origin',
   destination: 'Destination',
@@ -36,7 +37,7 @@ export const form = {
   calendar: 'Calendar',
   monthNames: 'January February March April May June July August September October November December',
   dayNames: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
-  today: 'Today',
+  spokenDateFormat: 'dddd d MMMM yyyy',
   selected: 'selected',
 
   errors: {

@@ -4,7 +4,6 @@ export const importing = {
   failed: {
     pdf: 'Could not read this ticket',
     paste: 'Could not read this connection',
-    unsupported: 'Only long-distance trains are supported',
   },
   causes: {
     'file-too-large': 'The file is larger than {{limit}} MB, which no ticket is.',

@@ -4,6 +4,5 @@ export const map = {
   arrival: 'Arr. {{time}}',
   departure: 'Dep. {{time}}',
   changeTimes: 'arr. {{arrival}}, dep. {{departure}}',
-  cancelled: 'Cancelled',
   credit: '© OpenStreetMap, GeoNames, others',
 } as const;

@@ -3,14 +3,12 @@ export const shell = {
   trips: {
     upcoming: 'Upcoming',
     past: 'Past',
-    none: 'No trips yet',
     noneHint: 'Trips that you add are listed here.',
   },
   sheet: { expand: 'Expand the sheet', shrink: 'Shrink the sheet' },
   controls: {
     fit: 'Fit my trip',
     fitGermany: 'Show all of Germany',
-    about: 'About',
     follow: 'Follow the train',
     stopFollowing: 'Stop following the train',
   },
@@ -39,9 +37,7 @@ export const shell = {
     title: 'Something went wrong',
     safe: 'Your saved trips are safe.',
     hint: 'If it keeps happening, a trip may be the cause. Reload its stops and route, or delete it.',
-    leg: '{{from}} to {{to}}',
     reload: 'Reload {{train}}',
-    delete: 'Delete {{train}}',
     reloadFailed: 'The trip could not be reloaded',
   },
   start: {

@@ -29,7 +29,6 @@ export const trip = {
     minutesUnit: 'min',
     days_one: 'day',
     days_other: 'days',
-    today: 'Today',
     dueOut: 'Was due to leave',
     past: 'Past',
   },
@@ -115,6 +114,7 @@ export const trip = {
   glance: {
     departs: 'Departs',
     arrives: 'Arrives',
+    noLiveData: 'No live data',
     noTrips: 'No upcoming trips',
     noTripsHint: 'Add one in the app',
     moreTrips: 'More trips ahead',
@@ -141,7 +141,6 @@ export const trip = {
     intro: 'Add a train and follow it along its real route.',
     demo: { train: 'Follow a demo train', change: 'Demo with a change' },
     backToNext: 'Back to the next trip',
-    locateMe: 'Locate me',
   },
   list: {
     details: 'Details of {{train}}',
