@@ -1,5 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { logger } from './logger';
 import type { Services } from './services';
 
 const TASK_NAME = 'collect-alerts';
@@ -20,6 +21,6 @@ export function startBackgroundTask(
     return wasAnswered ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
   });
   registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES }).catch(error =>
-    console.warn('Could not register the background task', error)
+    logger.warn('Could not register the background task', error)
   );
 }
