@@ -47,6 +47,7 @@ const said = (saved, time?: string) => {
   return change && [change.level, changeText(t, change)];
 };
 const shown = (saved, time: string) => currentTrip(saved, at(time))!;
+const activities = (saved, time: string) => activityPlans(t, saved, at(time)).map(plan => plan.glance.tripId);
 const ids = states => states.map(state => state.journey.trip.id);
 
 test('a change goes from safe to tight to at risk as the first train is late', () => {
@@ -85,6 +86,17 @@ test('without live data for both trains a change is never green', () => {
   assert.equal(changeOf([first({ delay: 0 }), second({ delay: 0 })], '-30:00')?.level, 'unknown');
 });
 
+test('old data leaves a change grey, and so does an earlier change that is at risk', () => {
+  const saved = [first({ delay: 0 }), second({ delay: 0 })];
+  assert.deepEqual([changeOf(saved, '14:09')?.level, changeOf(saved, '14:10')?.level], ['onTime', 'unknown']);
+  const arrived = [first({ delay: 0, readAt: '15:07' }), second({ delay: 20, readAt: '15:30' })];
+  assert.equal(changeOf(arrived, '15:30')?.level, 'onTime');
+
+  const third = train(3, 'hannover', '17:30', 'berlin', '19:10', { delay: 0 });
+  const after = (delay: number) => changeOf([second({ delay: 0 }), first({ delay }), third])?.level;
+  assert.deepEqual([after(0), after(25)], ['onTime', 'unknown']);
+});
+
 test('a pasted time counts where the onward run is unknown', () => {
   const { trip } = second();
   const pasted = createJourney({ plan: { ...trip, originEva: null }, ride: null }, trip);
@@ -121,6 +133,9 @@ test('"I made it" puts the traveller on board', () => {
   const onward = second({ delay: 0, readAt: '15:36' });
   const saved = [first({ delay: 25 }), { ...onward, trip: { ...onward.trip, isBoarded: true } }];
   assert.deepEqual([shown(saved, '15:36').status, shown(saved, '15:36').phase], ['live', 'underWay']);
+  // The first train's last known arrival is still to come.
+  assert.equal(shown(saved, '15:20').journey.trip.id, '2');
+  assert.deepEqual(activities(saved, '15:20'), ['2']);
 });
 
 test('at the change, map, widget and live activity hand over to the onward train', () => {
@@ -128,10 +143,7 @@ test('at the change, map, widget and live activity hand over to the onward train
   assert.equal(widgetContent(t, saved, at('15:00')).glance.warning, 'Tight change at Fulda');
   const [riding] = activityPlans(t, saved, at('15:00'));
   assert.deepEqual([riding.glance.tripId, riding.changesAt, riding.laterGlance.tripId], ['1', at('15:15'), '2']);
-  assert.deepEqual(
-    activityPlans(t, saved, at('15:15')).map(plan => plan.glance.tripId),
-    ['2']
-  );
+  assert.deepEqual(activities(saved, '15:15'), ['2']);
 
   const waiting = shown([first(), train(2, 'fulda', '17:00', 'hannover', '19:00')], '15:07');
   assert.deepEqual([waiting.journey.trip.id, currentTripTitle(t, waiting)], ['2', 'Changing']);
@@ -191,6 +203,30 @@ test('of two onward trains the earlier counts, until it is lost or cancelled', (
   assert.deepEqual(ids(chainOf(stateAt(later, '14:00', late), late)), ['3']);
   assert.equal(shown(late, '15:36').journey.trip.id, '3');
   assert.equal(onward([first(), later, second({ dropped: [0, 1, 2] })]), '3');
+});
+
+test('an onward train so late that the next one leaves sooner gives way to it', () => {
+  const saved = [first(), second({ delay: 70 }), train(3, 'fulda', '16:03', 'hannover', '17:45', { delay: 0 })];
+  assert.equal(changeOf(saved)?.onward.trip.id, '3');
+  for (const time of ['15:10', '16:10', '16:30', '17:50']) assert.equal(shown(saved, time).journey.trip.id, '3', time);
+});
+
+test('a spare train in the middle neither cuts the chain nor loses its last leg', () => {
+  const spare = train(3, 'fulda', '15:40', 'hannover', '17:20', { delay: 30, readAt: '17:35' });
+  const last = train(4, 'hannover', '17:30', 'berlin', '19:10', { delay: 0, readAt: '17:35' });
+  const saved = [first(), second(), spare, last];
+  assert.deepEqual(ids(chainOf(stateAt(saved[0], '14:00', saved), saved)), ['1', '2', '4']);
+  assert.equal(stateAt(spare, '14:00', saved).changeAfter?.state, 'atRisk');
+  for (const time of ['17:05', '17:35']) assert.equal(shown(saved, time).journey.trip.id, '4', time);
+  assert.equal(stateAt(last, '17:35', saved).status, 'live');
+});
+
+test('a missed train does not depart on the widget, and leaves the lock screen once another is saved', () => {
+  const saved = [first({ delay: 25 }), second({ delay: 0, readAt: '15:36' })];
+  const { calls, warning } = widgetContent(t, saved, at('15:36')).glance;
+  assert.deepEqual([calls[0].verb, warning], ['Was due', 'Change missed at Fulda']);
+  assert.deepEqual(activities(saved, '15:36'), ['2']);
+  assert.deepEqual(activities([...saved, train(3, 'fulda', '16:03', 'hannover', '17:45')], '15:36'), ['3']);
 });
 
 test('a replacement for a cancelled first train takes over its change', () => {

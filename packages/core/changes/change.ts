@@ -1,10 +1,12 @@
 import type { Journey } from '../model/journey.ts';
 import type { Call } from '../status/call.ts';
 import { minutesBetween, type DelayLevel } from '../status/delay.ts';
+import { readingExpiry } from '../status/freshness.ts';
 import { outlookOf, plannedOutlookOf, type Outlook } from '../status/outlook.ts';
 import { isTravelDay } from '../status/travel-day.ts';
 import { parseInstant } from '../time/instant.ts';
-import { pairsAfter, pairsBefore, type Pair } from './pairs.ts';
+import { takenOf } from './alternatives.ts';
+import { pairsAfter, pairsBefore, startAtOnePlace, type Pair } from './pairs.ts';
 
 const COMFORTABLE_MIN = 5;
 
@@ -21,7 +23,7 @@ export interface Change extends Pair {
   minutes: number;
   state: ChangeState;
   risk: ChangeRisk | null;
-  /** Green only with live times for both trains. */
+  /** Green only with fresh live times for both trains, and no earlier change at risk. */
   level: DelayLevel;
   /** The onward train's time has come, and the traveller was not there by what is known. They are asked. */
   isLost: boolean;
@@ -33,7 +35,13 @@ function riskOf(arrival: Call, departure: Call, timeLeft: number, isAsPlanned: b
   return timeLeft <= 0 && !isAsPlanned ? 'noTime' : null;
 }
 
-function judge(pair: Pair, now: number, isEarlierChangeLost = false): Change {
+/** Whether the source gave this time lately, or from about then. */
+function isBacked(call: Call, { reading }: Journey, now: number): boolean {
+  return call.basis === 'live' && (call.isConfirmed || now < readingExpiry(reading?.fetchedAt));
+}
+
+/** `earlier` is the change that leads to the incoming train. */
+function judge(pair: Pair, now: number, earlier: Change | undefined): Change {
   const { incoming, onward, walkMin } = pair;
   const isToday = isTravelDay(incoming, now) || isTravelDay(onward, now);
   const outlook = (journey: Journey): Outlook => (isToday ? outlookOf(journey) : plannedOutlookOf(journey));
@@ -44,11 +52,12 @@ function judge(pair: Pair, now: number, isEarlierChangeLost = false): Change {
   const [arrivesAt, leavesAt] = [arrival.expected!, departure.expected!];
   const minutes = minutesBetween(arrivesAt, leavesAt);
   const timeLeft = minutes - walkMin;
-  const isAsPlanned = minutes >= minutesBetween(arrival.planned ?? arrivesAt, departure.planned ?? leavesAt);
+  const plannedMinutes = minutesBetween(arrival.planned ?? arrivesAt, departure.planned ?? leavesAt);
+  const isAsPlanned = plannedMinutes >= 0 && minutes >= plannedMinutes;
   const change = { ...pair, arrival, departure, minutes, risk: null, isLost: false };
   if (onward.trip.isBoarded) return { ...change, state: 'made', level: 'unknown' };
 
-  const risk = riskOf(arrival, departure, timeLeft, isAsPlanned) ?? (isEarlierChangeLost ? 'earlierChangeLost' : null);
+  const risk = riskOf(arrival, departure, timeLeft, isAsPlanned) ?? (earlier?.isLost ? 'earlierChangeLost' : null);
   if (risk) {
     const isLost = now >= leavesAt && !departure.cancelled;
     const readAt = parseInstant(onward.reading?.fetchedAt ?? null) ?? -Infinity;
@@ -56,36 +65,59 @@ function judge(pair: Pair, now: number, isEarlierChangeLost = false): Change {
     return { ...change, state: hasLeft ? 'missed' : 'atRisk', risk, level: 'veryLate', isLost };
   }
   if (timeLeft < COMFORTABLE_MIN && !isAsPlanned) return { ...change, state: 'tight', level: 'late' };
-  const isLive = arrival.basis === 'live' && departure.basis === 'live';
-  return { ...change, state: 'safe', level: isLive && timeLeft > 0 ? 'onTime' : 'unknown' };
+  const isLive = isBacked(arrival, incoming, now) && isBacked(departure, onward, now);
+  return { ...change, state: 'safe', level: isLive && timeLeft > 0 && !earlier?.risk ? 'onTime' : 'unknown' };
 }
 
-/** Of several trips that lead to this one, such as a cancelled train and its replacement, the one that brings them. */
-function changeTo(journey: Journey, saved: readonly Journey[], now: number, depth: number): Change | null {
-  const changes = pairsBefore(journey, saved).map(pair => {
-    const earlier = depth > 0 ? changeTo(pair.incoming, saved, now, depth - 1) : null;
-    return judge(pair, now, earlier?.isLost);
-  });
-  const isRidden = ({ risk }: Change): boolean => risk !== 'arrivalCancelled' && risk !== 'earlierChangeLost';
-  return changes.find(isRidden) ?? changes[0] ?? null;
+/** Those that pass the test, or all if none does. */
+function preferring(changes: Change[], isPreferred: (change: Change) => boolean): Change[] {
+  const preferred = changes.filter(isPreferred);
+  return preferred.length > 0 ? preferred : changes;
 }
+
+const isRidden = ({ risk }: Change): boolean => risk !== 'arrivalCancelled' && risk !== 'earlierChangeLost';
+const fitsPlan = ({ arrival, departure }: Change): boolean => (arrival.planned ?? 0) <= (departure.planned ?? Infinity);
 
 /** How many changes back a lost one is looked for. It bounds the work where many trips fit one another. */
 const CHANGES_BACK = 3;
 
+/**
+ * The changes from the trips that may bring the traveller to this one: a replacement, say, and not the cancelled train.
+ * Where several start at one place, the one that is taken comes first.
+ */
+function changesTo(
+  journey: Journey,
+  saved: readonly Journey[],
+  now: number,
+  depth = isTravelDay(journey, now) ? CHANGES_BACK : 0
+): Change[] {
+  const changes = pairsBefore(journey, saved).map(pair => {
+    const earlier = depth > 0 ? changesTo(pair.incoming, saved, now, depth - 1) : [];
+    return judge(pair, now, earlier.at(0));
+  });
+  if (changes.length < 2) return changes;
+
+  const likely = preferring(preferring(changes, isRidden), fitsPlan);
+  return likely
+    .filter(({ incoming }) => startAtOnePlace(incoming, likely[0].incoming))
+    .sort((a, b) => (takenOf(a.incoming, b.incoming) === a.incoming ? -1 : 1));
+}
+
 export function changeBefore(journey: Journey, saved: readonly Journey[], now: number): Change | null {
-  return changeTo(journey, saved, now, isTravelDay(journey, now) ? CHANGES_BACK : 0);
+  return changesTo(journey, saved, now).at(0) ?? null;
 }
 
 /** To the first onward train that the traveller can still hope for. */
 export function changeAfter(journey: Journey, saved: readonly Journey[], now: number): Change | null {
   const changes = pairsAfter(journey, saved)
-    .flatMap(({ onward }) => changeBefore(onward, saved, now) ?? [])
+    .flatMap(({ onward }) => changesTo(onward, saved, now))
     .filter(({ incoming }) => incoming.trip.id === journey.trip.id);
-  return (
-    changes.find(({ state }) => state === 'made') ??
-    changes.find(({ isLost, departure }) => !isLost && !departure.cancelled) ??
-    changes.at(-1) ??
-    null
+  const made = changes.find(({ state }) => state === 'made');
+  const open = changes.filter(({ isLost, departure }) => !isLost && !departure.cancelled);
+  if (made || open.length === 0) return made ?? changes.at(-1) ?? null;
+
+  // A late train is overtaken by one that leaves sooner and can be reached.
+  return preferring(open, fitsPlan).reduce((first, other) =>
+    !other.risk && other.minutes < first.minutes ? other : first
   );
 }

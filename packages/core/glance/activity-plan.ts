@@ -19,9 +19,16 @@ export function activityPlans(t: Translate, journeys: readonly Journey[], now: n
   return journeys
     .filter(({ trip }) => isWithin(widestTravelDay(trip), now))
     .map(journey => tripState(journey, now, journeys))
-    .filter(state => state.status !== 'cancelled' && now < activityEnd(state))
+    .filter(state => !isGivenUp(state, journeys) && now < activityEnd(state))
     .map(state => planOf(t, state, journeys))
     .sort((a, b) => a.endsAt - b.endsAt);
+}
+
+/** Cancelled, or left for the onward train, or missed and followed by another. */
+function isGivenUp({ journey, status, changeBefore, changeAfter, now }: TripState, saved: readonly Journey[]): boolean {
+  if (status === 'cancelled' || changeAfter?.state === 'made') return true;
+  if (status !== 'notBoarded' || !changeBefore) return false;
+  return tripState(changeBefore.incoming, now, saved).changeAfter?.onward.trip.id !== journey.trip.id;
 }
 
 /** At a change, the onward train's activity takes over at once. */

@@ -33,7 +33,7 @@ export interface Glance {
   leg: string;
   /** The arrival, and in front of it the departure until the train has left. */
   calls: GlanceRow[];
-  /** What is cancelled, or else a change that is in doubt. Empty if there is neither. */
+  /** A cancelled trip's reason, else a change in doubt, else a skipped stop. Empty if there is none. */
   warning: string;
   warningLevel: DelayLevel;
   /** How old the data is, and whether it is demo data. */
@@ -44,7 +44,7 @@ export function glanceOf(t: Translate, state: TripState): Glance {
   const { journey, now } = state;
   const { trip } = journey;
   const row = (verb: string, call: Call): GlanceRow => describeCall(t, verb, call, trip.boardingDate);
-  const departure = state.phase === 'upcoming' ? [row(t('trip.glance.departs'), state.departure)] : [];
+  const departure = state.phase === 'upcoming' ? [row(departureVerb(t, state), state.departure)] : [];
   const time = updatedAt(state);
   const age = time === null ? t('trip.data.asSaved') : t('trip.data.updated', { time: formatMoment(t, time, now) });
   return {
@@ -63,6 +63,10 @@ function warningOf(t: Translate, state: TripState): Pick<Glance, 'warning' | 'wa
   const change = changes.find(each => each && isWorrying(each));
   if (change && state.status !== 'cancelled') return { warning: changeHeading(t, change), warningLevel: change.level };
   return { warning: disruptionText(t, state.disruptions), warningLevel: 'veryLate' };
+}
+
+function departureVerb(t: Translate, { status }: TripState): string {
+  return t(status === 'notBoarded' ? 'trip.status.due' : 'trip.glance.departs');
 }
 
 function arrivalVerb(t: Translate, { phase, status }: TripState): string {

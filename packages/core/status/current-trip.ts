@@ -1,3 +1,4 @@
+import { takenOf } from '../changes/alternatives.ts';
 import { startAtOnePlace } from '../changes/pairs.ts';
 import type { Journey } from '../model/journey.ts';
 import { HOUR } from '../time/instant.ts';
@@ -38,6 +39,12 @@ function givesWay(state: TripState, other: TripState): boolean {
       startAtOnePlace(state.journey, other.journey) && leavesAt - (state.departure.planned ?? 0) < LATEST_REPLACEMENT;
     return isOnBoard || isFromHere || (!state.isRideable && leavesAt < endOf(state.journey));
   }
+  if (leadsTo(state, other)) return other.changeBefore?.state === 'made';
+  // A spare train gives way to its onward one once the train that was taken has got there.
+  if (state.changeAfter?.onward === other.journey)
+    return state.now >= (other.changeBefore?.arrival.expected ?? Infinity);
+  if (state.phase === 'upcoming' && leadsTo(other, state)) return true;
+  if (areAlternatives(state, other)) return isTaken(other, state);
   if (state.phase === 'underWay' && state.arrival.expected !== null) return false;
   if (isOnBoard) return true;
 
@@ -46,9 +53,26 @@ function givesWay(state: TripState, other: TripState): boolean {
   return !isWaitingForIt && isLater && leavesAt - state.now <= NEXT_TRAIN_LEAD;
 }
 
+/** False where both leave at once. */
+function isTaken({ journey }: TripState, other: TripState): boolean {
+  return takenOf(other.journey, journey) === journey;
+}
+
+function leadsTo(incoming: TripState, onward: TripState): boolean {
+  return onward.changeBefore?.incoming.trip.id === incoming.journey.trip.id;
+}
+
+/** Two trains from one place at one time, of which the traveller can take only one. */
+function areAlternatives(a: TripState, b: TripState): boolean {
+  const startsBeforeEndOf = (one: TripState, other: TripState): boolean =>
+    (one.departure.planned ?? Infinity) < (other.arrival.expected ?? -Infinity);
+  return startsBeforeEndOf(a, b) && startsBeforeEndOf(b, a) && startAtOnePlace(a.journey, b.journey);
+}
+
 /** A trip that has arrived keeps its 30 minutes, unless the next leaves sooner or is the train to change to. */
 function takesOver(next: TripState, arrived: TripState): boolean {
   if (arrived.changeAfter?.onward.trip.id === next.journey.trip.id) return true;
+  if (areAlternatives(arrived, next)) return next.isRideable && isTaken(next, arrived);
   const leavesAt = next.departure.expected ?? Infinity;
   const hasGivenWayBefore = next.arrival.expected === null && leavesAt < (arrived.departure.expected ?? 0);
   return leavesAt < endOf(arrived.journey) + AFTER_ARRIVAL && !hasGivenWayBefore;

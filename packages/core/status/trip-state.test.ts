@@ -115,6 +115,22 @@ test('a train that skips the origin is no ride, and its replacement takes the ma
   assert.equal(shown([skipping, tomorrow], '13:00'), 'skipping');
 });
 
+test('of two trains from one station the map keeps to the one that is taken', () => {
+  const stopovers = plannedStops([
+    ['mannheim', null, '13:30'],
+    ['fulda', '15:00', null],
+  ]);
+  const next = journeyOf({ id: 'next', stopovers, from: 0, to: 1 });
+  const late = read(delayed(planned, 70), '12:00', { id: 'late' });
+  for (const time of ['12:00', '13:40', '14:00', '15:10']) assert.equal(shown([late, next], time), 'next', time);
+
+  const punctual = journeyOf({ id: 'punctual' });
+  const savedAfterIt = { ...next, trip: { ...next.trip, createdAt: toIso(at('12:50')) } };
+  for (const time of ['12:55', '13:40', '14:25']) {
+    assert.deepEqual([shown([punctual, next], time), shown([punctual, savedAfterIt], time)], ['punctual', 'next']);
+  }
+});
+
 test('with the destination skipped, the trip is current until the next stop that is served', () => {
   const journey = read(cancelled(delayed(planned, 40), [3]), '14:22');
   const state = stateAt(journey, '14:22');
@@ -162,6 +178,8 @@ test('a past trip shows planned times, and one line on how it went', () => {
   assert.equal(outcomeText(t, morningAfter(delayed(planned, 20), '13:00')), 'Last expected 14:40, 20 min late');
   assert.equal(outcomeText(t, morningAfter(cancelled(planned, ALL), '12:00')), 'Train cancelled');
   assert.equal(outcomeText(t, morningAfter(planned, '14:45')), null);
+  const toExtraStop = changed(delayed(planned, 20), 3, { plannedArr: null, plannedDep: null });
+  assert.equal(outcomeText(t, morningAfter(toExtraStop, '14:45')), 'Arrived 14:40');
 });
 
 test('a time on another day has its day', () => {

@@ -54,10 +54,10 @@ export function outcomeText(t: Translate, { outcome, journey }: TripState): stri
   if (!outcome) return null;
   const { arrival, disruptions } = outcome;
   if (arrival.cancelled) return disruptionText(t, disruptions);
-  return t(arrival.isConfirmed ? 'trip.outcome.arrived' : 'trip.outcome.expected', {
-    time: callMoment(t, arrival, journey.trip.boardingDate),
-    delay: delayPhrase(t, arrival.delayMin ?? 0),
-  });
+  const time = callMoment(t, arrival, journey.trip.boardingDate);
+  const text = t(arrival.isConfirmed ? 'trip.outcome.arrived' : 'trip.outcome.expected', { time });
+  // An extra stop has no planned time to be late for.
+  return arrival.delayMin === null ? text : `${text}, ${delayPhrase(t, arrival.delayMin)}`;
 }
 
 /** Why the times are not live; null where they are. */

@@ -88,8 +88,8 @@ export const trip: Catalogue['trip'] = {
     notSaved: 'Eine Reise konnte nicht aktualisiert werden. Prüfe, ob noch Speicher frei ist',
   },
   outcome: {
-    arrived: 'Angekommen um {{time}}, {{delay}}',
-    expected: 'Zuletzt erwartet um {{time}}, {{delay}}',
+    arrived: 'Angekommen um {{time}}',
+    expected: 'Zuletzt erwartet um {{time}}',
   },
   progress: {
     label: 'Reisefortschritt',

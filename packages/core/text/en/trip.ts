@@ -86,8 +86,8 @@ export const trip = {
     notSaved: 'A trip could not be updated. Check that the phone has free space',
   },
   outcome: {
-    arrived: 'Arrived {{time}}, {{delay}}',
-    expected: 'Last expected {{time}}, {{delay}}',
+    arrived: 'Arrived {{time}}',
+    expected: 'Last expected {{time}}',
   },
   progress: {
     label: 'Journey progress',
