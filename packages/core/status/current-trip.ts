@@ -39,11 +39,8 @@ function givesWay(state: TripState, other: TripState): boolean {
       startAtOnePlace(state.journey, other.journey) && leavesAt - (state.departure.planned ?? 0) < LATEST_REPLACEMENT;
     return isOnBoard || isFromHere || (!state.isRideable && leavesAt < endOf(state.journey));
   }
-  if (leadsTo(state, other)) return other.changeBefore?.state === 'made';
-  // A spare train gives way to its onward one once the train that was taken has got there.
-  if (state.changeAfter?.onward === other.journey)
-    return state.now >= (other.changeBefore?.arrival.expected ?? Infinity);
-  if (state.phase === 'upcoming' && leadsTo(other, state)) return true;
+  if (leadsTo(state, other)) return hasChangedTo(other);
+  if (leadsTo(other, state)) return !hasChangedTo(state);
   if (areAlternatives(state, other)) return isTaken(other, state);
   if (state.phase === 'underWay' && state.arrival.expected !== null) return false;
   if (isOnBoard) return true;
@@ -58,8 +55,13 @@ function isTaken({ journey }: TripState, other: TripState): boolean {
   return takenOf(other.journey, journey) === journey;
 }
 
-function leadsTo(incoming: TripState, onward: TripState): boolean {
-  return onward.changeBefore?.incoming.trip.id === incoming.journey.trip.id;
+function leadsTo({ changeAfter }: TripState, onward: TripState): boolean {
+  return changeAfter?.onward.trip.id === onward.journey.trip.id;
+}
+
+/** By the traveller's word, or since the train that they took to get there has arrived. */
+function hasChangedTo({ changeBefore, now }: TripState): boolean {
+  return changeBefore !== null && (changeBefore.state === 'made' || now >= (changeBefore.arrival.expected ?? Infinity));
 }
 
 /** Two trains from one place at one time, of which the traveller can take only one. */
@@ -71,7 +73,7 @@ function areAlternatives(a: TripState, b: TripState): boolean {
 
 /** A trip that has arrived keeps its 30 minutes, unless the next leaves sooner or is the train to change to. */
 function takesOver(next: TripState, arrived: TripState): boolean {
-  if (arrived.changeAfter?.onward.trip.id === next.journey.trip.id) return true;
+  if (leadsTo(arrived, next)) return true;
   if (areAlternatives(arrived, next)) return next.isRideable && isTaken(next, arrived);
   const leavesAt = next.departure.expected ?? Infinity;
   const hasGivenWayBefore = next.arrival.expected === null && leavesAt < (arrived.departure.expected ?? 0);
