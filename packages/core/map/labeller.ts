@@ -29,6 +29,8 @@ export interface LabelRequest {
   lastSide: string | undefined;
   /** It may cross the line and hide lesser markers. Any other label waits for a closer zoom. */
   isUrgent: boolean;
+  /** The dot, if the label is to keep clear of it. */
+  train: Point | null;
 }
 
 export interface LabelChoice extends Spot {
@@ -38,7 +40,6 @@ export interface LabelChoice extends Spot {
 export interface Surroundings extends Limits {
   /** Points along the route, `LINE_STEP` apart. */
   line: Point[];
-  train: Point | null;
 }
 
 export const LINE_STEP = 3;
@@ -99,7 +100,7 @@ export class Labeller<Marker extends Circle> {
   }
 
   /** Takes the cheapest spot, if there is any. */
-  addLabel(marker: Marker, { settings, gap, lastSide, isUrgent }: LabelRequest): boolean {
+  addLabel(marker: Marker, { settings, gap, lastSide, isUrgent, train }: LabelRequest): boolean {
     const reach = squareAround(
       marker.at,
       gap + LINE_STEP + Math.max(...settings.map(text => text.width + text.height))
@@ -119,7 +120,7 @@ export class Labeller<Marker extends Circle> {
         if (!text.isCard && !rivals.every(rival => this.canHide(rival))) continue;
 
         const coverCost = contains(box, marker.at) ? COST.overOwnMarker : 0;
-        const cost = base + coverCost + rivals.length * COST.hiddenMarker + this.clutterUnder(box, line);
+        const cost = base + coverCost + rivals.length * COST.hiddenMarker + clutterUnder(box, line, train);
         if (cost >= least) continue;
         least = cost;
         best = { choice: { ...spot, box, text }, rivals: text.isCard ? [] : rivals };
@@ -142,14 +143,13 @@ export class Labeller<Marker extends Circle> {
     const surround = { x: box.x - x, y: box.y - y, width: box.width + 2 * x, height: box.height + 2 * y };
     return ![...this.labels.values()].some(label => overlaps(label.box, surround));
   }
+}
 
-  private clutterUnder(box: Box, line: readonly Point[]): number {
-    const { train } = this.surroundings;
-    const surround = grow(box, LINE_STEP);
-    const crossings = line.filter(point => contains(surround, point)).length;
-    const lineCost = crossings > 0 ? COST.onLine + crossings * COST.perCrossing : 0;
-    return lineCost + (train && distanceToBox(box, train) < TRAIN_RADIUS ? COST.underTrain : 0);
-  }
+function clutterUnder(box: Box, line: readonly Point[], train: Point | null): number {
+  const surround = grow(box, LINE_STEP);
+  const crossings = line.filter(point => contains(surround, point)).length;
+  const lineCost = crossings > 0 ? COST.onLine + crossings * COST.perCrossing : 0;
+  return lineCost + (train && distanceToBox(box, train) < TRAIN_RADIUS ? COST.underTrain : 0);
 }
 
 /** A whole number of points from its marker, so that its text is sharp and a small pan does not redraw it. */

@@ -114,12 +114,11 @@ class View {
 
   /** Stops beyond the edge get their marker too, so that a pan uncovers it, but no name. */
   placeStops({ isTight, isReversed }: Attempt): Labeller<Candidate> {
-    const { viewport, train, selectedId, states } = this.options;
+    const { viewport, selectedId, states } = this.options;
     const labeller = new Labeller<Candidate>({
       area: this.safe,
       controls: viewport.controls,
       line: this.line,
-      train: train ? this.toScreen(train) : null,
     });
 
     const urgency = ({ place, isRequired }: Candidate): number => {
@@ -187,13 +186,15 @@ class View {
     const state = states?.[place.id];
     const typesetting = { zoom: camera.zoom, screenWidth: viewport.width, fontScale, measure };
     const lastSide = previous?.find(({ id }) => id === place.id)?.label?.side;
+    // The station that the train is passing is the one that the traveller wants to read.
+    const train = this.options.train && place.role !== 'nonStop' ? this.toScreen(this.options.train) : null;
     if (place.id === selectedId) {
       const settings = cardSettings(place, state?.details ?? [], typesetting);
-      return labeller.addLabel(candidate, { settings, gap: CARD_GAP, lastSide, isUrgent: true });
+      return labeller.addLabel(candidate, { settings, gap: CARD_GAP, lastSide, isUrgent: true, train });
     }
     const settings = nameSettings(place, state, typesetting).slice(isTight ? -1 : 0);
     const isUrgent = candidate.isRequired || Boolean(state?.isNext);
-    return labeller.addLabel(candidate, { settings, gap: ROLES[place.role].gap, lastSide, isUrgent });
+    return labeller.addLabel(candidate, { settings, gap: ROLES[place.role].gap, lastSide, isUrgent, train });
   }
 
   private worldInView(): Box {
