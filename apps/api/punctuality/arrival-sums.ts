@@ -93,6 +93,11 @@ export class ArrivalSums {
     return this.report(file);
   }
 
+  async arrivalsIn(month: string): Promise<number> {
+    const query = 'SELECT sum(arrivals) FROM sums WHERE left_out IS NULL AND month = $month';
+    return Number((await this.db.runAndReadAll(query, { month })).value(0, 0));
+  }
+
   async stopRows(month: string): Promise<StopRow[]> {
     // One JSON text crosses into JavaScript several times faster than its values one by one.
     const result = await this.db.runAndReadAll(

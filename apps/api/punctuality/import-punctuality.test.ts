@@ -162,12 +162,23 @@ test("a station's levels share one mean, over the three latest months", async ()
 test('a month imported again is replaced whole, and its stray rows spare the neighbours', async () => {
   const { load, months, log } = dataFolder();
   await load(...['2024-09', '2024-10', '2024-11'].map(month => writeHistory(monthOf(month, [2, 4]))));
-  await load(writeHistory(monthOf('2024-10', [1], { number: '1' })));
+  await load(writeHistory(monthOf('2024-10', [1, 1], { number: '1' })));
   const strays = [{ planned: '2024-09-30 23:58' }, { planned: '2024-10-31 23:58', delay: 40 }];
   await load(writeHistory([...monthOf('2024-10', [8, 8, 8]), ...strays]));
   assert.deepEqual(months(), ['2024-09 3×2', '2024-10 8×3', '2024-11 3×2']);
   assert.deepEqual(months('ICE-1'), []);
   assert.match(log.join('\n'), /2024-11: only stray rows/);
+});
+
+test('a month that has lost over 15 % of its arrivals is refused, unless it is forced', async () => {
+  const { load, months, dataDir } = dataFolder();
+  const october = (arrivals: number) => writeHistory(monthOf('2024-10', Array(arrivals).fill(2)));
+  await load(october(20));
+  await assert.rejects(load(october(16)), /refused, because it has 16 arrivals in 2024-10, and the stored history 20/);
+  assert.deepEqual(months(), ['2024-10 2×20']);
+  await load(october(17));
+  await importPunctuality([october(1)], dataDir, () => {}, { force: true });
+  assert.deepEqual(months(), ['2024-10 2×1']);
 });
 
 test('stray rows do not start a month of their own', async () => {

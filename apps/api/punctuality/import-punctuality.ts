@@ -1,13 +1,16 @@
 import { glob, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { sourceLabel } from '../input/address.ts';
-import { asInputError, InputError } from '../input/input-error.ts';
+import { asInputError, InputError, RefusedError } from '../input/input-error.ts';
 import { withLocalPath } from '../input/local-path.ts';
 import { formatCount, type Log } from '../input/progress.ts';
 import { ArrivalSums, type FileReport, type ParquetFile } from './arrival-sums.ts';
 import { openDuckDb } from './duckdb.ts';
+import type { ArrivalsByMonth } from './history-file.ts';
 import { saveMonths, storedMonths } from './save-months.ts';
 import { type MonthInFile, withoutStrayMonths } from './stray-months.ts';
+
+const MAX_LOST_ARRIVALS = 0.15;
 
 async function parquetFilesAt(localPath: string, label: string): Promise<ParquetFile[]> {
   const stats = await stat(localPath).catch(error => {
@@ -37,8 +40,24 @@ async function readFile(sums: ArrivalSums, file: ParquetFile, isLast: boolean, l
   return report.months;
 }
 
+/** A sample or a part of a month must not replace the whole, which may not be published any more. */
+async function reasonToRefuse(sums: ArrivalSums, months: Set<string>, stored: ArrivalsByMonth): Promise<string | null> {
+  for (const month of months) {
+    const [before, after] = [stored.get(month) ?? 0, await sums.arrivalsIn(month)];
+    if (after < (1 - MAX_LOST_ARRIVALS) * before) {
+      return `it has ${formatCount(after)} arrivals in ${month}, and the stored history ${formatCount(before)}`;
+    }
+  }
+  return null;
+}
+
 /** Adds the months that those Parquet files hold, or replaces them. Any fault leaves the stored history as it was. */
-export async function importPunctuality(sources: string[], dataDir: string, log: Log): Promise<void> {
+export async function importPunctuality(
+  sources: string[],
+  dataDir: string,
+  log: Log,
+  { force = false } = {}
+): Promise<void> {
   using cleanUp = new DisposableStack();
   // Named like a draft, so that the next import removes it after a kill.
   const spillFolder = path.join(dataDir, `punctuality-spill.draft-${process.pid}`);
@@ -57,6 +76,8 @@ export async function importPunctuality(sources: string[], dataDir: string, log:
 
   const stored = storedMonths(dataDir, log);
   const months = new Set(monthsByFile.flatMap(inFile => withoutStrayMonths(inFile, stored)));
+  const reason = force ? null : await reasonToRefuse(sums, months, stored);
+  if (reason) throw new RefusedError(sources.map(sourceLabel).join(', '), reason);
   const saved = await saveMonths(dataDir, months, month => sums.stopRows(month));
 
   const found = new Set(monthsByFile.flat().map(({ month }) => month));

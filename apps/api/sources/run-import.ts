@@ -24,9 +24,9 @@ const IMPORTERS: Record<ImportKind, (job: ImportJob, log: Log) => Promise<void>>
     const { importTrack } = await import('../track/import-track.ts');
     await importTrack(sources, dataDir, log, { force });
   },
-  async punctuality({ sources, dataDir }, log) {
+  async punctuality({ sources, dataDir, force }, log) {
     const { importPunctuality } = await import('../punctuality/import-punctuality.ts');
-    await importPunctuality(sources, dataDir, log);
+    await importPunctuality(sources, dataDir, log, { force });
   },
 };
 
