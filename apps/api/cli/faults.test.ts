@@ -44,6 +44,7 @@ test('damaged files are named, what is whole is served, and importing again mend
   writeFileSync(file, zeroed(whole, 3));
   writeFileSync(inFolder('track.sqlite'), 'not a database, but long enough to have a header');
   writeFileSync(inFolder('punctuality.sqlite'), '');
+  writeFileSync(inFolder('server.lock'), damagedAlerts.subarray(999));
   const allNamed =
     /timetable\.sqlite.*damaged[^]*track\.sqlite.*damaged[^]*punctuality\.sqlite.*damaged[^]*alerts\.sqlite.*damaged/;
   assert.match((await runTjt(['status', '--data', dataDir])).output, allNamed);

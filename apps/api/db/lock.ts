@@ -1,5 +1,7 @@
+import { truncateSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { asInputError } from '../input/input-error.ts';
+import { isCorruption } from './data-file.ts';
 
 /**
  * Takes the system's lock on a file, which ends with the process even after a kill. Null if another process still
@@ -14,6 +16,9 @@ export function takeLock(location: string, waitMs: number): Disposable | null {
   } catch (error) {
     db?.close();
     if (error instanceof Database.SqliteError && error.code === 'SQLITE_BUSY') return null;
-    throw asInputError(location, error);
+    if (!isCorruption(error)) throw asInputError(location, error);
+    // The file's content means nothing, so damage to it must not keep everyone out.
+    truncateSync(location);
+    return takeLock(location, waitMs);
   }
 }
