@@ -3,7 +3,7 @@ import { type Clock, systemClock } from '@tjt/core/time/clock';
 import { sourceLabel } from '../input/address.ts';
 import { asInputError } from '../input/input-error.ts';
 import type { Log } from '../input/progress.ts';
-import type { SourceStatus } from '../realtime/live-source.ts';
+import type { Fault, SourceStatus } from '../realtime/live-source.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import { boardsAddress } from './address.ts';
 import { BOARDS_FILE, openBoardFile } from './board-file.ts';
@@ -48,13 +48,14 @@ export function startBoards(options: BoardsOptions): Boards {
   let { pausedUntil } = saved;
   let openRequests = 0;
   let isClosed = false;
-  let lastFault = '';
+  let lastFault: Fault | null = null;
+  let lastLogged = '';
 
   /** For faults of our own, such as a full disk. They must not end the server. */
   function logFault(error: unknown): void {
     const { message } = asInputError(BOARDS_FILE, error);
-    if (message !== lastFault) log(`Station boards: ${message}`);
-    lastFault = message;
+    if (message !== lastLogged) log(`Station boards: ${message}`);
+    lastLogged = message;
   }
 
   function pauseFor(milliseconds: number): void {
@@ -70,6 +71,7 @@ export function startBoards(options: BoardsOptions): Boards {
       answer = xml === null ? null : parseAnswer(xml);
     } catch (error) {
       if (!isClosed) pauseFor(failures.failed(error));
+      if (failures.fault) lastFault = { at: clock(), message: failures.fault };
       return;
     }
     if (isClosed) return;
@@ -96,7 +98,7 @@ export function startBoards(options: BoardsOptions): Boards {
 
   return {
     notices: [{ subject: 'Station boards', credit }],
-    status: () => ({ readAt: source.readAt, fault: failures.fault }),
+    status: () => ({ readAt: source.readAt, fault: failures.fault, lastFault }),
     runsOn: (...query) => source.runsOn(...query),
     runById: id => source.runById(id),
     follow: run => source.follow(run),

@@ -8,8 +8,12 @@ export class InputError extends Error {
 
 /** A release that could be read, but is worse than the data that it would replace. */
 export class RefusedError extends InputError {
-  constructor(source: string, reason: string) {
+  /** The date on which the same release should be judged again, if time alone can make it the better one. */
+  readonly reviewOn?: string;
+
+  constructor(source: string, reason: string, reviewOn?: string) {
     super(source, `refused, because ${reason}. Nothing was changed; "import … --force" takes it anyway`);
+    this.reviewOn = reviewOn;
   }
 }
 

@@ -3,11 +3,18 @@ import type { Reading, Run } from '@tjt/core/model/run';
 import { plannedReading } from '@tjt/core/status/stopovers';
 import type { Language } from '@tjt/core/text/translate';
 
+export interface Fault {
+  at: number;
+  message: string;
+}
+
 export interface SourceStatus {
   /** When the source last gave a usable answer; null if it never has. */
   readAt: number | null;
   /** Why it cannot be read at present, for the operator. It holds no key. */
   fault: string | null;
+  /** It may be over by now. */
+  lastFault: Fault | null;
 }
 
 /** Where delays, platforms and cancellations come from. */

@@ -57,10 +57,10 @@ test('a failed, empty, damaged or older poll keeps the last reading with its age
 
   await source.publish(late(20, '10:09'));
   assert.deepEqual(await server.delayAndAge(), [20, at('10:09')]);
-  assert.deepEqual((await (await server.get('/health')).json()).notices[1], {
-    subject: 'Live data',
-    credit: 'Test Live, CC0',
-  });
+  const { notices, sources } = await (await server.get('/health')).json();
+  assert.deepEqual(notices[1], { subject: 'Live data', credit: 'Test Live, CC0' });
+  assert.equal(sources.realtime.problem, null);
+  assert.match(sources.realtime.lastFault.message, /older/);
   assert.equal(await server.stop(), 0);
 });
 
@@ -220,7 +220,7 @@ test('the feed and its timetable are asked conditionally, and Retry-After is hon
 
   await once(requests, '/gtfs.zip 304');
   assert.deepEqual(asked.slice(0, 3), ['/gtfs.zip 200', '/live.pb 200', '/live.pb 304']);
-  assert.deepEqual(source.status(), { readAt: at('10:10'), fault: null });
+  assert.deepEqual(source.status(), { readAt: at('10:10'), fault: null, lastFault: null });
 
   isBusy = true;
   await once(requests, 'No new live data');

@@ -8,7 +8,7 @@ import { formatCount, type Log } from '../input/progress.ts';
 import { retryDelayMs } from '../input/retry.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { FeedAddress } from './feed/address.ts';
-import type { LiveSource, SourceStatus } from './live-source.ts';
+import type { Fault, LiveSource, SourceStatus } from './live-source.ts';
 import { LiveState, type SavedState } from './live-state.ts';
 import { ownTimetable } from './own-timetable.ts';
 import { askedPauseMs, runJob } from './run-job.ts';
@@ -56,6 +56,7 @@ export function pollSource(options: PollOptions): PolledSource {
   let readAt: number | null = null;
   let pollFault: string | null = null;
   let saveFault: string | null = null;
+  let lastFault: Fault | null = null;
   let failures = 0;
   let lastCondition = '';
 
@@ -125,11 +126,20 @@ export function pollSource(options: PollOptions): PolledSource {
     return intervalMs;
   }
 
-  const firstPause = poll();
+  const presentFault = (): string | null => pollFault ?? own?.fault ?? saveFault;
+
+  async function pollAndNoteFault(): Promise<number> {
+    const pause = await poll();
+    const message = presentFault();
+    if (message) lastFault = { at: clock(), message };
+    return pause;
+  }
+
+  const firstPause = pollAndNoteFault();
 
   async function keepPolling(): Promise<void> {
     let pause = await firstPause;
-    while (await sleep(pause, true, { signal: stop.signal }).catch(() => false)) pause = await poll();
+    while (await sleep(pause, true, { signal: stop.signal }).catch(() => false)) pause = await pollAndNoteFault();
   }
   const polling = keepPolling();
 
@@ -139,7 +149,7 @@ export function pollSource(options: PollOptions): PolledSource {
       return [{ subject: 'Live data', credit: options.credit ?? [...new Set(credits)].join('; ') }];
     },
     read: (run, _now, language = 'en') => state.read(run, numbered, language),
-    status: () => ({ readAt, fault: pollFault ?? own?.fault ?? saveFault }),
+    status: () => ({ readAt, fault: presentFault(), lastFault }),
     close() {
       stop.abort();
       return polling;

@@ -3,7 +3,13 @@ import { once } from 'node:events';
 import { RefusedError } from '../input/input-error.ts';
 import { type ImportJob, runImport } from './run-import.ts';
 
-export type ImportMessage = { line: string } | { fault: string; isRefusal: boolean };
+export interface ImportFault {
+  fault: string;
+  isRefusal: boolean;
+  reviewOn?: string;
+}
+
+export type ImportMessage = { line: string } | ImportFault;
 
 function send(message: ImportMessage): Promise<unknown> {
   return new Promise(resolve => process.send!(message, resolve));
@@ -19,6 +25,7 @@ try {
   await sent;
   process.exit(0);
 } catch (error) {
-  await send({ fault: (error as Error).message, isRefusal: error instanceof RefusedError });
+  const isRefusal = error instanceof RefusedError;
+  await send({ fault: (error as Error).message, isRefusal, reviewOn: isRefusal ? error.reviewOn : undefined });
   process.exit(1);
 }

@@ -3,13 +3,8 @@ import { once } from 'node:events';
 import type { Log } from '../input/progress.ts';
 import { IMPORT_PROCESS } from '../installation.ts';
 import type { ReleaseFile } from './fetch-release.ts';
-import type { ImportMessage } from './import-process.ts';
+import type { ImportFault, ImportMessage } from './import-process.ts';
 import type { ImportJob } from './run-import.ts';
-
-export interface ImportFault {
-  fault: string;
-  isRefusal: boolean;
-}
 
 /** Imports in another process, so that requests stay fast and a crash harms nothing. Null if it succeeded. */
 export async function importRelease(

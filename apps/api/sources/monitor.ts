@@ -7,7 +7,7 @@ import { ALERTS_DAMAGED, setAsideAlertsProblem } from './damaged-alerts.ts';
 import type { DataFiles } from './data-files.ts';
 import { IMPORT_KINDS, type ImportKind, LIVE_KINDS, type LiveKind } from './kinds.ts';
 import { createTrainCounter, type RunningTrainsOptions } from './running-trains.ts';
-import type { Schedule } from './schedule.ts';
+import type { Renewals } from './schedule.ts';
 import { NO_TIMETABLE } from './served-timetable.ts';
 import { alertsHealth, importedHealth, liveHealth } from './source-health.ts';
 import type { Sources } from './sources-file.ts';
@@ -18,7 +18,7 @@ const SUBJECTS: Record<ImportKind, string> = { timetable: 'Timetable', track: 'T
 export interface MonitorOptions extends Pick<RunningTrainsOptions, 'read'> {
   sources: Sources;
   files: DataFiles;
-  schedule: Schedule;
+  schedule: Renewals;
   live: Partial<Record<LiveKind, { status(): SourceStatus }>>;
   dataDir: string;
   clock: Clock;
@@ -39,7 +39,6 @@ export interface Monitor {
 
 export function createMonitor({ sources, files, schedule, live, read, dataDir, clock }: MonitorOptions): Monitor {
   const { timetable } = files;
-  const lastLiveHealth: Record<string, SourceHealth> = {};
   let alertsDamage: string | null = null;
 
   function lacksTimetable(): boolean {
@@ -53,10 +52,11 @@ export function createMonitor({ sources, files, schedule, live, read, dataDir, c
       const now = clock();
       const imported = importedHealth(files, schedule, now);
       if (lacksTimetable()) imported.timetable.problem ??= 'There is none. Import one, or name its source';
+      const polled: Record<string, SourceHealth> = {};
       for (const kind of LIVE_KINDS) {
-        if (live[kind]) lastLiveHealth[kind] = liveHealth(live[kind].status(), lastLiveHealth[kind], now);
+        if (live[kind]) polled[kind] = liveHealth(live[kind].status(), now);
       }
-      return { ...imported, ...lastLiveHealth, ...alertsHealth(alertsDamage ?? setAsideAlertsProblem(dataDir)) };
+      return { ...imported, ...polled, ...alertsHealth(alertsDamage ?? setAsideAlertsProblem(dataDir)) };
     },
     runningTrains: createTrainCounter({ timetable, read, clock }),
     notices: () =>

@@ -6,7 +6,8 @@ import { sourceLabel } from '../input/address.ts';
 import { HttpError } from '../input/fetch-bytes.ts';
 import type { Log } from '../input/progress.ts';
 import { fetchRelease } from './fetch-release.ts';
-import { type ImportFault, importRelease } from './import-release.ts';
+import type { ImportFault } from './import-process.ts';
+import { importRelease } from './import-release.ts';
 import type { ImportKind } from './kinds.ts';
 import type { Renewal } from './schedule.ts';
 import { MONTH_PLACEHOLDER } from './sources-file.ts';
@@ -45,7 +46,7 @@ async function renewRelease(name: string, locations: string[], task: RenewalTask
   const outcome = await importRelease(files, { kind, dataDir, now: clock() }, log);
   // A release that could not be read may have been harmed on its way, so it is fetched again.
   if (outcome && !outcome.isRefusal) return outcome;
-  renewal.releases[name] = { versions, refusal: outcome?.fault ?? null };
+  renewal.releases[name] = { versions, refusal: outcome?.fault ?? null, reviewOn: outcome?.reviewOn };
   task.save();
   await file.refresh();
   return outcome;

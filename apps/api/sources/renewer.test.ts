@@ -95,6 +95,17 @@ test('a refused release is not fetched again until it is forced in, or the timet
   assert.equal(health().timetable.problem, null);
 });
 
+test('a release that begins later is taken as soon as its first day has come', async t => {
+  const { published, answersAfter, health, dataDir } = await open(t);
+  await importTimetable([writeFolder(feedOf({ to: '2030-06-30' }))], dataDir, () => {});
+  published['gtfs.zip'] = zipOf(feedOf({ from: '2030-03-11' }));
+  await answersAfter(0);
+  assert.match(health().timetable.problem!, /begins only on 2030-03-11/);
+  assert.deepEqual(await answersAfter(10 * HOUR), []);
+  assert.deepEqual(await answersAfter(HOUR), ['gtfs.zip 200']);
+  assert.deepEqual([health().timetable.problem, health().timetable.lastDay], [null, '2030-12-31']);
+});
+
 test('an unchanged file without validators is not imported again, but a damaged data file is rebuilt at once', async t => {
   const { published, answersAfter, health, dataDir } = await open(t);
   const zip = zipOf(feedOf());

@@ -9,9 +9,16 @@ import type { Log } from '../input/progress.ts';
 import type { DataFiles } from './data-files.ts';
 import { IMPORT_KINDS, type ImportKind } from './kinds.ts';
 import { renewSource } from './renew-source.ts';
-import { newRenewal, nextTryAt, readSchedule, type Renewal, type Schedule, writeSchedule } from './schedule.ts';
+import {
+  newRenewal,
+  nextTryAt,
+  readSchedule,
+  type Release,
+  type Renewal,
+  type Renewals,
+  writeSchedule,
+} from './schedule.ts';
 import type { Sources } from './sources-file.ts';
-import { covers } from './timetable-period.ts';
 
 /** Looking at the clock this often is free, and right even after the machine has slept. */
 const TICK_MS = 200;
@@ -26,7 +33,7 @@ export interface RenewerOptions {
 
 /** Keeps the data files current from the sources that the operator has named. */
 export interface Renewer {
-  schedule: Schedule;
+  schedule: Renewals;
   /** Renews the sources that are due, one after the other, since each import takes much memory. */
   renewDue(): Promise<void>;
   /** Does so whenever one is due, until it is stopped. */
@@ -36,9 +43,9 @@ export interface Renewer {
 }
 
 /** The stored schedule of the sources that are still named. */
-function resumeSchedule({ sources, dataDir, clock, log }: RenewerOptions): Schedule {
-  const schedule: Schedule = {};
-  let stored: Schedule | undefined;
+function resumeSchedule({ sources, dataDir, clock, log }: RenewerOptions): Renewals {
+  const schedule: Renewals = {};
+  let stored: Renewals | undefined;
   for (const kind of IMPORT_KINDS) {
     const source = sources[kind];
     if (!source) continue;
@@ -66,10 +73,16 @@ export function createRenewer(options: RenewerOptions): Renewer {
     }
   }
 
+  function isUpForReview({ reviewOn }: Release): boolean {
+    return reviewOn !== undefined && reviewOn <= berlinDate(clock());
+  }
+
   function isDue(kind: ImportKind, renewal: Renewal): boolean {
     if (clock() >= (nextTryAt(renewal) ?? -Infinity)) return true;
+    if (renewal.failures > 0) return false;
+    if (Object.values(renewal.releases).some(isUpForReview)) return true;
     const { modifiedAt } = files[kind];
-    if (renewal.failures > 0 || modifiedAt === renewal.fileModifiedAt) return false;
+    if (modifiedAt === renewal.fileModifiedAt) return false;
     // The file was lost or damaged, or the operator has answered a refusal with an import by hand.
     return modifiedAt === null || renewal.fault !== null;
   }
@@ -77,10 +90,9 @@ export function createRenewer(options: RenewerOptions): Renewer {
   /** Forgets what was concluded from data that has since gone, changed or run out. */
   function forgetOutdated(kind: ImportKind, renewal: Renewal): void {
     const { modifiedAt } = files[kind];
-    const hasRunOut = kind === 'timetable' && !covers(files.timetable.current.period, berlinDate(clock()));
-    const needsNewVerdict = hasRunOut || modifiedAt !== renewal.fileModifiedAt;
-    for (const [name, { refusal }] of Object.entries(renewal.releases)) {
-      if (modifiedAt === null || (refusal !== null && needsNewVerdict)) delete renewal.releases[name];
+    for (const [name, release] of Object.entries(renewal.releases)) {
+      const wasRefusedForOtherData = release.refusal !== null && modifiedAt !== renewal.fileModifiedAt;
+      if (modifiedAt === null || wasRefusedForOtherData || isUpForReview(release)) delete renewal.releases[name];
     }
   }
 

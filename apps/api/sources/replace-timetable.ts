@@ -6,7 +6,7 @@ import type { FeedTrip } from '../timetable/gtfs/feed.ts';
 import { importTimetable } from '../timetable/import-timetable.ts';
 import { openTimetable } from '../timetable/open-timetable.ts';
 import type { ImportJob } from './run-import.ts';
-import { reasonToRefuse } from './timetable-guard.ts';
+import { reasonToRefuse, reviewDate } from './timetable-guard.ts';
 import { endWarning, periodOf, trainsByDay } from './timetable-period.ts';
 
 /** None if the stored timetable cannot be read: any release is better than that. */
@@ -26,8 +26,12 @@ export function replaceTimetable({ sources, dataDir, now, force }: ImportJob, lo
   const today = berlinDate(now);
   return importTimetable(sources, dataDir, log, feeds => {
     const release = feeds.flatMap(feed => feed.trips);
-    const reason = force ? null : reasonToRefuse(storedTrips(dataDir), release, today);
-    if (reason) throw new RefusedError(sources.map(sourceLabel).join(', '), reason);
+    if (!force) {
+      const current = storedTrips(dataDir);
+      const reason = reasonToRefuse(current, release, today);
+      const label = sources.map(sourceLabel).join(', ');
+      if (reason) throw new RefusedError(label, reason, reviewDate(current, release, today));
+    }
 
     const warning = endWarning(periodOf(trainsByDay(release)), today);
     if (warning) log(`Warning: ${warning}.`);

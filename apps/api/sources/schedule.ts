@@ -16,6 +16,14 @@ const versionSchema = z.object({
 });
 export type Version = z.infer<typeof versionSchema>;
 
+const releaseSchema = z.object({
+  versions: z.array(versionSchema),
+  refusal: z.string().nullable(),
+  /** The date on which the refusal lapses. */
+  reviewOn: z.string().optional(),
+});
+export type Release = z.infer<typeof releaseSchema>;
+
 const renewalSchema = z.object({
   /** Of the source's addresses, which are not stored because they may hold keys. */
   sourceDigest: z.string(),
@@ -31,7 +39,7 @@ const renewalSchema = z.object({
   /** That of the data file after the last try. */
   fileModifiedAt: z.number().nullable(),
   /** The releases that were imported or refused: the latest, or one for each month. */
-  releases: z.record(z.string(), z.object({ versions: z.array(versionSchema), refusal: z.string().nullable() })),
+  releases: z.record(z.string(), releaseSchema),
 });
 
 /** How the renewal of one source stands. */
@@ -41,7 +49,7 @@ const scheduleFileSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   renewals: z.partialRecord(z.enum(IMPORT_KINDS), renewalSchema),
 });
-export type Schedule = z.infer<typeof scheduleFileSchema>['renewals'];
+export type Renewals = z.infer<typeof scheduleFileSchema>['renewals'];
 
 export function newRenewal(sourceDigest: string, everyMs: number): Renewal {
   return {
@@ -67,7 +75,7 @@ export function nextTryAt({ triedAt, everyMs, failures, retryAfterMs }: Renewal)
 }
 
 /** Losing the schedule costs only a download of each source, so a file that cannot be read counts as none. */
-export function readSchedule(dataDir: string, log: Log): Schedule {
+export function readSchedule(dataDir: string, log: Log): Renewals {
   const location = path.join(dataDir, SCHEDULE_FILE);
   if (!existsSync(location)) return {};
   try {
@@ -78,7 +86,7 @@ export function readSchedule(dataDir: string, log: Log): Schedule {
   }
 }
 
-export function writeSchedule(dataDir: string, renewals: Schedule): void {
+export function writeSchedule(dataDir: string, renewals: Renewals): void {
   const location = path.join(dataDir, SCHEDULE_FILE);
   const draft = `${location}.draft-${process.pid}`;
   writeFileSync(draft, JSON.stringify({ formatVersion: FORMAT_VERSION, renewals }));

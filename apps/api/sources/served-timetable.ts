@@ -4,11 +4,11 @@ import { runInTurns } from '../db/steps.ts';
 import { openTimetable } from '../timetable/open-timetable.ts';
 import { TIMETABLE_FILE } from '../timetable/timetable-file.ts';
 import type { Timetable } from '../timetable/timetable.ts';
-import { countTrains, type Period, periodOf } from './timetable-period.ts';
+import { countTrains, type TimetablePeriod, periodOf } from './timetable-period.ts';
 
 export interface ServedTimetable extends Timetable {
   /** Null unless it was imported. */
-  period: Period | null;
+  period: TimetablePeriod | null;
 }
 
 /** Stands where real trains are wanted, but no timetable is there. */

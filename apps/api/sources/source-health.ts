@@ -5,10 +5,10 @@ import { systemClock } from '@tjt/core/time/clock';
 import { HOUR, SECOND, toIso } from '@tjt/core/time/instant';
 import type { FileState } from '../db/follow.ts';
 import { plainLine } from '../input/plain-line.ts';
-import type { SourceStatus } from '../realtime/live-source.ts';
+import type { Fault, SourceStatus } from '../realtime/live-source.ts';
 import type { DataFiles } from './data-files.ts';
 import type { ImportKind } from './kinds.ts';
-import { nextTryAt, type Renewal, type Schedule } from './schedule.ts';
+import { nextTryAt, type Renewal, type Renewals } from './schedule.ts';
 import { endWarning } from './timetable-period.ts';
 
 /** Time for a round of downloads and imports, before a check that is due counts as missed. */
@@ -23,6 +23,10 @@ function joinProblems(...problems: (string | null | undefined)[]): string | null
   return plainLine(problems.filter(Boolean).join('. ')) || null;
 }
 
+function describeFault(fault: Fault | null): SourceHealth['lastFault'] {
+  return fault && { at: toIso(fault.at), message: plainLine(fault.message) };
+}
+
 function renewalProblem({ fault, succeededAt, everyMs }: Renewal, now: number): string | null {
   if (fault) return fault;
   if (succeededAt === null) return 'Its source has not been fetched yet';
@@ -34,17 +38,16 @@ function fileHealth(file: FileState, renewal: Renewal | undefined, now: number):
   // A file's time comes from the machine's clock, whatever --now says.
   const health = { problem: joinProblems(file.fault), ...age(file.modifiedAt, systemClock()), lastFault: null };
   if (!renewal) return health;
-  const { lastFault } = renewal;
   return {
     ...health,
     problem: joinProblems(file.fault, renewalProblem(renewal, now)),
-    lastFault: lastFault && { at: toIso(lastFault.at), message: lastFault.message },
+    lastFault: describeFault(renewal.lastFault),
     nextCheckAt: toIso(nextTryAt(renewal) ?? now),
   };
 }
 
 /** How the imported data stands, whether it came by schedule or by hand. */
-export function importedHealth(files: DataFiles, schedule: Schedule, now: number): Record<ImportKind, SourceHealth> {
+export function importedHealth(files: DataFiles, schedule: Renewals, now: number): Record<ImportKind, SourceHealth> {
   const timetable = fileHealth(files.timetable, schedule.timetable, now);
   const { period } = files.timetable.current;
   return {
@@ -64,12 +67,11 @@ function liveProblem({ readAt, fault }: SourceStatus, now: number): string | nul
   return now - readAt > READING_LIFETIME ? 'It is stale: its last answer is too old to show' : null;
 }
 
-/** A live source tells only its present fault, so the last one is that of `earlier` once it is over. */
-export function liveHealth(status: SourceStatus, earlier: SourceHealth | undefined, now: number): SourceHealth {
+export function liveHealth(status: SourceStatus, now: number): SourceHealth {
   return {
     problem: joinProblems(liveProblem(status, now)),
     ...age(status.readAt, now),
-    lastFault: status.fault ? { at: toIso(now), message: plainLine(status.fault) } : (earlier?.lastFault ?? null),
+    lastFault: describeFault(status.lastFault),
   };
 }
 

@@ -16,7 +16,9 @@ function trips(count: number, from = '2030-01-01', to = '2030-06-30', { stops = 
 
 const CASES: [what: string, release: FeedTrip[], reason: RegExp | null, current?: FeedTrip[]][] = [
   ['15 % fewer trains', trips(85), null],
-  ['16 % fewer trains', trips(84), /16 % fewer trains .* from 2030-01-01 to 2030-06-30/],
+  ['16 % fewer trains', trips(84), /16 % fewer trains .* from 2030-03-10 to 2030-06-30/],
+  ['fewer trains on past days only', [...trips(100, TODAY), ...trips(30)], null],
+  ['fewer trains from today on', [...trips(100, undefined, TODAY), ...trips(80)], /19.8 % fewer trains/],
   ['fewer trains over a longer time', trips(80, '2030-03-01', '2031-12-31'), /20 % fewer trains/],
   ['fewer trains, each listed twice', [...trips(60), ...trips(60)], /40 % fewer trains/],
   ['other numbers', trips(100, undefined, undefined, { first: 500 }), null],

@@ -1,7 +1,7 @@
 import { addDays } from '@tjt/core/time/berlin';
 import { dayNumber } from '../timetable/calendar.ts';
 import type { FeedTrip } from '../timetable/gtfs/feed.ts';
-import { covers, periodOf, type TrainsByDay, trainsByDay } from './timetable-period.ts';
+import { covers, periodOf, type TimetablePeriod, type TrainsByDay, trainsByDay } from './timetable-period.ts';
 
 const MAX_LOST_TRAINS = 0.15;
 /** A cut stop_times.txt that is not sorted by trip keeps every train, and loses their stops. */
@@ -26,6 +26,20 @@ function percent(share: number): string {
   return `${Number((100 * share).toFixed(1))} %`;
 }
 
+/** The days that both cover, from today if they reach it: past days would hide a loss, or show one that harms nobody. */
+function daysToCompare(before: TimetablePeriod, after: TimetablePeriod, today: string): TimetablePeriod {
+  const firstDay = before.firstDay > after.firstDay ? before.firstDay : after.firstDay;
+  const lastDay = before.lastDay < after.lastDay ? before.lastDay : after.lastDay;
+  return { firstDay: covers({ firstDay, lastDay }, today) ? today : firstDay, lastDay };
+}
+
+/** A refused release may be the better one once it begins, or once the current timetable has ended. */
+export function reviewDate(current: FeedTrip[], release: FeedTrip[], today: string): string | undefined {
+  const [before, after] = [periodOf(trainsByDay(current)), periodOf(trainsByDay(release))];
+  if (!before || !after) return undefined;
+  return [after.firstDay, addDays(before.lastDay, 1)].sort().find(date => date > today);
+}
+
 /** Why a release must not replace the current timetable; null if it may. */
 export function reasonToRefuse(current: FeedTrip[], release: FeedTrip[], today: string): string | null {
   const [currentTrains, releaseTrains] = [trainsByDay(current), trainsByDay(release)];
@@ -34,8 +48,7 @@ export function reasonToRefuse(current: FeedTrip[], release: FeedTrip[], today: 
   // Fewer trains are better than none.
   if (!before || (before.lastDay < today && covers(after, today))) return null;
 
-  const from = before.firstDay > after.firstDay ? before.firstDay : after.firstDay;
-  const to = before.lastDay < after.lastDay ? before.lastDay : after.lastDay;
+  const { firstDay: from, lastDay: to } = daysToCompare(before, after, today);
   const lostTrains = loss(trainsBetween(currentTrains, from, to), trainsBetween(releaseTrains, from, to));
   if (lostTrains > MAX_LOST_TRAINS) {
     return `it has ${percent(lostTrains)} fewer trains than the current timetable from ${from} to ${to}`;

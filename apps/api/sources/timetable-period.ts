@@ -11,7 +11,7 @@ const COVERED_SHARE = 0.1;
 const WARNING_DAYS = 3;
 
 /** The first and last date on which a timetable has its trains. */
-export interface Period {
+export interface TimetablePeriod {
   firstDay: string;
   lastDay: string;
 }
@@ -48,19 +48,19 @@ export function trainsByDay(trips: FeedTrip[]): TrainsByDay {
 }
 
 /** Null if no train ever runs. */
-export function periodOf(trains: TrainsByDay): Period | null {
+export function periodOf(trains: TrainsByDay): TimetablePeriod | null {
   const busiest = trains.values().reduce((most, count) => Math.max(most, count), 0);
   const days = [...trains.keys()].filter(day => trains.get(day)! >= COVERED_SHARE * busiest).sort((a, b) => a - b);
   if (days.length === 0) return null;
   return { firstDay: addDays('1970-01-01', days[0]), lastDay: addDays('1970-01-01', days[days.length - 1]) };
 }
 
-export function covers(period: Period | null, date: string): boolean {
+export function covers(period: TimetablePeriod | null, date: string): boolean {
   return period !== null && period.firstDay <= date && date <= period.lastDay;
 }
 
 /** Null while the timetable lasts beyond the next few days. */
-export function endWarning(period: Period | null, today: string): string | null {
+export function endWarning(period: TimetablePeriod | null, today: string): string | null {
   if (!period || period.lastDay > addDays(today, WARNING_DAYS)) return null;
   return `The timetable ${period.lastDay < today ? 'ended' : 'ends'} on ${period.lastDay}. Import a newer one`;
 }
