@@ -66,6 +66,8 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
   };
   const onTap = (): void => (onOpen ? onOpen() : sheet.current?.snapToIndex(USUAL));
 
+  // Content that is too tall, as with large text, needs the swipe for scrolling.
+  const opensBySwipe = onOpen !== undefined && contentHeight - space.md <= maxHeight;
   const showsSummary = isPushedDown && Boolean(summary);
   return (
     // As a prop, since on the web Reanimated inlines styles, and CSS has no "box-none".
@@ -79,7 +81,7 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
         {...SHEET_BEHAVIOUR}
         ref={sheet}
         index={USUAL}
-        snapPoints={onOpen ? [low, usual, usual + SWIPE_REACH] : [low, usual]}
+        snapPoints={opensBySwipe ? [low, usual, usual + SWIPE_REACH] : [low, usual]}
         animatedIndex={animatedIndex}
         animateOnMount={false}
         onChange={onRest}

@@ -2,7 +2,16 @@ import type { LatLon } from '@tjt/core/geo/distance';
 import { CLOSE_ZOOM, fitCamera, homeCamera, panDistance, type Camera, type Viewport } from '@tjt/core/map/camera';
 import type { Scene } from '@tjt/core/map/scene';
 import type { Trip } from '@tjt/core/model/journey';
-import { startTransition, useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { useStore } from 'zustand';
 import { FLIGHT_DURATION, type CanvasHandle } from '../../components/map/canvas';
 import type { DotStore } from '../../components/map/dot';
@@ -58,7 +67,9 @@ export function useCamera({ canvas, trip, scene, viewport, dot, userLocation, ac
     mountedAt.current ??= performance.now();
     const isStarting = performance.now() - mountedAt.current < STARTING_TIME;
     const animated = active && !reducedMotion && !isStarting;
-    canvas.current?.moveTo(camera, animated);
+    const hidesNames = canvas.current?.moveTo(camera, animated);
+    // They are then placed for the flight's end before its first frame, and hold up no later one.
+    if (hidesNames) setSeen(camera);
     return animated ? FLIGHT_DURATION : 0;
   });
   const closeIn = useEffectEvent((center: LatLon, zoom?: number) =>
@@ -71,15 +82,15 @@ export function useCamera({ canvas, trip, scene, viewport, dot, userLocation, ac
   }, [trip?.id, trip?.trainNumber, trip?.boardingDate, trip?.originEva, trip?.destEva]);
 
   // Also on `aim`, so that a tap on "fit" always moves the camera, and on `viewport`, which shifts a native map.
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (legView) flyTo(legView);
   }, [aim, legView, viewport]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (userPoint) closeIn(userPoint);
   }, [aim, userPoint, viewport]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const start = dot.getState();
     if (aim.at !== 'train' || !start) return;
     zoomAtGrab.current = null;

@@ -4,7 +4,7 @@ import { centreOf } from '@tjt/core/map/geometry';
 import { SECOND } from '@tjt/core/time/instant';
 import { DomUtil, map as createMap, point, type LatLng, type Map, type Point } from 'leaflet';
 import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas';
-import { glide, hidePlaces, isNear, redrawWhileZooming } from './motion';
+import { arePlacesHidden, glide, hidePlaces, isNear, redrawWhileZooming, showPlacesAtRest } from './motion';
 
 /** How far, in points, following may shift the picture before Leaflet is told. */
 const DRIFT = 40;
@@ -42,6 +42,7 @@ export class LeafletView implements CanvasHandle {
     this.map.getPane('mapPane')!.style.willChange = 'transform';
     this.map.setView(this.leafletCentre(camera), camera.zoom);
     redrawWhileZooming(this.map);
+    showPlacesAtRest(this.map);
     this.watchCamera(listeners);
     this.watchHand(element, listeners);
   }
@@ -55,15 +56,16 @@ export class LeafletView implements CanvasHandle {
     else if (isMoved) this.listeners.onCameraChange(this.camera(), true);
   }
 
-  moveTo(camera: Camera, animated: boolean): void {
+  moveTo(camera: Camera, animated: boolean): boolean {
     const centre = this.leafletCentre(camera);
     const isThere = this.offsetOf(camera.center).distanceTo([0, 0]) < 1.5 && this.map.getZoom() === camera.zoom;
     this.isSteering = true;
     if (isThere) this.map.stop();
     else if (!animated) this.map.setView(centre, camera.zoom, { animate: false });
     else if (isNear(this.map, centre, camera.zoom)) glide(this.map, centre, camera.zoom);
-    else this.flyTo(centre, camera);
+    else this.flyTo(centre, camera.zoom);
     this.isSteering = false;
+    return arePlacesHidden(this.map);
   }
 
   /** Leaflet's own pans round to whole pixels and redraw every line. This only shifts the finished picture. */
@@ -81,11 +83,9 @@ export class LeafletView implements CanvasHandle {
     this.map.remove();
   }
 
-  /** The places are laid out for its end while they are hidden, so that landing only has to show them. */
-  private flyTo(centre: LatLng, camera: Camera): void {
-    this.map.flyTo(centre, camera.zoom, { duration: FLIGHT_DURATION / SECOND });
+  private flyTo(centre: LatLng, zoom: number): void {
+    this.map.flyTo(centre, zoom, { duration: FLIGHT_DURATION / SECOND });
     hidePlaces(this.map);
-    this.listeners.onCameraChange(camera, false);
   }
 
   private middle(): Point {

@@ -36,7 +36,21 @@ export function hidePlaces(map: Map): void {
   Object.assign(map.getPane(PLACE_PANE)!.style, { opacity: '0', transition: 'none' });
 }
 
-/** Keeps the lines sharp through a flight or a pinch, and brings the places back when it ends. */
+/** A frame after the move's end, in which the lines are drawn. */
+export function showPlacesAtRest(map: Map): void {
+  let frame = 0;
+  const show = (): void => {
+    Object.assign(map.getPane(PLACE_PANE)!.style, { opacity: '1', transition: FADE_IN });
+    // On this, each marker takes its place.
+    map.fire('zoom');
+  };
+  map.on('moveend', () => {
+    if (arePlacesHidden(map)) frame = requestAnimationFrame(show);
+  });
+  map.on('zoomstart unload', () => cancelAnimationFrame(frame));
+}
+
+/** Keeps the lines sharp through a flight or a pinch. */
 export function redrawWhileZooming(map: Map): void {
   let drawnZoom = map.getZoom();
   let stretched: Layer[] = [];
@@ -52,16 +66,14 @@ export function redrawWhileZooming(map: Map): void {
     layer?.getEvents?.().viewreset.call(layer, event);
   });
 
-  const settle = (): void => {
+  map.on('zoomend', () => {
     drawnZoom = map.getZoom();
     stretched = [];
-    Object.assign(map.getPane(PLACE_PANE)!.style, { opacity: '1', transition: FADE_IN });
-  };
-  map.on('zoomend', settle);
+  });
   map.on('moveend', () => {
     // A flight that a drag cuts short has no "zoomend", and Leaflet would leave its lines at the wrong scale.
-    if (drawnZoom === map.getZoom() && !arePlacesHidden(map)) return;
-    settle();
+    if (drawnZoom === map.getZoom()) return;
+    drawnZoom = map.getZoom();
     map.fire('viewreset');
   });
 }
