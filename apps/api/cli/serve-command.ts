@@ -27,7 +27,7 @@ export const serveCommand = new Command('serve')
   .option('--sources <file>', 'a JSON file of sources to fetch from, and to keep current')
   .option('--realtime <file|url>', 'a GTFS-Realtime feed; TJT_REALTIME_HEADER adds a request header, "Name: value"')
   .option('--realtime-timetable <file|folder|url>', "the feed's own GTFS timetable, if it is not the imported one")
-  .option('--realtime-interval <seconds>', 'the pause between two polls', parseInterval, 60)
+  .option('--realtime-interval <seconds>', 'the pause between two polls; 60 by default', parseInterval)
   .option('--realtime-credit <text>', 'how the app credits the feed, with its licence')
   .option('--boards <url>', "DB's station boards; keys come from TJT_BOARDS_CLIENT_ID and TJT_BOARDS_API_KEY")
   .option(

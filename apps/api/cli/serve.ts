@@ -34,14 +34,14 @@ export interface ServeOptions extends LiveOptions {
   boardsCredit?: string;
 }
 
-/** A live source that the command line names replaces that of the sources file. */
-function withLiveSources(options: ServeOptions, { realtime, boards }: Sources): ServeOptions {
+/** A live source that the command line names replaces that of the sources file; a single option, that setting. */
+export function withLiveSources(options: ServeOptions, { realtime, boards }: Sources): ServeOptions {
   const merged = { ...options };
   if (realtime && !options.realtime) {
     merged.realtime = realtime.from[0];
     merged.realtimeTimetable ??= realtime.timetable;
     merged.realtimeCredit ??= realtime.credit;
-    merged.realtimeInterval = realtime.everySeconds;
+    merged.realtimeInterval ??= realtime.everySeconds;
   }
   if (boards && !options.boards) {
     merged.boards = boards.from[0];

@@ -9,13 +9,13 @@ export interface LiveOptions {
   realtime?: string;
   realtimeTimetable?: string;
   /** In seconds. */
-  realtimeInterval: number;
+  realtimeInterval?: number;
   realtimeCredit?: string;
 }
 
 /** Undefined if the operator has named no source. */
 export function startLiveSource(
-  { realtime, realtimeTimetable, realtimeInterval, realtimeCredit }: LiveOptions,
+  { realtime, realtimeTimetable, realtimeInterval = 60, realtimeCredit }: LiveOptions,
   server: Pick<PollOptions, 'timetable' | 'dataDir' | 'clock' | 'log'>
 ): PolledSource | undefined {
   if (realtimeTimetable !== undefined) {

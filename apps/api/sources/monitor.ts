@@ -7,7 +7,7 @@ import { ALERTS_DAMAGED, setAsideAlertsProblem } from './damaged-alerts.ts';
 import type { DataFiles } from './data-files.ts';
 import { IMPORT_KINDS, type ImportKind, LIVE_KINDS, type LiveKind } from './kinds.ts';
 import { createTrainCounter, type RunningTrainsOptions } from './running-trains.ts';
-import type { Renewals } from './schedule.ts';
+import type { RenewalSchedule } from './schedule.ts';
 import { NO_TIMETABLE } from './served-timetable.ts';
 import { alertsHealth, importedHealth, liveHealth } from './source-health.ts';
 import type { Sources } from './sources-file.ts';
@@ -18,7 +18,7 @@ const SUBJECTS: Record<ImportKind, string> = { timetable: 'Timetable', track: 'T
 export interface MonitorOptions extends Pick<RunningTrainsOptions, 'read'> {
   sources: Sources;
   files: DataFiles;
-  schedule: Renewals;
+  schedule: RenewalSchedule;
   live: Partial<Record<LiveKind, { status(): SourceStatus }>>;
   dataDir: string;
   clock: Clock;

@@ -15,7 +15,7 @@ import {
   readSchedule,
   type Release,
   type Renewal,
-  type Renewals,
+  type RenewalSchedule,
   writeSchedule,
 } from './schedule.ts';
 import type { Sources } from './sources-file.ts';
@@ -33,7 +33,7 @@ export interface RenewerOptions {
 
 /** Keeps the data files current from the sources that the operator has named. */
 export interface Renewer {
-  schedule: Renewals;
+  schedule: RenewalSchedule;
   /** Renews the sources that are due, one after the other, since each import takes much memory. */
   renewDue(): Promise<void>;
   /** Does so whenever one is due, until it is stopped. */
@@ -43,9 +43,9 @@ export interface Renewer {
 }
 
 /** The stored schedule of the sources that are still named. */
-function resumeSchedule({ sources, dataDir, clock, log }: RenewerOptions): Renewals {
-  const schedule: Renewals = {};
-  let stored: Renewals | undefined;
+function resumeSchedule({ sources, dataDir, clock, log }: RenewerOptions): RenewalSchedule {
+  const schedule: RenewalSchedule = {};
+  let stored: RenewalSchedule | undefined;
   for (const kind of IMPORT_KINDS) {
     const source = sources[kind];
     if (!source) continue;

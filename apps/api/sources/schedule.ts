@@ -49,7 +49,7 @@ const scheduleFileSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION),
   renewals: z.partialRecord(z.enum(IMPORT_KINDS), renewalSchema),
 });
-export type Renewals = z.infer<typeof scheduleFileSchema>['renewals'];
+export type RenewalSchedule = z.infer<typeof scheduleFileSchema>['renewals'];
 
 export function newRenewal(sourceDigest: string, everyMs: number): Renewal {
   return {
@@ -75,7 +75,7 @@ export function nextTryAt({ triedAt, everyMs, failures, retryAfterMs }: Renewal)
 }
 
 /** Losing the schedule costs only a download of each source, so a file that cannot be read counts as none. */
-export function readSchedule(dataDir: string, log: Log): Renewals {
+export function readSchedule(dataDir: string, log: Log): RenewalSchedule {
   const location = path.join(dataDir, SCHEDULE_FILE);
   if (!existsSync(location)) return {};
   try {
@@ -86,7 +86,7 @@ export function readSchedule(dataDir: string, log: Log): Renewals {
   }
 }
 
-export function writeSchedule(dataDir: string, renewals: Renewals): void {
+export function writeSchedule(dataDir: string, renewals: RenewalSchedule): void {
   const location = path.join(dataDir, SCHEDULE_FILE);
   const draft = `${location}.draft-${process.pid}`;
   writeFileSync(draft, JSON.stringify({ formatVersion: FORMAT_VERSION, renewals }));

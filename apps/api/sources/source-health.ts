@@ -8,7 +8,7 @@ import { plainLine } from '../input/plain-line.ts';
 import type { Fault, SourceStatus } from '../realtime/live-source.ts';
 import type { DataFiles } from './data-files.ts';
 import type { ImportKind } from './kinds.ts';
-import { nextTryAt, type Renewal, type Renewals } from './schedule.ts';
+import { nextTryAt, type Renewal, type RenewalSchedule } from './schedule.ts';
 import { endWarning } from './timetable-period.ts';
 
 /** Time for a round of downloads and imports, before a check that is due counts as missed. */
@@ -47,7 +47,11 @@ function fileHealth(file: FileState, renewal: Renewal | undefined, now: number):
 }
 
 /** How the imported data stands, whether it came by schedule or by hand. */
-export function importedHealth(files: DataFiles, schedule: Renewals, now: number): Record<ImportKind, SourceHealth> {
+export function importedHealth(
+  files: DataFiles,
+  schedule: RenewalSchedule,
+  now: number
+): Record<ImportKind, SourceHealth> {
   const timetable = fileHealth(files.timetable, schedule.timetable, now);
   const { period } = files.timetable.current;
   return {

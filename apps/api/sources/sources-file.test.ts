@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
+import { withLiveSources } from '../cli/serve.ts';
 import { EXAMPLE_SOURCES } from '../installation.ts';
 import { writeScratchFile } from '../testing/feeds.ts';
 import { readSourcesFile } from './sources-file.ts';
@@ -23,6 +24,14 @@ test('a file as people write it is read, and its paths count from its own folder
   assert.deepEqual(await readSourcesFile(file), {
     timetable: { from: [path.join(path.dirname(file), 'feeds/a.zip')], everySeconds: 86_400 },
   });
+});
+
+test("the command line's interval replaces the file's, and its feed the file's whole entry", async () => {
+  const sources = await readSourcesFile(EXAMPLE_SOURCES);
+  const given = { data: '.', host: '127.0.0.1', port: 0 };
+  assert.equal(withLiveSources(given, sources).realtimeInterval, 60);
+  assert.equal(withLiveSources({ ...given, realtimeInterval: 300 }, sources).realtimeInterval, 300);
+  assert.deepEqual(withLiveSources({ ...given, realtime: 'a.pb' }, sources), { ...given, realtime: 'a.pb' });
 });
 
 test('each mistake is named by its place, and no address is quoted', async () => {

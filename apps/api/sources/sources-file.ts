@@ -32,7 +32,7 @@ const sourcesSchema = z.strictObject({
     .strictObject({
       ...live,
       timetable: locationSchema.optional(),
-      everySeconds: z.number().min(0.1).max(3600).default(60),
+      everySeconds: z.number().min(0.1).max(3600).optional(),
     })
     .optional(),
   boards: z
