@@ -129,6 +129,13 @@ test('only a reading shows that a change is missed, but in neither case is the t
   }
 });
 
+test('the morning after, a missed train has not brought the traveller anywhere', () => {
+  const saved = [first({ delay: 25, readAt: '15:36' }), second({ delay: 0, readAt: '17:05' })];
+  const { status, outcome } = stateAt(saved[1], '32:00', saved);
+  assert.deepEqual([status, outcome], ['notBoarded', null]);
+  assert.equal(stateAt(saved[1], '32:00', [first({ delay: 5 }), saved[1]]).status, 'arrived');
+});
+
 test('"I made it" puts the traveller on board', () => {
   const onward = second({ delay: 0, readAt: '15:36' });
   const saved = [first({ delay: 25 }), { ...onward, trip: { ...onward.trip, isBoarded: true } }];

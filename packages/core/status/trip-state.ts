@@ -78,7 +78,7 @@ export function tripState(journey: Journey, now: number, saved: readonly Journey
   const showsLiveData = now >= day.start && !isPast;
 
   const before = changeBefore(journey, saved, now);
-  const isLeftBehind = showsLiveData && before?.isLost === true;
+  const isLeftBehind = before !== null && (isPast ? wasMissed(journey, saved) : showsLiveData && before.isLost);
   let outlook = showsLiveData ? known : plannedOutlookOf(journey);
   if (before?.risk) outlook = inGrey(outlook);
   const { stops, timeline, leg, departure, arrival } = outlook;
@@ -110,11 +110,16 @@ export function tripState(journey: Journey, now: number, saved: readonly Journey
     nextStop: isFollowed && phase !== 'over' ? nextStopAt(outlook, now) : null,
     progress: phase === 'underWay' ? progressAt(outlook, now) : null,
     dot: isFollowed && reading ? dotPeriod(day, reading) : null,
-    outcome: isPast ? outcomeOf(known) : null,
+    outcome: isPast && !isLeftBehind ? outcomeOf(known) : null,
     timetableTimes: isPast ? null : timetableTimesOf(journey, known.leg),
     changeBefore: before,
     changeAfter: changeAfter(journey, saved, now),
   };
+}
+
+/** How a missed train went on is not how the traveller's trip went. */
+function wasMissed(journey: Journey, saved: readonly Journey[]): boolean {
+  return changeBefore(journey, saved, endOf(journey) - 1)?.state === 'missed';
 }
 
 function phaseAt(now: number, departure: number | null, end: number): Phase {

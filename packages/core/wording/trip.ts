@@ -63,7 +63,7 @@ export function outcomeText(t: Translate, { outcome, journey }: TripState): stri
 /** Why the times are not live; null where they are. */
 export function liveDataNote(t: Translate, state: TripState): string | null {
   const { journey, liveData, status, dot, now } = state;
-  if (state.outcome) return null;
+  if (state.outcome || (status === 'notBoarded' && !state.showsLiveData)) return null;
   if (journey.match === 'differs' && journey.trip.keepsOwnTimes) return t('trip.data.ownTimes');
   if (journey.match !== 'found') return t(`trip.data.${journey.match}`);
   if (!state.showsLiveData) return t(state.phase === 'over' ? 'trip.data.none' : 'trip.data.onTravelDay');
