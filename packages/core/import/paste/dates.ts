@@ -3,10 +3,13 @@ import { DAY } from '../../time/instant.ts';
 import { calendarDate, DAY_MONTH_YEAR, MONTH_DAY_YEAR, parseTypedDate } from '../../time/parse.ts';
 
 const IN_FIGURES = String.raw`\d\d?(?:\. ?\d\d?\. ?|/\d\d?/|-\d\d?-)(?:\d{4}|\d\d)|\d{4}[./-]\d\d[./-]\d\d`;
-const DATE = new RegExp(String.raw`\b(?:${IN_FIGURES}|${DAY_MONTH_YEAR}|${MONTH_DAY_YEAR})\b(?!:\d)`, 'gi');
-/** With a time beside it, a date is the stamp of a message: "[06.01.27, 10:15]" or "[10:15, 06.01.2027]". */
-const TIME_AFTER = /^,? (?:um |at )?\d\d?:\d\d/i;
-const TIME_BEFORE = /\d:\d\d(?: ?[ap]m)?, $/i;
+const WITH_YEAR = String.raw`(?:${IN_FIGURES}|${DAY_MONTH_YEAR}|${MONTH_DAY_YEAR})\b(?!:\d)`;
+/** "17.03." gives no date, but says that one named earlier may not hold. */
+const WITHOUT_YEAR = String.raw`(?<![\d.])(?:[0-2]?\d|3[01])\.(?:0?[1-9]|1[0-2])\.(?!\d)`;
+const DATE = new RegExp(String.raw`\b(?:${WITH_YEAR}|${WITHOUT_YEAR})`, 'gi');
+/** These make a date the stamp of a message: "[06.01.27, 10:15]", "[10:15, 06.01.2027]", "Am 06.01.27 schrieb". */
+const STAMP_AFTER = /^,? (?:(?:um |at )?\d\d?:\d\d|schrieb)/i;
+const STAMP_BEFORE = /\d:\d\d(?: ?[ap]m)?, $/i;
 const SLASHED = /^(\d+)\/(\d+)\/(\d+)$/;
 const WEEKDAY_BEFORE = /\b([a-z]{2})[a-z]*\.?,? $/i;
 /** How each weekday begins in English and German, from Sunday on. */
@@ -15,7 +18,7 @@ const WEEKDAYS = ['su so', 'mo', 'tu di', 'we mi', 'th do', 'fr', 'sa'];
 const NEARBY = 16;
 
 export interface PrintedDate {
-  /** Null if there is no such day, or if it could be either of two. */
+  /** Null if there is no such day, if the year is missing, or if it could be either of two. */
   date: string | null;
   isAmbiguous: boolean;
   start: number;
@@ -29,7 +32,7 @@ export function datesIn(text: string): PrintedDate[] {
   return [...line.matchAll(DATE)].flatMap(({ 0: printed, index: start }) => {
     const end = start + printed.length;
     const before = line.slice(Math.max(0, start - NEARBY), start);
-    if (TIME_BEFORE.test(before) || TIME_AFTER.test(line.slice(end, end + NEARBY))) return [];
+    if (STAMP_BEFORE.test(before) || STAMP_AFTER.test(line.slice(end, end + NEARBY))) return [];
     const readings = readingsOf(printed, before);
     return { date: readings.length === 1 ? readings[0] : null, isAmbiguous: readings.length > 1, start, end };
   });

@@ -113,3 +113,17 @@ test('connections give exactly their trains, in any form and layout, with chat a
   );
   return checkProperty(property, 1000);
 });
+
+test('a train whose date is not printed gets no guessed one', () => {
+  const leg = (from: string, to: string) => `ICE 1005\nNach Kiel Hbf\nAb ${from}, Gleis 1\nAn ${to}, Gleis 2\n`;
+  const out = leg('13:47 Erfurt Hbf', '16:01 München Hbf');
+  const connection = `Erfurt Hbf → München Hbf\nDo. 14.03.2019\n${out}`;
+  const texts = [
+    `${connection}oder\n${leg('14:47 Erfurt Hbf', '17:01 München Hbf')}`,
+    `${connection}Am Sonntag zurück:\n${leg('09:55 München Hbf', '12:10 Erfurt Hbf')}`,
+    `${connection}So. 17.03.\n${leg('17:55 München Hbf', '20:10 Erfurt Hbf')}`,
+    `Die Feier ist am 20.03.2019\nDo. 14.03.\n${out}`,
+    `Am 13.03.2019 schrieb Mara:\n${out}`,
+  ];
+  for (const text of texts) assert.partialDeepStrictEqual(parsePaste(text), { cause: 'no-date' }, text);
+});

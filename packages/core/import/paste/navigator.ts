@@ -27,7 +27,8 @@ interface Candidate {
 interface Connection {
   destination: string;
   dateOf(time: string | null): string | null;
-  hasArrived: boolean;
+  /** The time at which it has reached the heading's destination. Null until then. */
+  arrivedAt: string | null;
 }
 
 /** The legs of the connections shared from DB Navigator, in German or English. */
@@ -44,7 +45,7 @@ export function navigatorLegs(text: string): PrintedLeg[] {
     const next = candidates[index + 1];
     if (connection && isLeg(candidate, connection)) {
       const leg = legOf(candidate, next, connection);
-      connection.hasArrived = placeKey(leg.to.station) === placeKey(connection.destination);
+      connection.arrivedAt = placeKey(leg.to.station) === placeKey(connection.destination) ? leg.to.time : null;
       legs.push(leg);
     } else if (!connection && isLongDistance(candidate.opening.product)) {
       // Outside a connection a train has no date. That fails the import, unless it may be a chat's mention.
@@ -91,7 +92,7 @@ function headingIn(text: string): { heading: Heading | null; rest: string } {
 }
 
 function connectionFrom({ destination, date }: Heading): Connection {
-  return { destination, dateOf: datesFrom(date), hasArrived: false };
+  return { destination, dateOf: datesFrom(date), arrivedAt: null };
 }
 
 /** With a direction or a platform, which no chat adds by chance. */
@@ -99,10 +100,13 @@ function isInFullForm({ opening, departure }: Candidate): boolean {
   return opening.hasDirection || PLATFORM.test(departure.after);
 }
 
-/** A connection ends at its link. At its destination it ends too, unless what follows is plainly a leg. */
-function continues({ hasArrived }: Connection, candidate: Candidate): boolean {
+/** A connection ends at its link. At its destination it ends too, unless plainly a leg follows that day. */
+function continues({ arrivedAt }: Connection, candidate: Candidate): boolean {
   if (candidate.departure.before.includes(BARRIER)) return false;
-  return !hasArrived || isInFullForm(candidate) || candidate.opening.startsLine;
+  if (arrivedAt === null) return true;
+  // An earlier train is another choice or the way back, and nothing says on which day.
+  if ((candidate.departure.time ?? arrivedAt) < arrivedAt) return false;
+  return isInFullForm(candidate) || candidate.opening.startsLine;
 }
 
 function isLeg(candidate: Candidate, { destination }: Connection): boolean {
