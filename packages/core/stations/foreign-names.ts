@@ -1,6 +1,6 @@
 import { placeKey } from './names.ts';
 
-/** A place as station names spell it, and what English or German speakers call it. */
+/** A place as station names spell it, and what English or German speakers call it, or called it until lately. */
 const PLACES: Record<string, string[]> = {
   Antwerpen: ['Antwerp'],
   Basel: ['Basle'],
@@ -26,6 +26,7 @@ const PLACES: Record<string, string[]> = {
   Luxembourg: ['Luxemburg'],
   Luzern: ['Lucerne'],
   Milano: ['Milan', 'Mailand'],
+  'Müllheim im Markgräflerland': ['Müllheim (Baden)'],
   München: ['Munich'],
   Nürnberg: ['Nuremberg'],
   Plzen: ['Pilsen'],

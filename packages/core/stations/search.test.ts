@@ -37,6 +37,7 @@ test('English names are understood, and German ones of cities abroad', () => {
     Prag: 'Praha hl.n.',
     Prague: 'Praha hl.n.',
     Brüssel: 'Bruxelles Midi',
+    'Müllheim(Baden)': 'Müllheim im Markgräflerland',
     Kopenhagen: 'Koebenhavn H',
   };
   for (const [query, name] of Object.entries(names)) assert.equal(best(query), name, query);
