@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { at, journeyOf, runOf } from '../testing/journeys.ts';
+import { at, journeyOf, plannedStops, runOf } from '../testing/journeys.ts';
 import { toIso } from '../time/instant.ts';
 import { choiceOf, createJourney, editJourney, isSameTrip } from './create.ts';
 import { checkPlan, draftOf } from './draft.ts';
@@ -39,9 +39,26 @@ test('an edit keeps what is known of the run only while the run stays', () => {
   assert.deepEqual([other.trip.id, other.trip.remoteTripId, other.stopovers], ['trip', null, []]);
 });
 
+test('two calls at one destination are two trips', () => {
+  const stopovers = plannedStops([
+    ['mannheim', null, '12:44'],
+    ['frankfurt', '13:20', '13:26'],
+    ['fulda', '14:20', '14:22'],
+    ['frankfurt', '15:20', null],
+  ]);
+  assert.equal(findTwins([1, 3].map(to => journeyOf({ id: `${to}`, stopovers, from: 0, to }))), null);
+});
+
+test('a merged note lacks nothing of either, and repeats no line', () => {
+  assert.equal(mergeNotes('Seat 41', 'Seat 4'), 'Seat 41\nSeat 4');
+  assert.equal(mergeNotes('Coach 9\nSeat 4', 'Seat 4'), 'Coach 9\nSeat 4');
+});
+
 test('twins become one trip, with the known run and the alerts and notes of both', () => {
   const found = journeyOf({ id: 'found' });
   found.trip.notify = true;
+  const boarded = { ...unknownRun, trip: { ...unknownRun.trip, isBoarded: true } };
+  assert.equal(mergeTwins(found, boarded).trip.isBoarded, true);
   const otherLeg = journeyOf({ id: 'longer', to: 4 });
   assert.equal(findTwins([found, otherLeg]), null);
   assert.deepEqual(findTwins([found, otherLeg, unknownRun]), [found, unknownRun]);

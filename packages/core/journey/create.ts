@@ -3,7 +3,7 @@ import { trainKey } from '../model/train.ts';
 import { namesResemble, placeKey } from '../stations/names.ts';
 import { hasLiveData } from '../status/stopovers.ts';
 import { parseInstant } from '../time/instant.ts';
-import { findLeg, planOf, type Ride } from './leg.ts';
+import { findLeg, NO_RUN_ID, planOf, type Ride } from './leg.ts';
 import { withOwnTimes } from './timetable-times.ts';
 
 /** What a form or an import hands over: the plan, and its ride if the run is already known. */
@@ -46,8 +46,8 @@ export function withRide(journey: Journey, ride: Ride): Journey {
     isSameRun && hasLiveData(journey.stopovers) && !hasLiveData(stopovers) && findLeg(journey.stopovers, plan) !== null;
   return {
     ...journey,
-    trip: { ...trip, ...plan, serviceDate, remoteTripId: id },
-    match: 'found',
+    trip: { ...trip, ...plan, serviceDate, remoteTripId: id === NO_RUN_ID ? null : id },
+    match: id === NO_RUN_ID ? 'pending' : 'found',
     stopovers: keepsKnownStops ? journey.stopovers : stopovers,
     reading: isSameRun ? journey.reading : null,
     demo,
@@ -65,10 +65,12 @@ export function editJourney(journey: Journey, choice: TripChoice): Journey {
   return choice.keepsOwnTimes ? withOwnTimes(renamed) : renamed;
 }
 
-/** True when saving both would show one ride twice. An unknown time fits any. */
+/** True when saving both would show one ride twice. An unknown time fits any; a train may call at a station twice. */
 export function isSameTrip(a: TripPlan, b: TripPlan): boolean {
   const isSameTime = (time: 'plannedDeparture' | 'plannedArrival'): boolean =>
     a[time] !== null && parseInstant(a[time]) === parseInstant(b[time]);
+  const fits = (time: 'plannedDeparture' | 'plannedArrival'): boolean =>
+    a[time] === null || b[time] === null || isSameTime(time);
   // A ticket's shortened names give way to the timetable's once the run is found.
   const isSamePlace = (eva: 'originEva' | 'destEva', name: 'originName' | 'destName'): boolean =>
     (a[eva] !== null && a[eva] === b[eva]) ||
@@ -77,7 +79,8 @@ export function isSameTrip(a: TripPlan, b: TripPlan): boolean {
   return (
     trainKey(a) === trainKey(b) &&
     a.boardingDate === b.boardingDate &&
-    (a.plannedDeparture === null || b.plannedDeparture === null || isSameTime('plannedDeparture')) &&
+    fits('plannedDeparture') &&
+    fits('plannedArrival') &&
     isSamePlace('originEva', 'originName') &&
     isSamePlace('destEva', 'destName')
   );

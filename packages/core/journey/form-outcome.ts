@@ -1,5 +1,5 @@
 import type { Run } from '../model/run.ts';
-import { berlinDate, berlinTime } from '../time/berlin.ts';
+import { isSameWallTime } from '../time/berlin.ts';
 import { parseInstant } from '../time/instant.ts';
 import { choiceOf, type TripChoice } from './create.ts';
 import { checkPlan, checkTrain, timeErrors, timesOf, type DraftErrors } from './draft.ts';
@@ -57,9 +57,4 @@ function findConflict(form: TripForm, ride: Ride, date: string): TimeConflict | 
     }
   }
   return null;
-}
-
-/** A typed time has no seconds, and cannot say which of autumn's two hours it means. */
-function isSameWallTime(a: number, b: number): boolean {
-  return berlinDate(a) === berlinDate(b) && berlinTime(a) === berlinTime(b);
 }

@@ -14,6 +14,9 @@ export interface Ride extends Leg {
   run: Run;
 }
 
+/** Stands for the id of a run whose stops a trip holds without following it. The next look-up finds the real one. */
+export const NO_RUN_ID = '';
+
 /** The part of a plan that says where and when the traveller gets on. */
 export type Boarding = Pick<TripPlan, 'boardingDate' | 'originEva' | 'originName' | 'plannedDeparture'>;
 
@@ -30,6 +33,11 @@ export function departureOf(stop: Stopover): string | null {
 
 export function arrivalOf(stop: Stopover): string | null {
   return stop.plannedArr ?? stop.arr;
+}
+
+export function isSameRun(a: Run, b: Run): boolean {
+  if (a.id !== NO_RUN_ID && b.id !== NO_RUN_ID) return a.id === b.id;
+  return departureOf(a.stopovers[0]) === departureOf(b.stopovers[0]);
 }
 
 /** The calls at a station: by its number, else by its name, else by a similar name at the printed time. */

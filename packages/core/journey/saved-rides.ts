@@ -4,14 +4,17 @@ import { trainKey } from '../model/train.ts';
 import { addDays, berlinDate, berlinTime } from '../time/berlin.ts';
 import { toTypedDate } from '../time/parse.ts';
 import { draftOf, lookupKey, type TrainOnDate, type TripDraft } from './draft.ts';
-import { findLeg, type Ride } from './leg.ts';
+import { departureOf, findLeg, isSameRun, NO_RUN_ID, type Ride } from './leg.ts';
 
 /** A journey's ride as the phone last saw it. Null if its run or its stops are not known. */
 export function savedRide({ trip, match, stopovers, demo }: Journey): Ride | null {
   const leg = findLeg(stopovers, trip);
-  if (!leg || match === 'ambiguous' || trip.remoteTripId === null) return null;
-  const { remoteTripId: id, trainType, trainNumber, serviceDate } = trip;
-  return { run: { id, trainType, trainNumber, serviceDate, demo, stopovers }, ...leg };
+  if (!leg || match === 'ambiguous') return null;
+  const { remoteTripId, trainType, trainNumber } = trip;
+  const start = departureOf(stopovers[0]);
+  // A trip that follows no run has its boarding date for a service date.
+  const serviceDate = remoteTripId === null && start !== null ? berlinDate(Date.parse(start)) : trip.serviceDate;
+  return { run: { id: remoteTripId ?? NO_RUN_ID, trainType, trainNumber, serviceDate, demo, stopovers }, ...leg };
 }
 
 /** The runs of a train on a date that saved trips hold. They serve while the server gives none. */
@@ -19,7 +22,7 @@ export function savedRuns(journeys: readonly Journey[], train: TrainOnDate): Run
   const runs = journeys
     .filter(({ trip }) => lookupKey(trip) === lookupKey(train))
     .flatMap(journey => savedRide(journey)?.run ?? []);
-  return [...new Map(runs.map(run => [run.id, run])).values()];
+  return runs.filter((run, index) => runs.findIndex(other => isSameRun(other, run)) === index);
 }
 
 /** The trip that was added last for each train, the newest first. */

@@ -19,14 +19,14 @@ export type PickResult = { picks: StopPicks; error?: undefined } | { picks?: und
 /** Until this long after midnight, someone who enters today's date most likely means the night that is under way. */
 const SMALL_HOURS = 5 * HOUR;
 
-/** The run whose stops are listed before any is picked. */
-export function firstListedRun(runs: readonly Run[], date: string, now: number): Run {
+/** The run whose stops are listed before any is picked. `departure` is the traveller's own, if they gave one. */
+export function firstListedRun(runs: readonly Run[], date: string, now: number, departure: number | null = null): Run {
   const isInSmallHours = berlinDate(now) === date && now < berlinInstant(date) + SMALL_HOURS;
   const lastNights = runs.find(({ serviceDate, stopovers }) => {
     const end = arrivalOf(stopovers[stopovers.length - 1]);
-    return serviceDate < date && end !== null && now < Date.parse(end);
+    return serviceDate < date && end !== null && (departure ?? now) < Date.parse(end);
   });
-  if (isInSmallHours && lastNights) return lastNights;
+  if (lastNights && (departure !== null || isInSmallHours)) return lastNights;
   return runs.find(run => run.serviceDate === date) ?? runs[0];
 }
 

@@ -18,6 +18,7 @@ import {
   movedDate,
   newForm,
   picksOf,
+  shownPicks,
   withFields,
   withPicks,
   type TripForm,
@@ -80,6 +81,37 @@ test('offline, an edit chooses from the stops on the phone', () => {
   assert.equal(saved(form, []).ride?.run.stopovers, journey.stopovers);
   assert.deepEqual(savedRuns([journey, journeyOf({ id: 'other' })], journey.trip), runs);
   assert.deepEqual(savedRuns([journey], { ...journey.trip, boardingDate: '2027-03-11' }), []);
+});
+
+test("offline, a trip at another time than the timetable's also chooses from the stops on the phone", () => {
+  const trip = { ...journey.trip, remoteTripId: null, plannedDeparture: toIso(at('09:00')) };
+  const differing = { ...journey, trip, match: 'differs' as const };
+  const onPhone = savedRuns([differing], trip);
+  const form = tap(editForm(differing), onPhone, 'from', 2);
+  assert.equal(outcomeOf(form, onPhone).kind, 'timeConflict');
+  assert.equal(listedRuns(form, runs).length, 1, 'the server lists the same run');
+
+  assert.partialDeepStrictEqual(editJourney(differing, saved({ ...form, timeChoice: 'timetable' }, onPhone)), {
+    trip: { remoteTripId: null, plannedDeparture: toIso(at('13:26')) },
+    match: 'pending',
+    stopovers: journey.stopovers,
+  });
+});
+
+test("a tap on another night's row does not move a date that came with a time", () => {
+  const printed = { ...emptyDraft(DATE), number: '70', time: '01:48', origin: station('FFU') };
+  assert.equal(shownPicks(newForm(printed), nightRuns, at('12:00'))?.run, nightRuns[0]);
+
+  const form = tap(tap(newForm(printed), nightRuns, 'from', 3), nightRuns, 'to', 4);
+  const conflict = { kind: 'timeConflict', own: at('01:48'), timetable: at('25:48') };
+  assert.partialDeepStrictEqual(outcomeOf(form, nightRuns), conflict);
+  assert.equal(savedTimes({ ...form, timeChoice: 'own' }, nightRuns)[0], toIso(at('01:48')));
+  assert.equal(savedTimes({ ...form, timeChoice: 'timetable' }, nightRuns)[0], toIso(at('25:48')));
+});
+
+test('a station typed after a tap has moved the date is looked for on that date', () => {
+  const moved = tap(newForm({ ...emptyDraft(DATE), number: '70' }), nightRuns, 'from', 3);
+  assert.equal(withFields(moved, { origin: station('Stuttgart Hbf') }).lookedUp?.boardingDate, '2027-03-11');
 });
 
 test("the server's answer does not replace the list that was tapped", () => {

@@ -1,23 +1,24 @@
 import type { Journey } from '../model/journey.ts';
 import type { Run } from '../model/run.ts';
 import { placeKey } from '../stations/names.ts';
-import { berlinDate, berlinTime } from '../time/berlin.ts';
+import { berlinDate, berlinTime, isSameWallTime } from '../time/berlin.ts';
 import { parseInstant } from '../time/instant.ts';
-import { parseTypedTime, toTypedDate } from '../time/parse.ts';
+import { parseTypedDate, toTypedDate } from '../time/parse.ts';
 import {
   checkTrain,
   draftOf,
   lookupKey,
   NO_STATION,
+  timesOf,
   trainOf,
   type DraftErrors,
   type StationText,
   type TrainOnDate,
   type TripDraft,
 } from './draft.ts';
-import { departureOf, planOf } from './leg.ts';
+import { departureOf, isSameRun, planOf } from './leg.ts';
 import { savedRide } from './saved-rides.ts';
-import { matchPicks, pickedRide, type LegEnd, type StopPicks } from './stop-picks.ts';
+import { firstListedRun, matchPicks, pickedRide, type LegEnd, type StopPicks } from './stop-picks.ts';
 
 /** One trip while it is entered, edited or reviewed. The screens keep it, and change it only by the functions here. */
 export interface TripForm {
@@ -63,7 +64,7 @@ export function newForm(draft: TripDraft): TripForm {
 /** The form for a saved trip. It starts from the stops on the phone, so it needs no server. */
 export function editForm(journey: Journey): TripForm {
   const draft = draftOf(journey.trip);
-  const picks = savedRide(journey);
+  const picks = journey.trip.remoteTripId === null ? null : savedRide(journey);
   const timetable = picks && draftOf(planOf(picks));
   const isTimetable = timetable?.time === draft.time && timetable.printed?.duration === draft.printed?.duration;
   const timeChoice = journey.trip.keepsOwnTimes ? 'own' : null;
@@ -83,7 +84,10 @@ export function withFields(form: TripForm, fields: Partial<TripDraft>): TripForm
   if ('origin' in fields || 'destination' in fields) next.picks = null;
 
   const [before, after] = [checkTrain(form.draft).value, checkTrain(draft).value];
-  if (before && after && lookupKey(before) === lookupKey(after)) return next;
+  if (before && after && lookupKey(before) === lookupKey(after)) {
+    // Only picks hold the list on the date from which they moved the trip.
+    return next.picks || next.keepsStations || !movedDate(next) ? next : { ...next, lookedUp: after };
+  }
   return { ...next, lookedUp: null, picks: null, keepsStations: false };
 }
 
@@ -101,8 +105,8 @@ export function ownDraft(form: TripForm): TripDraft {
 export function listedRuns({ picks, keepsStations }: TripForm, found: readonly Run[]): readonly Run[] {
   if (keepsStations) return [];
   if (!picks) return found;
-  if (!found.some(run => run.id === picks.run.id)) return [picks.run, ...found];
-  return found.map(run => (run.id === picks.run.id ? picks.run : run));
+  if (!found.some(run => isSameRun(run, picks.run))) return [picks.run, ...found];
+  return found.map(run => (isSameRun(run, picks.run) ? picks.run : run));
 }
 
 /** The stops that were tapped, or else those that the draft names. */
@@ -111,13 +115,27 @@ export function picksOf(form: TripForm, found: readonly Run[]): StopPicks | null
   return form.picks ?? matchPicks(found, currentDraft(form));
 }
 
+/** The picks to show. Before there are any, the run that is under way at the traveller's own time is listed. */
+export function shownPicks(form: TripForm, found: readonly Run[], now: number): StopPicks | null {
+  const runs = listedRuns(form, found);
+  if (runs.length === 0 || !form.lookedUp) return null;
+  const picks = picksOf(form, found);
+  if (picks) return picks;
+  return { run: firstListedRun(runs, form.lookedUp.boardingDate, now, ownDeparture(form)), from: null, to: null };
+}
+
+function ownDeparture(form: TripForm): number | null {
+  const date = parseTypedDate(form.draft.date);
+  return date === null ? null : parseInstant(timesOf(ownDraft(form), date).plannedDeparture);
+}
+
 function pickedDeparture({ run, from }: StopPicks): number | null {
   return from === null ? null : parseInstant(departureOf(run.stopovers[from]));
 }
 
 /**
- * The form after a tap changed the picks. Stations and date follow the rows. So does the time, unless the traveller
- * gave one that the timetable has not confirmed: that stays, and saving asks about it.
+ * The form after a tap changed the picks. The stations follow the rows. So do date and time, unless the traveller gave
+ * a time that the timetable has not confirmed for that date: then both stay, and saving asks about them.
  */
 export function withPicks(form: TripForm, before: StopPicks, picks: StopPicks): TripForm {
   const stationAt = (end: LegEnd, written: StationText): StationText => {
@@ -127,22 +145,22 @@ export function withPicks(form: TripForm, before: StopPicks, picks: StopPicks): 
     return { eva, name };
   };
   const departure = pickedDeparture(picks);
-  const date = departure === null ? form.lookedUp?.boardingDate : berlinDate(departure);
   const draft: TripDraft = {
     ...ownDraft(form),
-    date: date ? toTypedDate(date) : form.draft.date,
     origin: stationAt('from', form.draft.origin),
     destination: stationAt('to', form.draft.destination),
   };
   const next: TripForm = { ...form, picks, errors: {}, timeChoice: null };
 
-  const ownTime = parseTypedTime(draft.time);
-  const isConfirmed = [pickedDeparture(before), departure].some(time => time !== null && berlinTime(time) === ownTime);
-  if (ownTime !== null && !isConfirmed) {
+  const own = ownDeparture(form);
+  if (own !== null && ![pickedDeparture(before), departure].some(time => time !== null && isSameWallTime(time, own))) {
     return { ...next, draft, carriedTime: form.carriedTime && carriedFrom(draft, false) };
   }
   const ride = pickedRide(picks);
-  const timed = ride ? draftOf(planOf(ride)) : { ...draft, time: departure === null ? '' : berlinTime(departure) };
+  const date = departure === null ? form.lookedUp?.boardingDate : berlinDate(departure);
+  const timed = ride
+    ? draftOf(planOf(ride))
+    : { ...draft, date: date ? toTypedDate(date) : draft.date, time: departure === null ? '' : berlinTime(departure) };
   return { ...next, draft: timed, carriedTime: carriedFrom(timed, true) };
 }
 

@@ -15,17 +15,21 @@ export function findTwins(journeys: readonly Journey[]): [Journey, Journey] | nu
   return null;
 }
 
-function knowledgeOf({ trip, stopovers, reading }: Journey): number {
-  return [trip.plannedDeparture !== null, stopovers.length > 0, reading !== null].filter(Boolean).length;
+function knowledgeOf({ trip, match, stopovers, reading }: Journey): number {
+  const hasTimes = [trip.plannedDeparture !== null, trip.plannedArrival !== null];
+  return [...hasTimes, match === 'found', stopovers.length > 0, reading !== null].filter(Boolean).length;
 }
 
 /** One journey under the id of `kept`. It has what the better known of the two has, and alerts if either had them. */
 export function mergeTwins(kept: Journey, dropped: Journey): Journey {
   const better = knowledgeOf(dropped) > knowledgeOf(kept) ? dropped : kept;
-  return { ...better, trip: { ...better.trip, id: kept.trip.id, notify: kept.trip.notify || dropped.trip.notify } };
+  const trip = { ...better.trip, id: kept.trip.id, notify: kept.trip.notify || dropped.trip.notify };
+  if (kept.trip.isBoarded || dropped.trip.isBoarded) trip.isBoarded = true;
+  return { ...better, trip };
 }
 
+/** Both notes. Only whole lines count as said already: "Seat 4" is not part of "Seat 41". */
 export function mergeNotes(kept: string, dropped: string): string {
-  if (kept.includes(dropped)) return kept;
+  if (dropped === '' || `\n${kept}\n`.includes(`\n${dropped}\n`)) return kept;
   return kept === '' ? dropped : `${kept}\n${dropped}`;
 }

@@ -6,8 +6,8 @@ import { outcomeOf } from '../journey/form-outcome.ts';
 import { findLeg, type Ride } from '../journey/leg.ts';
 import { refreshJourney } from '../journey/refresh.ts';
 import { savedRuns } from '../journey/saved-rides.ts';
-import { firstListedRun, pickStop, type StopPicks } from '../journey/stop-picks.ts';
-import { editForm, listedRuns, newForm, picksOf, withPicks, type TripForm } from '../journey/trip-form.ts';
+import { pickStop, type StopPicks } from '../journey/stop-picks.ts';
+import { editForm, listedRuns, newForm, shownPicks, withPicks, type TripForm } from '../journey/trip-form.ts';
 import type { Journey } from '../model/journey.ts';
 import type { Run } from '../model/run.ts';
 import type { TrainDataApi } from '../model/train-data-api.ts';
@@ -27,8 +27,7 @@ const tapArbitrary = fc.record({
 /** Taps as `StopPicker` passes them on, and beside the form, what someone who watches the list has chosen. */
 function afterTaps(start: TripForm, found: Run[], now: number, taps: { target: 'run' | 'from' | 'to'; row: number }[]) {
   let form = start;
-  const shown = (): StopPicks =>
-    picksOf(form, found) ?? { run: firstListedRun(found, form.lookedUp!.boardingDate, now), from: null, to: null };
+  const shown = (): StopPicks => shownPicks(form, found, now)!;
   const seen = { ...shown() };
 
   for (const { target, row } of taps) {

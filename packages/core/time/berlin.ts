@@ -48,3 +48,8 @@ export function addDays(date: string, days: number): string {
 export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY;
 }
+
+/** A typed time has no seconds, and cannot say which of autumn's two hours it means. */
+export function isSameWallTime(a: number, b: number): boolean {
+  return berlinDate(a) === berlinDate(b) && berlinTime(a) === berlinTime(b);
+}

@@ -24,7 +24,8 @@ export function NoteField({ tripId, onFocusChange }: NoteFieldProps): ReactEleme
         placeholder={t('trip.note.placeholder')}
         multiline
         autoCorrect
-        maxLength={MAX_NOTE_LENGTH}
+        // Two merged notes can be longer, and Android would cut the text to the limit.
+        maxLength={Math.max(MAX_NOTE_LENGTH, text.length)}
         onChangeText={change}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}

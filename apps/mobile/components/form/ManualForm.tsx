@@ -1,7 +1,7 @@
 import type { TripChoice } from '@tjt/core/journey/create';
 import { trainOf, type TripDraft } from '@tjt/core/journey/draft';
 import { listedRuns, ownDraft, withFields, withLookup, type TripForm } from '@tjt/core/journey/trip-form';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { t } from '../../constants/language';
 import { colors } from '../../constants/theme';
@@ -45,6 +45,10 @@ export function ManualForm({ initial, onInput, onSave }: ManualFormProps): React
     onChange: (changed: Partial<TripDraft>) => update(withFields(form, changed)),
   };
 
+  // A time that was given without the stops still counts beside them. Its field then stays, so that no row moves.
+  const [showsTime, setShowsTime] = useState(false);
+  if (!showsTime && fields.draft.time !== '') setShowsTime(true);
+
   const lookUp = (): void => {
     Keyboard.dismiss();
     if (!hasStops) row.lookUp();
@@ -80,6 +84,7 @@ export function ManualForm({ initial, onInput, onSave }: ManualFormProps): React
       {form.draft.number === '' && form.draft.origin.name === '' && (
         <RecentTrains onPick={recent => update(withLookup(withFields(form, recent)))} />
       )}
+      {hasStops && showsTime && <TimeField label={t('form.optionalTime')} {...fields} />}
       <StopPicker row={row} />
       {/* The phone may hold another run than the one that is meant. */}
       {hasFailed && hasStops && (

@@ -1,12 +1,5 @@
-import {
-  callsOnOtherDate,
-  firstListedRun,
-  isRestricted,
-  pickStop,
-  type LegEnd,
-  type StopPicks,
-} from '@tjt/core/journey/stop-picks';
-import { listedRuns, picksOf, withPicks } from '@tjt/core/journey/trip-form';
+import { callsOnOtherDate, isRestricted, pickStop, type LegEnd, type StopPicks } from '@tjt/core/journey/stop-picks';
+import { listedRuns, shownPicks, withPicks } from '@tjt/core/journey/trip-form';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
@@ -36,13 +29,12 @@ export function StopPicker({ row: { form, lookup, update, reject } }: { row: For
   const [openedAt] = useState(clock);
   const [chosenEnd, setChosenEnd] = useState<LegEnd | null>(null);
   const runs = listedRuns(form, lookup.runs);
-  if (runs.length === 0 || !form.lookedUp) return null;
+  const picks = shownPicks(form, lookup.runs, openedAt);
+  if (!picks || !form.lookedUp) return null;
 
-  const date = form.lookedUp.boardingDate;
-  const picks = picksOf(form, lookup.runs) ?? { run: firstListedRun(runs, date, openedAt), from: null, to: null };
   const end = chosenEnd ?? (picks.from === null ? 'from' : 'to');
   const { stopovers, demo } = picks.run;
-  const showsDates = callsOnOtherDate(picks.run, date);
+  const showsDates = callsOnOtherDate(picks.run, form.lookedUp.boardingDate);
   const nameAt = (index: number | null): string => (index === null ? t('form.tapStop') : stopovers[index].name);
 
   const pick = (next: StopPicks): void => {
@@ -61,9 +53,9 @@ export function StopPicker({ row: { form, lookup, update, reject } }: { row: For
     <View style={styles.picker}>
       {runs.length > 1 && <AppText bold>{t('form.severalRuns')}</AppText>}
       {runs.length > 1 &&
-        runs.map(run => (
+        runs.map((run, index) => (
           <RunChoice
-            key={run.id}
+            key={index}
             run={run}
             isChosen={run === picks.run}
             onPress={() => run !== picks.run && pick({ run, from: null, to: null })}

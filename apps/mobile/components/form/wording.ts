@@ -2,7 +2,7 @@ import type { TripDraft } from '@tjt/core/journey/draft';
 import type { TimeConflict } from '@tjt/core/journey/form-outcome';
 import { movedDate, type TripForm } from '@tjt/core/journey/trip-form';
 import { trainName } from '@tjt/core/model/train';
-import { formatDate, formatMoment, formatTime } from '@tjt/core/time/format';
+import { formatDate, formatMoment } from '@tjt/core/time/format';
 import { t } from '../../constants/language';
 
 export function describeConflict({ ride, end, timetable, own }: TimeConflict): string {
@@ -10,7 +10,7 @@ export function describeConflict({ ride, end, timetable, own }: TimeConflict): s
     train: trainName(ride.run),
     station: ride.run.stopovers[ride[end]].name,
     timetable: formatMoment(t, timetable, own),
-    own: formatTime(own),
+    own: formatMoment(t, own, timetable),
   });
 }
 

@@ -1,5 +1,6 @@
 import { mirrorExpiry } from '@tjt/core/alerts/mirror';
-import { editJourney, type TripChoice } from '@tjt/core/journey/create';
+import { createJourney, editJourney, type TripChoice } from '@tjt/core/journey/create';
+import { mergeTwins } from '@tjt/core/journey/twins';
 import type { TripSource } from '@tjt/core/model/journey';
 import { trainName } from '@tjt/core/model/train';
 import { currentTrip } from '@tjt/core/status/current-trip';
@@ -45,7 +46,9 @@ export function useTripActions(): TripActions {
     show,
     async add(choices, source, notify = false) {
       const saved = await Promise.all(choices.map(choice => store.add(choice, source)));
-      for (const { id } of saved) {
+      for (const [index, { id, isNew }] of saved.entries()) {
+        // The trip that is there already may lack the time or the stops that were chosen now.
+        if (!isNew) await store.update(id, twin => mergeTwins(twin, createJourney(choices[index], twin.trip)));
         const trip = store.find(id)?.trip;
         if (notify && trip && clock() < mirrorExpiry(trip)) await mirrors.setNotify(id, true);
         void sync.refresh(id);
