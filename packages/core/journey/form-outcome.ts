@@ -4,7 +4,7 @@ import { parseInstant } from '../time/instant.ts';
 import { choiceOf, type TripChoice } from './create.ts';
 import { checkPlan, checkTrain, timeErrors, timesOf, type DraftErrors } from './draft.ts';
 import { planOf, type Ride } from './leg.ts';
-import { pickedRide, type LegEnd } from './stop-picks.ts';
+import { pickedRide, restrictedStation, type LegEnd } from './stop-picks.ts';
 import { currentDraft, listedRuns, ownDraft, picksOf, type TripForm } from './trip-form.ts';
 
 /** At one end of the leg, the timetable's time is not the traveller's own. Both are instants. */
@@ -16,11 +16,15 @@ export interface TimeConflict {
   own: number;
 }
 
+export interface MissingStop {
+  kind: 'needsStop';
+  end: LegEnd;
+  /** The station that the traveller named, where it is left open because nobody may get on or off there. */
+  restrictedStation: string | null;
+}
+
 export type FormOutcome =
-  | { kind: 'invalid'; errors: DraftErrors }
-  | { kind: 'needsStop'; end: LegEnd }
-  | TimeConflict
-  | { kind: 'ready'; choice: TripChoice };
+  { kind: 'invalid'; errors: DraftErrors } | MissingStop | TimeConflict | { kind: 'ready'; choice: TripChoice };
 
 /** What Save comes to, given the runs that the look-up found. */
 export function outcomeOf(form: TripForm, found: readonly Run[]): FormOutcome {
@@ -34,9 +38,11 @@ export function outcomeOf(form: TripForm, found: readonly Run[]): FormOutcome {
   if (!train || timeErrors(draft).time) return { kind: 'invalid', errors: { ...errors, ...timeErrors(draft) } };
 
   const picks = picksOf(form, found);
-  if (!picks || picks.from === null) return { kind: 'needsStop', end: 'from' };
-  const ride = pickedRide(picks);
-  if (!ride) return { kind: 'needsStop', end: 'to' };
+  const ride = picks && pickedRide(picks);
+  if (!ride) {
+    const end = picks && picks.from !== null ? 'to' : 'from';
+    return { kind: 'needsStop', end, restrictedStation: restrictedStation(listedRuns(form, found), draft, end) };
+  }
 
   const conflict = form.timeChoice === 'timetable' ? null : findConflict(form, ride, train.boardingDate);
   if (!conflict) return { kind: 'ready', choice: choiceOf(ride) };

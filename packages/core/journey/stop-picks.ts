@@ -47,6 +47,13 @@ export function matchPicks(runs: readonly Run[], draft: TripDraft): StopPicks | 
   return { run: picks.run, from: unlessRestricted('from'), to: unlessRestricted('to') };
 }
 
+/** The name of the stop that a draft names for that end, if the timetable lets nobody get on or off there. */
+export function restrictedStation(runs: readonly Run[], draft: TripDraft, end: LegEnd): string | null {
+  const picks = namedStops(runs, draft);
+  const index = picks && picks[end];
+  return picks && index !== null && isRestricted(picks.run, end, index) ? picks.run.stopovers[index].name : null;
+}
+
 function namedStops(runs: readonly Run[], draft: TripDraft): StopPicks | null {
   const train = checkTrain(draft).value;
   if (!train || !draft.origin.name.trim()) return null;

@@ -155,7 +155,7 @@ test('a printed arrival survives a slip that is typed over, and is dropped for a
 
 test('a station that is not on the run has to be answered for', () => {
   const unsure = withFields(imported, { destination: station('Hannover Messe/Laatzen') });
-  assert.deepEqual(outcomeOf(unsure, runs), { kind: 'needsStop', end: 'to' });
+  assert.deepEqual(outcomeOf(unsure, runs), { kind: 'needsStop', end: 'to', restrictedStation: null });
   assert.equal(saved(tap(unsure, runs, 'to', 4), runs).plan.destName, 'Hannover Hbf');
   assert.equal(saved({ ...unsure, keepsStations: true }, runs).plan.destName, 'Hannover Messe/Laatzen');
 });
@@ -178,9 +178,13 @@ test('a time that the timetable confirmed follows the next tap without a questio
 
 test('a stop where the train only sets down or picks up is never picked unasked', () => {
   const restricted = (change: object) => [runOf(plannedStops().map(stop => ({ ...stop, ...change })))];
-  assert.deepEqual(outcomeOf(imported, restricted({ canBoard: false })), { kind: 'needsStop', end: 'from' });
+  assert.deepEqual(outcomeOf(imported, restricted({ canBoard: false })), {
+    kind: 'needsStop',
+    end: 'from',
+    restrictedStation: 'Mannheim Hbf',
+  });
   const found = restricted({ canAlight: false });
-  assert.deepEqual(outcomeOf(imported, found), { kind: 'needsStop', end: 'to' });
+  assert.deepEqual(outcomeOf(imported, found), { kind: 'needsStop', end: 'to', restrictedStation: 'Fulda' });
   assert.equal(saved(tap(imported, found, 'to', 3), found).plan.destName, 'Fulda');
 });
 

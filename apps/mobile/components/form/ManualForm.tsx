@@ -17,7 +17,7 @@ import { StationFields } from './StationFields';
 import { StopPicker } from './StopPicker';
 import { TimeField } from './TimeField';
 import { TrainFields } from './TrainFields';
-import { describeMovedDate } from './wording';
+import { describeMovedDate, describeRestriction } from './wording';
 
 interface ManualFormProps {
   initial: TripForm;
@@ -28,7 +28,9 @@ interface ManualFormProps {
 
 function describe(obstacle: Obstacle): string | null {
   if (obstacle.kind === 'invalid') return null;
-  return t(obstacle.end === 'from' ? 'form.errors.noOrigin' : 'form.errors.noDestination');
+  return (
+    describeRestriction(obstacle) ?? t(obstacle.end === 'from' ? 'form.errors.noOrigin' : 'form.errors.noDestination')
+  );
 }
 
 /** Train and date first; then the stops of its run, or two station searches where the run is not known. */

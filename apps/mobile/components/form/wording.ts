@@ -1,5 +1,5 @@
 import type { TripDraft } from '@tjt/core/journey/draft';
-import type { TimeConflict } from '@tjt/core/journey/form-outcome';
+import type { MissingStop, TimeConflict } from '@tjt/core/journey/form-outcome';
 import { movedDate, type TripForm } from '@tjt/core/journey/trip-form';
 import { trainName } from '@tjt/core/model/train';
 import { formatDate, formatMoment } from '@tjt/core/time/format';
@@ -12,6 +12,11 @@ export function describeConflict({ ride, end, timetable, own }: TimeConflict): s
     timetable: formatMoment(t, timetable, own),
     own: formatMoment(t, own, timetable),
   });
+}
+
+/** Null unless the stop is missing because the timetable forbids the one that was named. */
+export function describeRestriction({ end, restrictedStation: station }: MissingStop): string | null {
+  return station && t(`form.restricted.${end}`, { station });
 }
 
 export function describeMovedDate(form: TripForm): string | null {

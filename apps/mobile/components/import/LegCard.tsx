@@ -13,7 +13,7 @@ import { StationFields } from '../form/StationFields';
 import { StopPicker } from '../form/StopPicker';
 import { TimeField } from '../form/TimeField';
 import { TrainFields } from '../form/TrainFields';
-import { describeConflict, describeMovedDate, typedTrain } from '../form/wording';
+import { describeConflict, describeMovedDate, describeRestriction, typedTrain } from '../form/wording';
 import { PunctualityLine } from '../punctuality/PunctualityLine';
 import { Button } from '../ui/Button';
 import { ErrorText } from '../ui/ErrorText';
@@ -100,7 +100,9 @@ function Finding({ outcome, state }: { outcome: FormOutcome; state: RunLookup['s
   if (outcome.kind !== 'ready') {
     return (
       <Hint role="status" color={colors.amber}>
-        {outcome.kind === 'needsStop' ? t('form.unsureStops') : describeConflict(outcome)}
+        {outcome.kind === 'needsStop'
+          ? (describeRestriction(outcome) ?? t('form.unsureStops'))
+          : describeConflict(outcome)}
       </Hint>
     );
   }
