@@ -1,12 +1,10 @@
 import type { Stopover } from '@tjt/core/model/run';
 import { READING_LIFETIME } from '@tjt/core/status/freshness';
-import { MINUTE, parseInstant, toIso } from '@tjt/core/time/instant';
-import { notBefore } from './board-time.ts';
+import { isExtraStop } from '@tjt/core/status/stopovers';
+import { toIso } from '@tjt/core/time/instant';
 import type { PlacedStop } from './place-records.ts';
 import type { BoardEvent, BoardStop } from './records.ts';
-
-/** No train is this early; such a time lies in the second pass of autumn's doubled hour. */
-const EARLIEST_RUNNING = 15 * MINUTE;
+import type { TimeReader } from './time-reader.ts';
 
 /** Whether the boards' changes decide this stop. They do unless the feed has spoken of it long after them. */
 export function hasBoardChanges({ stop, current }: PlacedStop, feedAt: number | null): boolean {
@@ -17,14 +15,6 @@ export function hasBoardChanges({ stop, current }: PlacedStop, feedAt: number | 
 
 function plannedTime(event: BoardEvent | undefined): string | null {
   return event?.planned.time === undefined ? null : toIso(event.planned.time);
-}
-
-/** The timetable's time stays the planned one, since it is on the ticket. A board that plans another expects that. */
-function expectedTime(event: BoardEvent | undefined, planned: string | null): string | null {
-  const time = event?.changed.time ?? event?.planned.time;
-  if (time === undefined) return null;
-  const expected = toIso(notBefore((parseInstant(planned) ?? time) - EARLIEST_RUNNING, time));
-  return event?.changed.time === undefined && expected === planned ? null : expected;
 }
 
 function applyPlatforms(stop: Stopover, regular: BoardStop, current: BoardStop, hasChanges: boolean): void {
@@ -42,10 +32,15 @@ function applyPlatforms(stop: Stopover, regular: BoardStop, current: BoardStop, 
 }
 
 /** Writes a stop's own records over what the timetable and the feed have said of it. */
-export function applyRecords({ stop, regular, current, isAdded }: PlacedStop, hasChanges: boolean): void {
+export function applyRecords(
+  { stop, regular, current, isAdded }: PlacedStop,
+  hasChanges: boolean,
+  timeOf: TimeReader
+): void {
   if (!current) return;
-  // An extra stop has no planned times.
-  if (!isAdded) {
+  // An extra stop has no planned times. The feed may have added it already.
+  const isExtra = isAdded || (!regular && isExtraStop(stop));
+  if (!isExtra) {
     stop.plannedArr ??= plannedTime((regular ?? current).arr);
     stop.plannedDep ??= plannedTime((regular ?? current).dep);
   }
@@ -53,8 +48,10 @@ export function applyRecords({ stop, regular, current, isAdded }: PlacedStop, ha
   if (current.dep?.planned.time !== undefined) stop.canBoard = !current.dep.planned.isHidden;
   applyPlatforms(stop, regular ?? current, current, hasChanges);
 
-  const arr = expectedTime(current.arr, stop.plannedArr);
-  const dep = expectedTime(current.dep, stop.plannedDep);
+  // With a live time and no planned one, a regular stop would pass for an extra one. So it waits for its plan.
+  const isTimed = isExtra || stop.plannedArr !== null || stop.plannedDep !== null;
+  const arr = isTimed ? timeOf(current.arr, stop.plannedArr) : null;
+  const dep = isTimed ? timeOf(current.dep, stop.plannedDep) : null;
   if (!hasChanges) {
     stop.arr ??= arr;
     stop.dep ??= dep;

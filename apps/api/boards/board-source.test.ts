@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { type Reading, readingSchema } from '@tjt/core/model/run';
-import { isExtraStop, plannedReading } from '@tjt/core/status/stopovers';
+import { hasLiveData, isExtraStop, plannedReading } from '@tjt/core/status/stopovers';
 import { DAY, toIso } from '@tjt/core/time/instant';
 import { parseAnswer } from './parse-answer.ts';
 import {
@@ -132,6 +132,50 @@ test('building works that the timetable lacks move a stop, and drop one once its
   assert.deepEqual(served(boards.read()), [BASEL, MANNHEIM, FULDA, BERLIN]);
 });
 
+test('a plan that moves a stop is a reading, and a delay before that stop adds to it', () => {
+  const boards = boardsAt('09:30');
+  boards.plan(FULDA, '12:00', planned(FULDA).replace('11:45', '12:05').replace('11:47', '12:07'));
+  boards.clock.now = at('09:40');
+  const moved = boards.read();
+  assert.deepEqual(
+    [shown(stopAt(moved, FULDA).arr), moved.isReported, shown(moved.fetchedAt)],
+    ['12:05', true, '09:30']
+  );
+
+  boards.plan(MANNHEIM, '10:00', planned(MANNHEIM));
+  boards.changes(MANNHEIM, stop(2, '<ar ct="10:40"/><dp ct="10:45"/>'));
+  assert.equal(shown(stopAt(boards.read(), FULDA).arr), '12:45');
+});
+
+test('a plan that is a minute off the timetable is no live time, so it hides no delay', () => {
+  const boards = boardsAt('09:30');
+  boards.plan(FULDA, '11:00', planned(FULDA).replace('11:45', '11:46').replace('11:47', '11:46'));
+  assert.ok(!hasLiveData(boards.read().stopovers));
+  boards.changes(FULDA, stop(4, '<ar cp="9"/><dp cp="9"/>'));
+  const { arr, dep, platform } = stopAt(boards.read(), FULDA);
+  assert.deepEqual([arr, dep, platform], [null, null, '9']);
+});
+
+test('a train ends where the boards’ path does only once the plan there shows that it does not go on', () => {
+  const rows: Parameters<typeof timetableRun>[0] = [
+    [BASEL, null, '08:00'],
+    [MANNHEIM, '10:00', '10:05'],
+    [FRANKFURT, '10:45', null],
+  ];
+  const reachesFulda = (atFrankfurt?: string) => {
+    const boards = boardsAt('09:30');
+    boards.plan(MANNHEIM, '10:00', planned(MANNHEIM, { rows }));
+    boards.plan(FULDA, '11:00', stop(1, '<tl c="RB" n="1"/>', '5'));
+    if (atFrankfurt) boards.plan(FRANKFURT, '10:00', atFrankfurt);
+    return served(boards.read()).includes(FULDA);
+  };
+  const ending = planned(FRANKFURT, { rows });
+  assert.deepEqual(
+    [reachesFulda(), reachesFulda(ending), reachesFulda(ending.replace('<ar ', '<ar tra="5-10:50-1" '))],
+    [true, false, true]
+  );
+});
+
 test('yesterday’s run of the same number says nothing of today’s', () => {
   const boards = boardsAt('09:30');
   boards.changes(FULDA, '<s id="-77-3003130800-4"><tl c="ICE" n="70"/><dp pt="3003131147" cs="c"/></s>');
@@ -227,6 +271,16 @@ test('a train that the timetable lacks is built from one stop, and keeps its id 
   assert.deepEqual(boards.source.runsOn({ ...flx, trainType: 'IC' }, DATE, []), []);
 });
 
+test('a regular stop whose changes come before its plan does not pass for an extra one', () => {
+  const boards = boardsAt('09:30');
+  boards.plan(FULDA, '11:00', planned(FULDA));
+  boards.changes(MANNHEIM, stop(2, '<ar ct="10:20"/><dp ct="10:25"/>'));
+  const read = () => boards.read({ run: boards.source.runsOn(ICE_70, DATE, [])[0] });
+  assert.ok(!read().stopovers.some(isExtraStop));
+  boards.plan(MANNHEIM, '10:00', planned(MANNHEIM));
+  assert.equal(stopAt(read(), MANNHEIM).delayMin, 20);
+});
+
 test('a train of the timetable is not listed a second time', () => {
   const { source } = plannedDay();
   assert.equal(source.runsOn(ICE_70, DATE, []).length, 1);
@@ -255,6 +309,10 @@ test('coupled trains name each other, although only one of them has wings', () =
   const [run] = boards.source.runsOn({ trainType: 'ICE', trainNumber: '1070' }, DATE, []);
   assert.deepEqual(boards.read().coupledWith, [{ trainType: 'ICE', trainNumber: '1070' }]);
   assert.deepEqual(boards.read({ run }).coupledWith, [ICE_70]);
+
+  boards.changes(FULDA, stop(4, '<ar cs="c"/><dp cs="c"/>'));
+  boards.clock.now = at('09:31');
+  assert.deepEqual(boards.read({ run }).coupledWith, []);
 });
 
 test('a run is forgotten after three days', () => {
@@ -282,4 +340,18 @@ test('in the night when the clocks go back, times run forward through the double
     [plannedArr, arr, plannedDep].map(time => time!.slice(11, 16)),
     ['00:50', '01:05', '01:10']
   );
+});
+
+test('a train that is an hour late when the clocks go back is not shown as punctual', () => {
+  const { source, clock } = boardsAt('09:30');
+  clock.now = Date.parse('2030-10-27T00:00Z');
+  const take = (eva: string, index: number, events: string) =>
+    source.take(
+      { board: eva },
+      parseAnswer(`<timetable><s id="1-3010270100-${index}"><tl c="NJ" n="4"/>${events}</s></timetable>`)
+    );
+  take(MANNHEIM, 1, '<dp pt="3010270100" ct="3010270155" ppth="Fulda"/>');
+  take(FULDA, 2, '<ar pt="3010270220" ct="3010270218" ppth="Mannheim Hbf"/>');
+  const [run] = source.runsOn({ trainType: 'NJ', trainNumber: '4' }, '2030-10-27', []);
+  assert.equal(source.read(run, null, 'en')!.stopovers[1].delayMin, 58);
 });

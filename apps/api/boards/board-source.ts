@@ -2,6 +2,7 @@ import { LONGEST_RUN_DAYS, type Reading, type Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
 import { plannedReading } from '@tjt/core/status/stopovers';
 import type { Language } from '@tjt/core/text/translate';
+import { berlinDate } from '@tjt/core/time/berlin';
 import type { Clock } from '@tjt/core/time/clock';
 import { DAY, HOUR } from '@tjt/core/time/instant';
 import type { Timetable } from '../timetable/timetable.ts';
@@ -82,6 +83,12 @@ export class BoardSource {
   /** The runs of that train on that date that are not among those of the timetable. */
   runsOn(train: Train, date: string, inTimetable: Run[]): Run[] {
     return this.trains.runsOn(train, date, inTimetable);
+  }
+
+  /** Whether a train of that date may be missing only because its plans have yet to be read. */
+  isCatchingUp(date: string): boolean {
+    const now = this.clock();
+    return this.readAt === null || (date === berlinDate(now) && !this.scheduler.hasFirstStock(now));
   }
 
   runById(id: string): Run | null {

@@ -1,16 +1,19 @@
 import type { Reading, Run, Stopover } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
 import { stopDelay } from '@tjt/core/status/delay';
+import { hasLiveData } from '@tjt/core/status/stopovers';
 import { expectedTimeline } from '@tjt/core/status/timeline';
 import { settleEnds } from '../realtime/live-stopovers.ts';
 import { applyRecords, hasBoardChanges } from './apply-records.ts';
 import { boardRunId, plannedInstantOf, sharesStop, labelsOf } from './board-run.ts';
 import type { BoardRun, BoardStore } from './board-store.ts';
+import { hourOf } from './board-time.ts';
 import { cancelDroppedStops } from './dropped-stops.ts';
 import { estimateTimes } from './estimate-times.ts';
 import { type PlacedStop, placeRecords } from './place-records.ts';
-import { isCancelledStop } from './records.ts';
+import { expectedTimeOf, isCancelledStop, plannedTimeOf } from './records.ts';
 import { currentRemarks, type Remark } from './remarks.ts';
+import { createTimeReader } from './time-reader.ts';
 
 export interface ViewedStop extends PlacedStop {
   /** When the train is due to leave, if need be by a rough estimate. */
@@ -34,8 +37,9 @@ function matchingRuns(run: Run, store: BoardStore): BoardRun[] {
   return matches.sort((a, b) => a.start - b.start);
 }
 
-function dueTimes(stopovers: Stopover[], fallback: number): number[] {
-  const times = stopovers.map(plannedInstantOf);
+function dueTimes(stops: PlacedStop[], fallback: number): number[] {
+  const stopovers = stops.map(({ stop }) => stop);
+  const times = stops.map(({ stop, current }) => plannedInstantOf(stop) ?? (current && expectedTimeOf(current)));
   for (const { index, dep } of expectedTimeline(stopovers)) times[index] = dep;
   if (!times.some(time => time !== undefined)) times[0] = fallback;
   return estimateTimes(stopovers, times);
@@ -48,9 +52,12 @@ export function nextPosition(stops: ViewedStop[], now: number): number {
   return stops.indexOf(candidates.find(({ dueAt }) => dueAt >= now) ?? candidates[candidates.length - 1]);
 }
 
+function isRunning(run: BoardRun): boolean {
+  return ![...run.stops.values()].every(isCancelledStop);
+}
+
 function replacementOf(run: Run, stopovers: Stopover[], store: BoardStore): Reading['replacement'] {
   if (!stopovers.some(stop => stop.cancelled || stop.arrCancelled || stop.depCancelled)) return null;
-  const isRunning = (other: BoardRun): boolean => ![...other.stops.values()].every(isCancelledStop);
   const other = store.runsReplacing(run.trainNumber).find(each => isRunning(each) && sharesStop(each, stopovers));
   if (!other) return null;
   const [train] = labelsOf(other);
@@ -59,7 +66,17 @@ function replacementOf(run: Run, stopovers: Stopover[], store: BoardStore): Read
 
 function coupledTrains(run: Run, runs: BoardRun[], store: BoardStore): Train[] {
   const others = new Set(runs.flatMap(each => store.runsCoupledTo(each)));
-  return [...others].map(other => labelsOf(other)[0]).filter(train => train.trainNumber !== run.trainNumber);
+  const trains = [...others].filter(isRunning).map(other => labelsOf(other)[0]);
+  return trains.filter(train => train.trainNumber !== run.trainNumber);
+}
+
+/** When the last of the plans that list these stops was read. */
+function plansReadAt(stops: PlacedStop[], store: BoardStore): number | null {
+  const times = stops.flatMap(({ current }) => {
+    const planned = current && plannedTimeOf(current);
+    return planned === undefined ? [] : (store.planRead(current!.board, hourOf(planned))?.readAt ?? []);
+  });
+  return times.length > 0 ? Math.max(...times) : null;
 }
 
 export function viewRun(run: Run, feed: Reading | null, store: BoardStore, now: number): BoardView {
@@ -68,7 +85,8 @@ export function viewRun(run: Run, feed: Reading | null, store: BoardStore, now: 
   const all = placeRecords(feed?.stopovers ?? run.stopovers, runs);
   const decided = new Set(all.filter(placed => hasBoardChanges(placed, feedAt)));
   const fromFeed = new Set(all.filter(placed => !decided.has(placed) && (placed.stop.arr ?? placed.stop.dep)));
-  for (const placed of all) applyRecords(placed, decided.has(placed));
+  const timeOf = createTimeReader();
+  for (const placed of all) applyRecords(placed, decided.has(placed), timeOf);
 
   const kept = cancelDroppedStops(all, decided, store);
   const stopovers = kept.map(({ stop }) => stop);
@@ -76,7 +94,7 @@ export function viewRun(run: Run, feed: Reading | null, store: BoardStore, now: 
   settleEnds(stopovers);
   stopovers.forEach((stop, seq) => Object.assign(stop, { seq, delayMin: stopDelay(stop) }));
 
-  const times = dueTimes(stopovers, runs[0]?.start ?? now);
+  const times = dueTimes(kept, runs[0]?.start ?? now);
   const stops = kept.map((placed, position): ViewedStop => ({ ...placed, dueAt: times[position], remarks: [] }));
   const next = nextPosition(stops, now);
 
@@ -91,9 +109,11 @@ export function viewRun(run: Run, feed: Reading | null, store: BoardStore, now: 
   }
 
   const boardsAt = speaker === undefined ? null : stops[speaker].current!.readAt;
+  const changesAt = fromFeed.has(kept[next]) ? feedAt : (boardsAt ?? feedAt);
   return {
     stops,
-    readAt: fromFeed.has(kept[next]) ? feedAt : (boardsAt ?? feedAt),
+    // A plan that moves or drops a stop of the timetable is news too.
+    readAt: changesAt ?? (hasLiveData(stopovers) ? plansReadAt(kept, store) : null),
     remarks: speaker === undefined ? [] : stops[speaker].remarks,
     coupledWith: coupledTrains(run, runs, store),
     replacement: replacementOf(run, stopovers, store),

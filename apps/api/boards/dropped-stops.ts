@@ -3,6 +3,7 @@ import { plannedInstantOf } from './board-run.ts';
 import type { BoardStore } from './board-store.ts';
 import { hourOf } from './board-time.ts';
 import type { PlacedStop } from './place-records.ts';
+import { eventsOf, plannedTimeOf } from './records.ts';
 import { boardsOf, stationsOnPath } from './stations.ts';
 
 /** Whether the changed path at the nearest stop with changes has that stop; undefined if the path is as planned. */
@@ -21,6 +22,21 @@ function isOnChangedPath(stops: PlacedStop[], position: number, decided: Set<Pla
   return undefined;
 }
 
+/**
+ * Whether the planned path speaks for that position. Beyond either end of the path the train may run under another
+ * number, and only the plan at that end says so.
+ */
+function isCovered(stops: PlacedStop[], position: number): boolean {
+  const first = stops.findIndex(placed => placed.isOnPlannedPath);
+  const last = stops.findLastIndex(placed => placed.isOnPlannedPath);
+  if (first < 0) return false;
+  if (position > first && position < last) return true;
+  const end = stops[position < first ? first : last].regular;
+  return (
+    end !== undefined && plannedTimeOf(end) !== undefined && !eventsOf(end).some(event => event.planned.isTransition)
+  );
+}
+
 /** Building works can take a stop out of the boards' plan while the timetable still has it. */
 function isMissingFromPlan({ stop, isOnPlannedPath, current }: PlacedStop, store: BoardStore): boolean {
   const time = plannedInstantOf(stop);
@@ -35,16 +51,11 @@ function isMissingFromPlan({ stop, isOnPlannedPath, current }: PlacedStop, store
  * those of a withdrawn diversion. `decided` are the stops whose own boards have spoken.
  */
 export function cancelDroppedStops(stops: PlacedStop[], decided: Set<PlacedStop>, store: BoardStore): PlacedStop[] {
-  // Where the train changes its number, the planned path tells of only a part of it.
-  const changesNumber = stops.some(
-    ({ regular }) => regular?.arr?.planned.isTransition || regular?.dep?.planned.isTransition
-  );
-  const hasWholePath = !changesNumber && stops.some(placed => placed.isOnPlannedPath);
   const kept = stops.filter((placed, position) => {
     if (decided.has(placed)) return true;
     const isServed = isOnChangedPath(stops, position, decided);
     if (placed.isAdded) return isServed === true;
-    if (placed.isOnPlannedPath ? isServed === false : hasWholePath && isMissingFromPlan(placed, store)) {
+    if (placed.isOnPlannedPath ? isServed === false : isCovered(stops, position) && isMissingFromPlan(placed, store)) {
       placed.stop.cancelled = true;
     }
     return true;

@@ -31,6 +31,7 @@ const CAUSES: Partial<Record<number, Remark>> = {
   26: 'removingCoaches',
   28: 'objectsOnTrack',
   29: 'replacementBuses',
+  30: 'staffShortage',
   31: 'buildingWorks',
   32: 'longStop',
   33: 'overheadLine',
@@ -56,7 +57,6 @@ const CAUSES: Partial<Record<number, Remark>> = {
   53: 'storm',
   54: 'fewTracks',
   55: 'otherTrainFault',
-  56: 'connectingPassengers',
   57: 'extraStop',
   58: 'diversion',
   59: 'snow',
@@ -102,7 +102,7 @@ const REVOKES: Partial<Record<number, number[]>> = {
   0: Object.keys(CAUSES).map(Number),
   62: [36],
   84: [80],
-  88: [70, 71, 77, 79, 82, 83, 85, 90, 91, 92, 93, 94, 95, 96, 97],
+  88: [70, 71, 77, 78, 79, 82, 83, 85, 90, 91, 92, 93, 94, 95, 96, 97],
   89: [86, 87],
 };
 

@@ -79,3 +79,11 @@ test('the other stops of a followed train that the timetable lacks are found wit
   spend(boards, 1, Object.fromEntries(plans));
   assert.ok(lookUp().stopovers.every(each => each.plannedArr ?? each.plannedDep));
 });
+
+test('after a first start, today’s trains count as incomplete until the busiest stations’ plans are read', () => {
+  const boards = boardsAt('10:10');
+  spend(boards, 2);
+  assert.deepEqual([boards.source.isCatchingUp(DATE), boards.source.isCatchingUp('2030-03-20')], [true, false]);
+  spend(boards, 30);
+  assert.equal(boards.source.isCatchingUp(DATE), false);
+});

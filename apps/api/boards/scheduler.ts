@@ -26,6 +26,8 @@ const PUBLISHED_HOURS_AHEAD = 6;
 const PLAN_RETRY_AFTER = 5 * MINUTE;
 /** Plans that no stop is waiting for get one request in this many, and all that are spare. */
 const STOCK_PLAN_EVERY = 10;
+/** Nearly every train of the day is in these plans: so many of the busiest boards, for so many hours. */
+const FIRST_STOCK = { boards: 20, hours: 12 };
 
 /** An hour of a board's plan, or without an hour its changes. */
 export interface BoardRequest {
@@ -93,6 +95,16 @@ export class Scheduler {
   /** Demand has changed, and the next request should know. */
   surveySoon(): void {
     this.surveyAt = -Infinity;
+  }
+
+  /** False after a first start or a long outage, while many of the day's trains are still unknown. */
+  hasFirstStock(now: number): boolean {
+    const hours = Array.from({ length: FIRST_STOCK.hours }, (_, offset) => hourOf(now) + offset);
+    const plans = this.ranked
+      .slice(0, FIRST_STOCK.boards)
+      .flatMap(board => hours.map(hour => this.options.store.planRead(board, hour)));
+    // Not all of them, or one board that always fails would keep this false.
+    return plans.filter(plan => plan !== undefined).length >= 0.9 * plans.length;
   }
 
   /** Null if everything is fresh. The request counts as asked, so one that fails waits for its next turn. */

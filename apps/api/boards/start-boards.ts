@@ -31,7 +31,7 @@ export interface BoardsOptions {
   env?: NodeJS.ProcessEnv;
 }
 
-export interface Boards extends Pick<BoardSource, 'runsOn' | 'runById' | 'follow' | 'read'> {
+export interface Boards extends Pick<BoardSource, 'runsOn' | 'isCatchingUp' | 'runById' | 'follow' | 'read'> {
   readonly notices: DataNotice[];
   status(): SourceStatus;
   close(): void;
@@ -100,6 +100,7 @@ export function startBoards(options: BoardsOptions): Boards {
     notices: [{ subject: 'Station boards', credit }],
     status: () => ({ readAt: source.readAt, fault: failures.fault, lastFault }),
     runsOn: (...query) => source.runsOn(...query),
+    isCatchingUp: date => source.isCatchingUp(date),
     runById: id => source.runById(id),
     follow: run => source.follow(run),
     read: (...query) => source.read(...query),

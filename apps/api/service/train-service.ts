@@ -19,13 +19,19 @@ class NoReadingError extends Error {
   override readonly message = 'The live source has not answered yet';
 }
 
+/** Answered with 503, since "not found" would say that there is no such train. */
+class NotListedYetError extends Error {
+  readonly statusCode = 503;
+  override readonly message = "The station boards have not yet been read for all of today's trains; try again later";
+}
+
 /**
  * What the server knows of trains right now. Null is "no such run". A look-up or a reading counts as following the
  * train, so that its stations' boards are read first.
  */
 export interface TrainService {
   info(): ServerInfo;
-  /** Every run that calls somewhere on that Berlin date, with its current live data. */
+  /** Every run that calls somewhere on that Berlin date, with its current live data. May throw NotListedYetError. */
   lookup(train: Train, date: string, language?: Language): Run[];
   /** Throws NoReadingError while a live source has never answered. */
   reading(runId: string, language?: Language): Reading | null;
@@ -85,9 +91,10 @@ export function createTrainService({ clock, timetable, track, live, boards }: Tr
       ],
     }),
     lookup(train, date, language) {
-      if (timetable.current === NO_TIMETABLE && boards?.status().readAt === null) throw new NoReadingError();
       const planned = timetable.current.runsOn(train, date);
       const runs = [...planned, ...(boards?.runsOn(train, date, planned) ?? [])];
+      const restsOnBoards = timetable.current === NO_TIMETABLE || train.trainType === 'FLX';
+      if (runs.length === 0 && restsOnBoards && boards?.isCatchingUp(date)) throw new NotListedYetError();
       for (const run of runs) boards?.follow(run);
       return runs.map(run => withLiveData(run, language));
     },
