@@ -246,7 +246,7 @@ test('remarks are the current ones, once each, in the language asked for', () =>
     whole.map(each => each.header),
     stopovers[1].remarks
   );
-  assert.equal(boards.read({ language: 'de' }).messages[0].header, 'Ein Signal ist gestört');
+  assert.equal(boards.read({ language: 'de' }).messages[0].header, 'Signalstörung');
 });
 
 test('a train that the timetable lacks is built from one stop, and keeps its id as more become known', () => {

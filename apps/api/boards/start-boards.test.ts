@@ -30,7 +30,7 @@ async function followLateTrain(t: TestContext, dataDir = scratchDir()) {
 test('remarks follow Accept-Language, and bad answers keep what was known, with its age', async t => {
   const { answers, api, live } = await followLateTrain(t);
   const german = await api.app.inject({ url: live, headers: { 'accept-language': 'fr, de-AT;q=0.8' } });
-  assert.equal(german.json<LiveReply>().messages[0].header, 'Ein Signal ist gestört');
+  assert.equal(german.json<LiveReply>().messages[0].header, 'Signalstörung');
   assert.equal(german.headers.vary, 'accept-language');
 
   const onTime = board(stop(3, '<ar ct="10:45"/>'));
