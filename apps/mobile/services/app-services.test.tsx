@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
-import { StorageProblem } from '../screens/StorageProblem';
-import { openAppServices } from './app-services';
+import { App } from '../App';
 
+jest.mock('react-native-maps', () => jest.requireActual('../testing/native-map'));
 jest.mock('../constants/server', () => ({ API_URL: 'http://trains.example.org', IS_API_URL_USABLE: false }));
 
 function isUsable(url: string, isDevelopment: boolean) {
@@ -20,7 +20,6 @@ test('a release build needs an HTTPS address, and a development build does not',
 });
 
 test('with an unusable address the app names the setting, and does not pass for offline', async () => {
-  const problem = await openAppServices().catch(error => error);
-  await render(<StorageProblem problem={problem} onRetry={() => {}} />);
-  expect(screen.getByText(/EXPO_PUBLIC_API_URL="http:\/\/trains.example.org"\. .*https:/)).toBeTruthy();
+  await render(<App />);
+  expect(await screen.findByText(/EXPO_PUBLIC_API_URL="http:\/\/trains.example.org"\. .*https:/)).toBeTruthy();
 });
