@@ -9,7 +9,7 @@ import { EMPTY_BOARD, serveBoards, until } from '../apps/api/boards/testing/stan
 import { scratchDir } from '../apps/api/testing/cli.ts';
 import { withoutOpenData } from '../scripts/open-data.ts';
 import { openApp } from './testing/preview.ts';
-import { addTrip, button, deleteTrip, visibleText } from './testing/steps.ts';
+import { addTrip, button, deleteTrip, lookUp, sheetClosed, stopChoice, visibleText } from './testing/steps.ts';
 
 const argsFor = (url: string) => ['--boards', url, '--boards-rate', '3000'];
 
@@ -80,19 +80,25 @@ test('the Berlin boards show a platform change, a cause of delay and an FLX', { 
   );
 });
 
-test('one tap moves a trip from a cancelled train to its replacement', async t => {
+test('a stop gains its time in the form, and one tap moves the trip to its train’s replacement', async t => {
   const replacing = (eva: string) =>
     planned(eva, { label: 't="e" c="ICE" n="2970"', trip: '9' }).replace('</s>', '<ref><tl c="ICE" n="70"/></ref></s>');
   const cancelled = '<ar cs="c" cpth=""/><dp cs="c" cpth=""/>';
   const answers: Record<string, string> = {
-    [`plan/${FRANKFURT}/300314/10`]: board(planned(FRANKFURT)),
     [`plan/${FULDA}/300314/11`]: board(planned(FULDA)),
   };
   const source = await serveBoards(t, path => answers[path] ?? EMPTY_BOARD);
   const { page, server } = await openApp(t, { now: toIso(at('10:10')), args: argsFor(source.url) });
   const train = { trainType: 'ICE', trainNumber: '70' } as const;
   await untilListed(server.url, train, DATE, 'Fulda');
-  await addTrip(page, train, { from: 'Frankfurt', to: 'Fulda' });
+  await lookUp(page, train);
+  await stopChoice(page, 'Frankfurt').click();
+  await visibleText(page, 'The departure there is not known yet');
+  answers[`fchg/${FRANKFURT}`] = board(planned(FRANKFURT));
+  await stopChoice(page, 'Frankfurt').filter({ hasText: '10:50' }).click();
+  await stopChoice(page, 'Fulda').click();
+  await button(page, 'Save').click();
+  await sheetClosed(page);
   await page.getByTestId('next-trip').click();
 
   answers[`fchg/${FRANKFURT}`] = board(stop(3, cancelled), replacing(FRANKFURT));

@@ -1,5 +1,6 @@
 import type { DataNotice } from '@tjt/core/model/api';
 import type { RunningTrains, SourceHealth } from '@tjt/core/model/health';
+import { berlinDate } from '@tjt/core/time/berlin';
 import type { Clock } from '@tjt/core/time/clock';
 import { isCorruption } from '../db/data-file.ts';
 import type { SourceStatus } from '../realtime/live-source.ts';
@@ -66,7 +67,10 @@ export function createMonitor({ sources, files, schedule, live, read, dataDir, c
         return credit && isServed ? [{ subject: SUBJECTS[kind], credit }] : [];
       }),
     lacksTimetable,
-    isOutsideTimetable: date => !timetable.current.demo && !covers(timetable.current.period, date),
+    isOutsideTimetable(date) {
+      const isOnBoards = live.boards && date === berlinDate(clock());
+      return !isOnBoards && !timetable.current.demo && !covers(timetable.current.period, date);
+    },
     noteError(error) {
       // The imported files are served from memory, so only this one can be damaged while in use.
       if (isCorruption(error)) alertsDamage = ALERTS_DAMAGED;

@@ -1,8 +1,10 @@
-import { skipToken, useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { type Query, skipToken, useQueries, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { lookupKey, type TrainOnDate } from '@tjt/core/journey/draft';
+import { arrivalOf, departureOf } from '@tjt/core/journey/leg';
 import { savedRuns } from '@tjt/core/journey/saved-rides';
 import type { Run } from '@tjt/core/model/run';
 import { NoDataError, OutsideTimetableError } from '@tjt/core/model/train-data-api';
+import { SECOND } from '@tjt/core/time/instant';
 import { useServices } from '../../context/ServicesContext';
 import { logger } from '../../services/logger';
 import { useJourneys } from '../trips/useJourneys';
@@ -29,6 +31,17 @@ function stateOf(query: UseQueryResult<Run[]>): RunLookup['state'] {
   return query.isError ? 'offline' : 'missing';
 }
 
+const RECHECK_EVERY = 5 * SECOND;
+/** A stop abroad never gets a time. */
+const MOST_RECHECKS = 36;
+
+/** A run from the station boards comes with stops that have no time yet. The server reads them once it is asked. */
+function recheckInterval({ state }: Query<Run[]>): number | false {
+  const stops = (state.data ?? []).flatMap(run => run.stopovers);
+  const lacksTimes = stops.some(stop => arrivalOf(stop) === null && departureOf(stop) === null);
+  return lacksTimes && state.dataUpdateCount + state.errorUpdateCount <= MOST_RECHECKS && RECHECK_EVERY;
+}
+
 const queryKeyOf = (train: TrainOnDate | null): unknown[] => ['runs', train && lookupKey(train)];
 
 /** Looks up each train that is not null. */
@@ -49,8 +62,9 @@ export function useRunLookups(trains: (TrainOnDate | null)[]): RunLookups {
     queries: trains.map(train => ({
       queryKey: queryKeyOf(train),
       queryFn: train ? () => fetchRuns(train) : skipToken,
-      // The list must not change under the traveller's finger.
+      // Apart from gaining times, the list must not change under the traveller's finger.
       staleTime: Infinity,
+      refetchInterval: recheckInterval,
       refetchOnWindowFocus: false,
       refetchOnReconnect: false,
       gcTime: 0,
