@@ -2,13 +2,16 @@ import type { Stopover } from '@tjt/core/model/run';
 import { READING_LIFETIME } from '@tjt/core/status/freshness';
 import { isExtraStop } from '@tjt/core/status/stopovers';
 import { toIso } from '@tjt/core/time/instant';
+import { plannedInstantOf } from './board-run.ts';
 import type { PlacedStop } from './place-records.ts';
-import type { BoardEvent, BoardStop } from './records.ts';
+import { type BoardEvent, type BoardStop, expectedTimeOf } from './records.ts';
 import type { TimeReader } from './time-reader.ts';
 
-/** Whether the boards' changes decide this stop. They do unless the feed has spoken of it long after them. */
+/** Whether the boards' changes decide this stop. They do unless they are a forecast that the feed has long outdated. */
 export function hasBoardChanges({ stop, current }: PlacedStop, feedAt: number | null): boolean {
   if (!current || current.readAt === null) return false;
+  // A board is no longer read for a train that has left, so this is its last word.
+  if (current.readAt >= (expectedTimeOf(current) ?? plannedInstantOf(stop) ?? Infinity)) return true;
   const isInFeed = stop.arr !== null || stop.dep !== null || stop.cancelled;
   return !(isInFeed && feedAt !== null && feedAt - current.readAt > READING_LIFETIME);
 }

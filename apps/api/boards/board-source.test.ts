@@ -219,6 +219,14 @@ test('the boards win over the feed, which fills in the rest and takes over when 
   assert.equal(shown(boards.read({ feed: feedAt('08:10') }).fetchedAt), '08:05');
   const later = boards.read({ feed: feedAt('08:30') });
   assert.deepEqual([delays(later), shown(later.fetchedAt)], [[20, 20, 20, 20, 20], '08:30']);
+
+  // What a board said once the train was there is no forecast, and stays.
+  boards.clock.now = at('15:35');
+  boards.changes(BERLIN, stop(5, '<ar ct="15:31"/>'));
+  boards.changes(FULDA, stop(4, '<ar cs="c"/><dp cs="c"/>'));
+  boards.clock.now = at('16:00');
+  const past = boards.read({ feed: feedAt('16:00') });
+  assert.deepEqual([stopAt(past, BERLIN).delayMin, stopAt(past, FULDA).cancelled], [31, true]);
 });
 
 test('remarks are the current ones, once each, in the language asked for', () => {

@@ -7,12 +7,14 @@ import type { Clock } from '@tjt/core/time/clock';
 import { DAY, HOUR } from '@tjt/core/time/instant';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { BoardFile } from './board-file.ts';
+import { plannedPath } from './board-run.ts';
 import { BoardStore } from './board-store.ts';
 import { BoardTrains } from './board-trains.ts';
 import { DemandSurvey } from './demand.ts';
 import { FollowedRuns } from './followed-runs.ts';
-import type { Answer } from './records.ts';
+import type { Answer, BoardStop } from './records.ts';
 import { type BoardRequest, Scheduler } from './scheduler.ts';
+import { boardsOf } from './stations.ts';
 
 export interface BoardSourceOptions {
   timetable: { readonly current: Timetable };
@@ -72,12 +74,21 @@ export class BoardSource {
     const { records, isEmpty } = answer ?? { records: [], isEmpty: true };
     const plan = hour === undefined ? null : { board, hour, readAt: now, isEmpty };
     const stops = plan ? store.takePlan(plan, records) : store.takeChanges(board, records, now);
+    for (const stop of stops) this.completeReplacement(stop);
     if (now - this.tidiedAt >= HOUR) {
       this.tidiedAt = now;
       const cutoff = store.forgetOld(now);
       file?.forgetBefore(cutoff);
     }
     file?.save(stops, plan ? [plan] : []);
+  }
+
+  /** A new replacement stands only in the changes, and travellers need its times at their own stations at once. */
+  private completeReplacement({ replaces, runKey, board }: BoardStop): void {
+    const run = this.store.runs.get(runKey)!;
+    if (!replaces || run.revision > 1) return;
+    const boards = plannedPath(run).flatMap(({ station }) => boardsOf(station));
+    this.scheduler.askSoon(boards.filter(other => other !== board));
   }
 
   /** The runs of that train on that date that are not among those of the timetable. */

@@ -87,3 +87,14 @@ test('after a first start, today’s trains count as incomplete until the busies
   spend(boards, 30);
   assert.equal(boards.source.isCatchingUp(DATE), false);
 });
+
+test('the other boards of a new replacement train are read at once', () => {
+  const boards = boardsAt('10:10');
+  boards.planAll();
+  boards.source.follow(timetableRun());
+  spend(boards, 3);
+  const replacement = planned(FRANKFURT, { label: 't="e" c="ICE" n="2970"', trip: '9' });
+  boards.changes(FRANKFURT, replacement.replace('</s>', '<ref><tl c="ICE" n="70"/></ref></s>'));
+  const asked = spend(boards, 0.5);
+  for (const eva of [FULDA, BERLIN]) assert.equal(count(asked, `fchg/${eva}`), 1);
+});

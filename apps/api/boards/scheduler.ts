@@ -97,6 +97,11 @@ export class Scheduler {
     this.surveyAt = -Infinity;
   }
 
+  /** These boards are likely to have news, and count as never read. */
+  askSoon(boards: string[]): void {
+    for (const board of boards) this.changesAskedAt.delete(board);
+  }
+
   /** False after a first start or a long outage, while many of the day's trains are still unknown. */
   hasFirstStock(now: number): boolean {
     const hours = Array.from({ length: FIRST_STOCK.hours }, (_, offset) => hourOf(now) + offset);
