@@ -82,6 +82,15 @@ test('a train that is not found is saved with stations from the bundled list', a
   assert.equal(await page.getByTestId('train-dot').count(), 0);
   await openTab(page, 'Trips');
   await visibleText(page.getByTestId('trip-row'), 'This run is not in the timetable');
+
+  // Added again with its time, it stays one trip, which gains that time.
+  await openManualForm(page);
+  await field(page, 'Date').fill('12.3.27');
+  await page.getByTestId('recent-train').click();
+  await field(page, 'Departure time (optional)').fill('9:41');
+  await button(page, 'Save').click();
+  await visibleText(page, 'Already in your trips');
+  await visibleText(page.getByTestId('next-trip'), '09:41');
 });
 
 test('boarding a night train after midnight takes the run of the day before, in any time zone', async t => {

@@ -21,6 +21,7 @@ import {
   shownPicks,
   withFields,
   withPicks,
+  withWrittenStations,
   type TripForm,
 } from './trip-form.ts';
 
@@ -157,7 +158,15 @@ test('a station that is not on the run has to be answered for', () => {
   const unsure = withFields(imported, { destination: station('Hannover Messe/Laatzen') });
   assert.deepEqual(outcomeOf(unsure, runs), { kind: 'needsStop', end: 'to', restrictedStation: null });
   assert.equal(saved(tap(unsure, runs, 'to', 4), runs).plan.destName, 'Hannover Hbf');
-  assert.equal(saved({ ...unsure, keepsStations: true }, runs).plan.destName, 'Hannover Messe/Laatzen');
+  assert.equal(saved(withWrittenStations(unsure), runs).plan.destName, 'Hannover Messe/Laatzen');
+});
+
+test('turning from the stops to written stations loses neither the time nor, by itself, the stops', () => {
+  const written = withWrittenStations(editForm(journey));
+  assert.deepEqual(editJourney(journey, saved(written, runs)), journey);
+  const further = withFields(written, { destination: station('Kiel Hbf') });
+  assert.deepEqual(savedTimes(further, runs), [toIso(at('12:44')), null]);
+  assert.deepEqual(savedTimes(withFields(written, { origin: station('Ulm Hbf') }), runs), [null, null]);
 });
 
 test("a time that is not the timetable's is asked about, also after a stop is tapped, and either answer is saved", () => {

@@ -64,8 +64,10 @@ export function newForm(draft: TripDraft): TripForm {
 /** The form for a saved trip. It starts from the stops on the phone, so it needs no server. */
 export function editForm(journey: Journey): TripForm {
   const draft = draftOf(journey.trip);
-  const picks = journey.trip.remoteTripId === null ? null : savedRide(journey);
-  const timetable = picks && draftOf(planOf(picks));
+  const ride = savedRide(journey);
+  // Stops without a run's id serve only where the look-up gives none.
+  const picks = journey.trip.remoteTripId === null ? null : ride;
+  const timetable = ride && draftOf(planOf(ride));
   const isTimetable = timetable?.time === draft.time && timetable.printed?.duration === draft.printed?.duration;
   const timeChoice = journey.trip.keepsOwnTimes ? 'own' : null;
   return { ...newForm(draft), picks, carriedTime: carriedFrom(draft, isTimetable), timeChoice };
@@ -89,6 +91,12 @@ export function withFields(form: TripForm, fields: Partial<TripDraft>): TripForm
     return next.picks || next.keepsStations || !movedDate(next) ? next : { ...next, lookedUp: after };
   }
   return { ...next, lookedUp: null, picks: null, keepsStations: false };
+}
+
+/** The form without its list of stops. A time that came from the list stays while train and origin do. */
+export function withWrittenStations(form: TripForm): TripForm {
+  const carriedTime = form.carriedTime && { ...form.carriedTime, isTimetable: false };
+  return { ...form, keepsStations: true, carriedTime };
 }
 
 /** The draft, without a time that was carried over from another train or origin. */

@@ -1,6 +1,14 @@
 import type { TripChoice } from '@tjt/core/journey/create';
 import { trainOf, type TripDraft } from '@tjt/core/journey/draft';
-import { listedRuns, ownDraft, withFields, withLookup, type TripForm } from '@tjt/core/journey/trip-form';
+import {
+  currentDraft,
+  listedRuns,
+  ownDraft,
+  withFields,
+  withLookup,
+  withWrittenStations,
+  type TripForm,
+} from '@tjt/core/journey/trip-form';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { t } from '../../constants/language';
@@ -42,14 +50,14 @@ export function ManualForm({ initial, onInput, onSave }: ManualFormProps): React
   const hasStops = listedRuns(form, lookup.runs).length > 0;
   const hasFailed = !['idle', 'loading', 'found'].includes(lookup.state);
   const fields = {
-    draft: ownDraft(form),
+    draft: hasStops ? currentDraft(form) : ownDraft(form),
     errors: form.errors,
     onChange: (changed: Partial<TripDraft>) => update(withFields(form, changed)),
   };
 
   // A time that was given without the stops still counts beside them. Its field then stays, so that no row moves.
   const [showsTime, setShowsTime] = useState(false);
-  if (!showsTime && fields.draft.time !== '') setShowsTime(true);
+  if (!showsTime && ownDraft(form).time !== '') setShowsTime(true);
 
   const lookUp = (): void => {
     Keyboard.dismiss();
@@ -90,11 +98,7 @@ export function ManualForm({ initial, onInput, onSave }: ManualFormProps): React
       <StopPicker row={row} />
       {/* The phone may hold another run than the one that is meant. */}
       {hasFailed && hasStops && (
-        <Button
-          label={t('form.typeStations')}
-          kind="secondary"
-          onPress={() => update({ ...form, keepsStations: true })}
-        />
+        <Button label={t('form.typeStations')} kind="secondary" onPress={() => update(withWrittenStations(form))} />
       )}
       {hasFailed && !hasStops && (
         <>

@@ -74,6 +74,7 @@ export function StopPicker({ row: { form, lookup, update, reject } }: { row: For
             caption={t(option === 'from' ? 'form.origin' : 'form.destination')}
             text={nameAt(picks[option])}
             isChosen={option === end}
+            numberOfLines={1}
             onPress={() => setChosenEnd(option)}
             style={styles.end}
           />

@@ -1,7 +1,14 @@
 import { isSameTrip } from '@tjt/core/journey/create';
 import { trainOf, type TripDraft } from '@tjt/core/journey/draft';
 import { outcomeOf, type FormOutcome } from '@tjt/core/journey/form-outcome';
-import { currentDraft, listedRuns, ownDraft, withFields, withLookup } from '@tjt/core/journey/trip-form';
+import {
+  currentDraft,
+  listedRuns,
+  ownDraft,
+  withFields,
+  withLookup,
+  withWrittenStations,
+} from '@tjt/core/journey/trip-form';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
@@ -85,11 +92,7 @@ export function LegCard({ row, canBeLeftOut }: { row: FormRow; canBeLeftOut: boo
       )}
       {form.isIncluded && (outcome.kind === 'needsStop' || form.picks) && <StopPicker row={row} />}
       {form.isIncluded && outcome.kind === 'needsStop' && (
-        <Button
-          label={t('form.keepStations')}
-          kind="secondary"
-          onPress={() => update({ ...form, keepsStations: true })}
-        />
+        <Button label={t('form.keepStations')} kind="secondary" onPress={() => update(withWrittenStations(form))} />
       )}
     </View>
   );

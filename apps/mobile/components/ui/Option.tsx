@@ -9,12 +9,14 @@ interface OptionProps {
   caption: string;
   text: string;
   isChosen: boolean;
+  /** Cuts a long text short, where a change of height would move what is below. */
+  numberOfLines?: number;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** One of a few choices that need two lines to tell apart. */
-export function Option({ caption, text, isChosen, onPress, style }: OptionProps): ReactElement {
+export function Option({ caption, text, isChosen, numberOfLines, onPress, style }: OptionProps): ReactElement {
   return (
     <Touchable
       role="radio"
@@ -24,7 +26,9 @@ export function Option({ caption, text, isChosen, onPress, style }: OptionProps)
       style={[styles.option, isChosen && styles.chosen, style]}
     >
       <Hint>{caption}</Hint>
-      <AppText bold={isChosen}>{text}</AppText>
+      <AppText bold={isChosen} numberOfLines={numberOfLines}>
+        {text}
+      </AppText>
     </Touchable>
   );
 }
