@@ -46,6 +46,8 @@ export const fontSize = {
 
 /** How much text may grow with the user's text size. */
 export const MAX_FONT_SCALE = 2;
+/** The same for headlines, and for bars that do not scroll. */
+export const MAX_HEADLINE_SCALE = 1.3;
 
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.6;

@@ -9,6 +9,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { CallArrow } from '../trip/CallArrow';
 import { CallTime } from '../trip/CallTime';
 import { hasPlatform, Platform } from '../trip/Platform';
@@ -36,6 +37,7 @@ function tagOf(stop: Stopover): { text: string; color?: string } | null {
 
 export function RunStop({ stop, rail, isLegEnd, isPassed, remarks, usualDelay }: RunStopProps): ReactElement {
   const { stopover, arrival, departure } = stop;
+  const flexBasis = useTextWidth(120);
   const served = [arrival, departure].filter(call => call.expected !== null && hasPlatform(call));
   const platforms = stopover.arrPlatform ? served : served.slice(-1);
   const tag = tagOf(stopover);
@@ -58,7 +60,7 @@ export function RunStop({ stop, rail, isLegEnd, isPassed, remarks, usualDelay }:
       <StopRail {...rail} />
       <View style={styles.body}>
         <View style={styles.main}>
-          <View style={styles.place}>
+          <View style={[styles.place, { flexBasis }]}>
             <AppText
               bold={isLegEnd}
               struck={stopover.cancelled}
@@ -114,7 +116,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.xl },
   body: { flex: 1, gap: 2, paddingVertical: space.md },
   main: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm },
-  place: { flexGrow: 1, flexBasis: 120, gap: 2 },
+  place: { flexGrow: 1, flexShrink: 1, gap: 2 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   times: { alignItems: 'flex-end', gap: 2 },
   time: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

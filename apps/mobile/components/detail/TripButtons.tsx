@@ -48,5 +48,5 @@ export function TripButtons({ trip, isPast }: { trip: Trip; isPast: boolean }): 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   wide: { width: '100%' },
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { railAt, StopRail } from '../trip/StopRail';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
@@ -23,6 +24,7 @@ interface StopChoiceProps {
 
 export function StopChoice({ picks, index, end, showsDate, onPress }: StopChoiceProps): ReactElement {
   const { run, from, to } = picks;
+  const flexBasis = useTextWidth(120);
   const stop = run.stopovers[index];
   const isPicked = index === from || index === to;
   const isBeforeOrigin = end === 'to' && from !== null && index < from;
@@ -35,18 +37,22 @@ export function StopChoice({ picks, index, end, showsDate, onPress }: StopChoice
   return (
     <Touchable testID="stop-choice" aria-selected={isPicked} onPress={onPress} style={styles.row}>
       <StopRail {...railAt(index, run.stopovers.length, from, to)} isFilled={isPicked} />
-      <View style={styles.name}>
-        <AppText bold={isPicked} color={color}>
-          {stop.name}
-        </AppText>
-        {!stop.canBoard && index < run.stopovers.length - 1 && <Hint size="caption">{t('trip.stops.noBoarding')}</Hint>}
-        {!stop.canAlight && index > 0 && <Hint size="caption">{t('trip.stops.noAlighting')}</Hint>}
-      </View>
-      <View style={styles.time}>
-        <AppText bold={isPicked} color={color}>
-          {formatTime(time)}
-        </AppText>
-        {showsDate && time !== null && <Hint size="caption">{formatDate(t, berlinDate(time), run.serviceDate)}</Hint>}
+      <View style={styles.body}>
+        <View style={[styles.name, { flexBasis }]}>
+          <AppText bold={isPicked} color={color}>
+            {stop.name}
+          </AppText>
+          {!stop.canBoard && index < run.stopovers.length - 1 && (
+            <Hint size="caption">{t('trip.stops.noBoarding')}</Hint>
+          )}
+          {!stop.canAlight && index > 0 && <Hint size="caption">{t('trip.stops.noAlighting')}</Hint>}
+        </View>
+        <View style={styles.time}>
+          <AppText bold={isPicked} color={color}>
+            {formatTime(time)}
+          </AppText>
+          {showsDate && time !== null && <Hint size="caption">{formatDate(t, berlinDate(time), run.serviceDate)}</Hint>}
+        </View>
       </View>
     </Touchable>
   );
@@ -54,6 +60,14 @@ export function StopChoice({ picks, index, end, showsDate, onPress }: StopChoice
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
-  name: { flex: 1, paddingVertical: space.md },
-  time: { alignItems: 'flex-end', paddingTop: space.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+    paddingVertical: space.md,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
+  time: { alignItems: 'flex-end' },
 });

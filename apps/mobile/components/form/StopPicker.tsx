@@ -8,6 +8,7 @@ import { confirm } from '../../context/overlays';
 import { useClock } from '../../context/ServicesContext';
 import type { FormRow } from '../../hooks/adding/useTripForms';
 import { haptics } from '../../utils/haptics';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { AppText } from '../ui/AppText';
 import { Option } from '../ui/Option';
 import { Tag } from '../ui/Tag';
@@ -28,6 +29,7 @@ export function StopPicker({ row: { form, lookup, update, reject } }: { row: For
   const clock = useClock();
   const [openedAt] = useState(clock);
   const [chosenEnd, setChosenEnd] = useState<LegEnd | null>(null);
+  const flexBasis = useTextWidth(110);
   const runs = listedRuns(form, lookup.runs);
   const picks = shownPicks(form, lookup.runs, openedAt);
   if (!picks || !form.lookedUp) return null;
@@ -76,7 +78,7 @@ export function StopPicker({ row: { form, lookup, update, reject } }: { row: For
             isChosen={option === end}
             numberOfLines={1}
             onPress={() => setChosenEnd(option)}
-            style={styles.end}
+            style={[styles.end, { flexBasis }]}
           />
         ))}
       </View>
@@ -105,6 +107,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  ends: { flexDirection: 'row', gap: space.sm },
-  end: { flex: 1 },
+  ends: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  end: { flexGrow: 1, flexShrink: 1 },
 });

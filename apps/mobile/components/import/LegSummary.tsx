@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { useClock } from '../../context/ServicesContext';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { typedTrain } from '../form/wording';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
@@ -20,10 +21,12 @@ export function LegSummary({ draft, isOpen }: { draft: TripDraft; isOpen: boolea
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
-        <AppText size="large" bold>
-          {typedTrain(draft)}
-        </AppText>
-        <Hint style={styles.date}>{plan ? formatDate(t, plan.boardingDate, today) : draft.date}</Hint>
+        <View style={styles.train}>
+          <AppText size="large" bold>
+            {typedTrain(draft)}
+          </AppText>
+          <Hint>{plan ? formatDate(t, plan.boardingDate, today) : draft.date}</Hint>
+        </View>
         <Icon name={isOpen ? 'chevron-up' : 'create-outline'} size={20} color={colors.secondary} />
       </View>
       <Stop time={plan?.plannedDeparture ?? null} name={draft.origin.name} />
@@ -33,12 +36,13 @@ export function LegSummary({ draft, isOpen }: { draft: TripDraft; isOpen: boolea
 }
 
 function Stop({ time, name }: { time: string | null; name: string }): ReactElement {
+  const flexBasis = useTextWidth(120);
   return (
     <View style={styles.stop}>
       <AppText bold style={styles.time}>
         {formatTime(parseInstant(time))}
       </AppText>
-      <AppText style={styles.name}>{name}</AppText>
+      <AppText style={[styles.name, { flexBasis }]}>{name}</AppText>
     </View>
   );
 }
@@ -46,8 +50,8 @@ function Stop({ time, name }: { time: string | null; name: string }): ReactEleme
 const styles = StyleSheet.create({
   summary: { gap: space.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  date: { flex: 1 },
-  stop: { flexDirection: 'row', gap: space.sm },
+  train: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  stop: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   time: { minWidth: 46 },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

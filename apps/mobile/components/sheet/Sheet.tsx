@@ -1,5 +1,5 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useReducer, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors } from '../../constants/theme';
@@ -13,6 +13,19 @@ import { CLIPPING } from './SheetSurface';
 
 /** For content that is no `SheetBody`, or has not been measured yet. */
 const USUAL_BODY_HEIGHT = 380;
+
+interface Body {
+  height: number;
+  isPresent: boolean;
+}
+
+/**
+ * A new body keeps the last one's height until it is measured. If the sheet's height changed and changed back within
+ * a frame, the library would move on to the wrong one, and leave the footer below the screen.
+ */
+function nextBody(last: Body, height: number | null): Body {
+  return { height: height || last.height, isPresent: height !== null };
+}
 
 /** Asks first if input would be lost. */
 export async function mayLeave(hasUnsavedInput: boolean): Promise<boolean> {
@@ -31,9 +44,10 @@ export function Sheet({ title, overline, onBack, hasUnsavedInput = false, childr
   const sheet = useRef<BottomSheet>(null);
   const isClosing = useOverlays(state => state.isClosing);
   const [headerHeight, setHeaderHeight] = useState(USUAL_HEADER_HEIGHT);
-  const [bodyHeight, setBodyHeight] = useState<number | null>(null);
+  const [body, reportBodyHeight] = useReducer(nextBody, { height: USUAL_BODY_HEIGHT, isPresent: false });
+  const bodyHeight = body.isPresent ? body.height : USUAL_BODY_HEIGHT;
   const bottom = useBottomInset();
-  const height = Math.min(useFullHeight(), Math.ceil(headerHeight + (bodyHeight ?? USUAL_BODY_HEIGHT) + bottom));
+  const height = Math.min(useFullHeight(), Math.ceil(headerHeight + bodyHeight + bottom));
   useInputGuard(hasUnsavedInput);
 
   const requestClose = async (): Promise<void> => {
@@ -55,7 +69,7 @@ export function Sheet({ title, overline, onBack, hasUnsavedInput = false, childr
         canDragAway={!hasUnsavedInput}
       >
         <View style={{ height: height - headerHeight, paddingBottom: bottom }}>
-          <BodyHeightContext value={setBodyHeight}>{children}</BodyHeightContext>
+          <BodyHeightContext value={reportBodyHeight}>{children}</BodyHeightContext>
         </View>
       </SheetFrame>
     </View>

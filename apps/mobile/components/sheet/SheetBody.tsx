@@ -1,8 +1,9 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
+import { BarText } from '../ui/AppText';
 
-/** Tells the sheet how much height its body needs; null once the body is gone. */
+/** Tells the sheet how much height its body needs: 0 until it is measured, and null once it is gone. */
 export const BodyHeightContext = createContext<(height: number | null) => void>(() => {});
 
 interface SheetBodyProps {
@@ -17,8 +18,7 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
 
   useEffect(() => {
-    if (contentHeight === 0) return;
-    reportHeight(contentHeight + footerHeight);
+    reportHeight(contentHeight === 0 ? 0 : contentHeight + footerHeight);
     return () => reportHeight(null);
   }, [contentHeight, footerHeight, reportHeight]);
 
@@ -34,7 +34,7 @@ export function SheetBody({ children, footer }: SheetBodyProps): ReactElement {
       </ScrollView>
       {footer && (
         <View style={styles.footer} onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-          {footer}
+          <BarText>{footer}</BarText>
         </View>
       )}
     </>

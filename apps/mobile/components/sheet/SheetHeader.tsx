@@ -2,7 +2,7 @@ import { createContext, use, type ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space, TOUCH_TARGET } from '../../constants/theme';
-import { AppText } from '../ui/AppText';
+import { AppText, BarText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
 import { IconButton } from '../ui/IconButton';
 import { Grabber } from './SheetSurface';
@@ -39,10 +39,12 @@ export function SheetHeader(): ReactElement {
       <View style={styles.header}>
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
         <View style={styles.titles}>
-          {overline && <Hint>{overline}</Hint>}
-          <AppText role="heading" size={width < NARROW_SCREEN ? 'section' : 'heading'} bold>
-            {title}
-          </AppText>
+          <BarText>
+            {overline && <Hint>{overline}</Hint>}
+            <AppText role="heading" size={width < NARROW_SCREEN ? 'section' : 'heading'} bold>
+              {title}
+            </AppText>
+          </BarText>
         </View>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { colors, fontSize, MAX_FONT_SCALE, space } from '../../constants/theme';
+import { colors, fontSize, MAX_HEADLINE_SCALE, space } from '../../constants/theme';
 import { useFontScale } from '../../utils/font-scale';
+import { BarText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
 /** Room for one line at the user's text size. */
 export function useSummaryHeight(): number {
-  return Math.ceil(2 * space.lg + fontSize.section * Math.min(useFontScale(), MAX_FONT_SCALE));
+  return Math.ceil(2 * space.lg + fontSize.section * Math.min(useFontScale(), MAX_HEADLINE_SCALE));
 }
 
 interface SheetSummaryProps {
@@ -24,7 +25,7 @@ export function SheetSummary({ animatedIndex, onPress, children }: SheetSummaryP
   return (
     <Animated.View style={[styles.cover, fading]}>
       <Touchable testID="sheet-summary" onPress={onPress} style={[styles.line, { height }]}>
-        {children}
+        <BarText>{children}</BarText>
       </Touchable>
     </Animated.View>
   );

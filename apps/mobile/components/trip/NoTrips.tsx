@@ -4,11 +4,13 @@ import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
 import { useDemoTrip } from '../../hooks/adding/useDemoTrip';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
 export function NoTrips(): ReactElement {
   const demo = useDemoTrip();
+  const flexBasis = useTextWidth(110);
   return (
     <>
       <AppText color={colors.secondary}>{t('trip.home.intro')}</AppText>
@@ -22,7 +24,7 @@ export function NoTrips(): ReactElement {
               kind="secondary"
               isBusy={demo.adding === kind}
               onPress={() => demo.add(kind)}
-              style={styles.demo}
+              style={[styles.demo, { flexBasis }]}
             />
           ))}
         </View>
@@ -32,6 +34,6 @@ export function NoTrips(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  demos: { flexDirection: 'row', gap: space.sm },
-  demo: { flex: 1, paddingHorizontal: space.sm },
+  demos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  demo: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
 });

@@ -4,11 +4,12 @@ import { approachText, underWayText } from '@tjt/core/wording/whereabouts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
-import { space } from '../../constants/theme';
+import { MAX_HEADLINE_SCALE, space } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
 import { useHasTrips } from '../../hooks/trips/useJourneys';
 import { useTripActions } from '../../hooks/trips/useTripActions';
 import { useWhereabouts } from '../../hooks/trips/useWhereabouts';
+import { useFontScale } from '../../utils/font-scale';
 import { LocateButton } from '../map/LocateButton';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -37,6 +38,7 @@ export function ShownTrip(props: ShownTripProps): ReactElement {
   const { state, isCurrent } = props;
   const trips = useTripActions();
   const title = titleOf(props, useHasTrips());
+  const hasRoom = useFontScale() <= 1 && isCurrent && title.length <= 12;
 
   return (
     <View style={styles.content}>
@@ -44,7 +46,13 @@ export function ShownTrip(props: ShownTripProps): ReactElement {
         {!isCurrent && (
           <IconButton icon="chevron-back" label={t('trip.home.backToNext')} onPress={() => trips.show(null)} />
         )}
-        <AppText role="heading" size={isCurrent && title.length <= 12 ? 'title' : 'section'} bold style={styles.title}>
+        <AppText
+          role="heading"
+          size={hasRoom ? 'title' : 'section'}
+          maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+          bold
+          style={styles.title}
+        >
           {title}
         </AppText>
         <LocateButton />

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
 import { Tag } from '../ui/Tag';
@@ -21,12 +22,13 @@ export function TripCard({ state }: { state: TripState }): ReactElement {
   const { journey, phase, departure, arrival } = state;
   const { trip } = journey;
   const [origin, destination] = legNames(trip);
+  const flexBasis = useTextWidth(140);
   const warning = disruptionText(t, state.disruptions);
   const outcome = outcomeText(t, state);
   return (
     <View style={styles.card}>
       <Countdown state={state} />
-      <View style={styles.facts}>
+      <View style={[styles.facts, { flexBasis }]}>
         <View style={styles.line}>
           <Hint style={styles.train}>{trainAndDate(t, trip, state.now)}</Hint>
           <DelayBadge call={state.leadingCall} />
@@ -85,8 +87,8 @@ function End({ direction, call, date, showsPlatform }: EndProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  facts: { flex: 1, gap: space.xs },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  facts: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, fontSize, MAX_FONT_SCALE } from '../../constants/theme';
+import { colors, fontSize, MAX_FONT_SCALE, MAX_HEADLINE_SCALE } from '../../constants/theme';
 import { scaledFontSize } from '../../utils/font-scale';
 
 export interface AppTextProps extends TextProps {
@@ -8,6 +8,19 @@ export interface AppTextProps extends TextProps {
   color?: string;
   bold?: boolean;
   struck?: boolean;
+}
+
+const MaxScaleContext = createContext(MAX_FONT_SCALE);
+
+/** For a bar that does not scroll. Its text grows only a little, so that the rest of a small screen stays in view. */
+export function BarText({ children }: { children: ReactNode }): ReactElement {
+  return <MaxScaleContext value={MAX_HEADLINE_SCALE}>{children}</MaxScaleContext>;
+}
+
+/** As in the system's own type scale, the larger a text is, the less it grows. */
+function maxScaleOf(size: number): number {
+  const largestBodyText = fontSize.body * MAX_FONT_SCALE;
+  return Math.max(MAX_HEADLINE_SCALE, largestBodyText / size);
 }
 
 export function AppText({
@@ -19,8 +32,8 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  // As in the system's own type scale, headlines grow less than body text.
-  const maxScale = maxFontSizeMultiplier ?? (fontSize[size] >= fontSize.heading ? 1.3 : MAX_FONT_SCALE);
+  const maxScaleHere = use(MaxScaleContext);
+  const maxScale = maxFontSizeMultiplier ?? Math.min(maxScaleHere, maxScaleOf(fontSize[size]));
   const look = { fontSize: scaledFontSize(fontSize[size], maxScale), color };
   return (
     <Text
@@ -32,7 +45,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
+  // The last two are a phone's defaults, so that a browser breaks lines where a phone does.
+  text: { fontVariant: ['tabular-nums'], flexShrink: 0, minWidth: 0 },
   bold: { fontWeight: '700' },
   struck: { textDecorationLine: 'line-through' },
 });

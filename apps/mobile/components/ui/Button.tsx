@@ -38,6 +38,7 @@ export function Button({ label, onPress, kind = 'primary', isBusy = false, style
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

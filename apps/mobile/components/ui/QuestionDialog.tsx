@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../constants/theme';
 import { useOverlays } from '../../context/overlays';
 import { AppText } from './AppText';
@@ -13,10 +13,12 @@ export function QuestionDialog(): ReactElement | null {
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => question.answer(false)}>
       <View style={styles.backdrop}>
         <View role="alertdialog" aria-label={question.title} style={styles.dialog}>
-          <AppText role="heading" size="section" bold>
-            {question.title}
-          </AppText>
-          <AppText color={colors.secondary}>{question.message}</AppText>
+          <ScrollView style={styles.texts} contentContainerStyle={styles.textsContent}>
+            <AppText role="heading" size="section" bold>
+              {question.title}
+            </AppText>
+            <AppText color={colors.secondary}>{question.message}</AppText>
+          </ScrollView>
           <Button label={question.cancelLabel} kind="secondary" onPress={() => question.answer(false)} />
           <Button label={question.confirmLabel} kind="destructive" onPress={() => question.answer(true)} />
         </View>
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 340,
+    maxHeight: '100%',
     gap: space.md,
     padding: space.xl,
     borderRadius: radius.lg,
@@ -43,4 +46,6 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.raised,
   },
+  texts: { flexGrow: 0 },
+  textsContent: { gap: space.md },
 });

@@ -25,5 +25,5 @@ export function Tag({ text, color, testID }: TagProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.sm },
+  tag: { maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.sm },
 });
