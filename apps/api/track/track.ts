@@ -27,7 +27,7 @@ async function builtInNetwork(): Promise<CreditedNetwork> {
   const { CORRIDOR_NETWORK } = await import('railroute-ts/networks/corridor');
   const collector = new LineCollector();
   collectGeoJson(CORRIDOR_NETWORK, 'railroute-ts', collector);
-  return { network: buildNetwork(collector.lines), credits: [`${CREDITS.openStreetMap}; via railroute-ts`] };
+  return { network: buildNetwork(collector.lines), credits: [CREDITS.builtIn] };
 }
 
 export function trackOn({ network, credits }: CreditedNetwork, builtIn = false): Track {

@@ -21,5 +21,5 @@ export function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.sheet },
-  title: { paddingHorizontal: space.xl, paddingTop: space.xl },
+  title: { paddingHorizontal: space.xl, paddingTop: space.xl, paddingBottom: space.sm },
 });

@@ -1,5 +1,6 @@
 import type { Journey } from '@tjt/core/model/journey';
 import { trainName } from '@tjt/core/model/train';
+import { toTypedDate } from '@tjt/core/time/parse';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
@@ -8,6 +9,7 @@ import { confirm } from '../../context/overlays';
 import { useReloadTrip } from '../../hooks/trips/useReloadTrip';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { useTripActions } from '../../hooks/trips/useTripActions';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { deleteQuestion } from '../detail/TripButtons';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -43,6 +45,7 @@ export function Recovery({ suspects, onRetry }: RecoveryProps): ReactElement {
 function Suspect({ journey: { trip }, onReloaded }: { journey: Journey; onReloaded(): void }): ReactElement {
   const reloadTrip = useReloadTrip();
   const trips = useTripActions();
+  const flexBasis = useTextWidth(130);
   const name = trainName(trip);
 
   const reload = async (): Promise<void> => {
@@ -54,8 +57,8 @@ function Suspect({ journey: { trip }, onReloaded }: { journey: Journey; onReload
 
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
-        <AppText bold>{`${name} · ${trip.boardingDate}`}</AppText>
+      <View style={[styles.texts, { flexBasis }]}>
+        <AppText bold>{`${name} · ${toTypedDate(trip.boardingDate)}`}</AppText>
         <Hint>{t('trip.leg', { origin: trip.originName, destination: trip.destName })}</Hint>
       </View>
       <IconButton icon="refresh" label={t('shell.crash.reload', { train: name })} onPress={reload} />
@@ -68,11 +71,12 @@ const styles = StyleSheet.create({
   header: { gap: space.lg, paddingBottom: space.lg },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.md,
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

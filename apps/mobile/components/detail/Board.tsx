@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
 import { useWhereabouts } from '../../hooks/trips/useWhereabouts';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { CallArrow } from '../trip/CallArrow';
 import { CallTime } from '../trip/CallTime';
 import { DelayBadge } from '../trip/DelayBadge';
@@ -61,15 +62,16 @@ interface BoardTimeProps {
 
 function BoardTime({ direction, call, date }: BoardTimeProps): ReactElement {
   const day = callDay(t, call, date);
+  const flexBasis = useTextWidth(110);
   return (
     <View
       accessible
       testID={direction === 'arrival' ? 'board' : 'board-departure'}
       aria-label={[spokenCall(t, direction, call), day].filter(Boolean).join(', ')}
     >
-      <View style={styles.line}>
+      <View style={[styles.line, styles.labels]}>
         <CallArrow direction={direction} />
-        <AppText bold style={styles.station}>
+        <AppText bold style={[styles.station, { flexBasis }]}>
           {call.station}
         </AppText>
         <Hint>{t('trip.platform.label')}</Hint>
@@ -97,7 +99,8 @@ const styles = StyleSheet.create({
   board: { gap: space.sm },
   facts: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  station: { flex: 1 },
+  labels: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  station: { flexGrow: 1 },
   times: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   platform: {
     maxWidth: '45%',

@@ -45,8 +45,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  // The last two are a phone's defaults, so that a browser breaks lines where a phone does.
-  text: { fontVariant: ['tabular-nums'], flexShrink: 0, minWidth: 0 },
+  // The last three make a browser break lines where a phone does.
+  text: { fontVariant: ['tabular-nums'], flexShrink: 0, minWidth: 0, maxWidth: '100%' },
   bold: { fontWeight: '700' },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -32,6 +32,7 @@ export const about: Catalogue['about'] = {
     iconsCredit: 'Ionicons, © Ionic (MIT)',
     previewMap: 'Natural Earth (gemeinfrei); GeoNames (CC BY 4.0)',
     openStreetMap: '© OpenStreetMap-Mitwirkende, ODbL',
+    builtInTrack: '© OpenStreetMap-Mitwirkende, ODbL; über railroute-ts',
     dbTrack: 'DB InfraGO AG (früher DB Netz AG), CC BY 4.0; vereinfacht',
     unknownTrack: 'Strecken ohne Quellenangabe, möglicherweise © OpenStreetMap-Mitwirkende, ODbL',
     history: 'Deutsche Bahn, gesammelt von piebro/deutsche-bahn-data (CC BY 4.0); je Monat gemittelt',

@@ -29,6 +29,7 @@ export const about = {
     iconsCredit: 'Ionicons, © Ionic (MIT)',
     previewMap: 'Natural Earth (public domain); GeoNames (CC BY 4.0)',
     openStreetMap: '© OpenStreetMap contributors, ODbL',
+    builtInTrack: '© OpenStreetMap contributors, ODbL; via railroute-ts',
     dbTrack: 'DB InfraGO AG (formerly DB Netz AG), CC BY 4.0; simplified',
     unknownTrack: 'Lines of no stated source, which may be © OpenStreetMap contributors, ODbL',
     history: 'Deutsche Bahn, collected by piebro/deutsche-bahn-data (CC BY 4.0); averaged by month',
