@@ -101,12 +101,15 @@ test('a stop gains its time in the form, and one tap moves the trip to its train
   await sheetClosed(page);
   await page.getByTestId('next-trip').click();
 
-  answers[`fchg/${FRANKFURT}`] = board(stop(3, cancelled), replacing(FRANKFURT));
+  const replacement = { ...train, trainNumber: '2970' };
   answers[`fchg/${FULDA}`] = board(stop(4, cancelled), replacing(FULDA));
-  for (const station of ['Frankfurt(Main)Hbf', 'Fulda']) {
-    await untilListed(server.url, { ...train, trainNumber: '2970' }, DATE, station);
-  }
+  await untilListed(server.url, replacement, DATE, 'Fulda');
   await button(page, 'Refresh').click();
+  await button(page, 'Switch to ICE 2970').click();
+  await visibleText(page, 'The times of ICE 2970 are not known yet');
+
+  answers[`fchg/${FRANKFURT}`] = board(stop(3, cancelled), replacing(FRANKFURT));
+  await untilListed(server.url, replacement, DATE, 'Frankfurt(Main)Hbf');
   await button(page, 'Switch to ICE 2970').click();
   await visibleText(page.getByTestId('board'), '11:45');
   await button(page, 'Switch to ICE 2970').waitFor({ state: 'detached' });

@@ -13,16 +13,10 @@ import type { Timetable } from '../timetable/timetable.ts';
 import type { Track } from '../track/track.ts';
 import { createShapeCache, type PackedShape } from './shape-cache.ts';
 
-/** Answered with 503, so that a phone keeps the delays that it has and takes nothing for fresh. */
-class NoReadingError extends Error {
+/** Answered with 503, so that a phone keeps what it knows. "Not found" would say that there is no such train. */
+class NotKnownYetError extends Error {
   readonly statusCode = 503;
-  override readonly message = 'The live source has not answered yet';
-}
-
-/** Answered with 503, since "not found" would say that there is no such train. */
-class NotListedYetError extends Error {
-  readonly statusCode = 503;
-  override readonly message = "The station boards have not yet been read for all of today's trains; try again later";
+  override readonly message = 'A live source has yet to be read';
 }
 
 /**
@@ -31,9 +25,12 @@ class NotListedYetError extends Error {
  */
 export interface TrainService {
   info(): ServerInfo;
-  /** Every run that calls somewhere on that Berlin date, with its current live data. May throw NotListedYetError. */
+  /**
+   * Every run that calls somewhere on that Berlin date, with its current live data. Throws NotKnownYetError where
+   * only the boards could list the train, and they are still being read.
+   */
   lookup(train: Train, date: string, language?: Language): Run[];
-  /** Throws NoReadingError while a live source has never answered. */
+  /** Throws NotKnownYetError while a live source has never answered. */
   reading(runId: string, language?: Language): Reading | null;
   /** A run's reading that does not count as following it. Null while no live source has answered. */
   peek(run: Run): Reading | null;
@@ -73,7 +70,7 @@ export function createTrainService({ clock, timetable, track, live, boards }: Tr
       if (!run) return null;
       boards?.follow(run);
       const reading = read(run, language);
-      if (!reading) throw new NoReadingError();
+      if (!reading) throw new NotKnownYetError();
       return reading;
     },
     peek: run => read(run),
@@ -94,7 +91,7 @@ export function createTrainService({ clock, timetable, track, live, boards }: Tr
       const planned = timetable.current.runsOn(train, date);
       const runs = [...planned, ...(boards?.runsOn(train, date, planned) ?? [])];
       const restsOnBoards = timetable.current === NO_TIMETABLE || train.trainType === 'FLX';
-      if (runs.length === 0 && restsOnBoards && boards?.isCatchingUp(date)) throw new NotListedYetError();
+      if (runs.length === 0 && restsOnBoards && boards?.isCatchingUp(date)) throw new NotKnownYetError();
       for (const run of runs) boards?.follow(run);
       return runs.map(run => withLiveData(run, language));
     },

@@ -154,6 +154,7 @@ export const trip: Catalogue['trip'] = {
     coupledWith: 'Fährt zusammen mit {{trains}}',
     replacedBy: 'Als Ersatz fährt {{train}}',
     switchTo: 'Zu {{train}} wechseln',
+    replacementUntimed: 'Die Zeiten von {{train}} sind noch nicht bekannt. Versuch es in einer Minute noch einmal',
     replacementElsewhere: '{{train}} hält nicht an deinem Start oder Ziel. Wähle deine Halte',
     timetableTimes: 'Im Fahrplan steht {{timetable}}. Gespeichert hast du {{own}}.',
     useTimetable: 'Fahrplan übernehmen',

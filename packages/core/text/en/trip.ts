@@ -152,6 +152,7 @@ export const trip = {
     coupledWith: 'Runs coupled with {{trains}}',
     replacedBy: '{{train}} runs in its place',
     switchTo: 'Switch to {{train}}',
+    replacementUntimed: 'The times of {{train}} are not known yet. Try again in a minute',
     replacementElsewhere: '{{train}} does not serve both of your stations. Choose your stops',
     timetableTimes: 'The timetable has {{timetable}}. You saved {{own}}.',
     useTimetable: 'Use the timetable',
