@@ -54,6 +54,8 @@ export function TripsScreen(): ReactElement {
           renderItem={renderItem}
           keyExtractor={item => (typeof item === 'string' ? item : item.trip.id)}
           getItemType={item => typeof item}
+          // The first screenful in one layout, and not in steps of two rows.
+          overrideProps={{ initialDrawBatchSize: 12 }}
           // A trip added above the others should come into view, not be scrolled past.
           maintainVisibleContentPosition={{ disabled: true }}
         />

@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Database } from './storage/database';
-import { deleteJourney, insertJourney, updateJourney } from './storage/journey-table';
+import { changedParts, deleteJourney, insertJourney, updateJourney } from './storage/journey-table';
 
 export interface JourneyState {
   journeys: Journey[];
@@ -21,15 +21,22 @@ export class JourneyStore {
   private readonly removalListeners: ((id: string) => void)[] = [];
   private readonly database: Database;
   private readonly clock: Clock;
+  private journeys: Journey[];
 
   constructor(database: Database, clock: Clock, journeys: Journey[]) {
     this.database = database;
     this.clock = clock;
-    this.state.setState({ journeys });
+    this.journeys = journeys;
+    this.publish();
   }
 
   get all(): Journey[] {
-    return this.state.getState().journeys;
+    return this.journeys;
+  }
+
+  /** Brings `state` up to date with `all`. */
+  publish(): void {
+    if (this.state.getState().journeys !== this.journeys) this.state.setState({ journeys: this.journeys });
   }
 
   find(id: string): Journey | undefined {
@@ -63,31 +70,34 @@ export class JourneyStore {
     return this.inTurn(() => this.insert(journey));
   }
 
-  /** Applies a change to the journey as it is when its turn comes. A deleted journey stays deleted. */
+  /**
+   * Applies a change to the journey as it is when its turn comes. A deleted journey stays deleted. A new `syncedAt`
+   * alone waits for the next `publish`: most answers in a round of refreshes bring nothing else.
+   */
   update(id: string, change: (journey: Journey) => Journey): Promise<void> {
     return this.inTurn(async () => {
       const before = this.find(id);
       const after = before && change(before);
       if (!before || !after || after === before) return;
-      await updateJourney(this.database, before, after);
-      this.state.setState({ journeys: this.replacing(after) });
+      const parts = changedParts(before, after);
+      await updateJourney(this.database, after, parts);
+      this.journeys = this.journeys.map(journey => (journey === before ? after : journey));
+      if (parts.some(part => part !== 'syncedAt')) this.publish();
     });
   }
 
   remove(id: string): Promise<void> {
     return this.inTurn(async () => {
       await deleteJourney(this.database, id);
-      this.state.setState({ journeys: this.all.filter(journey => journey.trip.id !== id) });
+      this.journeys = this.journeys.filter(journey => journey.trip.id !== id);
+      this.publish();
       for (const listener of this.removalListeners) listener(id);
     });
   }
 
   private async insert(journey: Journey): Promise<void> {
     await insertJourney(this.database, journey);
-    this.state.setState({ journeys: [...this.all, journey] });
-  }
-
-  private replacing(changed: Journey): Journey[] {
-    return this.all.map(journey => (journey.trip.id === changed.trip.id ? changed : journey));
+    this.journeys = [...this.journeys, journey];
+    this.publish();
   }
 }

@@ -55,13 +55,20 @@ export class JourneySync {
 
     let isReachable = true;
     await this.limit.map(due, async ({ trip }) => {
-      if (isReachable) await this.refresh(trip.id);
+      if (isReachable) await this.join(trip.id);
       isReachable &&= !this.state.getState().isOffline;
     });
+    store.publish();
   }
 
-  /** Joins the trip's refresh that is under way, if there is one. Never rejects. */
-  refresh(id: string): Promise<void> {
+  /** Never rejects. */
+  async refresh(id: string): Promise<void> {
+    await this.join(id);
+    this.services.store.publish();
+  }
+
+  /** Starts the trip's refresh, unless one is under way. */
+  private join(id: string): Promise<void> {
     let work = this.running.get(id);
     if (!work) {
       work = this.noteOutcome(() => this.fetchAndSave(id)).finally(() => this.running.delete(id));

@@ -39,7 +39,7 @@ export async function createServices(phone: Environment): Promise<Services> {
   const serverClock = new ServerClock(phone.clock);
   const environment = { ...phone, serverClock, clock: serverClock.now, api: serverClock.listenTo(phone.api) };
 
-  const store = new JourneyStore(database, environment.clock, await readJourneys(database));
+  const store = new JourneyStore(database, environment.clock, await readJourneys(database, environment.clock()));
   const routes = new RouteStore(database);
   store.onRemove(id => {
     Promise.all([routes.remove(id), notifier.dismiss(id)]).catch(error =>

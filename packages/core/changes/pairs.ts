@@ -56,9 +56,14 @@ const plannedTimesOf = remember(({ plannedDeparture, plannedArrival }: Journey['
   arrival: parseInstant(plannedArrival) ?? NaN,
 }));
 
+/** Each state of a trip searches the saved ones several times, so their times are gathered once. */
+const scheduleOf = remember((saved: readonly Journey[]) => saved.map(({ trip }) => plannedTimesOf(trip)));
+
+function isWait(arrival: number, departure: number): boolean {
+  return departure >= arrival && departure - arrival <= LONGEST_WAIT;
+}
+
 function pairOf(incoming: Journey, onward: Journey): Pair | null {
-  const wait = plannedTimesOf(onward.trip).departure - plannedTimesOf(incoming.trip).arrival;
-  if (!(wait >= 0 && wait <= LONGEST_WAIT)) return null;
   // With two tickets for one train the traveller stays seated. Invented trains never meet real ones.
   if (trainKey(incoming.trip) === trainKey(onward.trip) || incoming.demo !== onward.demo) return null;
 
@@ -70,12 +75,20 @@ function pairOf(incoming: Journey, onward: Journey): Pair | null {
 
 /** The trips that could follow this one, the earliest first. */
 export function pairsAfter(journey: Journey, saved: readonly Journey[]): Pair[] {
-  const departure = ({ onward }: Pair): number => plannedTimesOf(onward.trip).departure;
-  return saved.flatMap(other => pairOf(journey, other) ?? []).sort((a, b) => departure(a) - departure(b));
+  const { arrival } = plannedTimesOf(journey.trip);
+  const schedule = scheduleOf(saved);
+  return saved
+    .filter((_, index) => isWait(arrival, schedule[index].departure))
+    .sort((a, b) => plannedTimesOf(a.trip).departure - plannedTimesOf(b.trip).departure)
+    .flatMap(other => pairOf(journey, other) ?? []);
 }
 
 /** The trips that could lead to this one, the latest first. */
 export function pairsBefore(journey: Journey, saved: readonly Journey[]): Pair[] {
-  const arrival = ({ incoming }: Pair): number => plannedTimesOf(incoming.trip).arrival;
-  return saved.flatMap(other => pairOf(other, journey) ?? []).sort((a, b) => arrival(b) - arrival(a));
+  const { departure } = plannedTimesOf(journey.trip);
+  const schedule = scheduleOf(saved);
+  return saved
+    .filter((_, index) => isWait(schedule[index].arrival, departure))
+    .sort((a, b) => plannedTimesOf(b.trip).arrival - plannedTimesOf(a.trip).arrival)
+    .flatMap(other => pairOf(other, journey) ?? []);
 }

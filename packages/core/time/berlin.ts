@@ -5,11 +5,15 @@ function lastSundayAtOneUtc(year: number, month: number): number {
   return lastDay - new Date(lastDay).getUTCDay() * DAY;
 }
 
+/** By year. The app's start needs thousands of offsets, nearly all from a few years. */
+const summers = new Map<number, [start: number, end: number]>();
+
 /** The EU's rule, in force since 1996, written out because Intl mislabels date parts on Hermes for iOS. */
 function berlinOffset(instant: number): number {
   const year = new Date(instant).getUTCFullYear();
-  const isSummer = instant >= lastSundayAtOneUtc(year, 3) && instant < lastSundayAtOneUtc(year, 10);
-  return isSummer ? 2 * HOUR : HOUR;
+  if (!summers.has(year)) summers.set(year, [lastSundayAtOneUtc(year, 3), lastSundayAtOneUtc(year, 10)]);
+  const summer = summers.get(year)!;
+  return instant >= summer[0] && instant < summer[1] ? 2 * HOUR : HOUR;
 }
 
 /** "2019-03-14" */
@@ -30,8 +34,9 @@ export function fromBerlinWallTime(wallTime: number): number {
   return wallTime - berlinOffset(wallTime - 2 * HOUR);
 }
 
-/** The instant of "HH:MM" on a Berlin date. */
-export function berlinInstant(date: string, time = '00:00'): number {
+/** The instant of "HH:MM" on a Berlin date, by default of its start. */
+export function berlinInstant(date: string, time?: string): number {
+  if (time === undefined) return fromBerlinWallTime(Date.parse(date));
   const [hours, minutes] = time.split(':').map(Number);
   return fromBerlinWallTime(Date.parse(date) + hours * HOUR + minutes * MINUTE);
 }

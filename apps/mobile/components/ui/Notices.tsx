@@ -23,7 +23,7 @@ export function useTopInset(): number {
 /** The small pills at the top: the offline banner, and a passing message. */
 export function Notices(): ReactElement {
   const { top } = useSafeAreaInsets();
-  const offlineText = useOfflineText();
+  const isOffline = useIsOffline();
   const toast = useOverlays(state => state.toast);
 
   useEffect(() => {
@@ -34,7 +34,7 @@ export function Notices(): ReactElement {
 
   return (
     <View style={[styles.notices, { top: top + space.sm }]}>
-      {offlineText && <Notice icon="cloud-offline-outline" text={offlineText} />}
+      {isOffline && <OfflineNotice />}
       {toast && (
         <View style={styles.toast}>
           <Notice icon="information-circle-outline" {...toast} />
@@ -42,6 +42,10 @@ export function Notices(): ReactElement {
       )}
     </View>
   );
+}
+
+function OfflineNotice(): ReactElement {
+  return <Notice icon="cloud-offline-outline" text={useOfflineText()} />;
 }
 
 function Notice({ icon, text, action }: { icon: IconName; text: string; action?: ToastAction }): ReactElement {

@@ -1,10 +1,10 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
-import { haptics } from '../../utils/haptics';
+import { useSwipeAction } from '../../hooks/ui/useSwipeAction';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -33,47 +33,39 @@ export function SwipeToDelete({
   accessory,
   children,
 }: SwipeToDeleteProps): ReactElement {
-  const [isSwiped, setIsSwiped] = useRecyclingState(false, [itemId]);
-  const swipeable = useRef<SwipeableMethods>(null);
-  useLayoutEffect(() => swipeable.current?.reset(), [itemId]);
-
-  const renderDelete = (): ReactElement => (
-    <Touchable aria-label={deleteLabel} aria-hidden={!isSwiped} onPress={onDelete} style={styles.delete}>
-      <Icon name="trash-outline" color={colors.inverse} />
-      <AppText size="small" bold color={colors.inverse}>
-        {t('common.delete')}
-      </AppText>
-    </Touchable>
-  );
-
+  const { gesture, style, isSwiped, close, onActionLayout } = useSwipeAction(itemId);
   return (
-    <Swipeable
-      ref={swipeable}
-      renderRightActions={renderDelete}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillOpen={haptics.tap}
-      onSwipeableClose={() => setIsSwiped(false)}
-    >
-      <View style={styles.cover}>
-        <Touchable
-          testID={testID}
-          style={styles.main}
-          aria-label={label}
-          accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
-          onAccessibilityAction={onDelete}
-          // A browser also reports the end of a swipe as a click.
-          onPress={isSwiped ? undefined : onPress}
-        >
-          {children}
+    <View style={styles.row}>
+      {isSwiped && (
+        <Touchable aria-label={deleteLabel} onPress={onDelete} onLayout={onActionLayout} style={styles.delete}>
+          <Icon name="trash-outline" color={colors.inverse} />
+          <AppText size="small" bold color={colors.inverse}>
+            {t('common.delete')}
+          </AppText>
         </Touchable>
-        {accessory}
-      </View>
-    </Swipeable>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[styles.cover, style]}>
+          <Touchable
+            testID={testID}
+            style={styles.main}
+            aria-label={label}
+            accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+            onAccessibilityAction={onDelete}
+            onPress={onPress}
+          >
+            {children}
+          </Touchable>
+          {accessory}
+          {isSwiped && <Pressable aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { overflow: 'hidden' },
   cover: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -84,6 +76,10 @@ const styles = StyleSheet.create({
   },
   main: { flex: 1 },
   delete: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,

@@ -10,13 +10,10 @@ export function useIsOffline(): boolean {
   return useStore(useServices().sync.state, state => state.isOffline);
 }
 
-/** The offline banner's text, with the age of the trip in view; null while online. */
-export function useOfflineText(): string | null {
-  const isOffline = useIsOffline();
-  const now = useNow(isOffline);
+/** The offline banner's text, with the age of the trip in view. */
+export function useOfflineText(): string {
+  const now = useNow();
   const { state } = useShownTrip(now);
-  if (!isOffline) return null;
-
   const time = state && updatedAt(state);
   return time === null ? t('trip.data.offline') : t('trip.data.offlineSince', { time: formatMoment(t, time, now) });
 }

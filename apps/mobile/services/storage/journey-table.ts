@@ -1,4 +1,6 @@
-import type { Journey, RunMatch } from '@tjt/core/model/journey';
+import type { Journey, ReadingFacts, RunMatch, Trip } from '@tjt/core/model/journey';
+import type { Stopover } from '@tjt/core/model/run';
+import { widestTravelDay } from '@tjt/core/status/travel-day';
 import type { Database } from './database';
 import { salvage } from './salvage';
 import { parseStored } from './stored-json';
@@ -25,19 +27,39 @@ const COLUMNS: { [Part in keyof Journey]: [name: string, write: (journey: Journe
 const PARTS = Object.keys(COLUMNS) as (keyof Journey)[];
 
 /** Every journey that can be read. */
-export async function readJourneys(database: Database): Promise<Journey[]> {
+export async function readJourneys(database: Database, now: number): Promise<Journey[]> {
   const rows = await database.getAllAsync<TripRow>('SELECT * FROM trips ORDER BY rowid');
-  return rows.flatMap(
-    row =>
-      salvage(row.id, {
-        trip: parseStored(row.trip),
-        match: row.run_match,
-        stopovers: parseStored(row.stopovers),
-        reading: row.reading === null ? null : parseStored(row.reading),
-        syncedAt: row.synced_at,
-        demo: row.demo === 1,
-      }) ?? []
-  );
+  return rows.map(row => journeyOf(row, now)).filter(journey => journey !== null);
+}
+
+function journeyOf(row: TripRow, now: number): Journey | null {
+  const trip = parseStored<Trip>(row.trip);
+  if (trip?.id !== row.id) return null;
+  const stored = {
+    trip,
+    match: row.run_match,
+    reading: row.reading === null ? null : parseStored<ReadingFacts>(row.reading),
+    syncedAt: row.synced_at,
+    demo: row.demo === 1,
+  };
+  const read = (): Journey | null => salvage({ ...stored, stopovers: parseStored(row.stopovers) });
+  if (!isFarAway(trip, now)) return read();
+
+  // Stops are most of a row, and of hundreds of trips only a few are ever looked at.
+  let stopovers: Stopover[] | undefined;
+  return {
+    ...stored,
+    get stopovers() {
+      return (stopovers ??= read()?.stopovers ?? []);
+    },
+  };
+}
+
+/** False for a plan that is too damaged to tell, or to be shown without its stops. */
+function isFarAway(trip: Trip, now: number): boolean {
+  if (typeof trip.originName !== 'string' || typeof trip.destName !== 'string') return false;
+  const { start, end } = widestTravelDay(trip);
+  return start < end && (now < start || now >= end);
 }
 
 /** Also of the rows that cannot be read. */
@@ -54,13 +76,17 @@ export async function insertJourney(database: Database, journey: Journey): Promi
   );
 }
 
-/** Writes only the parts that differ: most readings change nothing but their age. */
-export async function updateJourney(database: Database, before: Journey, after: Journey): Promise<void> {
-  const columns = PARTS.filter(part => before[part] !== after[part]).map(part => COLUMNS[part]);
+export function changedParts(before: Journey, after: Journey): (keyof Journey)[] {
+  return PARTS.filter(part => before[part] !== after[part]);
+}
+
+/** Writes only those parts: most readings change nothing but their age. */
+export async function updateJourney(database: Database, journey: Journey, parts: (keyof Journey)[]): Promise<void> {
+  const columns = parts.map(part => COLUMNS[part]);
   if (columns.length === 0) return;
   await database.runAsync(`UPDATE trips SET ${columns.map(([name]) => `${name} = ?`).join()} WHERE id = ?`, [
-    ...columns.map(([, write]) => write(after)),
-    after.trip.id,
+    ...columns.map(([, write]) => write(journey)),
+    journey.trip.id,
   ]);
 }
 
