@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { LONGEST_RUN_DAYS } from '@tjt/core/model/run';
+import { LONGEST_RUN_DAYS } from '@tjt/core/model/train';
 import { addDays, berlinDate } from '@tjt/core/time/berlin';
 import type { Clock } from '@tjt/core/time/clock';
 import type { Database } from 'better-sqlite3';

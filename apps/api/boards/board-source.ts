@@ -1,5 +1,5 @@
-import { LONGEST_RUN_DAYS, type Reading, type Run } from '@tjt/core/model/run';
-import type { Train } from '@tjt/core/model/train';
+import type { Reading, Run } from '@tjt/core/model/run';
+import { LONGEST_RUN_DAYS, type Train } from '@tjt/core/model/train';
 import { plannedReading } from '@tjt/core/status/stopovers';
 import type { Language } from '@tjt/core/text/translate';
 import { berlinDate } from '@tjt/core/time/berlin';

@@ -1,4 +1,4 @@
-import { LONGEST_RUN_DAYS } from '@tjt/core/model/run';
+import { LONGEST_RUN_DAYS } from '@tjt/core/model/train';
 import { DAY } from '@tjt/core/time/instant';
 import { hourOf } from './board-time.ts';
 import type { BoardEvent, BoardStop, StopRecord } from './records.ts';

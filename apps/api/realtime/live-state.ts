@@ -1,4 +1,5 @@
-import { LONGEST_RUN_DAYS, type Reading, type Run } from '@tjt/core/model/run';
+import type { Reading, Run } from '@tjt/core/model/run';
+import { LONGEST_RUN_DAYS } from '@tjt/core/model/train';
 import { plannedReading } from '@tjt/core/status/stopovers';
 import { inEachLanguage, type Language, type Translated } from '@tjt/core/text/translate';
 import { berlinDate, daysBetween } from '@tjt/core/time/berlin';

@@ -1,4 +1,4 @@
-import { LONGEST_RUN_DAYS } from '@tjt/core/model/run';
+import { LONGEST_RUN_DAYS } from '@tjt/core/model/train';
 import { isSameStation } from '@tjt/core/stations/same-station';
 import { addDays, berlinDate } from '@tjt/core/time/berlin';
 import { DAY, MINUTE } from '@tjt/core/time/instant';

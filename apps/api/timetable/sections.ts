@@ -1,5 +1,4 @@
-import { LONGEST_RUN_DAYS } from '@tjt/core/model/run';
-import type { Train } from '@tjt/core/model/train';
+import { LONGEST_RUN_DAYS, type Train } from '@tjt/core/model/train';
 import { dateOfDay, dayNumber, runsOnDay } from './calendar.ts';
 import { datedStopTimes } from './dated-stop-times.ts';
 import { isListedAs, nightTwinOf } from './night-trains.ts';

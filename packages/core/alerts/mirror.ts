@@ -1,6 +1,7 @@
 import type { Mirror, MirroredTrip } from '../model/alerts.ts';
 import type { Journey, TripPlan } from '../model/journey.ts';
-import { LONGEST_RUN_DAYS, type Reading } from '../model/run.ts';
+import type { Reading } from '../model/run.ts';
+import { LONGEST_RUN_DAYS } from '../model/train.ts';
 import { addDays, berlinInstant } from '../time/berlin.ts';
 import { DAY, parseInstant } from '../time/instant.ts';
 

@@ -5,9 +5,6 @@ export const instantSchema = z.iso.datetime({ offset: true });
 export const dateSchema = z.iso.date();
 export const runIdSchema = z.string().min(1).max(100);
 
-/** No run lasts longer, from its service date's start to its last stop. */
-export const LONGEST_RUN_DAYS = 3;
-
 /** One stop of a train at a station. Planned and live values are kept apart, and null is unknown. */
 export const stopoverSchema = z.object({
   seq: z.int(),

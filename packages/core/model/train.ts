@@ -1,6 +1,9 @@
 export const TRAIN_TYPES = ['ICE', 'IC', 'EC', 'ECE', 'FLX', 'NJ', 'RJ'] as const;
 export type TrainType = (typeof TRAIN_TYPES)[number];
 
+/** No run lasts longer, from its service date's start to its last stop. */
+export const LONGEST_RUN_DAYS = 3;
+
 export interface Train {
   trainType: TrainType;
   trainNumber: string;

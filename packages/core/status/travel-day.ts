@@ -1,5 +1,5 @@
 import type { Journey, Trip } from '../model/journey.ts';
-import { LONGEST_RUN_DAYS } from '../model/run.ts';
+import { LONGEST_RUN_DAYS } from '../model/train.ts';
 import { addDays, berlinInstant } from '../time/berlin.ts';
 import { DAY, HOUR, MINUTE, parseInstant } from '../time/instant.ts';
 import { outlookOf } from './outlook.ts';
