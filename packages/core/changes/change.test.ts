@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import * as fc from 'fast-check';
 import { demoJourneyWithChange } from '../demo/with-change.ts';
 import { activityPlans } from '../glance/activity-plan.ts';
-import { widgetContent } from '../glance/widget-timeline.ts';
+import { widgetContent, widgetTimeline } from '../glance/widget-timeline.ts';
 import { choiceOf, createJourney } from '../journey/create.ts';
 import { currentTrip } from '../status/current-trip.ts';
 import { tripState } from '../status/trip-state.ts';
 import { at, cancelled, delayed, journeyOf, plannedStops, stateAt, type Row } from '../testing/journeys.ts';
+import { checkProperty } from '../testing/property.ts';
 import { translate } from '../text/translate.ts';
 import { MINUTE, toIso } from '../time/instant.ts';
 import { changeText } from '../wording/change.ts';
@@ -196,7 +198,7 @@ test('a return, a regional leg in between, a long wait and staying seated are no
     train(2, 'fulda', '16:00', 'mannheim', '17:40'),
     train(2, 'frankfurt', '16:30', 'koeln', '17:40'),
     train(2, 'fulda', '18:08', 'hannover', '20:00'),
-    train(2, 'fulda', '15:06', 'hannover', '17:00'),
+    train(2, 'fulda', '12:10', 'hannover', '13:20'),
     { ...second(), trip: { ...second().trip, trainNumber: '1' } },
   ];
   for (const other of others) assert.equal(changeOf([first(), other]), null);
@@ -236,11 +238,48 @@ test('a missed train does not depart on the widget, and leaves the lock screen o
   assert.deepEqual(activities([...saved, train(3, 'fulda', '16:03', 'hannover', '17:45')], '15:36'), ['3']);
 });
 
+test('a later train taken in the middle of a chain puts the last leg at risk, until that is replaced too', () => {
+  const taken = train(3, 'fulda', '16:03', 'hannover', '17:45');
+  const last = train(4, 'hannover', '17:30', 'berlin', '19:10', { delay: 0, readAt: '17:50' });
+  assert.deepEqual(said([taken, first({ delay: 25 }), last], '15:40'), [
+    'veryLate',
+    'Change at risk at Hannover: ICE 4 leaves 17:30, you arrive 17:45 · Pl. 2 to Pl. 1',
+  ]);
+  assert.equal(shown([taken, last], '17:50').status, 'notBoarded');
+
+  const mended = [taken, last, train(5, 'hannover', '18:30', 'berlin', '20:10')];
+  assert.equal(changeOf(mended, '15:40')?.onward.trip.id, '5');
+  assert.equal(shown(mended, '17:50').journey.trip.id, '5');
+});
+
 test('a replacement for a cancelled first train takes over its change', () => {
   const replacement = train(4, 'mannheim', '13:20', 'fulda', '15:00');
   const saved = [first({ dropped: [0, 1, 2] }), replacement, second()];
   assert.equal(stateAt(saved[2], '13:00', saved).changeBefore?.incoming.trip.id, '4');
   assert.equal(changeOf(saved), null);
+});
+
+test('on any day with changes the widget keeps to the app, and no train is followed that cannot have been reached', () => {
+  const anyLive = fc.record({
+    delay: fc.oneof(fc.constant(undefined), fc.constant(0), fc.integer({ min: -3, max: 120 })),
+    dropped: fc.constantFrom([], [], [], [], [0], [1], [0, 1, 2]),
+  });
+  const anyDay = fc.tuple(fc.array(anyLive, { minLength: 4, maxLength: 4 }), fc.boolean());
+  checkProperty(
+    fc.property(anyDay, ([lives, hasSpare]) => {
+      const saved = [first(lives[0]), second(lives[1]), train(4, 'hannover', '17:30', 'berlin', '19:10', lives[2])];
+      if (hasSpare) saved.push(train(3, 'fulda', '16:03', 'hannover', '17:45', lives[3]));
+      const timeline = widgetTimeline(t, saved, at('13:00'));
+      for (let now = at('13:00'); now < at('22:00'); now += 13 * MINUTE) {
+        assert.deepEqual(timeline.findLast(({ from }) => from <= now)?.content, widgetContent(t, saved, now));
+        const state = currentTrip(saved, now);
+        if (state?.phase !== 'underWay' || !state.changeBefore) continue;
+        const { arrival, departure } = state.changeBefore;
+        assert.ok(!arrival.cancelled && arrival.expected! < departure.expected!);
+      }
+    }),
+    60
+  );
 });
 
 test('the demo has a journey with a change at every hour', () => {

@@ -51,7 +51,13 @@ export function startAtOnePlace(a: Journey, b: Journey): boolean {
   return walkBetween(endsOf(a).origin, endsOf(b).origin) !== null;
 }
 
-const plannedTimesOf = remember(({ plannedDeparture, plannedArrival }: Journey['trip']) => ({
+/** NaN is unknown. */
+interface PlannedTimes {
+  departure: number;
+  arrival: number;
+}
+
+const plannedTimesOf = remember(({ plannedDeparture, plannedArrival }: Journey['trip']): PlannedTimes => ({
   departure: parseInstant(plannedDeparture) ?? NaN,
   arrival: parseInstant(plannedArrival) ?? NaN,
 }));
@@ -59,8 +65,10 @@ const plannedTimesOf = remember(({ plannedDeparture, plannedArrival }: Journey['
 /** Each state of a trip searches the saved ones several times, so their times are gathered once. */
 const scheduleOf = remember((saved: readonly Journey[]) => saved.map(({ trip }) => plannedTimesOf(trip)));
 
-function isWait(arrival: number, departure: number): boolean {
-  return departure >= arrival && departure - arrival <= LONGEST_WAIT;
+/** Trips that overlap count too: a later train, taken in place of a lost one, may come too late for the next leg. */
+function areClose(incoming: PlannedTimes, onward: PlannedTimes): boolean {
+  const wait = onward.departure - incoming.arrival;
+  return Math.abs(wait) <= LONGEST_WAIT && (wait >= 0 || incoming.departure < onward.arrival);
 }
 
 function pairOf(incoming: Journey, onward: Journey): Pair | null {
@@ -75,20 +83,20 @@ function pairOf(incoming: Journey, onward: Journey): Pair | null {
 
 /** The trips that could follow this one, the earliest first. */
 export function pairsAfter(journey: Journey, saved: readonly Journey[]): Pair[] {
-  const { arrival } = plannedTimesOf(journey.trip);
+  const times = plannedTimesOf(journey.trip);
   const schedule = scheduleOf(saved);
   return saved
-    .filter((_, index) => isWait(arrival, schedule[index].departure))
+    .filter((_, index) => areClose(times, schedule[index]))
     .sort((a, b) => plannedTimesOf(a.trip).departure - plannedTimesOf(b.trip).departure)
     .flatMap(other => pairOf(journey, other) ?? []);
 }
 
 /** The trips that could lead to this one, the latest first. */
 export function pairsBefore(journey: Journey, saved: readonly Journey[]): Pair[] {
-  const { departure } = plannedTimesOf(journey.trip);
+  const times = plannedTimesOf(journey.trip);
   const schedule = scheduleOf(saved);
   return saved
-    .filter((_, index) => isWait(schedule[index].arrival, departure))
+    .filter((_, index) => areClose(schedule[index], times))
     .sort((a, b) => plannedTimesOf(b.trip).arrival - plannedTimesOf(a.trip).arrival)
     .flatMap(other => pairOf(other, journey) ?? []);
 }
