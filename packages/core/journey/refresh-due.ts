@@ -25,5 +25,6 @@ export function isRefreshDue(journey: Journey, now: number): boolean {
   const syncedAt = parseInstant(journey.syncedAt);
   if (syncedAt === null) return true;
   if (now >= widestTravelDay(journey.trip).start) return isTravelDay(journey, now) || mayStillRun(journey, now);
-  return now - syncedAt >= (journey.match === 'found' ? KNOWN_RUN_INTERVAL : UNKNOWN_RUN_INTERVAL);
+  // A time in the future was noted by a wrong clock.
+  return Math.abs(now - syncedAt) >= (journey.match === 'found' ? KNOWN_RUN_INTERVAL : UNKNOWN_RUN_INTERVAL);
 }

@@ -104,6 +104,7 @@ test('the travel day is refreshed each round, later trips now and then, and past
   assert.equal(isRefreshDue(seen('-20:00'), at('-19:00')), false);
   assert.equal(isRefreshDue(seen('-20:00'), at('-14:00')), true);
   assert.equal(isRefreshDue(seen('-20:00', 'missing'), at('-19:00')), true);
+  assert.equal(isRefreshDue(seen('99:00'), at('-19:00')), true);
   assert.equal(isRefreshDue(seen('15:00'), at('25:00')), false);
   assert.equal(isRefreshDue(savedOffline, at('99:00')), true);
 });

@@ -53,7 +53,7 @@ export const plannedOutlookOf: (journey: Journey) => Outlook = remember(journey 
   outlookOf({ ...journey, stopovers: timetabledStops(journey.stopovers) })
 );
 
-/** The same with nothing green, for a train that does not get the traveller there. */
+/** The same with nothing green, for a train that is not known to get the traveller there. */
 export const inGrey: (outlook: Outlook) => Outlook = remember(outlook => ({
   ...outlook,
   departure: withoutGreen(outlook.departure),

@@ -165,7 +165,7 @@ test('only what a reading backs is claimed', () => {
   assert.equal(fresh(planned, '14:25').status, 'due');
 
   const offline = stateAt(read(delayed(planned, 3), '12:00'), '14:35');
-  assert.deepEqual([offline.status, countdown(offline)], ['due', 'past Was due']);
+  assert.deepEqual([offline.status, countdown(offline), offline.arrival.level], ['due', 'past Was due', 'unknown']);
   assert.equal(departedText(t, offline), 'Was due to leave Mannheim Hbf 12:47, platform 2');
   assert.equal(departedText(t, fresh(delayed(planned, 3), '13:00')), 'Left Mannheim Hbf 12:47, platform 2');
 });

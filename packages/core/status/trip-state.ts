@@ -80,7 +80,8 @@ export function tripState(journey: Journey, now: number, saved: readonly Journey
   const before = changeBefore(journey, saved, now);
   const isLeftBehind = before !== null && (isPast ? wasMissed(journey, saved) : showsLiveData && before.isLost);
   let outlook = showsLiveData ? known : plannedOutlookOf(journey);
-  if (before?.risk) outlook = inGrey(outlook);
+  const hasEndedUnseen = showsLiveData && now >= endOf(journey) && !outlook.arrival.isConfirmed;
+  if (before?.risk || hasEndedUnseen) outlook = inGrey(outlook);
   const { stops, timeline, leg, departure, arrival } = outlook;
 
   const isRideable = !departure.cancelled && !isLeftBehind;
