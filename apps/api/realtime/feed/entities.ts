@@ -1,8 +1,8 @@
 import type { Message } from '@tjt/core/model/run';
-import { inEachLanguage, isLanguage, type Language } from '@tjt/core/text/translate';
+import { inEachLanguage, isLanguage, type Language } from '@tjt/core/text/languages';
 import { SECOND } from '@tjt/core/time/instant';
 import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
-import { isRailRoute } from '../../timetable/gtfs/train-identity.ts';
+import { isRailRoute } from '../../timetable/gtfs/route-type.ts';
 import { FEED_LIMITS } from './limits.ts';
 import type { ServiceAlert, AlertScope, EventUpdate, StopUpdate, TripUpdate, WantedIds } from './snapshot.ts';
 

@@ -1,7 +1,8 @@
 import { readCsv } from '../../input/csv.ts';
 import type { FeedFiles } from './feed-files.ts';
 import type { Tally, TrainIdentity, TripIds } from './feed.ts';
-import { identifyTrain, isRailRoute, type RouteNames } from './train-identity.ts';
+import { isRailRoute } from './route-type.ts';
+import { identifyTrain, type RouteNames } from './train-identity.ts';
 import { integerIn, textIn, timeIn } from './values.ts';
 
 export interface StopTimeRow {

@@ -1,5 +1,6 @@
 import { parseTrainNumber, parseTrainType, type TrainType } from '@tjt/core/model/train';
 import type { TrainIdentity } from './feed.ts';
+import { isRailRoute } from './route-type.ts';
 import { plainNumber } from './values.ts';
 
 export interface RouteNames {
@@ -18,10 +19,6 @@ const TYPES_BY_ROUTE_TYPE: Record<number, TrainType[]> = {
 
 /** "ICE 598", "FLX10", "IC", "000598", or the line "ICE 42.1". */
 const NAME = /^([A-Za-z]+)?[\s-]*(?:0*(\d+)(\.\d+|[a-z]|N)?)?$/;
-
-export function isRailRoute(routeType: number | null): boolean {
-  return routeType === null || routeType === 2 || (routeType >= 100 && routeType <= 117);
-}
 
 function splitName(name: string): { prefix: string | null; number: string | null } {
   const [, prefix, digits, lineSuffix] = NAME.exec(plainNumber(name)) ?? [];
