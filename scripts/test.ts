@@ -3,11 +3,13 @@ import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { findBrowser, HOW_TO_GET_A_BROWSER } from './browser.ts';
 import { buildPreview } from './build-preview.ts';
-import { MOBILE } from './paths.ts';
+import { MOBILE, ROOT } from './paths.ts';
 import { EXPO_ENV, run } from './run.ts';
 
 function runTests(...args: string[]): Promise<void> {
-  return run('node', ['--test', '--test-reporter=spec', ...args]);
+  // The tests start hundreds of processes and threads, which would each compile the same modules.
+  const env = { NODE_COMPILE_CACHE: path.join(ROOT, 'node_modules', '.cache', 'node') };
+  return run('node', ['--test', '--test-reporter=spec', ...args], { env });
 }
 
 async function checkTypes(): Promise<void> {

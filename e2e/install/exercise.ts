@@ -14,7 +14,7 @@ import manifest from '../../package.json' with { type: 'json' };
 
 const NOW = '2030-03-14T10:10:00+01:00';
 /** Set by the `npm test` that runs us, or by its launcher. */
-const OUR_VARIABLE = /^(TJT_|NODE_TEST_|INIT_CWD|npm_(?!config_(registry|cache|userconfig)))/;
+const OUR_VARIABLE = /^(TJT_|NODE_TEST_|NODE_COMPILE_CACHE|INIT_CWD|npm_(?!config_(registry|cache|userconfig)))/;
 
 /** A user's shell, with the host's Node and nothing of this checkout. */
 const env = {

@@ -7,8 +7,7 @@ import { openServedTimetable } from '../sources/served-timetable.ts';
 import { feedOf } from '../sources/testing/publisher.ts';
 import { runImport, runTjt, scratchDir, startServer } from '../testing/cli.ts';
 import { writeFolder, writeScratchFile } from '../testing/feeds.ts';
-import { smallSources } from '../testing/sources.ts';
-import { importTimetable } from '../timetable/import-timetable.ts';
+import { dataFolderWith, smallSources } from '../testing/sources.ts';
 
 const PAGE = 4096;
 const PATIENCE = { timeout: 60_000 };
@@ -16,8 +15,7 @@ const NOW = '2030-03-14T10:10:00+01:00';
 const LOOK_UP = '/v1/runs?type=ICE&number=71&date=2030-03-14';
 
 async function folderWith(feed = feedOf()) {
-  const dataDir = scratchDir();
-  await importTimetable([writeFolder(feed)], dataDir, () => {});
+  const dataDir = await dataFolderWith(feed);
   const file = path.join(dataDir, 'timetable.sqlite');
   return { dataDir, file, whole: readFileSync(file) };
 }

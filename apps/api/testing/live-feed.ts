@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { TestContext } from 'node:test';
@@ -81,14 +81,24 @@ export function liveFeed(madeAt: Instant | null, ...entities: Entity[]): Uint8Ar
   return FeedMessage.encode(FeedMessage.fromObject({ header, entity })).finish();
 }
 
+/** Each poll starts a thread, so polls that would only repeat the last answer are kept waiting this long for news. */
+const HOLD_MS = 2000;
+
 /** A live source on loopback for the length of one test. It answers with a feed, or with an HTTP status. */
 export async function serveLiveFeed(test: TestContext, first: Uint8Array | number) {
   let answer = first;
   const requests: IncomingMessage[] = [];
-  const server = createServer((request, response) => {
+  const events = new EventEmitter();
+  let isNews = true;
+  const server = createServer(async (request, response) => {
     requests.push(request);
+    if (!isNews) await once(events, 'published', { signal: AbortSignal.timeout(HOLD_MS) }).catch(() => {});
+    // Its server has stopped, and the next one needs an answer at once.
+    isNews = response.destroyed;
+    if (response.destroyed) return;
     if (typeof answer === 'number') response.writeHead(answer).end();
     else response.end(answer);
+    events.emit('answered');
   }).listen(0, '127.0.0.1');
   test.after(() => server.close().closeAllConnections());
   await once(server, 'listening');
@@ -99,10 +109,12 @@ export async function serveLiveFeed(test: TestContext, first: Uint8Array | numbe
     requests,
     /** For `startServer`. */
     args: ['--realtime', url, '--realtime-interval', '0.2'],
-    /** Resolves once the server has taken it in: polls never overlap, so the start of a second one proves that. */
+    /** Resolves once the server has taken it in: polls never overlap, so the start of the next one proves that. */
     async publish(next: Uint8Array | number) {
       answer = next;
-      await once(server, 'request');
+      isNews = true;
+      events.emit('published');
+      await once(events, 'answered');
       await once(server, 'request');
     },
   };
