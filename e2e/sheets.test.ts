@@ -2,8 +2,8 @@ import { DELAYED_TRAIN } from '@tjt/core/demo/fixtures';
 import { centreOf, encloses, overlaps, type Box } from '@tjt/core/map/geometry';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Locator, Page } from 'playwright-core';
+import { dragBy, restingTop } from './testing/drag.ts';
 import { openApp } from './testing/preview.ts';
 import { addTrip, button, eventually, openTab, sheetClosed } from './testing/steps.ts';
 
@@ -15,27 +15,6 @@ const detailHeader = (page: Page) => button(page, /^(Expand|Shrink) the sheet$/)
 const homeSheet = (page: Page) => page.getByTestId('home-sheet');
 const mapAbove = (y: number): Box => ({ ...SCREEN, height: y });
 const zoomOf = async (page: Page) => Number(await page.locator('[data-zoom]').getAttribute('data-zoom'));
-
-/** An element's top edge, once it has stopped moving. */
-function restingTop(element: Locator) {
-  return eventually(async () => {
-    const { y } = await boxOf(element);
-    await sleep(300);
-    assert.equal((await boxOf(element)).y, y);
-    return y;
-  });
-}
-
-/** It lets go at rest, so that no fling carries the sheet further. */
-async function dragBy(page: Page, sheet: Locator, distance: number) {
-  const y = (await restingTop(sheet)) + 30;
-  await page.mouse.move(100, y);
-  await page.mouse.down();
-  await page.mouse.move(100, y + distance, { steps: 12 });
-  await sleep(200);
-  await page.mouse.move(100, y + distance + 1);
-  await page.mouse.up();
-}
 
 const detailRestsAt = (page: Page, y: number) =>
   eventually(async () => assert.ok(Math.abs((await restingTop(detailHeader(page))) - y) < 2));

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, type TestContext } from 'node:test';
+import { chooseLanguage, translate } from '@tjt/core/text/translate';
 import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 import { runImport, scratchDir, startServer, type ServerOptions } from '../../apps/api/testing/cli.ts';
 import { launchBrowser } from '../../scripts/browser.ts';
@@ -13,17 +14,19 @@ after(async () => (await browser)?.close());
 
 export interface AppOptions extends ServerOptions {
   phone?: BrowserContextOptions;
+  /** The phone's text size; 2 is Android's largest. */
+  fontScale?: number;
 }
 
 /**
  * A fresh install on a fresh server, with both clocks running from `now`. The test fails if the page throws, or asks
  * anything of another host.
  */
-export async function openApp(t: TestContext, { phone, now = AFTERNOON, ...options }: AppOptions = {}) {
+export async function openApp(t: TestContext, { phone, fontScale, now = AFTERNOON, ...options }: AppOptions = {}) {
   const server = await startServer({ now, ...options });
   const context = await (
     await (browser ??= launchBrowser())
-  ).newContext({ viewport: { width: 390, height: 844 }, ...phone });
+  ).newContext({ locale: 'en-GB', viewport: { width: 390, height: 844 }, ...phone });
   context.setDefaultTimeout(30_000);
   await context.clock.install({ time: new Date(now) });
 
@@ -42,8 +45,12 @@ export async function openApp(t: TestContext, { phone, now = AFTERNOON, ...optio
   });
 
   const page = await context.newPage();
+  if (fontScale) {
+    const session = await context.newCDPSession(page);
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
+  }
   await page.goto(server.url);
-  await page.getByText('No trips yet').waitFor();
+  await page.getByText(translate[chooseLanguage([phone?.locale ?? 'en'])]('trip.title.none')).waitFor();
   return { page, context, server, requests };
 }
 

@@ -9,7 +9,7 @@ import { useClock } from '../../context/ServicesContext';
 import type { FormRow } from '../../hooks/adding/useTripForms';
 import { haptics } from '../../utils/haptics';
 import { useTextWidth } from '../../hooks/ui/useTextWidth';
-import { AppText } from '../ui/AppText';
+import { AppText, BarText } from '../ui/AppText';
 import { Option } from '../ui/Option';
 import { Tag } from '../ui/Tag';
 import { RunChoice } from './RunChoice';
@@ -29,7 +29,7 @@ export function StopPicker({ row: { form, lookup, update, reject } }: { row: For
   const clock = useClock();
   const [openedAt] = useState(clock);
   const [chosenEnd, setChosenEnd] = useState<LegEnd | null>(null);
-  const flexBasis = useTextWidth(110);
+  const flexBasis = useTextWidth(150);
   const runs = listedRuns(form, lookup.runs);
   const picks = shownPicks(form, lookup.runs, openedAt);
   if (!picks || !form.lookedUp) return null;
@@ -70,17 +70,19 @@ export function StopPicker({ row: { form, lookup, update, reject } }: { row: For
         {demo && <Tag text={t('common.demoData')} />}
       </View>
       <View style={styles.ends}>
-        {(['from', 'to'] as const).map(option => (
-          <Option
-            key={option}
-            caption={t(option === 'from' ? 'form.origin' : 'form.destination')}
-            text={nameAt(picks[option])}
-            isChosen={option === end}
-            numberOfLines={1}
-            onPress={() => setChosenEnd(option)}
-            style={[styles.end, { flexBasis }]}
-          />
-        ))}
+        <BarText>
+          {(['from', 'to'] as const).map(option => (
+            <Option
+              key={option}
+              caption={t(option === 'from' ? 'form.origin' : 'form.destination')}
+              text={nameAt(picks[option])}
+              isChosen={option === end}
+              numberOfLines={1}
+              onPress={() => setChosenEnd(option)}
+              style={[styles.end, { flexBasis }]}
+            />
+          ))}
+        </BarText>
       </View>
       <View>
         {stopovers.map((_, index) => (

@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.sm,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderRadius: radius.md,
     backgroundColor: colors.field,
   },

@@ -2,14 +2,14 @@ import type { TripState } from '@tjt/core/status/trip-state';
 import { currentTripTitle, readingAge, spokenTrip } from '@tjt/core/wording/trip';
 import { approachText, underWayText } from '@tjt/core/wording/whereabouts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { t } from '../../constants/language';
 import { MAX_HEADLINE_SCALE, space } from '../../constants/theme';
 import { openSheet } from '../../context/overlays';
 import { useHasTrips } from '../../hooks/trips/useJourneys';
 import { useTripActions } from '../../hooks/trips/useTripActions';
 import { useWhereabouts } from '../../hooks/trips/useWhereabouts';
-import { useFontScale } from '../../utils/font-scale';
+import { useTextWidth } from '../../hooks/ui/useTextWidth';
 import { LocateButton } from '../map/LocateButton';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -20,6 +20,10 @@ import { LostChangeChoices } from './LostChangeChoices';
 import { NoTrips } from './NoTrips';
 import { TripCard } from './TripCard';
 import { progressLines, TripProgress } from './TripProgress';
+
+/** In points: about what a letter of the large title takes, and what the margins and two buttons take. */
+const LARGE_LETTER_WIDTH = 16;
+const BESIDE_TITLE = 164;
 
 interface ShownTripProps {
   state: TripState | null;
@@ -38,7 +42,8 @@ export function ShownTrip(props: ShownTripProps): ReactElement {
   const { state, isCurrent } = props;
   const trips = useTripActions();
   const title = titleOf(props, useHasTrips());
-  const hasRoom = useFontScale() <= 1 && isCurrent && title.length <= 12;
+  const titleWidth = useTextWidth(title.length * LARGE_LETTER_WIDTH);
+  const hasRoom = useWindowDimensions().width - BESIDE_TITLE >= titleWidth && isCurrent;
 
   return (
     <View style={styles.content}>

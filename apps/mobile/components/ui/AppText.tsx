@@ -12,7 +12,7 @@ export interface AppTextProps extends TextProps {
 
 const MaxScaleContext = createContext(MAX_FONT_SCALE);
 
-/** For a bar that does not scroll. Its text grows only a little, so that the rest of a small screen stays in view. */
+/** For a bar that neither scrolls nor has room for more lines. The text in it grows only a little. */
 export function BarText({ children }: { children: ReactNode }): ReactElement {
   return <MaxScaleContext value={MAX_HEADLINE_SCALE}>{children}</MaxScaleContext>;
 }

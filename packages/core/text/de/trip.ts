@@ -123,7 +123,7 @@ export const trip: Catalogue['trip'] = {
     moreTripsHint: 'Die nächste steht in der App',
   },
   change: {
-    safe: '{{duration}} Umstiegszeit',
+    safe: '{{duration}} Umstieg',
     tight: 'Knapper Umstieg',
     atRisk: 'Anschluss gefährdet',
     missed: 'Anschluss verpasst',
