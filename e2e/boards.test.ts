@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import type { Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
 import { toIso } from '@tjt/core/time/instant';
-import { at, board, DATE, FRANKFURT, FULDA, planned, stop } from '../apps/api/boards/testing/invented.ts';
+import { at, BERLIN, board, DATE, FRANKFURT, FULDA, planned, stop } from '../apps/api/boards/testing/invented.ts';
 import { recordedInstant, replay, skipOtherPlans } from '../apps/api/boards/testing/recordings.ts';
 import { EMPTY_BOARD, serveBoards, until } from '../apps/api/boards/testing/stand-in.ts';
 import { scratchDir } from '../apps/api/testing/cli.ts';
@@ -86,6 +86,8 @@ test('a stop gains its time in the form, and one tap moves the trip to its train
   const cancelled = '<ar cs="c" cpth=""/><dp cs="c" cpth=""/>';
   const answers: Record<string, string> = {
     [`plan/${FULDA}/300314/11`]: board(planned(FULDA)),
+    // A busy station is read early, which spares the test a wait.
+    [`plan/${BERLIN}/300314/15`]: board(planned(BERLIN)),
   };
   const source = await serveBoards(t, path => answers[path] ?? EMPTY_BOARD);
   const { page, server } = await openApp(t, { now: toIso(at('10:10')), args: argsFor(source.url) });
