@@ -32,7 +32,7 @@ async function enterOtherTrain(lookupRun: () => Promise<(typeof otherRun)[]>) {
 test('another train replaces the trip, and a stop without boarding is taken only after asking', async () => {
   const trips = await enterOtherTrain(async () => [otherRun]);
   await fireEvent.press(screen.getByText('Save'));
-  await screen.findByText('Choose where you get on');
+  await screen.findByText('The timetable lets nobody board this train at Mannheim Hbf.');
 
   for (const isConfirmed of [false, true]) {
     expect(screen.getByLabelText('Origin: Tap a stop')).toBeTruthy();
