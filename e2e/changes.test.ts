@@ -105,9 +105,13 @@ test('a change goes from safe to tight to at risk, back when the onward train is
   assert.doesNotMatch(mirrored.join(), /Hannover/, 'the server learns nothing of the change');
 });
 
-test('the demo offers a journey with a change', async t => {
+test('the demo offers a journey with a change, whose sheet stays low when the window grows', async t => {
   const { page } = await openApp(t);
   await button(page, 'Demo with a change').click();
   await visibleText(page.getByTestId('change'), /to change at|Tight change at/);
   await page.getByTestId('train-dot').waitFor();
+
+  await page.setViewportSize({ width: 390, height: 1100 });
+  await page.waitForTimeout(1500);
+  assert.equal(await page.getByRole('dialog').count(), 0);
 });

@@ -11,6 +11,7 @@ import { FloatingSurface, Grabber, GRABBER_HEIGHT, SHEET_BEHAVIOUR, sheetStyle }
 const SIDE_GAP = 10;
 /** How far the sheet follows a swipe up, before the detail takes its place. */
 const SWIPE_REACH = 120;
+const SETTLING_TIME = 1000;
 
 const PUSHED_DOWN = 0;
 const USUAL = 1;
@@ -36,7 +37,7 @@ interface HomeSheetProps {
 export function HomeSheet(props: HomeSheetProps): ReactElement {
   const { children, summary, maxHeight, isAway, onOpen, onHeightChange } = props;
   const sheet = useRef<BottomSheet>(null);
-  const { width } = useWindowDimensions();
+  const { width, height: windowHeight } = useWindowDimensions();
   const animatedIndex = useSharedValue(USUAL);
   const [contentHeight, setContentHeight] = useState(USUAL_SHEET_HEIGHT);
   const [isPushedDown, setIsPushedDown] = useState(false);
@@ -51,10 +52,16 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: withTiming(drop) }] }));
   useEffect(() => sheet.current?.snapToIndex(USUAL), [isAway]);
 
+  // A window that grows leaves the sheet too high for a moment, which is no swipe.
+  const resize = useRef({ windowHeight, at: -Infinity });
+  useEffect(() => {
+    if (resize.current.windowHeight !== windowHeight) resize.current = { windowHeight, at: performance.now() };
+  }, [windowHeight]);
+
   // By the sheet's place, since the library reports nothing of a swipe that ends at the very top.
   const isSwipedUp = useIsAbove(animatedIndex, SWIPED_UP - 0.1);
   const openBySwipe = useEffectEvent(() => {
-    if (!isAway) onOpen?.();
+    if (!isAway && performance.now() - resize.current.at > SETTLING_TIME) onOpen?.();
   });
   useEffect(() => {
     if (isSwipedUp) openBySwipe();
