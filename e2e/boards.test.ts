@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import type { Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
 import { toIso } from '@tjt/core/time/instant';
-import { at, BERLIN, board, DATE, FRANKFURT, FULDA, planned, stop } from '../apps/api/boards/testing/invented.ts';
+import { at, board, DATE, FRANKFURT, FULDA, MANNHEIM, planned, stop } from '../apps/api/boards/testing/invented.ts';
 import { recordedInstant, replay, skipOtherPlans } from '../apps/api/boards/testing/recordings.ts';
 import { EMPTY_BOARD, serveBoards, until } from '../apps/api/boards/testing/stand-in.ts';
 import { scratchDir } from '../apps/api/testing/cli.ts';
@@ -85,19 +85,19 @@ test('a stop gains its time in the form, and one tap moves the trip to its train
     planned(eva, { label: 't="e" c="ICE" n="2970"', trip: '9' }).replace('</s>', '<ref><tl c="ICE" n="70"/></ref></s>');
   const cancelled = '<ar cs="c" cpth=""/><dp cs="c" cpth=""/>';
   const answers: Record<string, string> = {
+    // A busy station's plan is read early, which spares the test a wait.
+    [`plan/${FRANKFURT}/300314/10`]: board(planned(FRANKFURT)),
     [`plan/${FULDA}/300314/11`]: board(planned(FULDA)),
-    // A busy station is read early, which spares the test a wait.
-    [`plan/${BERLIN}/300314/15`]: board(planned(BERLIN)),
   };
   const source = await serveBoards(t, path => answers[path] ?? EMPTY_BOARD);
-  const { page, server } = await openApp(t, { now: toIso(at('10:10')), args: argsFor(source.url) });
+  const { page, server } = await openApp(t, { now: toIso(at('09:30')), args: argsFor(source.url) });
   const train = { trainType: 'ICE', trainNumber: '70' } as const;
   await untilListed(server.url, train, DATE, 'Fulda');
   await lookUp(page, train);
-  await stopChoice(page, 'Frankfurt').click();
+  await stopChoice(page, 'Mannheim').click();
   await visibleText(page, 'The departure there is not known yet');
-  answers[`fchg/${FRANKFURT}`] = board(planned(FRANKFURT));
-  await stopChoice(page, 'Frankfurt').filter({ hasText: '10:50' }).click();
+  answers[`fchg/${MANNHEIM}`] = board(planned(MANNHEIM));
+  await stopChoice(page, 'Mannheim').filter({ hasText: '10:05' }).click();
   await stopChoice(page, 'Fulda').click();
   await button(page, 'Save').click();
   await sheetClosed(page);
@@ -110,8 +110,8 @@ test('a stop gains its time in the form, and one tap moves the trip to its train
   await button(page, 'Switch to ICE 2970').click();
   await visibleText(page, 'The times of ICE 2970 are not known yet');
 
-  answers[`fchg/${FRANKFURT}`] = board(stop(3, cancelled), replacing(FRANKFURT));
-  await untilListed(server.url, replacement, DATE, 'Frankfurt(Main)Hbf');
+  answers[`fchg/${MANNHEIM}`] = board(stop(2, cancelled), replacing(MANNHEIM));
+  await untilListed(server.url, replacement, DATE, 'Mannheim Hbf');
   await button(page, 'Switch to ICE 2970').click();
   await visibleText(page.getByTestId('board'), '11:45');
   await button(page, 'Switch to ICE 2970').waitFor({ state: 'detached' });
