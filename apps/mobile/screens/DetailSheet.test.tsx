@@ -112,6 +112,11 @@ test('the offline banner gives the day of an update from yesterday, and a night 
   expect(screen.getByText('Offline — last updated 18:42, Wed 10 Mar')).toBeTruthy();
   expect(screen.getByTestId('board')).toHaveTextContent(/05:00.*Thu 11 Mar/);
   expect(status()).toHaveTextContent('Last known');
+
+  jest.setSystemTime(at('40:00'));
+  await act(() => jest.advanceTimersByTimeAsync(MINUTE));
+  expect(status()).toHaveTextContent('Was due');
+  expect(screen.getByText('Offline — last updated 18:42, Wed 10 Mar')).toBeTruthy();
 });
 
 test('on a phone whose clock is 11 minutes fast, a fresh reading is live and places the train', async () => {

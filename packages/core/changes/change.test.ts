@@ -66,6 +66,8 @@ test('a change goes from safe to tight to at risk as the first train is late', (
 test('a train that may not be reached is not shown as on time', () => {
   const saved = [first({ delay: 25 }), second({ delay: 0 })];
   assert.equal(stateAt(saved[1], '14:00', saved).departure.level, 'unknown');
+  const third = train(3, 'hannover', '17:30', 'berlin', '19:10', { delay: 0 });
+  assert.equal(stateAt(third, '14:00', [...saved, third]).arrival.level, 'unknown');
 });
 
 test('the onward train’s own delay counts', () => {

@@ -23,7 +23,9 @@ export interface Change extends Pair {
   minutes: number;
   state: ChangeState;
   risk: ChangeRisk | null;
-  /** Green only with fresh live times for both trains, and no earlier change at risk. */
+  /** This change or an earlier one is at risk, so the onward train may not be reached. */
+  isEndangered: boolean;
+  /** Green only with fresh live times for both trains, and never while it is endangered. */
   level: DelayLevel;
   /** The onward train's time has come, and the traveller was not there by what is known. They are asked. */
   isLost: boolean;
@@ -54,19 +56,20 @@ function judge(pair: Pair, now: number, earlier: Change | undefined): Change {
   const timeLeft = minutes - walkMin;
   const plannedMinutes = minutesBetween(arrival.planned ?? arrivesAt, departure.planned ?? leavesAt);
   const isAsPlanned = plannedMinutes >= 0 && minutes >= plannedMinutes;
-  const change = { ...pair, arrival, departure, minutes, risk: null, isLost: false };
-  if (onward.trip.isBoarded) return { ...change, state: 'made', level: 'unknown' };
+  const isEndangered = earlier?.isEndangered ?? false;
+  const change = { ...pair, arrival, departure, minutes, risk: null, isEndangered, isLost: false };
+  if (onward.trip.isBoarded) return { ...change, state: 'made', level: 'unknown', isEndangered: false };
 
   const risk = riskOf(arrival, departure, timeLeft, isAsPlanned) ?? (earlier?.isLost ? 'earlierChangeLost' : null);
   if (risk) {
     const isLost = now >= leavesAt && !departure.cancelled;
     const readAt = parseInstant(onward.reading?.fetchedAt ?? null) ?? -Infinity;
     const hasLeft = isLost && departure.basis === 'live' && readAt >= leavesAt;
-    return { ...change, state: hasLeft ? 'missed' : 'atRisk', risk, level: 'veryLate', isLost };
+    return { ...change, state: hasLeft ? 'missed' : 'atRisk', risk, level: 'veryLate', isEndangered: true, isLost };
   }
   if (timeLeft < COMFORTABLE_MIN && !isAsPlanned) return { ...change, state: 'tight', level: 'late' };
   const isLive = isBacked(arrival, incoming, now) && isBacked(departure, onward, now);
-  return { ...change, state: 'safe', level: isLive && timeLeft > 0 && !earlier?.risk ? 'onTime' : 'unknown' };
+  return { ...change, state: 'safe', level: isLive && timeLeft > 0 && !isEndangered ? 'onTime' : 'unknown' };
 }
 
 /** Those that pass the test, or all if none does. */

@@ -81,7 +81,7 @@ export function tripState(journey: Journey, now: number, saved: readonly Journey
   const isLeftBehind = before !== null && (isPast ? wasMissed(journey, saved) : showsLiveData && before.isLost);
   let outlook = showsLiveData ? known : plannedOutlookOf(journey);
   const hasEndedUnseen = showsLiveData && now >= endOf(journey) && !outlook.arrival.isConfirmed;
-  if (before?.risk || hasEndedUnseen) outlook = inGrey(outlook);
+  if (before?.isEndangered || hasEndedUnseen) outlook = inGrey(outlook);
   const { stops, timeline, leg, departure, arrival } = outlook;
 
   const isRideable = !departure.cancelled && !isLeftBehind;
