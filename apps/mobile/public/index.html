@@ -19,9 +19,11 @@
       #root {
         display: flex;
       }
-      /* Focus can scroll a sheet's hidden overflow, which leaves the sheet standing too high. */
-      [style*='overflow: hidden'] {
-        overflow: clip !important;
+      /* See constants/platform-styles.web.ts. */
+      @keyframes pending-move {
+        to {
+          transform: translate(0);
+        }
       }
     </style>
     <script>

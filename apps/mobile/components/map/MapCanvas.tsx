@@ -1,6 +1,7 @@
 import { freeArea, MAX_ZOOM, MIN_ZOOM, zoomForSpan, type Camera } from '@tjt/core/map/camera';
-import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { Marker } from '@tjt/core/map/markers';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import MapView, { PROVIDER_GOOGLE, type Details, type MapPressEvent, type Region } from 'react-native-maps';
 import { useStore } from 'zustand';
 import { FLIGHT_DURATION, type CanvasProps } from './canvas';
@@ -11,6 +12,12 @@ import { DotMarker, PlaceMarker, RouteLines } from './native/layers';
 import { ViewMarker } from './native/ViewMarker';
 import { UserSymbol } from './symbols';
 
+/** What the open card of a stop says. */
+function cardText(markers: Marker[]): string | undefined {
+  const stop = markers.find(({ label }) => label?.isCard);
+  return stop && [stop.name, ...(stop.state?.details ?? []).map(({ text }) => text)].join(', ');
+}
+
 /** The phone's map: Google's, through react-native-maps. */
 export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
   const { description, lines, markers, dot, userLocation, viewport, camera } = props;
@@ -18,6 +25,11 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
   const map = useRef<MapView>(null);
   const [initialCamera] = useState(() => toNativeCamera(camera));
   const dotDescription = useStore(dot, state => state?.description);
+  const card = cardText(markers);
+
+  useEffect(() => {
+    if (card) AccessibilityInfo.announceForAccessibility(card);
+  }, [card]);
 
   // Android drops camera commands until the map is ready, so the last one waits.
   const waiting = useRef<Camera | null>(camera);
@@ -97,7 +109,7 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
       <View
         accessible
         role="img"
-        aria-label={[description, dotDescription].filter(Boolean).join('. ')}
+        aria-label={[description, dotDescription, card].filter(Boolean).join('. ')}
         style={[styles.spoken, { top: free.y, height: free.height }]}
       />
     </>

@@ -3,7 +3,7 @@ import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState,
 import type { CanvasProps } from './canvas';
 import { mapColors } from './look';
 import { BaseMap } from './web/BaseMap';
-import { DotMarker, PlaceMarker, RouteLines, UserMarker } from './web/layers';
+import { DotMarker, PlaceMarkers, RouteLines, UserMarker } from './web/layers';
 import { LeafletView } from './web/LeafletView';
 import { MapFoot } from './web/MapFoot';
 
@@ -43,9 +43,7 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
         <>
           <BaseMap map={view.map} zoom={camera.zoom} />
           <RouteLines map={view.map} lines={lines} />
-          {markers.map(marker => (
-            <PlaceMarker key={marker.id} map={view.map} marker={marker} />
-          ))}
+          <PlaceMarkers map={view.map} markers={markers} />
           {userLocation && <UserMarker map={view.map} point={userLocation} />}
           <DotMarker map={view.map} dot={dot} onPressDot={onPressDot} />
         </>

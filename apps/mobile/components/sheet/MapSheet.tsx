@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../constants/language';
+import { CLIPPING } from '../../constants/platform-styles';
 import { useAim } from '../../context/camera';
 import { closeSheet, useMapCover, useOverlays } from '../../context/overlays';
 import { useBottomInset } from '../../hooks/ui/useBottomInset';
@@ -11,7 +12,6 @@ import { useIsAbove } from '../../hooks/ui/useIsAbove';
 import { SheetFrame, useFullHeight } from './SheetFrame';
 import { USUAL_HEADER_HEIGHT, type SheetHeading } from './SheetHeader';
 import { SheetSummary, useSummaryHeight } from './SheetSummary';
-import { CLIPPING } from './SheetSurface';
 
 const LOW = 0;
 const HALF = 1;

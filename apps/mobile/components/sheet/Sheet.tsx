@@ -2,6 +2,7 @@ import type BottomSheet from '@gorhom/bottom-sheet';
 import { useReducer, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
+import { CLIPPING } from '../../constants/platform-styles';
 import { colors } from '../../constants/theme';
 import { useInputGuard } from '../../context/interrupt';
 import { closeSheet, confirm, useOverlays } from '../../context/overlays';
@@ -9,7 +10,6 @@ import { useBottomInset } from '../../hooks/ui/useBottomInset';
 import { BodyHeightContext } from './SheetBody';
 import { SheetFrame, useFullHeight } from './SheetFrame';
 import { USUAL_HEADER_HEIGHT, type SheetHeading } from './SheetHeader';
-import { CLIPPING } from './SheetSurface';
 
 /** For content that is no `SheetBody`, or has not been measured yet. */
 const USUAL_BODY_HEIGHT = 380;

@@ -1,6 +1,7 @@
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { MOVING } from '../../constants/platform-styles';
 import { colors, radius, space } from '../../constants/theme';
 
 /** The props that every sheet gives the library. Its own label would hide the content from screen readers. */
@@ -14,9 +15,6 @@ export const SHEET_BEHAVIOUR = {
   accessibilityLabel: null,
 };
 
-/** For the view that a sheet reaches beyond. It is no `StyleSheet`, so that a rule in public/index.html finds it. */
-export const CLIPPING = { overflow: 'hidden' } as const;
-
 export const GRABBER_HEIGHT = space.xl;
 
 /** On a tablet or in a wide browser window a sheet keeps a phone's proportions. */
@@ -24,8 +22,7 @@ const MAX_SHEET_WIDTH = 560;
 
 export function sheetStyle(windowWidth: number, leastMargin: number): ViewStyle {
   const marginHorizontal = Math.max(leastMargin, (windowWidth - MAX_SHEET_WIDTH) / 2);
-  // A browser then moves the sheet without painting it again.
-  return { marginHorizontal, willChange: 'transform' } as ViewStyle;
+  return { marginHorizontal, ...MOVING };
 }
 
 export function SheetSurface({ style }: BottomSheetBackgroundProps): ReactElement {

@@ -64,12 +64,12 @@ export function useCamera({ canvas, trip, scene, viewport, dot, userLocation, ac
   // While the app starts, the route and the sheet's height arrive one by one. The camera should just be there.
   const mountedAt = useRef<number>(null);
   const flyTo = useEffectEvent((camera: Camera): number => {
-    mountedAt.current ??= performance.now();
+    if (mountedAt.current === null) mountedAt.current = performance.now();
     const isStarting = performance.now() - mountedAt.current < STARTING_TIME;
     const animated = active && !reducedMotion && !isStarting;
     const hidesNames = canvas.current?.moveTo(camera, animated);
-    // They are then placed for the flight's end before its first frame, and hold up no later one.
-    if (hidesNames) setSeen(camera);
+    // They are then placed for the flight's end while it lasts.
+    if (hidesNames) startTransition(() => setSeen(camera));
     return animated ? FLIGHT_DURATION : 0;
   });
   const closeIn = useEffectEvent((center: LatLon, zoom?: number) =>
@@ -103,8 +103,8 @@ export function useCamera({ canvas, trip, scene, viewport, dot, userLocation, ac
   }, [aim, hasDot, canvas, dot, viewport]);
 
   const grab = (zoom: number): void => {
-    if (following) zoomAtGrab.current ??= zoom;
-    else if (aim.at !== 'hand') releaseCamera();
+    if (following && zoomAtGrab.current === null) zoomAtGrab.current = zoom;
+    if (!following && aim.at !== 'hand') releaseCamera();
   };
 
   // Google's map does not tell a pinch from a pan, so that is decided by where the gesture ends.

@@ -3,8 +3,9 @@ import { freeArea, MAX_ZOOM, MIN_ZOOM, type Camera, type Viewport } from '@tjt/c
 import { centreOf } from '@tjt/core/map/geometry';
 import { SECOND } from '@tjt/core/time/instant';
 import { DomUtil, map as createMap, point, type LatLng, type Map, type Point } from 'leaflet';
+import { MOVING } from '../../../constants/platform-styles.web';
 import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas';
-import { arePlacesHidden, glide, hidePlaces, isNear, redrawWhileZooming, showPlacesAtRest } from './motion';
+import { arePlacesHidden, glide, hidePlaces, isNear, showPlacesAtRest } from './motion';
 
 /** How far, in points, following may shift the picture before Leaflet is told. */
 const DRIFT = 40;
@@ -39,12 +40,12 @@ export class LeafletView implements CanvasHandle {
     });
     // Leaflet rounds every place to a whole pixel, which makes the dot hop and leaves it beside its line.
     this.map.latLngToLayerPoint = place => this.map.project(place).subtract(this.map.getPixelOrigin());
-    this.map.getPane('mapPane')!.style.willChange = 'transform';
+    Object.assign(this.map.getPane('mapPane')!.style, MOVING);
     this.map.setView(this.leafletCentre(camera), camera.zoom);
-    redrawWhileZooming(this.map);
     showPlacesAtRest(this.map);
     this.watchCamera(listeners);
     this.watchHand(element, listeners);
+    this.captureDrags(element);
   }
 
   setViewport(viewport: Viewport): void {
@@ -114,6 +115,13 @@ export class LeafletView implements CanvasHandle {
       this.restedAt = performance.now();
       onCameraChange(this.camera(), true);
     });
+  }
+
+  /** Otherwise the browser searches in each frame for what lies under the mouse. It captures a finger by itself. */
+  private captureDrags(element: HTMLElement): void {
+    let pressed: PointerEvent | undefined;
+    element.addEventListener('pointerdown', event => (pressed = event), { signal: this.disposal.signal });
+    this.map.on('dragstart', () => pressed?.pointerType === 'mouse' && element.setPointerCapture(pressed.pointerId));
   }
 
   private watchHand(element: HTMLElement, { onGesture }: Listeners): void {

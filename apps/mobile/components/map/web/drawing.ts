@@ -1,10 +1,17 @@
 import type { LatLon } from '@tjt/core/geo/distance';
-import { flatten, visiblePoints, type Picture } from '@tjt/core/map/flat-line';
-import { grow } from '@tjt/core/map/geometry';
-import { LineUtil, SVG, svg, type Map, type Point } from 'leaflet';
+import { toWorld } from '@tjt/core/map/camera';
+import { flatten, visiblePoints, type FlatLine } from '@tjt/core/map/flat-line';
+import { encloses, grow, type Box } from '@tjt/core/map/geometry';
+import { LineUtil, SVG, type Map, type Point, type ZoomAnimEvent } from 'leaflet';
+import { MOVING } from '../../../constants/platform-styles.web';
+import { cancelJob, queueJob } from './frame-queue';
 
-/** Lines are drawn this share of the screen beyond each edge, since they are redrawn only when a move ends. */
+/** Lines are drawn this share of the screen beyond each edge, so that most moves only shift the picture. */
 const OVERDRAW = 0.6;
+/** The picture is drawn afresh when the screen comes this near to its edge, in points. */
+const RESERVE = 40;
+/** While zooming the picture is scaled. After this many levels it is drawn afresh, before lines swell. */
+export const STRETCH = 1;
 /** A wide stroke shows from this far outside the picture. */
 const STROKE_REACH = 10;
 
@@ -15,26 +22,119 @@ export interface Figure {
 }
 
 /**
- * Draws figures, from the bottom up, into a pane of their own until the returned function is called. Leaflet moves and
- * scales the picture. Its own polylines project every point anew at each zoom, which takes a flight several frames.
+ * Draws figures, from the bottom up, into a pane until the returned function is called. Leaflet's own polylines project
+ * every point anew at each zoom, and are all redrawn in the frame in which a move ends.
  */
 export function drawFigures(map: Map, pane: string, figures: Figure[], tolerance: number): () => void {
-  const renderer = svg({ pane, padding: OVERDRAW }).addTo(map);
-  const paths = figures.map(({ attributes }) => createPath(attributes));
-  map.getPane(pane)!.lastElementChild!.append(...paths);
-  // A line and its casing share their points, and so the work.
-  const places = [...new Set(figures.flatMap(figure => figure.lines))];
-  const flatLines = places.map(flatten);
-  const indexes = figures.map(figure => figure.lines.map(line => places.indexOf(line)));
+  const drawing = new Drawing(map, figures, tolerance);
+  map.getPane(pane)!.append(drawing.svg);
 
-  const draw = (): void => {
-    const picture = pictureOf(map, tolerance);
-    const outlines = flatLines.map(line => outline(visiblePoints(line, picture) as Point[], tolerance));
-    paths.forEach((path, i) => path.setAttribute('d', indexes[i].map(index => outlines[index]).join('')));
+  const redraw = (): void => drawing.draw();
+  const events = {
+    move: () => {
+      drawing.place();
+      if (!drawing.covers(RESERVE) || drawing.stretch() >= STRETCH) queueJob(redraw);
+    },
+    moveend: () => {
+      if (!drawing.covers(RESERVE) || drawing.stretch() > 0) queueJob(redraw);
+    },
+    // After a jump there would be a frame without lines.
+    viewreset: () => {
+      if (drawing.covers(0)) return;
+      cancelJob(redraw);
+      redraw();
+    },
+    zoomanim: (event: ZoomAnimEvent) => drawing.placeAfter(event),
   };
-  draw();
-  renderer.on('update', draw);
-  return () => void renderer.off('update', draw).remove();
+  map.on(events);
+  return () => {
+    map.off(events);
+    cancelJob(redraw);
+    drawing.svg.remove();
+  };
+}
+
+class Drawing {
+  readonly svg = SVG.create('svg');
+  private readonly map: Map;
+  private readonly tolerance: number;
+  private readonly lines: FlatLine[];
+  private readonly paths: { element: SVGElement; lineIndexes: number[] }[];
+  /** What was drawn last: the zoom, and the area in points from where latitude and longitude are 0. */
+  private zoom = 0;
+  private area: Box = { x: 0, y: 0, width: 0, height: 0 };
+  private transform = '';
+
+  constructor(map: Map, figures: Figure[], tolerance: number) {
+    this.map = map;
+    this.tolerance = tolerance;
+    // A line and its casing share their points, and so the work.
+    const places = [...new Set(figures.flatMap(figure => figure.lines))];
+    this.lines = places.map(flatten);
+    this.paths = figures.map(({ attributes, lines }) => ({
+      element: createPath(attributes),
+      lineIndexes: lines.map(line => places.indexOf(line)),
+    }));
+    this.svg.setAttribute('class', 'leaflet-zoom-animated');
+    Object.assign(this.svg.style, MOVING, { pointerEvents: 'none' });
+    this.svg.append(...this.paths.map(path => path.element));
+    this.draw();
+  }
+
+  draw(): void {
+    const { tolerance } = this;
+    this.zoom = this.map.getZoom();
+    const screen = this.screen();
+    const [across, down] = [Math.round(screen.width * OVERDRAW), Math.round(screen.height * OVERDRAW)];
+    const [width, height] = [screen.width + 2 * across, screen.height + 2 * down];
+    this.area = { x: screen.x - across, y: screen.y - down, width, height };
+
+    const origin = { x: -this.area.x, y: -this.area.y };
+    const picture = { zoom: this.zoom, origin, area: grow({ x: 0, y: 0, width, height }, STROKE_REACH), tolerance };
+    const outlines = this.lines.map(line => outline(visiblePoints(line, picture) as Point[], tolerance));
+    for (const { element, lineIndexes } of this.paths) {
+      element.setAttribute('d', lineIndexes.map(index => outlines[index]).join(''));
+    }
+    Object.assign(this.svg.style, { width: `${width}px`, height: `${height}px` });
+    this.place();
+  }
+
+  /** By how many levels the map has been zoomed since. */
+  stretch(): number {
+    return Math.abs(this.map.getZoom() - this.zoom);
+  }
+
+  covers(margin: number): boolean {
+    return encloses(this.area, grow(this.screen(), margin));
+  }
+
+  place(): void {
+    this.moveTo(this.map.latLngToLayerPoint([0, 0]), this.map.getZoom());
+  }
+
+  /** A wheel's zoom is a CSS transition, which needs the place at its end. */
+  placeAfter({ center, zoom }: ZoomAnimEvent): void {
+    const { x, y } = toWorld([center.lat, center.lng]);
+    const middle = this.map.containerPointToLayerPoint(this.map.getSize().divideBy(2));
+    this.moveTo(middle.subtract([x * 2 ** zoom, y * 2 ** zoom]), zoom);
+  }
+
+  private moveTo(origin: Point, zoom: number): void {
+    const scale = 2 ** (zoom - this.zoom);
+    // Rounded, so that a picture at rest lies on whole pixels and stays sharp.
+    const [x, y] = [origin.x + this.area.x * scale, origin.y + this.area.y * scale].map(value => value.toFixed(2));
+    const transform = `translate(${x}px, ${y}px) scale(${scale})`;
+    if (transform !== this.transform) this.svg.style.transform = transform;
+    this.transform = transform;
+  }
+
+  /** What the screen shows, in the terms of `area`. */
+  private screen(): Box {
+    const scale = 2 ** (this.zoom - this.map.getZoom());
+    const corner = this.map.containerPointToLayerPoint([0, 0]).round().subtract(this.map.latLngToLayerPoint([0, 0]));
+    const size = this.map.getSize();
+    return { x: corner.x * scale, y: corner.y * scale, width: size.x * scale, height: size.y * scale };
+  }
 }
 
 function createPath(attributes: Figure['attributes']): SVGElement {
@@ -42,14 +142,6 @@ function createPath(attributes: Figure['attributes']): SVGElement {
   const all = { fill: 'none', 'stroke-linecap': 'round', 'stroke-linejoin': 'round', ...attributes };
   for (const [name, value] of Object.entries(all)) if (value !== undefined) path.setAttribute(name, String(value));
   return path;
-}
-
-function pictureOf(map: Map, tolerance: number): Picture {
-  const size = map.getSize();
-  const { x, y } = map.containerPointToLayerPoint(size.multiplyBy(-OVERDRAW));
-  const drawn = size.multiplyBy(1 + 2 * OVERDRAW);
-  const area = grow({ x, y, width: drawn.x, height: drawn.y }, STROKE_REACH);
-  return { zoom: map.getZoom(), origin: map.latLngToLayerPoint([0, 0]), area, tolerance };
 }
 
 function outline(points: Point[], tolerance: number): string {

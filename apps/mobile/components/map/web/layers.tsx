@@ -1,20 +1,24 @@
 import type { LatLon } from '@tjt/core/geo/distance';
+import { stepTowards } from '@tjt/core/map/marker-steps';
 import type { Marker } from '@tjt/core/map/markers';
 import { DomEvent, type Map } from 'leaflet';
-import { memo, useLayoutEffect, useRef, type CSSProperties, type ReactElement, type ReactNode } from 'react';
-import { createPortal } from 'react-dom';
+import { memo, useEffect, useLayoutEffect, useRef, useState, type CSSProperties, type ReactElement, type ReactNode } from 'react';
+import { createPortal, flushSync } from 'react-dom';
 import { useStore } from 'zustand';
 import { t } from '../../../constants/language';
+import { MOVING } from '../../../constants/platform-styles.web';
 import type { CanvasProps } from '../canvas';
 import { markerOrder, markerTestID, strokesOf } from '../look';
 import { PlaceLabel } from '../PlaceLabel';
 import { DOT_SIZE, DotSymbol, PlaceSymbol, USER_SIZE, UserSymbol } from '../symbols';
 import { drawFigures } from './drawing';
+import { cancelJob, queueJob } from './frame-queue';
 import { arePlacesHidden, PLACE_PANE } from './motion';
 import { pin } from './pin';
 
 /** How far, in points, the drawn line may lie from the route. */
 const LINE_TOLERANCE = 0.25;
+const MARKERS_PER_FRAME = 3;
 
 export function RouteLines({ map, lines }: { map: Map } & Pick<CanvasProps, 'lines'>): null {
   useLayoutEffect(() => {
@@ -50,7 +54,19 @@ function Pinned({ map, point, order, children }: PinnedProps): ReactElement {
   );
 }
 
-export const PlaceMarker = memo(function PlaceMarker({ map, marker }: { map: Map; marker: Marker }): ReactElement {
+/** New markers come a few in each frame. All at once, they would hold up a move. */
+export function PlaceMarkers({ map, markers }: { map: Map } & Pick<CanvasProps, 'markers'>): ReactElement[] {
+  const [shown, setShown] = useState<Marker[]>([]);
+  useEffect(() => {
+    if (shown === markers) return;
+    const step = (): void => flushSync(() => setShown(stepTowards(shown, markers, (window as any).STEP ?? MARKERS_PER_FRAME)));
+    queueJob(step);
+    return () => cancelJob(step);
+  }, [shown, markers]);
+  return shown.map(marker => <PlaceMarker key={marker.id} map={map} marker={marker} />);
+}
+
+const PlaceMarker = memo(function PlaceMarker({ map, marker }: { map: Map; marker: Marker }): ReactElement {
   const { point, name, cancelled, radius, state, label } = marker;
   return (
     <Pinned map={map} point={point} order={label?.isCard ? markerOrder.card : markerOrder.place}>
@@ -123,13 +139,16 @@ export function DotMarker({ map, dot: store, onPressDot }: DotMarkerProps): Reac
 function trackDot(map: Map, store: CanvasProps['dot'], element: HTMLElement): () => void {
   const symbol = element.firstElementChild as HTMLElement;
   const pinned = pin(map, element, { place: () => store.getState()?.point, snap: false });
+  let drawnHeading = 0;
 
   const draw = (): void => {
     const dot = store.getState();
     if (!dot) return;
     pinned.update();
     // In whole degrees, so that most frames leave the symbol as it is.
-    symbol.style.transform = `rotate(${Math.round(dot.heading ?? 0)}deg)`;
+    const heading = Math.round(dot.heading ?? 0);
+    if (heading !== drawnHeading) symbol.style.transform = `rotate(${heading}deg)`;
+    drawnHeading = heading;
     element.dataset.lat = String(dot.point[0]);
     element.dataset.lon = String(dot.point[1]);
   };
@@ -157,5 +176,5 @@ const DOT_STYLE = {
   borderRadius: '50%',
   background: 'none',
   cursor: 'pointer',
-  willChange: 'transform',
+  ...MOVING,
 } as const;
