@@ -248,6 +248,7 @@ test('a broken feed is named with its cause, and the earlier data stays', async 
       /agency_timezone is "Europe\/London"/,
     ],
     [{ 'routes.txt': table('route_id,route_short_name', 'r,ICE 42') }, /1 trips left out: a line but no train number/],
+    [{ 'routes.txt': table('route_id,route_long_name', 'R,ICE 71') }, /their route_id is not in routes\.txt/],
     [{ 'routes.txt': table('route_id,route_long_name', 'r,RE 1') }, /no numbered long-distance train/],
   ];
   for (const [changes, message] of faults) {

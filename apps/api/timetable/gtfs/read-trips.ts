@@ -39,16 +39,17 @@ async function readAgencyNames(files: FeedFiles): Promise<Map<string, string>> {
   return names;
 }
 
-async function readRailRoutes(files: FeedFiles): Promise<Map<string, RailRoute>> {
+/** Null for a route that is not rail. */
+async function readRailRoutes(files: FeedFiles): Promise<Map<string, RailRoute | null>> {
   const agencies = await readAgencyNames(files);
   const onlyAgencyId = agencies.size === 1 ? [...agencies.keys()][0] : null;
-  const routes = new Map<string, RailRoute>();
+  const routes = new Map<string, RailRoute | null>();
   await readCsv(
     files.required('routes'),
     { required: ['route_id'], optional: ['route_short_name', 'route_long_name', 'route_type', 'agency_id'] },
     row => {
       const routeType = integerIn(row, 'route_type');
-      if (!isRailRoute(routeType)) return;
+      if (!isRailRoute(routeType)) return void routes.set(textIn(row, 'route_id'), null);
       const names = { shortName: textIn(row, 'route_short_name'), longName: textIn(row, 'route_long_name') };
       const agencyId = onlyAgencyId ?? textIn(row, 'agency_id');
       routes.set(textIn(row, 'route_id'), {
@@ -75,6 +76,7 @@ export async function readTrips(
     { required: ['route_id', 'service_id', 'trip_id'], optional: ['trip_short_name', 'block_id'] },
     row => {
       const route = routes.get(row.get('route_id'));
+      if (route === undefined) return tally.count('trips left out: their route_id is not in routes.txt');
       const train = route && identifyTrain(route, row.get('trip_short_name'));
       if (!route || !train) return tally.count('trips left out: not a supported train type');
       if (train.number === null && !keepUnnumbered) return tally.count('trips left out: a line but no train number');
