@@ -34,12 +34,13 @@ const USE_THE_CATALOGUE = 'Text for travellers belongs in packages/core/text';
 
 const stringLike = pattern => `:matches(Literal[value=${pattern}][raw=/^['"]/], TemplateElement[value.raw=${pattern}])`;
 const NOT_FOR_TRAVELLERS = [
+  // The tabs' route names.
   '[value=/^(Map|Trips)$/]',
   'CallExpression[callee.name="t"] > TemplateLiteral > *',
   'NewExpression[callee.name=/Error$/] *',
   'CallExpression[callee.object.name="logger"] *',
   'ExpressionStatement[directive] > *',
-  'CallExpression[callee.property.name="on"] > *',
+  'CallExpression[callee.property.name=/^(on|startsWith)$/] > *',
   'TSLiteralType > *',
   'BinaryExpression[operator=/==/] > *',
 ].join();
