@@ -4,6 +4,7 @@ import { plannedReading } from '@tjt/core/status/stopovers';
 import { inEachLanguage, type Language, type Translated } from '@tjt/core/text/translate';
 import { berlinDate, daysBetween } from '@tjt/core/time/berlin';
 import { HOUR, toIso } from '@tjt/core/time/instant';
+import type { Steps } from '../db/steps.ts';
 import type { ServiceAlert, Snapshot } from './feed/snapshot.ts';
 import { counterpartsOf, formerCounterpartsOf, overlap } from './join.ts';
 import { type LastReport, LastReports } from './last-reports.ts';
@@ -47,7 +48,7 @@ function reportTime({ report }: ReportedCounterpart): number {
 
 /** Everything that the polls so far have said. */
 export class LiveState {
-  private readonly reports: LastReports;
+  private reports: LastReports;
   private latest: Poll | null = null;
 
   constructor(saved: SavedState | null = null, now = Infinity) {
@@ -78,8 +79,11 @@ export class LiveState {
     return this.latest?.tripCount ?? 0;
   }
 
-  /** Returns what to save; null if the snapshot is a repeat. Throws, and changes nothing, if it cannot be trusted. */
-  take({ digest, madeAt, trips, alerts }: Snapshot, source: TripIndex, now: number): SavedState | null {
+  /**
+   * Returns what to save; null if the snapshot is a repeat. Throws if it cannot be trusted. Nothing changes before the
+   * last step, so a reading is never made of two polls.
+   */
+  *take({ digest, madeAt, trips, alerts }: Snapshot, source: TripIndex, now: number): Steps<SavedState | null> {
     const { latest } = this;
     const isRepeat = digest === latest?.digest;
     if (isRepeat && source === latest.source) return null;
@@ -87,18 +91,21 @@ export class LiveState {
     const asOf = Math.min(isRepeat ? latest.asOf : (madeAt ?? now), now);
     if (latest?.source && asOf < latest.asOf) throw new Error('the feed is older than the one before');
 
-    const placed = placeUpdates(trips, source, asOf).filter(({ trip }) => isCurrent(trip.serviceDate, asOf));
+    const placed = (yield* placeUpdates(trips, source, asOf)).filter(({ trip }) => isCurrent(trip.serviceDate, asOf));
     const tripAlerts = alertsByTrip(alerts);
+    const next = new LastReports(this.reports.all());
     for (const each of placed) {
       const { tripId, madeAt: updatedAt } = each.update;
-      this.reports.record(each, tripAlerts.get(tripId) ?? [], Math.min(updatedAt ?? asOf, asOf), now);
+      next.record(each, tripAlerts.get(tripId) ?? [], Math.min(updatedAt ?? asOf, asOf), now);
+      yield;
     }
-    this.reports.forgetPastTrips(asOf);
+    next.forgetPastTrips(asOf);
 
-    const reports = this.reports.all();
+    const reports = next.all();
     const formerTrips = reports.map(report => report.trip).filter(trip => !source.has(trip));
     const tripCount = placed.length;
     const readings: Poll['readings'] = inEachLanguage(() => new WeakMap());
+    this.reports = next;
     this.latest = { asOf, digest, source, alerts, tripAlerts, tripCount, formerTrips, readings };
     return { asOf, digest, reports };
   }

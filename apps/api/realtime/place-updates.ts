@@ -2,6 +2,7 @@ import type { Station } from '@tjt/core/stations/catalog';
 import { isSameStation } from '@tjt/core/stations/same-station';
 import { HOUR } from '@tjt/core/time/instant';
 import { isServiceDate } from '@tjt/core/timetable/schedule';
+import type { Steps } from '../db/steps.ts';
 import { stationWithId } from '../timetable/match-station.ts';
 import type { StopUpdate, TripUpdate } from './feed/snapshot.ts';
 import { type DatedTrip, serviceDatesAround, type TripIndex } from './trip-index.ts';
@@ -105,8 +106,12 @@ function placeUpdate(update: TripUpdate, source: TripIndex, madeAt: number): Pla
 }
 
 /** The updates that are about trips of the timetable. Throws if the feed belongs to another timetable. */
-export function placeUpdates(updates: TripUpdate[], source: TripIndex, madeAt: number): PlacedTrip[] {
-  const placed = updates.map(update => placeUpdate(update, source, madeAt));
+export function* placeUpdates(updates: TripUpdate[], source: TripIndex, madeAt: number): Steps<PlacedTrip[]> {
+  const placed: (PlacedTrip | 'foreign' | null)[] = [];
+  for (const update of updates) {
+    placed.push(placeUpdate(update, source, madeAt));
+    yield;
+  }
   const trips = placed.filter(each => each !== null && each !== 'foreign');
   // Updates that name no stop, such as cancellations, fit any trip, and so are no evidence.
   const confirmed = trips.filter(({ stops }) => stops.some(({ update }) => update.stopId !== null));

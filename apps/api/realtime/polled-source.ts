@@ -6,6 +6,7 @@ import { isUrl, type Validators } from '../input/fetch-bytes.ts';
 import { asInputError } from '../input/input-error.ts';
 import { formatCount, type Log } from '../input/progress.ts';
 import { retryDelayMs } from '../input/retry.ts';
+import { runInTurns } from '../db/steps.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import type { FeedAddress } from './feed/address.ts';
 import type { Fault, LiveSource, SourceStatus } from './live-source.ts';
@@ -93,7 +94,7 @@ export function pollSource(options: PollOptions): PolledSource {
 
     let saved: SavedState | null;
     try {
-      saved = state.take(answer.content, source, clock());
+      saved = await runInTurns(state.take(answer.content, source, clock()));
     } catch (error) {
       own?.noteMismatch();
       throw asInputError(address.label, error);

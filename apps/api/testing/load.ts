@@ -27,9 +27,11 @@ async function openConnection(port: number) {
 
   const connection = {
     /** Resolves with the status once the whole reply is in. */
-    get(path: string) {
+    get(path: string, header = '') {
       reply = Promise.withResolvers();
-      socket.write(`GET ${path} HTTP/1.1\r\nHost: localhost\r\nAccept-Encoding: gzip\r\n\r\n`);
+      socket.write(
+        `GET ${path} HTTP/1.1\r\nHost: localhost\r\nAccept-Encoding: gzip\r\n${header && `${header}\r\n`}\r\n`
+      );
       return reply.promise;
     },
     close: () => socket.destroy(),
@@ -40,7 +42,13 @@ async function openConnection(port: number) {
 }
 
 /** Each of that many clients asks again as soon as it is answered, until `isOver`. */
-export async function flood(port: number, clients: number, nextPath: () => string, isOver: (last: Answer) => boolean) {
+export async function flood(
+  port: number,
+  clients: number,
+  nextPath: () => string,
+  isOver: (last: Answer) => boolean,
+  headerOf?: (path: string) => string | undefined
+) {
   const connections = [];
   while (connections.length < clients) connections.push(await openConnection(port));
   const answers: Answer[] = [];
@@ -49,7 +57,8 @@ export async function flood(port: number, clients: number, nextPath: () => strin
     connections.map(async connection => {
       while (!hasEnded) {
         const start = performance.now();
-        const answer = { status: await connection.get(nextPath()), ms: performance.now() - start };
+        const path = nextPath();
+        const answer = { status: await connection.get(path, headerOf?.(path)), ms: performance.now() - start };
         answers.push(answer);
         hasEnded ||= isOver(answer);
       }

@@ -3,6 +3,7 @@ import { type Reading, readingSchema, type Run } from '@tjt/core/model/run';
 import type { Train } from '@tjt/core/model/train';
 import type { Language } from '@tjt/core/text/translate';
 import { berlinInstant, berlinTime } from '@tjt/core/time/berlin';
+import { runAtOnce } from '../../db/steps.ts';
 import { scratchDir } from '../../testing/cli.ts';
 import { type Files, SMALL_FEED, stopTimes, table, writeFolder } from '../../testing/feeds.ts';
 import { readFeeds } from '../../timetable/gtfs/read-feed.ts';
@@ -65,7 +66,7 @@ export async function liveBed(imports: (Files | string)[] = [PLATFORM_FEED], own
       Object.assign(bed, await timetables(feeds, ownFeed));
     },
     async take(feed: Uint8Array, now = at('23:59')) {
-      saved = state.take(await decodeFeed([feed], bed.source.wanted), bed.source, now) ?? saved;
+      saved = runAtOnce(state.take(await decodeFeed([feed], bed.source.wanted), bed.source, now)) ?? saved;
     },
     async restart(now: number) {
       await saveState(dataDir, saved!);
