@@ -73,8 +73,8 @@ function Upkeep(): null {
   return null;
 }
 
-/** It keeps a keyboard's focus out of the covered map. Phones do not know this style. */
-const OUT_OF_REACH_ON_WEB = { visibility: 'hidden' } as ViewStyle;
+/** It keeps a keyboard's focus out of the covered map, without restyling its parts. Phones do not know this style. */
+const OUT_OF_REACH_ON_WEB = { contentVisibility: 'hidden' } as ViewStyle;
 
 const styles = StyleSheet.create({
   map: { position: 'absolute', top: 0, left: 0, right: 0 },

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { Journey } from '@tjt/core/model/journey';
 import { agendaAt } from '@tjt/core/status/agenda';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TripRow } from '../components/trip/TripRow';
 import { AppText } from '../components/ui/AppText';
@@ -16,6 +16,9 @@ import { openSheet } from '../context/overlays';
 import { useJourneys } from '../hooks/trips/useJourneys';
 import { useNow } from '../hooks/ui/useNow';
 
+/** In points. */
+const DRAW_AHEAD = 250;
+
 type Item = Journey | string;
 
 const section = (title: string, journeys: Journey[]): Item[] => (journeys.length > 0 ? [title, ...journeys] : []);
@@ -26,6 +29,7 @@ export function TripsScreen(): ReactElement {
   const { upcoming, past } = agendaAt(useJourneys(), now);
   const items = [...section(t('shell.trips.upcoming'), upcoming), ...section(t('shell.trips.past'), past)];
   const top = useTopInset();
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   const renderItem = ({ item }: { item: Item }): ReactElement =>
     typeof item === 'string' ? (
@@ -56,6 +60,9 @@ export function TripsScreen(): ReactElement {
           getItemType={item => typeof item}
           // The first screenful in one layout, and not in steps of two rows.
           overrideProps={{ initialDrawBatchSize: 12 }}
+          // Rows below the screen are drawn ahead only for someone who scrolls.
+          drawDistance={hasScrolled ? DRAW_AHEAD : 0}
+          onScroll={() => setHasScrolled(true)}
           // A trip added above the others should come into view, not be scrolled past.
           maintainVisibleContentPosition={{ disabled: true }}
         />

@@ -36,6 +36,10 @@ test('a save that fails is not shown as saved', async () => {
   await database.execAsync('PRAGMA query_only = ON');
   await expect(store.add(await demoChoice(DELAYED_TRAIN), 'manual')).rejects.toMatchObject({ code: 'SQLITE_READONLY' });
   expect(store.all).toEqual([]);
+
+  await database.execAsync('PRAGMA query_only = OFF');
+  await store.add(await demoChoice(DELAYED_TRAIN), 'manual');
+  expect(store.all).toHaveLength(1);
 });
 
 describe('while the server is being asked', () => {

@@ -7,6 +7,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Database } from './storage/database';
 import { changedParts, deleteJourney, insertJourney, updateJourney } from './storage/journey-table';
+import type { StoredJourneys } from './storage/read-journeys';
 
 export interface JourneyState {
   journeys: Journey[];
@@ -17,16 +18,19 @@ export interface JourneyState {
 /** The saved journeys. Changes run one at a time, and reach the screen only once they are in the database. */
 export class JourneyStore {
   readonly state = createStore<JourneyState>(() => ({ journeys: [], selectedId: null }));
-  private readonly inTurn = pLimit(1);
+  private readonly queue = pLimit(1);
   private readonly removalListeners: ((id: string) => void)[] = [];
   private readonly database: Database;
   private readonly clock: Clock;
   private journeys: Journey[];
+  /** Null once it has been done. */
+  private readDistant: StoredJourneys['readDistant'] | null;
 
-  constructor(database: Database, clock: Clock, journeys: Journey[]) {
+  constructor(database: Database, clock: Clock, { journeys, readDistant }: StoredJourneys) {
     this.database = database;
     this.clock = clock;
     this.journeys = journeys;
+    this.readDistant = readDistant;
     this.publish();
   }
 
@@ -37,6 +41,11 @@ export class JourneyStore {
   /** Brings `state` up to date with `all`. */
   publish(): void {
     if (this.state.getState().journeys !== this.journeys) this.state.setState({ journeys: this.journeys });
+  }
+
+  /** The first map does not wait for the stops of distant trips. Whatever saves a journey that it has read must. */
+  async loadAllStops(): Promise<void> {
+    if (this.readDistant) await this.inTurn(async () => {});
   }
 
   find(id: string): Journey | undefined {
@@ -92,6 +101,18 @@ export class JourneyStore {
       this.journeys = this.journeys.filter(journey => journey.trip.id !== id);
       this.publish();
       for (const listener of this.removalListeners) listener(id);
+    });
+  }
+
+  private inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
+    return this.queue(async () => {
+      const distant = await this.readDistant?.();
+      this.readDistant = null;
+      if (distant?.size) {
+        this.journeys = this.journeys.map(journey => distant.get(journey.trip.id) ?? journey);
+        this.publish();
+      }
+      return change();
     });
   }
 

@@ -4,7 +4,7 @@ import { tripState } from '@tjt/core/status/trip-state';
 import { createDemoApi } from '@tjt/core/testing/demo-api';
 import { at, DATE } from '@tjt/core/testing/journeys';
 import { addDays } from '@tjt/core/time/berlin';
-import { MINUTE } from '@tjt/core/time/instant';
+import { DAY, MINUTE } from '@tjt/core/time/instant';
 import { addDemoTrip, demoChoice, testServices } from '../testing/services';
 import { OTHER_DAYS_PER_ROUND } from './journey-sync';
 
@@ -19,6 +19,49 @@ test("a round takes today's trips and some others, and the next round the rest",
   expect(waiting()).toEqual([3, 2, 1].map(days => addDays(DATE, OTHER_DAYS_PER_ROUND + days)));
   await sync.refreshDue();
   expect(waiting()).toEqual([]);
+});
+
+test('answers without news reach the screens once, at the end of their round', async () => {
+  let now = at('15:00');
+  const services = await testServices({ clock: () => now });
+  const { store, sync } = services;
+  for (const days of [5, 6, 7]) await addDemoTrip(services, ON_TIME_TRAIN, addDays(DATE, days));
+  const draw = jest.fn();
+  store.state.subscribe(draw);
+
+  now = at('22:00');
+  await sync.refreshDue();
+  expect(draw).toHaveBeenCalledTimes(1);
+  expect(store.state.getState().journeys.map(({ syncedAt }) => Date.parse(syncedAt!))).toEqual([now, now, now]);
+});
+
+test('a distant trip keeps its stops over a restart, and fetches them again if they are damaged', async () => {
+  const before = await testServices();
+  const next = await addDemoTrip(before, ON_TIME_TRAIN, addDays(DATE, 5));
+  const whole = await addDemoTrip(before, ON_TIME_TRAIN, addDays(DATE, 15));
+  const damaged = await addDemoTrip(before, ON_TIME_TRAIN, addDays(DATE, 16));
+  await before.database.runAsync(`UPDATE trips SET stopovers = '[null, 1]' WHERE id = ?`, [damaged]);
+
+  const { store, sync, clock } = await testServices({ database: before.database });
+  expect(store.find(next)).toEqual(before.store.find(next));
+  await store.loadAllStops();
+  expect(store.find(whole)).toEqual(before.store.find(whole));
+  expect(tripState(store.find(damaged)!, clock(), store.all)).toMatchObject({ status: 'scheduled', stops: [] });
+  await sync.refresh(damaged);
+  expect(store.find(damaged)).toEqual(before.store.find(damaged));
+});
+
+test('a past trip that the timetable has dropped keeps its stops, however soon after the start it is asked for', async () => {
+  const before = await testServices();
+  const id = await addDemoTrip(before, DELAYED_TRAIN);
+  const later = { database: before.database, clock: () => at('15:00') + 30 * DAY };
+  const { sync, api } = await testServices(later);
+  jest.spyOn(api, 'lookupRun').mockResolvedValue([]);
+  await sync.refresh(id);
+
+  const { store } = await testServices(later);
+  await store.loadAllStops();
+  expect(store.find(id)!.stopovers).toEqual(before.store.find(id)!.stopovers);
 });
 
 test('a round neither downloads a stored route nor holds it; a look at the trip renews it once', async () => {

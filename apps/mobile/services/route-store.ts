@@ -16,8 +16,8 @@ function stopsOf(segments: readonly Segment[]): string {
 export class RouteStore {
   readonly state = createStore<LoadedRoutes>(() => ({}));
   private readonly inTurn = pLimit(1);
-  /** By trip id, the stations that the stored route joins. */
-  private readonly storedStops = new Map<string, string | null>();
+  /** By trip id, the stations that the stored route joins. Read at the first need. */
+  private storedStops: Map<string, string | null> | undefined;
   private readonly database: Database;
 
   constructor(database: Database) {
@@ -42,15 +42,9 @@ export class RouteStore {
 
   /** Whether the stored route joins just the stops that the run now serves. */
   async fits(tripId: string, stopovers: readonly Stopover[]): Promise<boolean> {
-    if (!this.storedStops.has(tripId)) {
-      await this.inTurn(async () => {
-        const sql = 'SELECT stops FROM routes WHERE trip_id = ?';
-        const row = await this.database.getFirstAsync<{ stops: string | null }>(sql, [tripId]);
-        this.storedStops.set(tripId, row?.stops ?? null);
-      });
-    }
+    const stored = this.storedStops ?? (await this.inTurn(() => this.readStops()));
     const evas = routeStops(stopovers).map(stop => stop.eva);
-    return this.storedStops.get(tripId) === evas.join();
+    return stored.get(tripId) === evas.join();
   }
 
   /** Does nothing for a trip that has been deleted meanwhile. */
@@ -59,12 +53,12 @@ export class RouteStore {
       const [text, stops, loaded] = [JSON.stringify(segments), stopsOf(segments), this.get(tripId)];
       // An unchanged route keeps its identity, so that the map does not draw it again.
       const isShown = loaded ? JSON.stringify(loaded) === text : false;
-      if (isShown && this.storedStops.get(tripId) === stops) return;
+      if (isShown && this.storedStops?.get(tripId) === stops) return;
       await this.database.runAsync(
         'INSERT OR REPLACE INTO routes (trip_id, segments, stops) SELECT id, ?, ? FROM trips WHERE id = ?',
         [text, stops, tripId]
       );
-      this.storedStops.set(tripId, stops);
+      this.storedStops?.set(tripId, stops);
       if (loaded !== undefined && !isShown) this.state.setState({ [tripId]: segments });
     });
   }
@@ -72,8 +66,18 @@ export class RouteStore {
   remove(tripId: string): Promise<void> {
     return this.inTurn(async () => {
       await this.database.runAsync('DELETE FROM routes WHERE trip_id = ?', [tripId]);
-      this.storedStops.delete(tripId);
+      this.storedStops?.delete(tripId);
       if (this.get(tripId)) this.state.setState({ [tripId]: null });
     });
+  }
+
+  /** An index holds them, so the routes themselves are not read. */
+  private async readStops(): Promise<Map<string, string | null>> {
+    if (!this.storedStops) {
+      const sql = 'SELECT trip_id, stops FROM routes';
+      const rows = await this.database.getAllAsync<{ trip_id: string; stops: string | null }>(sql);
+      this.storedStops = new Map(rows.map(row => [row.trip_id, row.stops]));
+    }
+    return this.storedStops;
   }
 }

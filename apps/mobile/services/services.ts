@@ -12,7 +12,7 @@ import { NoteStore } from './note-store';
 import { RouteStore } from './route-store';
 import { ServerClock } from './server-clock';
 import type { Database } from './storage/database';
-import { readJourneys } from './storage/journey-table';
+import { readJourneys } from './storage/read-journeys';
 
 /** What the app takes from the world. Tests give it stand-ins. */
 export interface Environment {

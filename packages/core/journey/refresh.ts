@@ -2,7 +2,7 @@ import type { Journey, ReadingFacts } from '../model/journey.ts';
 import type { Reading, Run } from '../model/run.ts';
 import { OutsideTimetableError, type TrainDataApi } from '../model/train-data-api.ts';
 import { hasLiveData, timetabledStops } from '../status/stopovers.ts';
-import { travelDay } from '../status/travel-day.ts';
+import { isAfterTravelDay } from '../status/travel-day.ts';
 import type { Clock } from '../time/clock.ts';
 import { toIso } from '../time/instant.ts';
 import { withRide } from './create.ts';
@@ -57,7 +57,7 @@ async function readLive(journey: Journey, api: TrainDataApi): Promise<Journey | 
 async function lookUp(journey: Journey, api: TrainDataApi, now: number): Promise<Journey> {
   const { trip } = journey;
   // Timetables drop the days that are gone, which says nothing against a trip that was made.
-  const isRecord = journey.match === 'found' && now >= travelDay(journey).end;
+  const isRecord = journey.match === 'found' && isAfterTravelDay(journey, now);
 
   let found: Run[];
   try {

@@ -49,6 +49,10 @@ export function isTravelDay(journey: Journey, now: number): boolean {
   return isWithin(widestTravelDay(journey.trip), now) && isWithin(travelDay(journey), now);
 }
 
+export function isAfterTravelDay(journey: Journey, now: number): boolean {
+  return now >= widestTravelDay(journey.trip).start && now >= travelDay(journey).end;
+}
+
 /** When a trip becomes a past one. With no arrival known, that is the end of its day. */
 export function endOf(journey: Journey): number {
   return outlookOf(journey).endsAt ?? travelDay(journey).end;

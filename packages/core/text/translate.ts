@@ -24,4 +24,19 @@ const i18n = createInstance({
 });
 void i18n.init();
 
-export const translate: Translated<Translate> = inEachLanguage(language => i18n.getFixedT(language));
+const MOST_KEPT_MESSAGES = 2000;
+
+/** i18next is slow without a JIT, and a list or the widget's timeline words the same few messages hundreds of times. */
+function keepingMessages(t: Translate): Translate {
+  const kept = new Map<string, unknown>();
+  return ((key: never, values: never) => {
+    const id = values === undefined ? key : key + JSON.stringify(values);
+    if (!kept.has(id)) {
+      if (kept.size >= MOST_KEPT_MESSAGES) kept.clear();
+      kept.set(id, t(key, values));
+    }
+    return kept.get(id);
+  }) as Translate;
+}
+
+export const translate: Translated<Translate> = inEachLanguage(language => keepingMessages(i18n.getFixedT(language)));

@@ -12,25 +12,26 @@ interface NoteFieldProps {
 }
 
 export function NoteField({ tripId, onFocusChange }: NoteFieldProps): ReactElement | null {
-  const { text, isUnsaved, change } = useNote(tripId);
+  const { firstText, length, isUnsaved, change } = useNote(tripId);
   // Typing into a note that has not been read would overwrite it.
-  if (text === null) return null;
+  if (firstText === null) return null;
   return (
     <View>
       <Field
         label={t('trip.note.label')}
-        value={text}
+        // The field keeps its own text, so that a key draws only the count again.
+        defaultValue={firstText}
         error={isUnsaved ? t('trip.note.notSaved') : undefined}
         placeholder={t('trip.note.placeholder')}
         multiline
         autoCorrect
         // Two merged notes can be longer, and Android would cut the text to the limit.
-        maxLength={Math.max(MAX_NOTE_LENGTH, text.length)}
+        maxLength={Math.max(MAX_NOTE_LENGTH, length)}
         onChangeText={change}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
       />
-      <Hint size="caption">{t('trip.note.length', { length: text.length, limit: MAX_NOTE_LENGTH })}</Hint>
+      <Hint size="caption">{t('trip.note.length', { length, limit: MAX_NOTE_LENGTH })}</Hint>
     </View>
   );
 }

@@ -3,8 +3,9 @@ import { useServices } from '../../context/ServicesContext';
 import { logger } from '../../services/logger';
 
 export interface Note {
-  /** Null while it is being read. */
-  text: string | null;
+  /** As it was stored. Null while it is being read. */
+  firstText: string | null;
+  length: number;
   isUnsaved: boolean;
   change(text: string): void;
 }
@@ -12,15 +13,16 @@ export interface Note {
 /** A trip's note, saved at each keystroke so that no way of closing can lose it. */
 export function useNote(tripId: string): Note {
   const { notes } = useServices();
-  const [text, setText] = useState<string | null>(null);
+  const [firstText, setFirstText] = useState<string | null>(null);
+  const [typedLength, setTypedLength] = useState<number | null>(null);
   const [isUnsaved, setIsUnsaved] = useState(false);
 
   useEffect(() => {
-    notes.read(tripId).then(setText, error => logger.error('Could not read a note', error));
+    notes.read(tripId).then(setFirstText, error => logger.error('Could not read a note', error));
   }, [notes, tripId]);
 
   const change = (next: string): void => {
-    setText(next);
+    setTypedLength(next.length);
     notes.write(tripId, next).then(
       () => setIsUnsaved(false),
       error => {
@@ -29,5 +31,5 @@ export function useNote(tripId: string): Note {
       }
     );
   };
-  return { text, isUnsaved, change };
+  return { firstText, length: typedLength ?? firstText?.length ?? 0, isUnsaved, change };
 }

@@ -1,7 +1,9 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteBindParams, SQLiteDatabase, SQLiteRunResult } from 'expo-sqlite';
 import { MIGRATIONS } from './migrations';
 
-export type Database = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync'>;
+export interface Database extends Pick<SQLiteDatabase, 'execAsync' | 'getAllAsync' | 'getFirstAsync'> {
+  runAsync(sql: string, values: SQLiteBindParams): Promise<SQLiteRunResult>;
+}
 
 export class NewerDatabaseError extends Error {}
 export class DatabaseInUseError extends Error {}

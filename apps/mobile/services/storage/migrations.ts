@@ -38,7 +38,9 @@ const separateNotes: Migration = async database => {
        note TEXT NOT NULL
      );
      ALTER TABLE trips RENAME COLUMN fetched_at TO reading;
-     ALTER TABLE routes ADD COLUMN stops TEXT;`
+     ALTER TABLE routes ADD COLUMN stops TEXT;
+     CREATE INDEX route_stops ON routes (trip_id, stops);
+     CREATE INDEX trip_plans ON trips (id, trip, run_match, reading, synced_at, demo);`
   );
   const rows = await database.getAllAsync<{ id: string; trip: string; stopovers: string; reading: string | null }>(
     'SELECT id, trip, stopovers, reading FROM trips'
