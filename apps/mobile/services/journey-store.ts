@@ -43,7 +43,7 @@ export class JourneyStore {
     if (this.state.getState().journeys !== this.journeys) this.state.setState({ journeys: this.journeys });
   }
 
-  /** The first map does not wait for the stops of distant trips. Whatever saves a journey that it has read must. */
+  /** The first map does not wait for the stops of distant trips. Whatever saves what it reads of a journey must. */
   async loadAllStops(): Promise<void> {
     if (this.readDistant) await this.inTurn(async () => {});
   }

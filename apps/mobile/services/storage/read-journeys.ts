@@ -19,7 +19,7 @@ interface TripRow {
 }
 
 export interface StoredJourneys {
-  /** Every journey that can be read. Distant ones, which neither the map nor the widget starts with, lack their stops. */
+  /** Every journey that can be read. Distant ones, which the map does not start with, lack their stops. */
   journeys: Journey[];
   /** Those journeys with their stops, by id. */
   readDistant(): Promise<Map<string, Journey>>;
@@ -56,7 +56,9 @@ export async function readJourneys(database: Database, now: number): Promise<Sto
   async function readDistant(): Promise<Map<string, Journey>> {
     const whole = new Map<string, Journey>();
     if (distant.size === 0) return whole;
-    for (const row of await database.getAllAsync<{ id: string; stopovers: string }>('SELECT id, stopovers FROM trips')) {
+    for (const row of await database.getAllAsync<{ id: string; stopovers: string }>(
+      'SELECT id, stopovers FROM trips'
+    )) {
       const stored = distant.get(row.id);
       const journey = stored && withStops(stored, row.stopovers, now);
       if (journey) whole.set(row.id, journey);
