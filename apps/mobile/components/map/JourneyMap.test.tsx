@@ -134,6 +134,7 @@ describe('the native map', () => {
     expect(screen.getByTestId('stop-card')).toHaveTextContent(
       'Frankfurt(Main)HbfArr. 13:32 · +12Dep. 13:38 · +12Pl. 3'
     );
+    expect(screen.getByLabelText(/Frankfurt\(Main\)Hbf, Arr. 13:32 · \+12, Dep. 13:38 · \+12, Pl. 3$/)).toBeTruthy();
     await tap(49, 11);
     expect(screen.queryByTestId('stop-card')).toBeNull();
 

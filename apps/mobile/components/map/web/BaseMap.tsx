@@ -10,9 +10,9 @@ const TOLERANCE = 1;
 const RIVERS_UNTIL_ZOOM = 9;
 
 // A hairline, and corners that are not rounded, take the browser far less time to paint.
-const LAND = { fill: mapColors.land, stroke: mapColors.coast, 'stroke-width': 0.5, 'stroke-linejoin': 'bevel' };
+const LAND = { fill: mapColors.land, stroke: mapColors.coast, 'stroke-linejoin': 'bevel' };
 const LAKE = { fill: mapColors.river };
-const RIVER = { stroke: mapColors.river, 'stroke-width': 1.5, 'stroke-linejoin': 'bevel', 'data-testid': 'rivers' };
+const RIVER = { stroke: mapColors.river, 'stroke-linejoin': 'bevel', 'data-testid': 'rivers' };
 
 /** A line is stored as steps of latitude and longitude, in whole units. */
 function decodeLine(steps: number[], unit: number): LatLon[] {
@@ -38,8 +38,8 @@ export function BaseMap({ map, zoom }: { map: Map; zoom: number }): null {
     if (!outlines) return;
     map.getContainer().style.setProperty('background', mapColors.water);
     const figures = [
-      { lines: outlines.land, attributes: LAND },
-      { lines: outlines.rivers, attributes: { ...RIVER, style: 'opacity: var(--rivers)' } },
+      { lines: outlines.land, width: 0.5, attributes: LAND },
+      { lines: outlines.rivers, width: 1.5, attributes: { ...RIVER, style: 'opacity: var(--rivers)' } },
       { lines: outlines.lakes, attributes: LAKE },
     ];
     return drawFigures(map, 'tilePane', figures, TOLERANCE);

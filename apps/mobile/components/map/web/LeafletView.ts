@@ -128,6 +128,6 @@ export class LeafletView implements CanvasHandle {
     const options = { signal: this.disposal.signal, passive: true, capture: true };
     const grab = (): void => onGesture(this.map.getZoom());
     this.map.on('dragstart zoomstart', () => !this.isSteering && grab());
-    element.addEventListener('keydown', event => event.key.startsWith('Arrow') && grab(), options);
+    element.addEventListener('keydown', event => /^Arrow/.test(event.key) && grab(), options);
   }
 }

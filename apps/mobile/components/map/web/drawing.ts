@@ -14,10 +14,14 @@ const RESERVE = 40;
 export const STRETCH = 1;
 /** A wide stroke shows from this far outside the picture. */
 const STROKE_REACH = 10;
+/** The picture's units in a point. Whole numbers are much quicker to write and to parse. */
+const UNITS = 10;
 
 export interface Figure {
   lines: LatLon[][];
-  /** The SVG attributes of its path. */
+  /** Of the stroke, in points. */
+  width?: number;
+  /** The other SVG attributes of its path. */
   attributes: Record<string, string | number | undefined>;
 }
 
@@ -71,9 +75,9 @@ class Drawing {
     // A line and its casing share their points, and so the work.
     const places = [...new Set(figures.flatMap(figure => figure.lines))];
     this.lines = places.map(flatten);
-    this.paths = figures.map(({ attributes, lines }) => ({
-      element: createPath(attributes),
-      lineIndexes: lines.map(line => places.indexOf(line)),
+    this.paths = figures.map(figure => ({
+      element: createPath(figure),
+      lineIndexes: figure.lines.map(line => places.indexOf(line)),
     }));
     this.svg.setAttribute('class', 'leaflet-zoom-animated');
     Object.assign(this.svg.style, MOVING, { pointerEvents: 'none' });
@@ -95,6 +99,7 @@ class Drawing {
     for (const { element, lineIndexes } of this.paths) {
       element.setAttribute('d', lineIndexes.map(index => outlines[index]).join(''));
     }
+    this.svg.setAttribute('viewBox', `0 0 ${width * UNITS} ${height * UNITS}`);
     Object.assign(this.svg.style, { width: `${width}px`, height: `${height}px` });
     this.place();
   }
@@ -131,22 +136,26 @@ class Drawing {
   /** What the screen shows, in the terms of `area`. */
   private screen(): Box {
     const scale = 2 ** (this.zoom - this.map.getZoom());
-    const corner = this.map.containerPointToLayerPoint([0, 0]).round().subtract(this.map.latLngToLayerPoint([0, 0]));
+    const corner = this.map
+      .containerPointToLayerPoint([0, 0])
+      .round()
+      .subtract(this.map.latLngToLayerPoint([0, 0]));
     const size = this.map.getSize();
     return { x: corner.x * scale, y: corner.y * scale, width: size.x * scale, height: size.y * scale };
   }
 }
 
-function createPath(attributes: Figure['attributes']): SVGElement {
+function createPath({ width = 0, attributes }: Figure): SVGElement {
   const path = SVG.create('path');
   const all = { fill: 'none', 'stroke-linecap': 'round', 'stroke-linejoin': 'round', ...attributes };
+  path.setAttribute('stroke-width', String(width * UNITS));
   for (const [name, value] of Object.entries(all)) if (value !== undefined) path.setAttribute(name, String(value));
   return path;
 }
 
 function outline(points: Point[], tolerance: number): string {
-  // Short numbers are much quicker to write and to parse.
-  const tenths = (value: number): number => Math.round(value * 10) / 10;
-  const corners = LineUtil.simplify(points, tolerance).map(({ x, y }) => `${tenths(x)} ${tenths(y)}`);
+  const corners = LineUtil.simplify(points, tolerance).map(
+    ({ x, y }) => `${Math.round(x * UNITS)} ${Math.round(y * UNITS)}`
+  );
   return `M${corners.join('L')}`;
 }

@@ -1,21 +1,21 @@
 type Job = () => void;
 
 const waiting = new Set<Job>();
-let isFrameAsked = false;
+let isRunning = false;
 
-function runFirst(): void {
+function runNext(): void {
   const [job] = waiting;
-  waiting.delete(job);
-  isFrameAsked = waiting.size > 0;
-  if (isFrameAsked) requestAnimationFrame(runFirst);
-  job?.();
+  isRunning = waiting.delete(job);
+  if (!isRunning) return;
+  requestAnimationFrame(() => requestAnimationFrame(runNext));
+  job();
 }
 
-/** Runs a job in a frame that has no other. On a slow phone, two would make the frame late. */
+/** Runs one job in every second frame. On a slow phone a job overruns its frame, and the next makes up for that. */
 export function queueJob(job: Job): void {
   waiting.add(job);
-  if (!isFrameAsked) requestAnimationFrame(runFirst);
-  isFrameAsked = true;
+  if (!isRunning) requestAnimationFrame(runNext);
+  isRunning = true;
 }
 
 export function cancelJob(job: Job): void {

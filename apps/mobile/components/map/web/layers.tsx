@@ -2,7 +2,16 @@ import type { LatLon } from '@tjt/core/geo/distance';
 import { stepTowards } from '@tjt/core/map/marker-steps';
 import type { Marker } from '@tjt/core/map/markers';
 import { DomEvent, type Map } from 'leaflet';
-import { memo, useEffect, useLayoutEffect, useRef, useState, type CSSProperties, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { createPortal, flushSync } from 'react-dom';
 import { useStore } from 'zustand';
 import { t } from '../../../constants/language';
@@ -24,7 +33,8 @@ export function RouteLines({ map, lines }: { map: Map } & Pick<CanvasProps, 'lin
   useLayoutEffect(() => {
     const figures = strokesOf(lines).map(({ points, color, width, testID }) => ({
       lines: [points],
-      attributes: { stroke: color, 'stroke-width': width, 'data-testid': testID },
+      width,
+      attributes: { stroke: color, 'data-testid': testID },
     }));
     return drawFigures(map, 'overlayPane', figures, LINE_TOLERANCE);
   }, [map, lines]);
@@ -59,7 +69,7 @@ export function PlaceMarkers({ map, markers }: { map: Map } & Pick<CanvasProps, 
   const [shown, setShown] = useState<Marker[]>([]);
   useEffect(() => {
     if (shown === markers) return;
-    const step = (): void => flushSync(() => setShown(stepTowards(shown, markers, (window as any).STEP ?? MARKERS_PER_FRAME)));
+    const step = (): void => flushSync(() => setShown(stepTowards(shown, markers, MARKERS_PER_FRAME)));
     queueJob(step);
     return () => cancelJob(step);
   }, [shown, markers]);
