@@ -15,7 +15,12 @@ const WIDTH_SHARE = { card: 0.72, usual: 0.55, tight: 0.33 };
 const FULL_NAMES_FROM_ZOOM = 9;
 
 /** The ways to set a place's name, the best first. A name with a caption falls back on shorter and smaller ones. */
-export function nameSettings(place: Place, state: StopState | undefined, typesetting: Typesetting): LabelText[] {
+export function nameSettings(
+  place: Place,
+  state: StopState | undefined,
+  otherPlaces: Caption[],
+  typesetting: Typesetting
+): LabelText[] {
   const { zoom, screenWidth, fontScale, measure } = typesetting;
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
   const captions = state?.captions ?? [];
@@ -23,7 +28,8 @@ export function nameSettings(place: Place, state: StopState | undefined, typeset
   const set = (name: string, size: number, isTight = false): LabelText => {
     const font = { size, bold: isEnd || Boolean(state?.isNext) };
     const captionFont = { size: Math.min(size, SIZE.stop * scale), bold: true };
-    const content = { name, font, captionFont, captions: isTight ? captions.slice(0, 1) : captions };
+    const own = isTight ? captions.slice(0, 1) : captions;
+    const content = { name, font, captionFont, captions: [...own, ...otherPlaces] };
     return setLabel(content, screenWidth * (isTight ? WIDTH_SHARE.tight : WIDTH_SHARE.usual), measure);
   };
 

@@ -63,6 +63,10 @@ const COST = {
   overOwnMarker: 5000,
 };
 
+export function touches(a: Circle, b: Circle, margin = 0): boolean {
+  return distanceBetween(a.at, b.at) < a.radius + b.radius + margin;
+}
+
 /** Whether a name could be taken for that of another marker, going by its nearest edge or by its middle. */
 function isAmbiguous(name: Box, own: Point, other: Point): boolean {
   const middle = centreOf(name);
@@ -90,7 +94,7 @@ export class Labeller<Marker extends Circle> {
   addMarker(marker: Marker): boolean {
     const margin = marker.isRequired ? 0 : MARKER_MARGIN;
     for (const other of this.markers) {
-      if (distanceBetween(other.at, marker.at) < other.radius + marker.radius + margin) return false;
+      if (touches(marker, other, margin)) return false;
     }
     for (const [owner, { box }] of this.labels) {
       if (isAmbiguous(box, owner.at, marker.at)) return false;

@@ -66,6 +66,18 @@ test('in the fitted view both ends are named, by the rule, in any text size', ()
     })
   ));
 
+test('an end that lies under the other is named with it', () => {
+  const scene = sceneThrough([
+    [48, 9],
+    [52, 9],
+    [52, 12],
+    [48.01, 9],
+  ]);
+  const camera = fitCamera(scene.focus, plain.viewport);
+  const [end] = named(layOutMarkers(scene, { ...plain, camera, states: statesOf(scene) }), 'legEnd');
+  assert.match(end.label!.rows.map(row => row.text).join(' '), /^Frankfurt.* ~17:50 Kassel.* ~17:50$/);
+});
+
 test('the rule holds at any zoom, with towns and passed stations too', () => {
   const townLists = fc.array(placeInGermany, { maxLength: 60, size: 'max' });
   return checkProperty(

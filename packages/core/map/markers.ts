@@ -4,8 +4,8 @@ import { freeArea, metresPerPoint, screenProjection, toWorld, type Camera, type 
 import { contains, distanceBetween, distanceToBox, grow, type Box, type Point } from './geometry.ts';
 import { cardSettings, nameSettings } from './label-settings.ts';
 import type { Align } from './label-spots.ts';
-import type { LabelText, MeasureText } from './label-text.ts';
-import { Labeller, LINE_STEP, type Circle, type LabelChoice } from './labeller.ts';
+import type { Caption, LabelText, MeasureText } from './label-text.ts';
+import { Labeller, LINE_STEP, touches, type Circle, type LabelChoice } from './labeller.ts';
 import type { Place, PlaceRole, StopState, StopStates } from './place.ts';
 import type { Scene } from './scene.ts';
 import { townsIn, type Town } from './towns.ts';
@@ -130,7 +130,9 @@ class View {
     for (const stop of stops) labeller.addMarker(stop);
     if (isReversed) stops.reverse().sort((a, b) => urgency(b) - urgency(a));
     for (const stop of stops) {
-      if (labeller.markers.has(stop) && this.isToBeNamed(stop)) this.name(labeller, stop, isTight);
+      if (!labeller.markers.has(stop) || !this.isToBeNamed(stop)) continue;
+      const covered = stops.filter(other => other.isRequired && !labeller.markers.has(other) && touches(stop, other));
+      this.name(labeller, stop, isTight, covered);
     }
     return labeller;
   }
@@ -180,7 +182,19 @@ class View {
     return contains(this.safe, at) && camera.zoom >= ROLES[place.role].namedFromZoom;
   }
 
-  private name(labeller: Labeller<Candidate>, candidate: Candidate, isTight: boolean): boolean {
+  /** An end or a change that has no room for a marker of its own is named under the one that covers it. */
+  private captionOf({ place }: Candidate): Caption {
+    const [first] = this.options.states?.[place.id]?.captions ?? [];
+    if (!first) return { text: place.shortName, level: 'unknown' };
+    return { text: `${place.shortName} ${first.text}`, level: first.level };
+  }
+
+  private name(
+    labeller: Labeller<Candidate>,
+    candidate: Candidate,
+    isTight: boolean,
+    covered: Candidate[] = []
+  ): boolean {
     const { camera, viewport, fontScale, measure, states, selectedId, previous } = this.options;
     const { place } = candidate;
     const state = states?.[place.id];
@@ -192,7 +206,8 @@ class View {
       const settings = cardSettings(place, state?.details ?? [], typesetting);
       return labeller.addLabel(candidate, { settings, gap: CARD_GAP, lastSide, isUrgent: true, train });
     }
-    const settings = nameSettings(place, state, typesetting).slice(isTight ? -1 : 0);
+    const others = covered.map(other => this.captionOf(other));
+    const settings = nameSettings(place, state, others, typesetting).slice(isTight ? -1 : 0);
     const isUrgent = candidate.isRequired || Boolean(state?.isNext);
     return labeller.addLabel(candidate, { settings, gap: ROLES[place.role].gap, lastSide, isUrgent, train });
   }
