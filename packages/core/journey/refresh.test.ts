@@ -168,3 +168,11 @@ test('a trip that is followed stays followed when its timetable changes, and the
   assert.deepEqual(stateAt(journey, '-10:00').timetableTimes, { departure: at('12:46'), arrival: at('14:20') });
   assert.equal(stateAt(withOwnTimes(journey), '-10:00').departure.expected, at('12:44'));
 });
+
+test('a very late train that is cancelled after its planned arrival stays the current trip', async () => {
+  const gone = [runOf(cancelled(plannedStops(), [0, 1, 2, 3, 4]))];
+  const { journey: late } = await refresh(synced, [runOf(delayed(plannedStops(), 120))], '14:25');
+  const { journey } = await refresh((await refresh(late, gone, '14:30')).journey, gone, '14:31');
+  const { status, phase } = stateAt(journey, '14:31');
+  assert.deepEqual([status, phase, stateAt(journey, '16:20').phase], ['cancelled', 'upcoming', 'over']);
+});

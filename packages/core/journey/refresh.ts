@@ -1,6 +1,7 @@
 import type { Journey, ReadingFacts } from '../model/journey.ts';
 import type { Reading, Run } from '../model/run.ts';
 import { OutsideTimetableError, type TrainDataApi } from '../model/train-data-api.ts';
+import { outlookOf } from '../status/outlook.ts';
 import { hasLiveData, timetabledStops } from '../status/stopovers.ts';
 import { isAfterTravelDay } from '../status/travel-day.ts';
 import type { Clock } from '../time/clock.ts';
@@ -51,7 +52,11 @@ async function readLive(journey: Journey, api: TrainDataApi): Promise<Journey | 
     };
     return { ...journey, reading: { ...known, isReported: true, sourceAt: reading.sourceAt } };
   }
-  return { ...journey, stopovers: reading.stopovers, reading: readingFacts(reading) };
+  const facts = readingFacts(reading);
+  const next = { ...journey, stopovers: reading.stopovers, reading: facts };
+  if (!outlookOf(next).arrival.cancelled) return next;
+  const formerDelayMin = outlookOf(journey).arrival.delayMin ?? journey.reading?.formerDelayMin;
+  return formerDelayMin ? { ...next, reading: { ...facts, formerDelayMin } } : next;
 }
 
 async function lookUp(journey: Journey, api: TrainDataApi, now: number): Promise<Journey> {

@@ -45,7 +45,10 @@ export type RunMatch =
   | 'differs';
 
 /** A reading's age, and what it says of the train as a whole. */
-export type ReadingFacts = Omit<Reading, 'stopovers' | 'serviceDate' | 'demo'>;
+export interface ReadingFacts extends Omit<Reading, 'stopovers' | 'serviceDate' | 'demo'> {
+  /** Of a cancelled trip: the delay at its destination before that. A cancelled stop has no live time to tell it. */
+  formerDelayMin?: number;
+}
 
 /** A trip with what the phone has learned of its run. Its route and its note have stores of their own. */
 export interface Journey {

@@ -1,6 +1,6 @@
 import { findLeg, type Leg } from '../journey/leg.ts';
 import type { Journey } from '../model/journey.ts';
-import { parseInstant } from '../time/instant.ts';
+import { MINUTE, parseInstant } from '../time/instant.ts';
 import { asCancelled, plannedCall, withoutGreen, type Call } from './call.ts';
 import { lostStops, servedStretch } from './disruption.ts';
 import { remember } from './remember.ts';
@@ -17,7 +17,7 @@ export interface Outlook {
   arrival: Call;
   /** Where the traveller gets off: the destination or, if that is lost, the next stop served after it or the last. */
   exit: TimedStop | null;
-  /** When the trip is over; null if that is unknown. For a train that cannot be boarded, the planned arrival. */
+  /** When the trip is over; null if that is unknown. For a train that cannot be boarded, its last expected arrival. */
   endsAt: number | null;
 }
 
@@ -39,7 +39,9 @@ export const outlookOf: (journey: Journey) => Outlook = remember(({ trip, stopov
   const lost = lostStops(stopovers, leg);
   if (lost.includes(leg.from)) {
     const calls = { departure: asCancelled(departure), arrival: asCancelled(arrival) };
-    return inGrey({ stops, timeline, leg, ...calls, exit: null, endsAt: arrival.planned ?? arrival.expected });
+    const delay = Math.max(0, reading?.formerDelayMin ?? 0) * MINUTE;
+    const endsAt = arrival.planned === null ? arrival.expected : arrival.planned + delay;
+    return inGrey({ stops, timeline, leg, ...calls, exit: null, endsAt });
   }
 
   const last = servedStretch(stopovers, leg)?.last;
