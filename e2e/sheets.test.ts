@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import type { Locator, Page } from 'playwright-core';
 import { dragBy, restingTop } from './testing/drag.ts';
 import { openApp } from './testing/preview.ts';
-import { addTrip, button, eventually, openTab, sheetClosed } from './testing/steps.ts';
+import { addTrip, button, eventually, openTab, sheetClosed, swipeToDelete } from './testing/steps.ts';
 
 const SCREEN = { x: 0, y: 0, width: 320, height: 568 };
 const HALF = SCREEN.height / 2;
@@ -103,6 +103,10 @@ test('on a small phone, the sheets leave the map and its controls in use', async
     await button(page, 'Locate me').click();
     const toast = await boxOf(page.getByRole('status').filter({ hasText: 'Location access is denied' }));
     assert.ok(!overlaps(toast, await boxOf(button(page, 'Fit my trip'))));
+    await openTab(page, 'Trips');
+    await swipeToDelete(page, page.getByTestId('trip-row'));
+    const undo = await boxOf(page.getByRole('status').filter({ hasText: 'Undo' }));
+    assert.ok(!overlaps(undo, await boxOf(page.getByRole('heading', { name: 'Trips', exact: true }))));
   });
 });
 

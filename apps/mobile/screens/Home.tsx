@@ -56,7 +56,7 @@ export function Home(): ReactElement {
         {hasPainted && <Tabs onChange={setTab} />}
       </View>
       <SheetHost />
-      <Notices />
+      <Notices toastBottom={isUnderTrips && !isSheetOpen ? tabBarHeight : undefined} />
       {hasPainted && <Upkeep />}
     </>
   );

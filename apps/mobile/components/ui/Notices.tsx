@@ -20,8 +20,13 @@ export function useTopInset(): number {
   return useIsOffline() ? top + BANNER_HEIGHT : top;
 }
 
+interface NoticesProps {
+  /** Puts a toast this far above the screen's foot, where the top holds a title. */
+  toastBottom?: number;
+}
+
 /** The small pills at the top: the offline banner, and a passing message. */
-export function Notices(): ReactElement {
+export function Notices({ toastBottom }: NoticesProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const isOffline = useIsOffline();
   const toast = useOverlays(state => state.toast);
@@ -33,10 +38,10 @@ export function Notices(): ReactElement {
   }, [toast]);
 
   return (
-    <View style={[styles.notices, { top: top + space.sm }]}>
+    <View style={[styles.notices, { top: top + space.sm, bottom: (toastBottom ?? 0) + space.sm }]}>
       {isOffline && <OfflineNotice />}
       {toast && (
-        <View style={styles.toast}>
+        <View style={[styles.toast, toastBottom !== undefined && styles.low]}>
           <Notice icon="information-circle-outline" {...toast} />
         </View>
       )}
@@ -86,6 +91,7 @@ const styles = StyleSheet.create({
     marginRight: BUTTON_COLUMN - space.sm,
     pointerEvents: 'box-none',
   },
+  low: { marginTop: 'auto' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
