@@ -25,13 +25,16 @@ export interface StoredJourneys {
   readDistant(): Promise<Map<string, Journey>>;
 }
 
-/** Stops are nine tenths of a row. They are read for trips that may be on their travel day, and for the next ones. */
+/**
+ * Stops are nine tenths of a row. They are read for trips that may be on their travel day, and for the next ones.
+ * Unless materialized, `near` would be worked out again for each row.
+ */
 const FIRST_READ = `
-  WITH plans AS (
+  WITH plans AS MATERIALIZED (
     SELECT rowid AS position, id, trip, run_match, reading, synced_at, demo,
       iif(json_valid(trip), trip ->> 'boardingDate', NULL) AS day
     FROM trips INDEXED BY trip_plans
-  ), near AS (
+  ), near AS MATERIALIZED (
     SELECT date(today, '-${LONGEST_RUN_DAYS + 1} days') AS first_day,
       date(coalesce((SELECT min(day) FROM plans WHERE day > today), today), '+${LONGEST_RUN_DAYS} days') AS last_day
     FROM (SELECT ? AS today)
