@@ -2,7 +2,7 @@ import type { TripPlan } from '../model/journey.ts';
 import type { Run, Stopover } from '../model/run.ts';
 import { namesResemble, placeKey } from '../stations/names.ts';
 import { berlinDate } from '../time/berlin.ts';
-import { HOUR, MINUTE, parseInstant } from '../time/instant.ts';
+import { HOUR, MINUTE } from '../time/instant.ts';
 
 /** Where the traveller gets on and off, as positions in a run's stopovers. */
 export interface Leg {
@@ -62,7 +62,8 @@ function callsAt(
 
 /** 0 where the wanted time is unknown, since then any time fits. */
 function timeGap(time: string | null, wanted: string | null): number {
-  return time === null || wanted === null ? 0 : Math.abs(Date.parse(time) - Date.parse(wanted));
+  if (time === null || wanted === null || time === wanted) return 0;
+  return Math.abs(Date.parse(time) - Date.parse(wanted));
 }
 
 function closest<Item>(items: Item[], gapOf: (item: Item) => number): Item[] {
@@ -71,10 +72,10 @@ function closest<Item>(items: Item[], gapOf: (item: Item) => number): Item[] {
 }
 
 function boardsAsPlanned(stop: Stopover, plan: Boarding): boolean {
-  const departure = parseInstant(departureOf(stop));
+  const departure = departureOf(stop);
   if (departure === null) return false;
-  if (berlinDate(departure) === plan.boardingDate) return true;
-  return plan.plannedDeparture !== null && timeGap(departureOf(stop), plan.plannedDeparture) <= RETIMING_TOLERANCE;
+  if (plan.plannedDeparture !== null && timeGap(departure, plan.plannedDeparture) <= RETIMING_TOLERANCE) return true;
+  return berlinDate(Date.parse(departure)) === plan.boardingDate;
 }
 
 function possibleOrigins(stopovers: readonly Stopover[], plan: Boarding): number[] {

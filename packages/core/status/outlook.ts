@@ -1,5 +1,6 @@
 import { findLeg, type Leg } from '../journey/leg.ts';
 import type { Journey } from '../model/journey.ts';
+import type { Stopover } from '../model/run.ts';
 import { MINUTE, parseInstant } from '../time/instant.ts';
 import { asCancelled, plannedCall, withoutGreen, type Call } from './call.ts';
 import { lostStops, servedStretch } from './disruption.ts';
@@ -21,10 +22,23 @@ export interface Outlook {
   endsAt: number | null;
 }
 
+type RunOutlook = Pick<Outlook, 'stops' | 'timeline'> & { fetchedAt: string | null };
+
+/** The server checks hundreds of legs of one reading. */
+const lastRunOutlooks = new WeakMap<Stopover[], RunOutlook>();
+
+function runOutlookOf(stopovers: Stopover[], fetchedAt: string | null): RunOutlook {
+  const last = lastRunOutlooks.get(stopovers);
+  if (last?.fetchedAt === fetchedAt) return last;
+  const stops = expectedStops(stopovers, parseInstant(fetchedAt) ?? undefined);
+  const outlook = { stops, timeline: timelineOf(stops), fetchedAt };
+  lastRunOutlooks.set(stopovers, outlook);
+  return outlook;
+}
+
 /** By the last that was heard of the run. */
 export const outlookOf: (journey: Journey) => Outlook = remember(({ trip, stopovers, reading }) => {
-  const stops = expectedStops(stopovers, parseInstant(reading?.fetchedAt ?? null) ?? undefined);
-  const timeline = timelineOf(stops);
+  const { stops, timeline } = runOutlookOf(stopovers, reading?.fetchedAt ?? null);
   const leg = findLeg(stopovers, trip);
 
   // The traveller's own times stand until the trip is tied to the run.
