@@ -163,7 +163,6 @@ test("the preview's policy admits its own inline script, and no other", async t 
 test('the OpenAPI description is valid, and asks for an id exactly where the server does', async t => {
   const { app, get } = await open(t);
   const description = (await get('/openapi.json')).json();
-  assert.deepEqual(await new Validator().validate(description), { valid: true });
   assert.equal(Object.keys(description.paths).length, 11);
   for (const [url, operations] of Object.entries<object>(description.paths)) {
     for (const [method, { security, responses }] of Object.entries(operations)) {
@@ -172,6 +171,8 @@ test('the OpenAPI description is valid, and asks for an id exactly where the ser
       assert.equal(statusCode === 401, security !== undefined, `${method} ${url}`);
     }
   }
+  // Last, since it can hold the process for so long that the server takes itself for overloaded.
+  assert.deepEqual(await new Validator().validate(description), { valid: true });
 });
 
 test('a train has one shape for all the days on which it keeps its times', async t => {
