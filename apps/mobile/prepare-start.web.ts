@@ -1,10 +1,14 @@
 import { BottomTabBar, BottomTabView } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
+import { layOutMarkers } from '@tjt/core/map/markers';
+import { buildScene } from '@tjt/core/map/scene';
+import { currentTrip } from '@tjt/core/status/current-trip';
+import { tripState } from '@tjt/core/status/trip-state';
 import { Map } from 'leaflet';
 import { Animated, Pressable, Text } from 'react-native';
 import { JourneyMap } from './components/map/JourneyMap';
 import { measureText } from './components/map/measureText';
-import { LANGUAGE } from './constants/language';
+import { LANGUAGE, t } from './constants/language';
 import { openAppServices } from './services/app-services';
 import { Tabs } from './screens/Tabs';
 
@@ -14,6 +18,8 @@ const STEPS: (() => unknown)[] = [
   () => Pressable,
   () => [JourneyMap, Map],
   () => measureText('Hbf', { size: 14, bold: true }),
+  () => t('common.addTrip'),
+  () => [currentTrip, tripState, buildScene, layOutMarkers],
   () => Animated,
   () => NavigationContainer,
   () => [Tabs, BottomTabView, BottomTabBar],
