@@ -68,8 +68,8 @@ export function useCamera({ canvas, trip, scene, viewport, dot, userLocation, ac
     const isStarting = performance.now() - mountedAt.current < STARTING_TIME;
     const animated = active && !reducedMotion && !isStarting;
     const hidesNames = canvas.current?.moveTo(camera, animated);
-    // They are then placed for the flight's end while it lasts.
-    if (hidesNames) startTransition(() => setSeen(camera));
+    // They are then placed for the flight's end before its first frame, and hold up no later one.
+    if (hidesNames) setSeen(camera);
     return animated ? FLIGHT_DURATION : 0;
   });
   const closeIn = useEffectEvent((center: LatLon, zoom?: number) =>

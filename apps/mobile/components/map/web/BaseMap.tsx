@@ -5,7 +5,8 @@ import { useBaseMapPart } from '../../../hooks/map/useBaseMapPart';
 import { mapColors } from '../look';
 import { drawFigures } from './drawing';
 
-const TOLERANCE = 1;
+/** Its faint lines may blur in a flight, which halves the drawing. */
+const QUALITY = { tolerance: 1, stretch: 3 };
 /** The rivers are drawn to a few kilometres. Closer up they would run on the wrong side of the track. */
 const RIVERS_UNTIL_ZOOM = 9;
 
@@ -42,7 +43,7 @@ export function BaseMap({ map, zoom }: { map: Map; zoom: number }): null {
       { lines: outlines.rivers, width: 1.5, attributes: { ...RIVER, style: 'opacity: var(--rivers)' } },
       { lines: outlines.lakes, attributes: LAKE },
     ];
-    return drawFigures(map, 'tilePane', figures, TOLERANCE);
+    return drawFigures(map, 'tilePane', figures, QUALITY);
   }, [map, outlines]);
 
   useEffect(() => map.getPane('tilePane')!.style.setProperty('--rivers', showsRivers ? '1' : '0'), [map, showsRivers]);

@@ -10,7 +10,7 @@ import { cancelJob, queueJob } from './frame-queue';
 const OVERDRAW = 0.6;
 /** The picture is drawn afresh when the screen comes this near to its edge, in points. */
 const RESERVE = 40;
-/** While zooming the picture is scaled. After this many levels it is drawn afresh, before lines swell. */
+/** A picture can be scaled by this many levels of zoom before its lines swell. */
 export const STRETCH = 1;
 /** A wide stroke shows from this far outside the picture. */
 const STROKE_REACH = 10;
@@ -25,22 +25,33 @@ export interface Figure {
   attributes: Record<string, string | number | undefined>;
 }
 
+interface Quality {
+  /** How far, in points, a drawn line may lie from the true one. */
+  tolerance: number;
+  /** How many levels of a zoom one picture serves. */
+  stretch: number;
+}
+
 /**
  * Draws figures, from the bottom up, into a pane until the returned function is called. Leaflet's own polylines project
  * every point anew at each zoom, and are all redrawn in the frame in which a move ends.
  */
-export function drawFigures(map: Map, pane: string, figures: Figure[], tolerance: number): () => void {
+export function drawFigures(map: Map, pane: string, figures: Figure[], { tolerance, stretch }: Quality): () => void {
   const drawing = new Drawing(map, figures, tolerance);
   map.getPane(pane)!.append(drawing.svg);
 
-  const redraw = (): void => drawing.draw();
+  let isAtRest = true;
+  // A picture shrinks for one level before it is too small. One drawn for further out lasts longer.
+  const redraw = (): void => drawing.draw(!isAtRest && drawing.zoomedBy() < 0 ? stretch - 1 : 0);
   const events = {
     move: () => {
+      isAtRest = false;
       drawing.place();
-      if (!drawing.covers(RESERVE) || drawing.stretch() >= STRETCH) queueJob(redraw);
+      if (!drawing.covers(RESERVE) || drawing.zoomedBy() >= stretch) queueJob(redraw);
     },
     moveend: () => {
-      if (!drawing.covers(RESERVE) || drawing.stretch() > 0) queueJob(redraw);
+      isAtRest = true;
+      if (!drawing.covers(RESERVE) || drawing.zoomedBy() !== 0) queueJob(redraw);
     },
     // After a jump there would be a frame without lines.
     viewreset: () => {
@@ -85,12 +96,15 @@ class Drawing {
     this.draw();
   }
 
-  draw(): void {
+  draw(levelsOut = 0): void {
     const { tolerance } = this;
-    this.zoom = this.map.getZoom();
+    this.zoom = this.map.getZoom() - levelsOut;
     const screen = this.screen();
-    const [across, down] = [Math.round(screen.width * OVERDRAW), Math.round(screen.height * OVERDRAW)];
-    const [width, height] = [screen.width + 2 * across, screen.height + 2 * down];
+    const { x: width, y: height } = this.map
+      .getSize()
+      .multiplyBy(1 + 2 * OVERDRAW)
+      .round();
+    const [across, down] = [Math.round((width - screen.width) / 2), Math.round((height - screen.height) / 2)];
     this.area = { x: screen.x - across, y: screen.y - down, width, height };
 
     const origin = { x: -this.area.x, y: -this.area.y };
@@ -104,9 +118,9 @@ class Drawing {
     this.place();
   }
 
-  /** By how many levels the map has been zoomed since. */
-  stretch(): number {
-    return Math.abs(this.map.getZoom() - this.zoom);
+  /** By how many levels the map has been zoomed in since. */
+  zoomedBy(): number {
+    return this.map.getZoom() - this.zoom;
   }
 
   covers(margin: number): boolean {

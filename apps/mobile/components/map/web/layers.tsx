@@ -20,7 +20,7 @@ import type { CanvasProps } from '../canvas';
 import { markerOrder, markerTestID, strokesOf } from '../look';
 import { PlaceLabel } from '../PlaceLabel';
 import { DOT_SIZE, DotSymbol, PlaceSymbol, USER_SIZE, UserSymbol } from '../symbols';
-import { drawFigures } from './drawing';
+import { drawFigures, STRETCH } from './drawing';
 import { cancelJob, queueJob } from './frame-queue';
 import { arePlacesHidden, PLACE_PANE } from './motion';
 import { pin } from './pin';
@@ -36,7 +36,7 @@ export function RouteLines({ map, lines }: { map: Map } & Pick<CanvasProps, 'lin
       width,
       attributes: { stroke: color, 'data-testid': testID },
     }));
-    return drawFigures(map, 'overlayPane', figures, LINE_TOLERANCE);
+    return drawFigures(map, 'overlayPane', figures, { tolerance: LINE_TOLERANCE, stretch: STRETCH });
   }, [map, lines]);
   return null;
 }
@@ -67,6 +67,8 @@ function Pinned({ map, point, order, children }: PinnedProps): ReactElement {
 /** New markers come a few in each frame. All at once, they would hold up a move. */
 export function PlaceMarkers({ map, markers }: { map: Map } & Pick<CanvasProps, 'markers'>): ReactElement[] {
   const [shown, setShown] = useState<Marker[]>([]);
+  // A flight has not begun yet, and its frames are needed for the lines.
+  if (shown !== markers && arePlacesHidden(map)) setShown(markers);
   useEffect(() => {
     if (shown === markers) return;
     const step = (): void => flushSync(() => setShown(stepTowards(shown, markers, MARKERS_PER_FRAME)));
