@@ -34,10 +34,17 @@ export async function openLiveDay(t: TestContext, date: string, time: string, op
   const notified = (text: string) =>
     eventually(async () => assert.ok(notifications.at(-1)?.startsWith(text), notifications.join('\n')));
 
+  /** Winding the clock on also times out the requests under way, so a round can be lost. */
+  const nextRound = () =>
+    eventually(async () => {
+      const reply = page.waitForResponse(/\/live$/, { timeout: 5000 });
+      await Promise.all([reply, page.clock.fastForward('00:30')]);
+    });
+
   /** Lets the feed say this, and the app's next round come. */
   async function report(...entities: Entities) {
     await source.publish(liveFeed(now, ...entities));
-    await page.clock.fastForward('00:30');
+    await nextRound();
   }
 
   /** A server's clock cannot be wound on, so another one takes over at the same address and on the same folder. */
@@ -47,6 +54,7 @@ export async function openLiveDay(t: TestContext, date: string, time: string, op
     void source.publish(liveFeed(now, ...entities));
     server = await startServer({ ...serverOptions, now: toIso(now), port: Number(new URL(server.url).port) });
     await page.clock.fastForward(now - (await page.evaluate(() => Date.now())));
+    await nextRound();
   }
 
   /** Saves a picture, if SCREENSHOTS names a folder. */

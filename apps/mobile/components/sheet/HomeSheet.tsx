@@ -5,13 +5,13 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { space } from '../../constants/theme';
 import { useIsAbove } from '../../hooks/ui/useIsAbove';
 import { haptics } from '../../utils/haptics';
+import { DragWatcher } from './DragWatcher';
 import { SheetSummary, useSummaryHeight } from './SheetSummary';
 import { FloatingSurface, Grabber, GRABBER_HEIGHT, SHEET_BEHAVIOUR, sheetStyle } from './SheetSurface';
 
 const SIDE_GAP = 10;
 /** How far the sheet follows a swipe up, before the detail takes its place. */
 const SWIPE_REACH = 120;
-const SETTLING_TIME = 1000;
 
 const PUSHED_DOWN = 0;
 const USUAL = 1;
@@ -52,16 +52,14 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: withTiming(drop) }] }));
   useEffect(() => sheet.current?.snapToIndex(USUAL), [isAway]);
 
-  // A window that grows leaves the sheet too high for a moment, which is no swipe.
-  const resize = useRef({ windowHeight, at: -Infinity });
-  useEffect(() => {
-    if (resize.current.windowHeight !== windowHeight) resize.current = { windowHeight, at: performance.now() };
-  }, [windowHeight]);
+  // Content that shrinks, or a window that grows, leaves the sheet too high for a moment. That is no swipe.
+  const wasDragged = useSharedValue(false);
+  useEffect(() => wasDragged.set(false), [wasDragged, usual, windowHeight, isAway]);
 
   // By the sheet's place, since the library reports nothing of a swipe that ends at the very top.
   const isSwipedUp = useIsAbove(animatedIndex, SWIPED_UP - 0.1);
   const openBySwipe = useEffectEvent(() => {
-    if (!isAway && performance.now() - resize.current.at > SETTLING_TIME) onOpen?.();
+    if (!isAway && wasDragged.get()) onOpen?.();
   });
   useEffect(() => {
     if (isSwipedUp) openBySwipe();
@@ -96,6 +94,7 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
         backgroundComponent={FloatingSurface}
         style={sheetStyle(width, SIDE_GAP)}
       >
+        <DragWatcher wasDragged={wasDragged} />
         <BottomSheetScrollView showsVerticalScrollIndicator={false}>
           {/* A screen reader uses the buttons inside. */}
           <Pressable
