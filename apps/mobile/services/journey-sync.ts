@@ -13,7 +13,7 @@ import type { Services } from './services';
 
 const PARALLEL_REFRESHES = 4;
 /** Of the trips on other days than today, a round refreshes only so many. The rest have their turn in the next. */
-export const OTHER_DAYS_PER_ROUND = 20;
+export const OTHER_DAYS_PER_ROUND = 10;
 
 export interface SyncState {
   /** The server cannot be reached. */

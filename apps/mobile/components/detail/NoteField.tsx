@@ -19,19 +19,20 @@ export function NoteField({ tripId, onFocusChange }: NoteFieldProps): ReactEleme
     <View>
       <Field
         label={t('trip.note.label')}
-        // The field keeps its own text, so that a key draws only the count again.
         defaultValue={firstText}
         error={isUnsaved ? t('trip.note.notSaved') : undefined}
         placeholder={t('trip.note.placeholder')}
         multiline
         autoCorrect
         // Two merged notes can be longer, and Android would cut the text to the limit.
-        maxLength={Math.max(MAX_NOTE_LENGTH, length)}
+        maxLength={Math.max(MAX_NOTE_LENGTH, length ?? 0)}
         onChangeText={change}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
       />
-      <Hint size="caption">{t('trip.note.length', { length, limit: MAX_NOTE_LENGTH })}</Hint>
+      <Hint size="caption">
+        {length === null ? t('trip.note.private') : t('trip.note.length', { length, limit: MAX_NOTE_LENGTH })}
+      </Hint>
     </View>
   );
 }

@@ -183,7 +183,8 @@ export const trip: Catalogue['trip'] = {
   note: {
     label: 'Notiz',
     placeholder: 'Wagen, Platz, wer dich abholt',
-    length: '{{length}} von {{limit}} Zeichen. Die Notiz bleibt auf diesem Gerät.',
+    length: '{{length}} von {{limit}} Zeichen',
+    private: 'Die Notiz bleibt auf diesem Gerät.',
     notSaved: 'Die Notiz konnte nicht gespeichert werden. Prüfe, ob noch Speicher frei ist',
   },
   damaged: {

@@ -181,7 +181,8 @@ export const trip = {
   note: {
     label: 'Note',
     placeholder: 'Coach, seat, who meets you',
-    length: '{{length}} of {{limit}} characters. It stays on this phone.',
+    length: '{{length}} of {{limit}} characters',
+    private: 'It stays on this phone.',
     notSaved: 'The note could not be saved. Check that the phone has free space',
   },
   damaged: {
