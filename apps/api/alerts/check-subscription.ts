@@ -16,8 +16,12 @@ export interface RowUpdate extends Pick<SubscriptionRow, 'notified' | 'waiting'>
 /** Null means that nothing has changed. */
 export type SubscriptionChecker = (row: SubscriptionRow) => RowUpdate | null;
 
-/** Checks subscriptions at one instant. */
-export function subscriptionChecker(findJourney: JourneyFinder, now: number): SubscriptionChecker {
+/** Checks subscriptions at one instant. Without news, waiting alerts are renewed only when they are collected. */
+export function subscriptionChecker(
+  findJourney: JourneyFinder,
+  now: number,
+  isCollecting = false
+): SubscriptionChecker {
   // Travellers on one leg who know the same share the work.
   const checked = new Map<string, { state: TripState; findings: Findings; isNews: boolean }>();
 
@@ -30,7 +34,7 @@ export function subscriptionChecker(findJourney: JourneyFinder, now: number): Su
       checked.set(key, { state, findings, isNews: findings.notified !== before });
     }
     const { state, findings, isNews } = checked.get(key)!;
-    if (!isNews && row.waiting === '{}') return null;
+    if (!isNews && !isCollecting) return null;
 
     const after = updateWaiting(JSON.parse(row.waiting) as Waiting, findings, state);
     const [notified, waiting] = [JSON.stringify(after.notified), JSON.stringify(after.waiting)];
@@ -42,11 +46,12 @@ export function subscriptionChecker(findJourney: JourneyFinder, now: number): Su
 /** For a phone that collects its alerts. A source that is down must not hold them back: then the clock alone decides. */
 export function collectionChecker(service: TrainService, now: number): SubscriptionChecker {
   const findJourney = createJourneyFinder(service);
-  return subscriptionChecker(mirror => {
+  const findOrDoWithout: JourneyFinder = mirror => {
     try {
       return findJourney(mirror);
     } catch {
       return mirroredJourney(mirror, null);
     }
-  }, now);
+  };
+  return subscriptionChecker(findOrDoWithout, now, true);
 }

@@ -1,8 +1,6 @@
-import { hash } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { errorReplySchema, runParamsSchema, runQuerySchema, runsReplySchema } from '@tjt/core/model/api';
-import { conditionalLiveReplySchema, shapeSchema, type Stopover, STOPOVERS_TAG } from '@tjt/core/model/run';
-import { remember } from '@tjt/core/status/remember';
+import { conditionalLiveReplySchema, shapeSchema, STOPOVERS_TAG } from '@tjt/core/model/run';
 import type { Clock } from '@tjt/core/time/clock';
 import { toIso } from '@tjt/core/time/instant';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -10,11 +8,14 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { PackedShape } from '../service/shape-cache.ts';
 import type { TrainService } from '../service/train-service.ts';
 import { languageOf } from './language.ts';
+import { jsonWithStopovers, packStopovers } from './stopovers-json.ts';
 
 const errors = { 400: errorReplySchema, 404: errorReplySchema, 503: errorReplySchema };
 const NO_SUCH_RUN = { error: 'There is no run with this id; look the train up again' };
 
-const tagOf = remember((stopovers: Stopover[]) => hash('sha256', JSON.stringify(stopovers), 'base64url').slice(0, 22));
+function sendJson(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(json);
+}
 
 async function sendShape({ headers }: FastifyRequest, reply: FastifyReply, shape: PackedShape): Promise<FastifyReply> {
   const { etag } = shape;
@@ -50,7 +51,7 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
       const { type, number, date } = request.query;
       const runs = service.lookup({ trainType: type, trainNumber: number }, date, languageOf(request));
       if (runs.length === 0) return reply.code(404).send({ error: 'This train does not run on that date' });
-      return reply.send({ demo: runs[0].demo, runs });
+      return sendJson(reply, `{"demo":${runs[0].demo},"runs":[${runs.map(jsonWithStopovers).join()}]}`);
     }
   );
 
@@ -66,9 +67,11 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
     async (request, reply) => {
       const reading = service.reading(request.params.id, languageOf(request));
       if (!reading) return reply.code(404).send(NO_SUCH_RUN);
-      const tag = tagOf(reading.stopovers);
-      const stopovers = request.headers[STOPOVERS_TAG] === tag ? undefined : reading.stopovers;
-      return reply.header(STOPOVERS_TAG, tag).send({ ...reading, stopovers, now: toIso(clock()) });
+      const { tag } = packStopovers(reading.stopovers);
+      const answer = { ...reading, now: toIso(clock()) };
+      reply.header(STOPOVERS_TAG, tag);
+      if (request.headers[STOPOVERS_TAG] === tag) return reply.send({ ...answer, stopovers: undefined });
+      return sendJson(reply, jsonWithStopovers(answer));
     }
   );
 
