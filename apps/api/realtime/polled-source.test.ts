@@ -153,11 +153,17 @@ test('demo data gets no live data', async t => {
   assert.equal(source.requests.length, 0);
 });
 
+/** Until the server has the new file, and the poll that it began with the old one has ended. */
+async function awaitNewTimetable(server, source) {
+  while (!server.output().includes('has changed')) await source.publish(late(12));
+  await source.publish(late(12));
+}
+
 test("after a new import with other ids, a saved run's id and its live data go on", async t => {
   const source = await serveLiveFeed(t, late(12));
   const server = await serve(t, { args: source.args });
   await importTimetable([writeFolder(withTripId('new'))], server.dataDir, () => {});
-  while (!server.output().includes('has changed')) await source.publish(late(12));
+  await awaitNewTimetable(server, source);
   assert.equal((await server.delayAndAge())[0], 12);
   await source.publish(late(15, '10:06', 'new'));
   assert.equal((await server.delayAndAge())[0], 15);
@@ -171,7 +177,7 @@ test('after a new import with other times, a saved trip finds its run again, wit
 
   const retimed = { ...PLATFORM_FEED, 'stop_times.txt': PLATFORM_FEED['stop_times.txt']!.replace('10:00', '10:04') };
   await importTimetable([writeFolder(retimed)], server.dataDir, () => {});
-  while (!server.output().includes('has changed')) await source.publish(late(12));
+  await awaitNewTimetable(server, source);
   await source.publish(late(12));
   assert.equal((await server.get(`/v1/runs/${server.id}/live`)).status, 404);
   const rides = matchRuns(await lookUp(), plan);
