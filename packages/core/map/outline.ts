@@ -3,7 +3,9 @@ import type { TripPlan } from '../model/journey.ts';
 import type { Waypoint } from '../position/route.ts';
 import { stationByEva, stationByName } from '../stations/catalog.ts';
 import type { Leg } from '../journey/leg.ts';
+import { remember } from '../status/remember.ts';
 import { routeStops } from '../status/stopovers.ts';
+import type { ExpectedStop } from '../status/timeline.ts';
 import type { TripState } from '../status/trip-state.ts';
 
 export interface OutlineStop extends Waypoint {
@@ -20,11 +22,14 @@ export interface Outline {
 }
 
 /** Null where neither the run nor the two stations are known. */
-export function outlineOf({ journey, stops: expected, leg }: TripState): Outline | null {
-  if (expected.length === 0) return straightOutline(journey.trip);
-  const stopovers = expected.map(stop => stop.stopover);
+export function outlineOf({ journey, stops, leg }: TripState): Outline | null {
+  return stops.length === 0 ? straightOutline(journey.trip) : { stops: outlineStopsOf(stops), leg };
+}
+
+const outlineStopsOf = remember((stops: ExpectedStop[]): OutlineStop[] => {
+  const stopovers = stops.map(stop => stop.stopover);
   const joined = new Set(routeStops(stopovers));
-  const stops = stopovers.map(stop => ({
+  return stopovers.map(stop => ({
     eva: stop.eva,
     name: stop.name,
     point: [stop.lat, stop.lon] satisfies LatLon,
@@ -33,8 +38,7 @@ export function outlineOf({ journey, stops: expected, leg }: TripState): Outline
     arrCancelled: stop.cancelled || stop.arrCancelled,
     depCancelled: stop.cancelled || stop.depCancelled,
   }));
-  return { stops, leg };
-}
+});
 
 function straightOutline(plan: TripPlan): Outline | null {
   const origin = catalogStop(plan.originEva, plan.originName);

@@ -1,6 +1,8 @@
 import type { Change } from '../changes/change.ts';
 import { trainName } from '../model/train.ts';
 import type { Call } from '../status/call.ts';
+import { remember } from '../status/remember.ts';
+import type { ExpectedStop } from '../status/timeline.ts';
 import type { TripState } from '../status/trip-state.ts';
 import type { Translate } from '../text/translate.ts';
 import { callTime, delayBadge, platformText } from '../wording/call.ts';
@@ -68,7 +70,7 @@ function entriesOf(t: Translate, trip: TripState, isCurrent: boolean, onward: Tr
         ...state,
         isPassed: index <= reached && index !== nextStop?.index,
         captions: isNext ? timeCaption(t, nextStop.call) : [],
-        details: detailsOf(t, trip.stops[index]),
+        details: stopDetailsIn(t)(trip.stops[index]),
       },
     };
   });
@@ -119,6 +121,9 @@ function platformCaption(t: Translate, call: Call): Caption[] {
   if (call.cancelled || (call.platform === null && call.formerPlatform === null)) return [];
   return [{ text: platformText(t, call), level: call.formerPlatform === null ? 'unknown' : 'late' }];
 }
+
+/** Wording every stop of a run takes a while, and most readings change none. */
+const stopDetailsIn = remember((t: Translate) => remember((stop: ExpectedStop) => detailsOf(t, stop)));
 
 function detailsOf(t: Translate, calls: Partial<Record<Direction, Call>>): Caption[] {
   const timed = (['arrival', 'departure'] as const).flatMap(direction => {

@@ -6,7 +6,7 @@ import { asCancelled, plannedCall, withoutGreen, type Call } from './call.ts';
 import { lostStops, servedStretch } from './disruption.ts';
 import { remember } from './remember.ts';
 import { timetabledStops } from './stopovers.ts';
-import { expectedStops, timelineOf, type ExpectedStop, type TimedStop } from './timeline.ts';
+import { expectedStops, holdAt, timelineOf, type ExpectedStop, type TimedStop } from './timeline.ts';
 
 /** How a trip is expected to go: the part of its state that does not depend on the time. */
 export interface Outlook {
@@ -24,14 +24,15 @@ export interface Outlook {
 
 type RunOutlook = Pick<Outlook, 'stops' | 'timeline'> & { fetchedAt: string | null };
 
-/** The server checks hundreds of legs of one reading. */
+/** The server checks hundreds of legs of one reading, and most readings repeat the one before. */
 const lastRunOutlooks = new WeakMap<Stopover[], RunOutlook>();
 
 function runOutlookOf(stopovers: Stopover[], fetchedAt: string | null): RunOutlook {
   const last = lastRunOutlooks.get(stopovers);
   if (last?.fetchedAt === fetchedAt) return last;
-  const stops = expectedStops(stopovers, parseInstant(fetchedAt) ?? undefined);
-  const outlook = { stops, timeline: timelineOf(stops), fetchedAt };
+  const readAt = parseInstant(fetchedAt) ?? -Infinity;
+  const stops = last && holdAt(last.stops, readAt) ? last.stops : expectedStops(stopovers, readAt);
+  const outlook = { stops, timeline: stops === last?.stops ? last.timeline : timelineOf(stops), fetchedAt };
   lastRunOutlooks.set(stopovers, outlook);
   return outlook;
 }
@@ -64,19 +65,23 @@ export const outlookOf: (journey: Journey) => Outlook = remember(({ trip, stopov
   return lost.includes(leg.to) ? inGrey({ ...outlook, arrival: asCancelled(arrival) }) : outlook;
 });
 
+const plannedStopsOf = remember(timetabledStops);
+
 /** By the timetable alone, as a trip is shown on other days than its travel day. */
 export const plannedOutlookOf: (journey: Journey) => Outlook = remember(journey =>
-  outlookOf({ ...journey, stopovers: timetabledStops(journey.stopovers) })
+  outlookOf({ ...journey, stopovers: plannedStopsOf(journey.stopovers) })
 );
 
-/** The same with nothing green, for a train that is not known to get the traveller there. */
-export const inGrey: (outlook: Outlook) => Outlook = remember(outlook => ({
-  ...outlook,
-  departure: withoutGreen(outlook.departure),
-  arrival: withoutGreen(outlook.arrival),
-  stops: outlook.stops.map(({ stopover, arrival, departure }) => ({
+const stopsInGrey = remember((stops: ExpectedStop[]): ExpectedStop[] =>
+  stops.map(({ stopover, arrival, departure }) => ({
     stopover,
     arrival: withoutGreen(arrival),
     departure: withoutGreen(departure),
-  })),
-}));
+  }))
+);
+
+/** The same with nothing green, for a train that is not known to get the traveller there. */
+export function inGrey(outlook: Outlook): Outlook {
+  const { departure, arrival, stops } = outlook;
+  return { ...outlook, departure: withoutGreen(departure), arrival: withoutGreen(arrival), stops: stopsInGrey(stops) };
+}

@@ -33,11 +33,15 @@ function onPlatform(call: Call, planned: string | null, expected: string | null)
   return { ...call, platform: expected, formerPlatform: isSamePlatform(planned, expected) ? null : planned };
 }
 
+function isConfirmedAt({ basis, expected }: Pick<Call, 'basis' | 'expected'>, readAt: number): boolean {
+  return basis === 'live' && expected !== null && readAt >= expected - CONFIRMING_LEAD;
+}
+
 function atTime(call: Call, expected: ExpectedTime | null, readAt: number): Call {
   if (!expected) return call;
   const { time, basis } = expected;
   const delayMin = basis === 'planned' || call.planned === null ? null : minutesBetween(call.planned, time);
-  const isConfirmed = basis === 'live' && readAt >= time - CONFIRMING_LEAD;
+  const isConfirmed = isConfirmedAt({ basis, expected: time }, readAt);
   const timed = { ...call, expected: time, basis, delayMin, level: delayLevel(delayMin), isConfirmed };
   // Punctual so far does not say that it will be punctual here.
   return basis === 'carried' ? withoutGreen(timed) : timed;
@@ -63,6 +67,12 @@ export function expectedStops(stopovers: readonly Stopover[], readAt = -Infinity
         stop.cancelled || stop.depCancelled ? asCancelled(departure) : atTime(departure, times[2 * index + 1], readAt),
     };
   });
+}
+
+/** Whether the same stopovers, read at another time, give the same stops. */
+export function holdAt(stops: readonly ExpectedStop[], readAt: number): boolean {
+  const holds = (call: Call): boolean => call.isConfirmed === isConfirmedAt(call, readAt);
+  return stops.every(({ arrival, departure }) => holds(arrival) && holds(departure));
 }
 
 /** The stops that the train serves, in order. Where it only arrives or only leaves, both times are that one. */

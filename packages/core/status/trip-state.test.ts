@@ -228,3 +228,11 @@ test('a train whose end is unknown gives way to one that leaves soon', () => {
     );
   }
 });
+
+test('a repeated reading keeps the very same stops, until it confirms one more call', () => {
+  const stopovers = delayed(planned, 10);
+  const first = fresh(stopovers, '14:00');
+  assert.equal(fresh(stopovers, '14:27').stops, first.stops);
+  const confirmed = ['14:27', '14:28', '14:27'].map(time => fresh(stopovers, time).arrival.isConfirmed);
+  assert.deepEqual(confirmed, [false, true, false]);
+});

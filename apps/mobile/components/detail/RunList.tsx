@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
 import { colors, space } from '../../constants/theme';
-import { useStable } from '../../hooks/ui/useStable';
+import { useStableParts } from '../../hooks/ui/useStable';
 import { AppText } from '../ui/AppText';
 import { Hint } from '../ui/Hint';
 import { Icon } from '../ui/Icon';
@@ -35,7 +35,7 @@ export function RunList(props: RunListProps): ReactElement {
   const earlier = state.leg?.from ?? 0;
   const folded = earlier > MOST_UNFOLDED && !isUnfolded ? earlier : 0;
   // Most readings and minutes change few rows, and the others are then not rendered again.
-  const rows = useStable(runRows(state, usualDelays).slice(folded));
+  const rows = useStableParts(runRows(state, usualDelays).slice(folded));
 
   return (
     <View style={styles.list} onLayout={() => keepsEndInView && list.current?.scrollToEnd()}>
