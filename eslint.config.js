@@ -80,7 +80,11 @@ export default defineConfig([
   {
     files: ['apps/mobile/**'],
     ignores: tests,
-    rules: { 'import/no-restricted-paths': ['error', { zones: layerZones }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      // React Compiler silently leaves out a function with syntax that it does not support yet.
+      'react-hooks/todo': 'error',
+    },
   },
   {
     files: ['apps/mobile/{screens,components}/**'],

@@ -15,18 +15,11 @@ interface FieldProps extends Omit<TextInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Field({
-  label,
-  error,
-  isInvalid = error !== undefined,
-  accessory,
-  style,
-  ...input
-}: FieldProps): ReactElement {
+export function Field({ label, error, isInvalid, accessory, style, ...input }: FieldProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
       <Hint aria-hidden>{label}</Hint>
-      <View style={[styles.box, isInvalid && styles.invalid]}>
+      <View style={[styles.box, (isInvalid ?? error !== undefined) && styles.invalid]}>
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.grey}
