@@ -1,6 +1,6 @@
 import type { Journey } from '@tjt/core/model/journey';
 import { legText, trainAndDate } from '@tjt/core/wording/trip';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DetailHeader } from '../components/detail/DetailHeader';
 import { NoteField } from '../components/detail/NoteField';
@@ -21,13 +21,15 @@ import { useRefresh } from '../hooks/sync/useRefresh';
 export function DetailSheet({ tripId }: { tripId: string }): ReactElement | null {
   const journey = useJourney(tripId);
   const isGone = journey === undefined;
+  // In step with `useJourneys`.
+  const shown = useDeferredValue(journey);
 
   // A notification or a widget can still point at a deleted trip.
   useEffect(() => {
     if (isGone) removeSheet();
   }, [isGone]);
 
-  return journey ? <TripDetail journey={journey} /> : null;
+  return shown && !isGone ? <TripDetail journey={shown} /> : null;
 }
 
 function TripDetail({ journey }: { journey: Journey }): ReactElement {

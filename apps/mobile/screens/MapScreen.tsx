@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { JourneyMap } from '../components/map/JourneyMap';
 import { CONTROLS_ROOM } from '../components/map/MapControls';
@@ -31,7 +31,9 @@ export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
   const mapHeight = useWindowDimensions().height - tabBarHeight;
   const [homeHeight, setHomeHeight] = useState(USUAL_SHEET_HEIGHT);
   const detailHeight = useMapCover(cover => cover?.height ?? null);
-  const bottom = detailHeight === null ? homeHeight : detailHeight - tabBarHeight;
+  // Deferred, the map makes room after the sheets are drawn, and not in the same frame.
+  const bottom = useDeferredValue(detailHeight === null ? homeHeight : detailHeight - tabBarHeight);
+  const openDetail = tripId ? () => openSheet({ kind: 'detail', tripId }) : undefined;
 
   return (
     <View style={[styles.screen, CLIPPING]}>
@@ -48,7 +50,7 @@ export function MapScreen({ isSeen }: { isSeen: boolean }): ReactElement {
           maxHeight={mapHeight - top - CONTROLS_ROOM}
           isAway={detailHeight !== null}
           summary={state && <TripLine state={state} />}
-          onOpen={tripId ? () => openSheet({ kind: 'detail', tripId }) : undefined}
+          onOpen={openDetail}
           onHeightChange={setHomeHeight}
         >
           <ShownTrip state={state} isCurrent={isCurrent} />

@@ -6,6 +6,7 @@ import { space } from '../../constants/theme';
 import { useIsAbove } from '../../hooks/ui/useIsAbove';
 import { haptics } from '../../utils/haptics';
 import { DragWatcher } from './DragWatcher';
+import { SheetContent, SheetContentContext } from './SheetContent';
 import { SheetSummary, useSummaryHeight } from './SheetSummary';
 import { FloatingSurface, Grabber, GRABBER_HEIGHT, SHEET_BEHAVIOUR, sheetStyle } from './SheetSurface';
 
@@ -82,42 +83,44 @@ export function HomeSheet(props: HomeSheetProps): ReactElement {
       pointerEvents="box-none"
       style={[StyleSheet.absoluteFill, sliding]}
     >
-      <BottomSheet
-        {...SHEET_BEHAVIOUR}
-        ref={sheet}
-        index={USUAL}
-        snapPoints={opensBySwipe ? [low, usual, usual + SWIPE_REACH] : [low, usual]}
-        animatedIndex={animatedIndex}
-        animateOnMount={false}
-        onChange={onRest}
-        handleComponent={null}
-        backgroundComponent={FloatingSurface}
-        style={sheetStyle(width, SIDE_GAP)}
-      >
-        <DragWatcher wasDragged={wasDragged} />
-        <BottomSheetScrollView showsVerticalScrollIndicator={false}>
-          {/* A screen reader uses the buttons inside. */}
-          <Pressable
-            testID="home-sheet"
-            accessible={false}
-            tabIndex={-1}
-            aria-hidden={showsSummary}
-            onPress={onTap}
-            onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-            style={styles.content}
-          >
-            <Grabber />
-            {children}
-          </Pressable>
-        </BottomSheetScrollView>
-        {showsSummary && (
-          <View style={styles.underGrabber}>
-            <SheetSummary animatedIndex={animatedIndex} onPress={onTap}>
-              {summary}
-            </SheetSummary>
-          </View>
-        )}
-      </BottomSheet>
+      <SheetContentContext value={children}>
+        <BottomSheet
+          {...SHEET_BEHAVIOUR}
+          ref={sheet}
+          index={USUAL}
+          snapPoints={opensBySwipe ? [low, usual, usual + SWIPE_REACH] : [low, usual]}
+          animatedIndex={animatedIndex}
+          animateOnMount={false}
+          onChange={onRest}
+          handleComponent={null}
+          backgroundComponent={FloatingSurface}
+          style={sheetStyle(width, SIDE_GAP)}
+        >
+          <DragWatcher wasDragged={wasDragged} />
+          <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+            {/* A screen reader uses the buttons inside. */}
+            <Pressable
+              testID="home-sheet"
+              accessible={false}
+              tabIndex={-1}
+              aria-hidden={showsSummary}
+              onPress={onTap}
+              onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
+              style={styles.content}
+            >
+              <Grabber />
+              <SheetContent />
+            </Pressable>
+          </BottomSheetScrollView>
+          {showsSummary && (
+            <View style={styles.underGrabber}>
+              <SheetSummary animatedIndex={animatedIndex} onPress={onTap}>
+                {summary}
+              </SheetSummary>
+            </View>
+          )}
+        </BottomSheet>
+      </SheetContentContext>
     </Animated.View>
   );
 }

@@ -7,6 +7,7 @@ import { removeSheet, useOverlays } from '../../context/overlays';
 import { useBackButton } from '../../hooks/ui/useBackButton';
 import { haptics } from '../../utils/haptics';
 import { useTopInset } from '../ui/Notices';
+import { SheetContent, SheetContentContext } from './SheetContent';
 import { SheetHeader, SheetHeaderContext, type SheetHeaderProps } from './SheetHeader';
 import { SHEET_BEHAVIOUR, sheetStyle, SheetSurface } from './SheetSurface';
 
@@ -57,23 +58,25 @@ export function SheetFrame(props: SheetFrameProps): ReactElement {
 
   return (
     <SheetHeaderContext value={header}>
-      <BottomSheet
-        {...SHEET_BEHAVIOUR}
-        ref={sheet}
-        index={firstIndex}
-        snapPoints={heights}
-        animatedIndex={animatedIndex}
-        // The content keeps its own gestures: scrolling, and pulling to refresh.
-        enableContentPanningGesture={false}
-        enablePanDownToClose={canDragAway}
-        onChange={rest}
-        onClose={removeSheet}
-        handleComponent={SheetHeader}
-        backgroundComponent={SheetSurface}
-        style={sheetStyle(width, 0)}
-      >
-        {children}
-      </BottomSheet>
+      <SheetContentContext value={children}>
+        <BottomSheet
+          {...SHEET_BEHAVIOUR}
+          ref={sheet}
+          index={firstIndex}
+          snapPoints={heights}
+          animatedIndex={animatedIndex}
+          // The content keeps its own gestures: scrolling, and pulling to refresh.
+          enableContentPanningGesture={false}
+          enablePanDownToClose={canDragAway}
+          onChange={rest}
+          onClose={removeSheet}
+          handleComponent={SheetHeader}
+          backgroundComponent={SheetSurface}
+          style={sheetStyle(width, 0)}
+        >
+          <SheetContent />
+        </BottomSheet>
+      </SheetContentContext>
     </SheetHeaderContext>
   );
 }

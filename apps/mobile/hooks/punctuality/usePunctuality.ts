@@ -51,7 +51,9 @@ export function usePunctuality(train: Train): PunctualityLookup {
     gcTime: 0,
   });
 
-  const refresh = (): void => void fetched.refetch();
+  // The query's result is a new object at each render.
+  const { refetch } = fetched;
+  const refresh = (): void => void refetch();
   const known = fetched.data ?? stored.data;
   if (known && known.months.length > 0) {
     // A demo trip can outlast the server's demo timetable.

@@ -1,9 +1,11 @@
 import type { Journey } from '@tjt/core/model/journey';
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 
+/** Deferred, so that drawing a new reading gives way to the frames of a moving map or sheet. */
 export function useJourneys(): Journey[] {
-  return useStore(useServices().store.state, state => state.journeys);
+  return useDeferredValue(useStore(useServices().store.state, state => state.journeys));
 }
 
 export function useJourney(id: string): Journey | undefined {

@@ -8,6 +8,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useHasPainted } from '../ui/useHasPainted';
 import { useIsForeground } from '../ui/useIsForeground';
 import { useStable } from '../ui/useStable';
+import { useJourneys } from './useJourneys';
 
 const PICK_LIFETIME = 30 * MINUTE;
 
@@ -19,7 +20,8 @@ export interface ShownTrip {
 
 /** The trip on the map: that of the open sheet, else the one that was picked, else the current one. */
 export function useShownTrip(now: number): ShownTrip {
-  const { journeys, selectedId } = useStore(useServices().store.state);
+  const journeys = useJourneys();
+  const selectedId = useStore(useServices().store.state, state => state.selectedId);
   const pickedId = useSheetTripId() ?? selectedId;
   const current = currentTrip(journeys, now);
   const picked = journeys.find(({ trip }) => trip.id === pickedId);

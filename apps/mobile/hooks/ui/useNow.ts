@@ -1,5 +1,5 @@
 import { MINUTE } from '@tjt/core/time/instant';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import { useIsForeground } from './useIsForeground';
@@ -16,7 +16,8 @@ export function useNow(isVisible = true): number {
     let timer: ReturnType<typeof setTimeout>;
     const tick = (): void => {
       const time = clock();
-      setNow(shown => (Math.floor(shown / MINUTE) === Math.floor(time / MINUTE) ? shown : time));
+      const isSameMinute = (shown: number): boolean => Math.floor(shown / MINUTE) === Math.floor(time / MINUTE);
+      startTransition(() => setNow(shown => (isSameMinute(shown) ? shown : time)));
       timer = setTimeout(tick, MINUTE - (time % MINUTE));
     };
     tick();
