@@ -66,18 +66,21 @@ test('on a small phone, the sheets leave the map and its controls in use', async
     await button(page, 'Stop following the train').click();
   });
 
-  await t.test('the detail has a full and a low height too', async () => {
-    await dragBy(page, detailHeader(page), -250);
-    await detailRestsAt(page, 12);
-    await assertListReachesItsEnd(page);
-    await detailHeader(page).click();
-    await detailRestsAt(page, HALF);
-    await dragBy(page, detailHeader(page), 130);
-    assert.match(await line.innerText(), /ICE 105[^]*18:50[^]*\+12/);
-    await eventually(async () => assert.ok(encloses(SCREEN, await boxOf(line))));
-    await button(page, 'Close').click();
-    await sheetClosed(page);
-  });
+  await t.test(
+    'the detail has a full and a low height too, and can be dragged away only from the low one',
+    async () => {
+      await dragBy(page, detailHeader(page), -250);
+      await detailRestsAt(page, 12);
+      await assertListReachesItsEnd(page);
+      await detailHeader(page).click();
+      await detailRestsAt(page, HALF);
+      await dragBy(page, detailHeader(page), 270);
+      assert.match(await line.innerText(), /ICE 105[^]*18:50[^]*\+12/);
+      await eventually(async () => assert.ok(encloses(SCREEN, await boxOf(line))));
+      await dragBy(page, detailHeader(page), 90);
+      await sheetClosed(page);
+    }
+  );
 
   await t.test('a swipe up opens it, and so does a tap beside the card', async () => {
     await dragBy(page, homeSheet(page), -200);

@@ -74,6 +74,8 @@ export function MapSheet({ title, overline, summary, children }: MapSheetProps):
         header={{ title, overline, resize, onClose: closeSheet, onHeightChange: setHeaderHeight }}
         heights={[low, half, full]}
         firstIndex={HALF}
+        // A push from higher up would easily carry it past its low height.
+        canDragAway={isLow}
         animatedIndex={animatedIndex}
         onRest={setRestIndex}
       >
