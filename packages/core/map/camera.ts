@@ -1,5 +1,6 @@
 import { EARTH_RADIUS_METRES, RADIANS_PER_DEGREE, type LatLon } from '../geo/distance.ts';
-import { boundsOf, centreOf, contains, grow, type Box, type Point, type Size } from './geometry.ts';
+import { remember } from '../status/remember.ts';
+import { boundsOf, centreOf, grow, pointsIn, type Box, type Point, type Size } from './geometry.ts';
 
 /** Web Mercator as Google and Leaflet count it: at zoom 0 the world is 256 points wide. */
 const WORLD_WIDTH = 256;
@@ -55,6 +56,19 @@ export function screenProjection(camera: Camera, viewport: Viewport): (place: La
   };
 }
 
+/** What a part of the screen shows, at zoom 0. */
+export function worldUnder(box: Box, camera: Camera, viewport: Viewport): Box {
+  const scale = 2 ** camera.zoom;
+  const origin = toWorld(camera.center);
+  const middle = centreOf(freeArea(viewport));
+  return {
+    x: origin.x + (box.x - middle.x) / scale,
+    y: origin.y + (box.y - middle.y) / scale,
+    width: box.width / scale,
+    height: box.height / scale,
+  };
+}
+
 export function metresPerPoint({ center, zoom }: Camera): number {
   return (2 * Math.PI * EARTH_RADIUS_METRES * Math.cos(center[0] * RADIANS_PER_DEGREE)) / (WORLD_WIDTH * 2 ** zoom);
 }
@@ -71,16 +85,22 @@ export function panDistance(from: Camera, to: Camera): number {
   return Math.hypot(a.x - b.x, a.y - b.y) * 2 ** from.zoom;
 }
 
+/** A route is fitted again whenever a sheet comes to rest. */
+const projected = remember((places: readonly LatLon[]) => {
+  const points = places.map(toWorld);
+  return { points, bounds: boundsOf(points) };
+});
+
 /** The closest view that shows all the places in the free area, and none under the controls. */
 export function fitCamera(places: readonly LatLon[], viewport: Viewport, margin = FIT_MARGIN): Camera {
-  const bounds = boundsOf(places.map(toWorld));
+  const { points, bounds } = projected(places);
   const free = freeArea(viewport);
   const room = grow(free, -Math.min(margin, free.width / 6, free.height / 5));
   const centred = cameraShowing(bounds, room, free);
 
   const controls = grow(viewport.controls, CONTROLS_CLEARANCE);
-  const toScreen = screenProjection(centred, viewport);
-  if (!places.some(place => contains(controls, toScreen(place)))) return centred;
+  const underneath = worldUnder(controls, centred, viewport);
+  if (pointsIn(underneath, points).length === 0) return centred;
 
   const beside = cameraShowing(bounds, { ...room, width: Math.max(1, controls.x - room.x) }, free);
   const underControls = controls.y + controls.height;

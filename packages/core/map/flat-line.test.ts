@@ -7,7 +7,7 @@ import { flatten, visiblePoints } from './flat-line.ts';
 import { contains, type Point } from './geometry.ts';
 
 const EVERYWHERE = { x: -1e6, y: -1e6, width: 2e6, height: 2e6 };
-const picture = { zoom: 6, origin: { x: 0, y: 0 }, area: { x: -50, y: -50, width: 100, height: 100 }, tolerance: 0 };
+const picture = { zoom: 6, origin: { x: 0, y: 0 }, area: { x: -50, y: -50, width: 100, height: 100 }, spacing: 0 };
 const degrees = fc.integer({ min: -300, max: 300 }).map(hundredths => hundredths / 100);
 const places = fc.array(fc.tuple(degrees, degrees), { minLength: 3, maxLength: 40, size: 'max' });
 
@@ -38,5 +38,5 @@ test('what is left out changes neither the line nor the land within the area', a
 test('a long line keeps few points when seen from close by or from far away', () => {
   const line = flatten(Array.from({ length: 10_001 }, (_, i): LatLon => [0, i / 1000 - 5]));
   assert.ok(visiblePoints(line, { ...picture, zoom: 14 }).length < 20);
-  assert.ok(visiblePoints(line, { ...picture, zoom: 2, tolerance: 1 }).length < 35);
+  assert.ok(visiblePoints(line, { ...picture, zoom: 2, spacing: 1 }).length < 35);
 });

@@ -31,17 +31,32 @@ export function contains(box: Box, { x, y }: Point): boolean {
   return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 }
 
+/** As `contains`, but without a call for each point. */
+export function pointsIn({ x, y, width, height }: Box, points: readonly Point[]): Point[] {
+  const inside: Point[] = [];
+  for (let i = 0; i < points.length; i++) {
+    const point = points[i];
+    if (point.y >= y && point.y <= y + height && point.x >= x && point.x <= x + width) inside.push(point);
+  }
+  return inside;
+}
+
 export function encloses(outer: Box, inner: Box): boolean {
   return contains(outer, inner) && contains(outer, { x: inner.x + inner.width, y: inner.y + inner.height });
 }
 
+/** `Math.hypot` guards against overflow, and takes several times as long. */
+function lengthOf(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
+}
+
 export function distanceBetween(a: Point, b: Point): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
+  return lengthOf(a.x - b.x, a.y - b.y);
 }
 
 /** 0 for a point inside. */
 export function distanceToBox(box: Box, { x, y }: Point): number {
-  return Math.hypot(Math.max(box.x - x, 0, x - box.x - box.width), Math.max(box.y - y, 0, y - box.y - box.height));
+  return lengthOf(Math.max(box.x - x, 0, x - box.x - box.width), Math.max(box.y - y, 0, y - box.y - box.height));
 }
 
 export function boundsOf(points: readonly Point[]): Box {

@@ -6,6 +6,7 @@ import {
   encloses,
   grow,
   overlaps,
+  pointsIn,
   squareAround,
   type Box,
   type Point,
@@ -103,21 +104,29 @@ export class Labeller<Marker extends Circle> {
     return true;
   }
 
+  hasNameWithin(distance: number, point: Point): boolean {
+    for (const { at } of this.labels.keys()) {
+      if (distanceBetween(at, point) < distance) return true;
+    }
+    return false;
+  }
+
   /** Takes the cheapest spot, if there is any. */
   addLabel(marker: Marker, { settings, gap, lastSide, isUrgent, train }: LabelRequest): boolean {
     const reach = squareAround(
       marker.at,
       gap + LINE_STEP + Math.max(...settings.map(text => text.width + text.height))
     );
-    const line = this.surroundings.line.filter(point => contains(reach, point));
+    const line = pointsIn(reach, this.surroundings.line);
 
     let best: { choice: LabelChoice; rivals: Marker[] } | null = null;
     let least = isUrgent ? Infinity : COST.onLine;
     for (const [setting, text] of settings.entries()) {
       for (const [rank, spot] of spotsAround(marker.at, gap, text, this.surroundings).entries()) {
-        const box = snapped(spot.box, marker.at);
         const base = (spot.side === lastSide ? 0 : rank + COST.newSide) + setting * COST.tighterSetting;
-        if (base >= least || !this.isFree(box)) continue;
+        if (base >= least) continue;
+        const box = snapped(spot.box, marker.at);
+        if (!this.isFree(box)) continue;
 
         const rivals = [...this.markers].filter(other => other !== marker && isAmbiguous(box, marker.at, other.at));
         // A card's marker is highlighted, so that it cannot be mistaken.
@@ -145,13 +154,16 @@ export class Labeller<Marker extends Circle> {
     if (!encloses(grow(area, 1), box) || overlaps(box, controls)) return false;
     const { x, y } = NAME_MARGIN;
     const surround = { x: box.x - x, y: box.y - y, width: box.width + 2 * x, height: box.height + 2 * y };
-    return ![...this.labels.values()].some(label => overlaps(label.box, surround));
+    for (const label of this.labels.values()) {
+      if (overlaps(label.box, surround)) return false;
+    }
+    return true;
   }
 }
 
 function clutterUnder(box: Box, line: readonly Point[], train: Point | null): number {
   const surround = grow(box, LINE_STEP);
-  const crossings = line.filter(point => contains(surround, point)).length;
+  const crossings = pointsIn(surround, line).length;
   const lineCost = crossings > 0 ? COST.onLine + crossings * COST.perCrossing : 0;
   return lineCost + (train && distanceToBox(box, train) < TRAIN_RADIUS ? COST.underTrain : 0);
 }

@@ -1,7 +1,7 @@
 import type { LatLon } from '../geo/distance.ts';
 import { pointAt, type MeasuredPath } from '../position/path.ts';
-import { freeArea, metresPerPoint, screenProjection, toWorld, type Camera, type Viewport } from './camera.ts';
-import { contains, distanceBetween, distanceToBox, grow, type Box, type Point } from './geometry.ts';
+import { freeArea, metresPerPoint, screenProjection, worldUnder, type Camera, type Viewport } from './camera.ts';
+import { contains, distanceToBox, grow, type Box, type Point } from './geometry.ts';
 import { cardSettings, nameSettings } from './label-settings.ts';
 import type { Align } from './label-spots.ts';
 import type { Caption, LabelText, MeasureText } from './label-text.ts';
@@ -102,6 +102,7 @@ class View {
   /** Where names may stand. */
   private readonly safe: Box;
   private readonly line: Point[];
+  private readonly previous: Map<string, Marker>;
 
   constructor(scene: Scene | null, options: LayoutOptions) {
     this.scene = scene;
@@ -109,6 +110,7 @@ class View {
     this.toScreen = screenProjection(options.camera, options.viewport);
     this.free = freeArea(options.viewport);
     this.safe = grow({ ...this.free, height: this.free.height - FOOT_HEIGHT }, -EDGE_MARGIN);
+    this.previous = new Map(options.previous?.map(marker => [marker.id, marker]));
     this.line = scene?.paths.flatMap(path => this.trace(path)) ?? [];
   }
 
@@ -143,21 +145,20 @@ class View {
 
   /** Stations without a stop, and towns, fill what room is left, and show only with their name. */
   placeMinors(labeller: Labeller<Candidate>): void {
-    const { camera, towns, previous = [] } = this.options;
+    const { camera, viewport, towns } = this.options;
     const { stops = [], passes = [] } = this.scene ?? {};
     const nonStops = camera.zoom >= ROLES.nonStop.namedFromZoom ? passes : [];
-    const isShown = (place: Place): number => Number(previous.some(({ id }) => id === place.id));
-    const places = [
-      ...[...nonStops].sort((a, b) => isShown(b) - isShown(a)),
-      ...townsIn(towns ?? [], this.worldInView(), camera.zoom, [...stops, ...nonStops]),
+    const inView = (places: readonly Place[]): Candidate[] =>
+      places.map(place => this.candidateOf(place)).filter(minor => this.isToBeNamed(minor));
+    const isShown = ({ place }: Candidate): number => Number(this.previous.has(place.id));
+    const minors = [
+      ...inView(nonStops).sort((a, b) => isShown(b) - isShown(a)),
+      ...inView(townsIn(towns ?? [], worldUnder(this.free, camera, viewport), camera.zoom, [...stops, ...nonStops])),
     ];
 
-    for (const place of places) {
-      const minor = this.candidateOf(place);
-      if (!this.isToBeNamed(minor)) continue;
-      const spacing = MINOR_SPACING[place.role === 'town' ? 'town' : 'nonStop'];
-      const isCrowded = [...labeller.labels.keys()].some(({ at }) => distanceBetween(at, minor.at) < spacing);
-      if (isCrowded || !labeller.addMarker(minor)) continue;
+    for (const minor of minors) {
+      const spacing = MINOR_SPACING[minor.place.role === 'town' ? 'town' : 'nonStop'];
+      if (labeller.hasNameWithin(spacing, minor.at) || !labeller.addMarker(minor)) continue;
       if (!this.name(labeller, minor, false)) labeller.markers.delete(minor);
     }
   }
@@ -195,11 +196,11 @@ class View {
     isTight: boolean,
     covered: Candidate[] = []
   ): boolean {
-    const { camera, viewport, fontScale, measure, states, selectedId, previous } = this.options;
+    const { camera, viewport, fontScale, measure, states, selectedId } = this.options;
     const { place } = candidate;
     const state = states?.[place.id];
     const typesetting = { zoom: camera.zoom, screenWidth: viewport.width, fontScale, measure };
-    const lastSide = previous?.find(({ id }) => id === place.id)?.label?.side;
+    const lastSide = this.previous.get(place.id)?.label?.side;
     // The station that the train is passing is the one that the traveller wants to read.
     const train = this.options.train && place.role !== 'nonStop' ? this.toScreen(this.options.train) : null;
     if (place.id === selectedId) {
@@ -210,13 +211,6 @@ class View {
     const settings = nameSettings(place, state, others, typesetting).slice(isTight ? -1 : 0);
     const isUrgent = candidate.isRequired || Boolean(state?.isNext);
     return labeller.addLabel(candidate, { settings, gap: ROLES[place.role].gap, lastSide, isUrgent, train });
-  }
-
-  private worldInView(): Box {
-    const { center, zoom } = this.options.camera;
-    const { x, y } = toWorld(center);
-    const [width, height] = [this.free.width / 2 ** zoom, this.free.height / 2 ** zoom];
-    return { x: x - width / 2, y: y - height / 2, width, height };
   }
 
   /** Closely spaced screen points along a path. Outside the view the steps grow with the distance to it. */

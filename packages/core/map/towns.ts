@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo/distance.ts';
+import { remember } from '../status/remember.ts';
 import { toWorld } from './camera.ts';
 import { contains, type Box, type Point } from './geometry.ts';
 import type { Place } from './place.ts';
@@ -23,15 +24,15 @@ export function townOf(name: string, point: LatLon, population: number): Town {
   };
 }
 
-const firstWord = (name: string): string => name.replace(/^Bad /, '').split(/[ \-(/]/)[0];
+const firstWord = remember(({ name }: Place): string => name.replace(/^Bad /, '').split(/[ \-(/]/)[0]);
 
 /** The towns worth naming in a part of the world, except those that a station on the map is named after. */
 export function townsIn(towns: readonly Town[], world: Box, zoom: number, stations: readonly Place[]): Place[] {
-  const named = new Set(stations.map(station => firstWord(station.name)));
+  const named = new Set(stations.map(firstWord));
   const found: Place[] = [];
   for (const town of towns) {
     if (town.fromZoom > zoom) break;
-    if (contains(world, town.world) && !named.has(firstWord(town.place.name))) found.push(town.place);
+    if (contains(world, town.world) && !named.has(firstWord(town.place))) found.push(town.place);
   }
   return found;
 }

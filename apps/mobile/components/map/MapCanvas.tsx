@@ -43,7 +43,6 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
       if (waiting.current) waiting.current = target;
       else if (animated) map.current?.animateCamera(toNativeCamera(target), { duration: FLIGHT_DURATION });
       else map.current?.setCamera(toNativeCamera(target));
-      return false;
     },
     keepCentred: point => map.current?.setCamera({ center: toLatLng(point) }),
   }));

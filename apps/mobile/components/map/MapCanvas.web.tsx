@@ -1,5 +1,14 @@
+import type { Camera } from '@tjt/core/map/camera';
 import 'leaflet/dist/leaflet.css';
-import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  startTransition,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import type { CanvasProps } from './canvas';
 import { mapColors } from './look';
 import { BaseMap } from './web/BaseMap';
@@ -12,8 +21,14 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
   const { description, lines, markers, dot, userLocation, viewport, camera, onPressDot } = props;
   const container = useRef<HTMLDivElement>(null);
   const [view, setView] = useState<LeafletView | null>(null);
+  // Moving every marker in each frame of a flight costs too much, and the names would not fit the zoom.
+  const [isFlying, setIsFlying] = useState(false);
 
-  const onCameraChange = useEffectEvent(props.onCameraChange);
+  const onCameraChange = useEffectEvent((seen: Camera, atRest: boolean) => {
+    props.onCameraChange(seen, atRest);
+    // In the same transition as the markers for the new view.
+    if (atRest) startTransition(() => setIsFlying(false));
+  });
   const onGesture = useEffectEvent(props.onGesture);
   const onPress = useEffectEvent(props.onPress);
   const createView = useEffectEvent(
@@ -21,6 +36,7 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
       new LeafletView(element, viewport, camera, {
         onCameraChange: (seen, atRest) => onCameraChange(seen, atRest),
         onGesture: zoom => onGesture(zoom),
+        onFlight: () => setIsFlying(true),
       })
   );
 
@@ -43,7 +59,7 @@ export function MapCanvas({ ref, ...props }: CanvasProps): ReactElement {
         <>
           <BaseMap map={view.map} zoom={camera.zoom} />
           <RouteLines map={view.map} lines={lines} />
-          <PlaceMarkers map={view.map} markers={markers} />
+          {!isFlying && <PlaceMarkers view={view} markers={markers} />}
           {userLocation && <UserMarker map={view.map} point={userLocation} />}
           <DotMarker map={view.map} dot={dot} onPressDot={onPressDot} />
         </>

@@ -2,9 +2,10 @@ import { CARD_PADDING, type LabelRow } from '@tjt/core/map/label-text';
 import type { Label, Marker } from '@tjt/core/map/markers';
 import type { PlaceRole } from '@tjt/core/map/place';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { colors, delayColors, radius } from '../../constants/theme';
 import { mapColors } from './look';
+import { Shape, TextRow, type TextRowProps } from './marker-parts';
 
 /** A phone's text width is estimated. In a wider font a row runs this far past its box before it is cut short. */
 export const TEXT_SLACK = 14;
@@ -31,7 +32,7 @@ function colorOf({ level }: LabelRow, { role, cancelled, state }: Marker, isCard
 export function PlaceLabel({ marker, label }: { marker: Marker; label: Label }): ReactElement {
   const { width, height, rows, isCard } = label;
   const align = isCard ? 'left' : label.align;
-  const styleOf = (row: LabelRow): TextStyle => ({
+  const styleOf = (row: LabelRow): TextRowProps['style'] => ({
     color: colorOf(row, marker, isCard),
     fontSize: row.font.size,
     fontWeight: row.font.bold ? '700' : '500',
@@ -41,21 +42,19 @@ export function PlaceLabel({ marker, label }: { marker: Marker; label: Label }):
     textDecorationLine: marker.cancelled && row.level === null ? 'line-through' : 'none',
   });
   return (
-    <View testID={isCard ? 'stop-card' : 'place-name'} style={[{ width, height }, isCard && styles.card]}>
-      <View style={styles[align]}>
+    <Shape testID={isCard ? 'stop-card' : 'place-name'} style={{ width, height, ...(isCard && styles.card) }}>
+      <Shape style={styles[align]}>
         {rows.map((row, index) => (
-          // The layout has applied the user's text size. Android's shrinking to fit would take the type down to 4 dp,
-          // since it rounds the line height up past the box.
-          <Text key={index} allowFontScaling={false} numberOfLines={1} style={[styles.row, styleOf(row)]}>
+          <TextRow key={index} style={styleOf(row)}>
             {row.text}
-          </Text>
+          </TextRow>
         ))}
-      </View>
-    </View>
+      </Shape>
+    </Shape>
   );
 }
 
-const styles = StyleSheet.create({
+const styles = {
   card: {
     padding: CARD_PADDING - 1,
     borderWidth: 1,
@@ -64,7 +63,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   left: { marginRight: -TEXT_SLACK },
-  center: { marginHorizontal: -TEXT_SLACK },
+  center: { marginInline: -TEXT_SLACK },
   right: { marginLeft: -TEXT_SLACK },
-  row: { includeFontPadding: false, textShadowColor: mapColors.land, textShadowRadius: 3 },
-});
+} satisfies Record<string, ViewStyle>;

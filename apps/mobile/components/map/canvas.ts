@@ -8,8 +8,7 @@ import type { DotStore } from './dot';
 export const FLIGHT_DURATION = 700;
 
 export interface CanvasHandle {
-  /** True if the map shows no names until it is there. */
-  moveTo(camera: Camera, animated: boolean): boolean;
+  moveTo(camera: Camera, animated: boolean): void;
   /** A step of following the train: cheap enough for every frame. */
   keepCentred(point: LatLon): void;
 }

@@ -14,6 +14,8 @@ export interface Dot {
   course: Course;
   distance: number;
   point: LatLon;
+  /** What a point of the screen measured when it was placed. */
+  pointMetres: number;
   /** Degrees clockwise from north; null while the train stands. */
   heading: number | null;
   level: DelayLevel;
@@ -41,13 +43,14 @@ function dotAt(course: Course, now: number, zoom: number, lag = 0, shown: Dot | 
   const position = positionAt(course, now);
   const distance = position.distance + lag;
   const point = pointAt(course.path, distance);
-  const reach = HEADING_REACH * metresPerPoint({ center: point, zoom });
+  const pointMetres = metresPerPoint({ center: point, zoom });
   const isSameStretch = shown?.course === course && shown.describedUntil === position.steadyUntil;
   return {
     course,
     distance,
     point,
-    heading: position.speed > 0 ? headingAt(course.path, distance, reach) : null,
+    pointMetres,
+    heading: position.speed > 0 ? headingAt(course.path, distance, HEADING_REACH * pointMetres) : null,
     level: position.level,
     description: isSameStretch ? shown.description : describePosition(t, position),
     describedUntil: position.steadyUntil,
@@ -58,11 +61,12 @@ export function placeDot(store: DotStore, course: Course | null, now: number, zo
   store.setState(course && dotAt(course, now, zoom), true);
 }
 
-/** Metres along the course from where it puts the train to where the dot is now drawn. */
+/** Metres along the course from where it puts the train to where the dot is now drawn, if that can be seen. */
 function lagBehind(shown: Dot | null, course: Course, now: number): number {
   if (shown?.course.tripId !== course.tripId) return 0;
   const distance = carryOver(shown.distance, shown.course.path, course.path);
-  return distance === null ? 0 : distance - positionAt(course, now).distance;
+  const lag = distance === null ? 0 : distance - positionAt(course, now).distance;
+  return Math.abs(lag) > shown.pointMetres ? lag : 0;
 }
 
 interface Drive {
@@ -77,13 +81,12 @@ interface Drive {
 export function driveDot(store: DotStore, { course, clock, zoom, glide }: Drive): () => void {
   const pointMetres = metresPerPoint({ center: pointAt(course.path, 0), zoom });
   const lag = glide ? lagBehind(store.getState(), course, clock()) : 0;
-  const gap = Math.abs(lag) > pointMetres ? lag : 0;
   const start = performance.now();
   let cancel = (): void => {};
 
   const move = (): void => {
     const now = clock();
-    const remaining = gap * glideRemainder(performance.now() - start);
+    const remaining = lag * glideRemainder(performance.now() - start);
     const wait = remaining === 0 ? timeToNextChange(course, now, STEP * pointMetres) : 0;
     // Scheduled first, as a subscriber may stop the drive.
     if (wait <= FRAME) {

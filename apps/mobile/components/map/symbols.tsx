@@ -2,9 +2,10 @@ import type { Change } from '@tjt/core/changes/change';
 import type { Marker } from '@tjt/core/map/markers';
 import type { DelayLevel } from '@tjt/core/status/delay';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { colors, delayColors, TOUCH_TARGET } from '../../constants/theme';
 import { mapColors } from './look';
+import { Shape } from './marker-parts';
 
 // Plain views only: a native map draws a marker once, into a bitmap, and would miss an icon font that loads later.
 
@@ -16,47 +17,49 @@ function circle(diameter: number, backgroundColor: string): ViewStyle {
   return { ...centred, width: diameter, height: diameter, borderRadius: diameter / 2, backgroundColor };
 }
 
+function casedCircle(radius: number, color: string): ViewStyle {
+  return { ...circle(2 * radius, color), borderWidth: 2, borderColor: mapColors.casing };
+}
+
 /** It points north; its marker is turned to the train's heading. A dark casing parts its ring from the white line. */
 export function DotSymbol({ level, moving }: { level: DelayLevel; moving: boolean }): ReactElement {
   const color = level === 'unknown' ? mapColors.unknownDot : delayColors[level];
   const arrowColor = level === 'unknown' ? colors.text : colors.inverse;
   return (
-    <View style={circle(DOT_SIZE, `${delayColors[level]}38`)}>
-      <View style={circle(27, mapColors.casing)}>
-        <View style={[circle(22, color), styles.dotRing]}>
-          {moving && <View style={[styles.arrow, { borderBottomColor: arrowColor }]} />}
-          {moving && <View style={[styles.arrow, styles.notch, { borderBottomColor: color }]} />}
-        </View>
-      </View>
-    </View>
+    <Shape style={circle(DOT_SIZE, `${delayColors[level]}38`)}>
+      <Shape style={circle(27, mapColors.casing)}>
+        <Shape style={{ ...circle(22, color), ...styles.dotRing }}>
+          {moving && <Shape style={{ ...styles.arrow, borderBottomColor: arrowColor }} />}
+          {moving && <Shape style={{ ...styles.arrow, ...styles.notch, borderBottomColor: color }} />}
+        </Shape>
+      </Shape>
+    </Shape>
   );
 }
 
 /** The blue dot of every phone's map, which no station or train resembles. */
 export function UserSymbol(): ReactElement {
   return (
-    <View style={circle(USER_SIZE, `${colors.location}40`)}>
-      <View style={[circle(16, colors.location), styles.userRing]} />
-    </View>
+    <Shape style={circle(USER_SIZE, `${colors.location}40`)}>
+      <Shape style={{ ...circle(16, colors.location), ...styles.userRing }} />
+    </Shape>
   );
 }
 
 export function PlaceSymbol({ marker }: { marker: Marker }): ReactElement {
   const { line, radius, cancelled, state } = marker;
   if (state?.change) return <ChangeSymbol radius={radius} {...state.change} />;
-  if (!cancelled) return <View style={discOf(marker)} />;
+  if (!cancelled) return <Shape style={discOf(marker)} />;
   return (
-    <View
-      style={[circle(2 * radius, line === 'rest' ? mapColors.cancelledRest : mapColors.cancelledLeg), styles.casing]}
-    >
+    <Shape style={casedCircle(radius, line === 'rest' ? mapColors.cancelledRest : mapColors.cancelledLeg)}>
       <Cross size={radius} color={colors.text} />
-    </View>
+    </Shape>
   );
 }
 
 function Cross({ size, color }: { size: number; color: string }): ReactElement[] {
-  return ['45deg', '-45deg'].map(rotate => (
-    <View key={rotate} style={[styles.bar, { width: size, backgroundColor: color, transform: [{ rotate }] }]} />
+  return ['rotate(45deg)', 'rotate(-45deg)'].map(transform => (
+    <Shape key={transform} style={{ ...styles.bar, width: size, backgroundColor: color, transform }} />
   ));
 }
 
@@ -64,21 +67,18 @@ function Cross({ size, color }: { size: number; color: string }): ReactElement[]
 function ChangeSymbol({ radius, state, level }: { radius: number } & Pick<Change, 'state' | 'level'>): ReactElement {
   const neutral = state === 'made' ? mapColors.passed : mapColors.leg;
   return (
-    <View
-      testID={`change-${state}`}
-      style={[circle(2 * radius, level === 'unknown' ? neutral : delayColors[level]), styles.casing]}
-    >
+    <Shape testID={`change-${state}`} style={casedCircle(radius, level === 'unknown' ? neutral : delayColors[level])}>
       {(state === 'safe' || state === 'made') &&
-        ['0deg', '180deg'].map(rotate => (
-          <View key={rotate} style={[styles.changeArrow, { transform: [{ rotate }] }]}>
-            <View style={styles.shaft} />
-            <View style={styles.head} />
-          </View>
+        ['rotate(0deg)', 'rotate(180deg)'].map(transform => (
+          <Shape key={transform} style={{ ...styles.changeArrow, transform }}>
+            <Shape style={styles.shaft} />
+            <Shape style={styles.head} />
+          </Shape>
         ))}
       {(state === 'tight' || state === 'atRisk') &&
-        [7, 2.5].map(height => <View key={height} style={[styles.mark, { height }]} />)}
+        [7, 2.5].map(height => <Shape key={height} style={{ ...styles.mark, height }} />)}
       {state === 'missed' && <Cross size={radius} color={colors.inverse} />}
-    </View>
+    </Shape>
   );
 }
 
@@ -105,8 +105,8 @@ function discOf({ role, line, radius, state, label }: Marker): ViewStyle {
   }
 }
 
-const styles = StyleSheet.create({
-  dotRing: { borderWidth: 3, borderColor: colors.text },
+const styles = {
+  dotRing: { position: 'relative', borderWidth: 3, borderColor: colors.text },
   arrow: {
     position: 'absolute',
     top: 2.5,
@@ -117,7 +117,6 @@ const styles = StyleSheet.create({
   },
   notch: { top: 10, borderBottomWidth: 3 },
   userRing: { borderWidth: 2, borderColor: colors.text },
-  casing: { borderWidth: 2, borderColor: mapColors.casing },
   bar: { position: 'absolute', height: 2 },
   changeArrow: { flexDirection: 'row', alignItems: 'center' },
   shaft: { width: 7, height: 2, backgroundColor: colors.inverse },
@@ -128,5 +127,5 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderLeftColor: colors.inverse,
   },
-  mark: { width: 2.5, marginVertical: 0.75, borderRadius: 1.25, backgroundColor: colors.inverse },
-});
+  mark: { width: 2.5, marginBlock: 0.75, borderRadius: 1.25, backgroundColor: colors.inverse },
+} satisfies Record<string, ViewStyle>;

@@ -67,9 +67,7 @@ export function useCamera({ canvas, trip, scene, viewport, dot, userLocation, ac
     if (mountedAt.current === null) mountedAt.current = performance.now();
     const isStarting = performance.now() - mountedAt.current < STARTING_TIME;
     const animated = active && !reducedMotion && !isStarting;
-    const hidesNames = canvas.current?.moveTo(camera, animated);
-    // They are then placed for the flight's end before its first frame, and hold up no later one.
-    if (hidesNames) setSeen(camera);
+    canvas.current?.moveTo(camera, animated);
     return animated ? FLIGHT_DURATION : 0;
   });
   const closeIn = useEffectEvent((center: LatLon, zoom?: number) =>

@@ -1,4 +1,6 @@
+const QUERY = matchMedia('(prefers-reduced-motion: reduce)');
+
 /** Asked of the browser directly, so that the map need not wait for Reanimated to load. */
 export function useReducedMotion(): boolean {
-  return matchMedia('(prefers-reduced-motion: reduce)').matches;
+  return QUERY.matches;
 }

@@ -5,24 +5,27 @@ import { SECOND } from '@tjt/core/time/instant';
 import { DomUtil, map as createMap, point, type LatLng, type Map, type Point } from 'leaflet';
 import { MOVING } from '../../../constants/platform-styles.web';
 import { FLIGHT_DURATION, type CanvasHandle, type CanvasProps } from '../canvas';
-import { arePlacesHidden, glide, hidePlaces, isNear, showPlacesAtRest } from './motion';
+import { glide, isNear } from './glide';
+import { Motion } from './Motion';
 
 /** How far, in points, following may shift the picture before Leaflet is told. */
 const DRIFT = 40;
 /** A slow train's drift is reported sooner, or names would hang over the edge for most of a minute. */
 const SLOW_DRIFT = { points: 5, time: 3 * SECOND };
 
-type Listeners = Pick<CanvasProps, 'onCameraChange' | 'onGesture'>;
+interface Listeners extends Pick<CanvasProps, 'onCameraChange' | 'onGesture'> {
+  /** A report at rest ends the flight. */
+  onFlight(): void;
+}
 
 /** A Leaflet map whose camera, like Google's with padding, is centred in the free area. */
 export class LeafletView implements CanvasHandle {
   readonly map: Map;
+  readonly motion: Motion;
   private readonly listeners: Listeners;
   private viewport: Viewport;
   private drift = 0;
   private restedAt = 0;
-  /** True while a move of ours starts. Leaflet's events do not say who caused them. */
-  private isSteering = false;
   private readonly disposal = new AbortController();
 
   constructor(element: HTMLElement, viewport: Viewport, camera: Camera, listeners: Listeners) {
@@ -40,11 +43,16 @@ export class LeafletView implements CanvasHandle {
     });
     // Leaflet rounds every place to a whole pixel, which makes the dot hop and leaves it beside its line.
     this.map.latLngToLayerPoint = place => this.map.project(place).subtract(this.map.getPixelOrigin());
-    Object.assign(this.map.getPane('mapPane')!.style, MOVING);
+    // With a cursor of their own, the markers are not all styled again when a drag changes the map's.
+    Object.assign(this.map.getPane('mapPane')!.style, MOVING, { cursor: 'grab' });
     this.map.setView(this.leafletCentre(camera), camera.zoom);
-    showPlacesAtRest(this.map);
-    this.watchCamera(listeners);
-    this.watchHand(element, listeners);
+    this.motion = new Motion(this.map, {
+      onGrab: () => listeners.onGesture(this.map.getZoom()),
+      onRest: () => this.reportRest(),
+    });
+    this.map.on('zoom', event => 'pinch' in event && listeners.onCameraChange(this.camera(), false));
+    const options = { signal: this.disposal.signal, capture: true };
+    element.addEventListener('keydown', event => /^Arrow/.test(event.key) && this.motion.grab(), options);
     this.captureDrags(element);
   }
 
@@ -57,20 +65,20 @@ export class LeafletView implements CanvasHandle {
     else if (isMoved) this.listeners.onCameraChange(this.camera(), true);
   }
 
-  moveTo(camera: Camera, animated: boolean): boolean {
+  moveTo(camera: Camera, animated: boolean): void {
+    const { map, motion } = this;
+    const { zoom } = camera;
     const centre = this.leafletCentre(camera);
-    const isThere = this.offsetOf(camera.center).distanceTo([0, 0]) < 1.5 && this.map.getZoom() === camera.zoom;
-    this.isSteering = true;
-    if (isThere) this.map.stop();
-    else if (!animated) this.map.setView(centre, camera.zoom, { animate: false });
-    else if (isNear(this.map, centre, camera.zoom)) glide(this.map, centre, camera.zoom);
-    else this.flyTo(centre, camera.zoom);
-    this.isSteering = false;
-    return arePlacesHidden(this.map);
+    const isThere = this.offsetOf(camera.center).distanceTo([0, 0]) < 1.5 && map.getZoom() === zoom;
+    if (isThere) motion.steer(() => map.stop());
+    else if (!animated) motion.steer(() => map.setView(centre, zoom, { animate: false }));
+    else if (isNear(map, centre, zoom)) motion.steerInTurn([], () => glide(map, centre, zoom));
+    else this.flyTo(centre, camera);
   }
 
   /** Leaflet's own pans round to whole pixels and redraw every line. This only shifts the finished picture. */
   keepCentred(place: LatLon): void {
+    if (this.motion.isSteering) return;
     const pane = this.map.getPane('mapPane')!;
     const offset = this.offsetOf(place);
     DomUtil.setPosition(pane, DomUtil.getPosition(pane).subtract(offset));
@@ -84,9 +92,12 @@ export class LeafletView implements CanvasHandle {
     this.map.remove();
   }
 
-  private flyTo(centre: LatLng, zoom: number): void {
-    this.map.flyTo(centre, zoom, { duration: FLIGHT_DURATION / SECOND });
-    hidePlaces(this.map);
+  private flyTo(centre: LatLng, camera: Camera): void {
+    const { onFlight, onCameraChange } = this.listeners;
+    // The dot and the names get ready for where the flight ends.
+    const announce = (): void => onCameraChange(camera, false);
+    const duration = FLIGHT_DURATION / SECOND;
+    this.motion.steerInTurn([onFlight, announce], () => this.map.flyTo(centre, camera.zoom, { duration }));
   }
 
   private middle(): Point {
@@ -108,13 +119,10 @@ export class LeafletView implements CanvasHandle {
     return { center: [lat, lng], zoom: this.map.getZoom() };
   }
 
-  private watchCamera({ onCameraChange }: Listeners): void {
-    this.map.on('zoom', event => 'pinch' in event && onCameraChange(this.camera(), false));
-    this.map.on('moveend', () => {
-      this.drift = 0;
-      this.restedAt = performance.now();
-      onCameraChange(this.camera(), true);
-    });
+  private reportRest(): void {
+    this.drift = 0;
+    this.restedAt = performance.now();
+    this.listeners.onCameraChange(this.camera(), true);
   }
 
   /** Otherwise the browser searches in each frame for what lies under the mouse. It captures a finger by itself. */
@@ -122,12 +130,5 @@ export class LeafletView implements CanvasHandle {
     let pressed: PointerEvent | undefined;
     element.addEventListener('pointerdown', event => (pressed = event), { signal: this.disposal.signal });
     this.map.on('dragstart', () => pressed?.pointerType === 'mouse' && element.setPointerCapture(pressed.pointerId));
-  }
-
-  private watchHand(element: HTMLElement, { onGesture }: Listeners): void {
-    const options = { signal: this.disposal.signal, passive: true, capture: true };
-    const grab = (): void => onGesture(this.map.getZoom());
-    this.map.on('dragstart zoomstart', () => !this.isSteering && grab());
-    element.addEventListener('keydown', event => /^Arrow/.test(event.key) && grab(), options);
   }
 }

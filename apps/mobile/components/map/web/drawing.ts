@@ -2,7 +2,7 @@ import type { LatLon } from '@tjt/core/geo/distance';
 import { toWorld } from '@tjt/core/map/camera';
 import { flatten, visiblePoints, type FlatLine } from '@tjt/core/map/flat-line';
 import { encloses, grow, type Box } from '@tjt/core/map/geometry';
-import { LineUtil, SVG, type Map, type Point, type ZoomAnimEvent } from 'leaflet';
+import { LineUtil, SVG, type LeafletEvent, type Map, type Point, type ZoomAnimEvent } from 'leaflet';
 import { MOVING } from '../../../constants/platform-styles.web';
 import { cancelJob, queueJob } from './frame-queue';
 
@@ -12,6 +12,8 @@ const OVERDRAW = 0.6;
 const RESERVE = 40;
 /** A picture can be scaled by this many levels of zoom before its lines swell. */
 export const STRETCH = 1;
+/** In a flight nobody sees that a line is this many times less exact, and it is drawn much sooner. */
+const FLIGHT_ROUGHNESS = 4;
 /** A wide stroke shows from this far outside the picture. */
 const STROKE_REACH = 10;
 /** The picture's units in a point. Whole numbers are much quicker to write and to parse. */
@@ -37,21 +39,25 @@ interface Quality {
  * every point anew at each zoom, and are all redrawn in the frame in which a move ends.
  */
 export function drawFigures(map: Map, pane: string, figures: Figure[], { tolerance, stretch }: Quality): () => void {
-  const drawing = new Drawing(map, figures, tolerance);
+  const drawing = new Drawing(map, figures);
+  drawing.draw(tolerance);
   map.getPane(pane)!.append(drawing.svg);
 
   let isAtRest = true;
+  let wanted = tolerance;
   // A picture shrinks for one level before it is too small. One drawn for further out lasts longer.
-  const redraw = (): void => drawing.draw(!isAtRest && drawing.zoomedBy() < 0 ? stretch - 1 : 0);
+  const redraw = (): void => drawing.draw(wanted, !isAtRest && drawing.zoomedBy() < 0 ? stretch - 1 : 0);
   const events = {
-    move: () => {
+    move: (event: LeafletEvent) => {
       isAtRest = false;
+      wanted = 'flyTo' in event ? FLIGHT_ROUGHNESS * tolerance : tolerance;
       drawing.place();
       if (!drawing.covers(RESERVE) || drawing.zoomedBy() >= stretch) queueJob(redraw);
     },
     moveend: () => {
       isAtRest = true;
-      if (!drawing.covers(RESERVE) || drawing.zoomedBy() !== 0) queueJob(redraw);
+      wanted = tolerance;
+      if (!drawing.covers(RESERVE) || drawing.zoomedBy() !== 0 || drawing.tolerance !== wanted) queueJob(redraw);
     },
     // After a jump there would be a frame without lines.
     viewreset: () => {
@@ -71,8 +77,9 @@ export function drawFigures(map: Map, pane: string, figures: Figure[], { toleran
 
 class Drawing {
   readonly svg = SVG.create('svg');
+  /** Of the last picture. */
+  tolerance = 0;
   private readonly map: Map;
-  private readonly tolerance: number;
   private readonly lines: FlatLine[];
   private readonly paths: { element: SVGElement; lineIndexes: number[] }[];
   /** What was drawn last: the zoom, and the area in points from where latitude and longitude are 0. */
@@ -80,9 +87,8 @@ class Drawing {
   private area: Box = { x: 0, y: 0, width: 0, height: 0 };
   private transform = '';
 
-  constructor(map: Map, figures: Figure[], tolerance: number) {
+  constructor(map: Map, figures: Figure[]) {
     this.map = map;
-    this.tolerance = tolerance;
     // A line and its casing share their points, and so the work.
     const places = [...new Set(figures.flatMap(figure => figure.lines))];
     this.lines = places.map(flatten);
@@ -93,11 +99,10 @@ class Drawing {
     this.svg.setAttribute('class', 'leaflet-zoom-animated');
     Object.assign(this.svg.style, MOVING, { pointerEvents: 'none' });
     this.svg.append(...this.paths.map(path => path.element));
-    this.draw();
   }
 
-  draw(levelsOut = 0): void {
-    const { tolerance } = this;
+  draw(tolerance: number, levelsOut = 0): void {
+    this.tolerance = tolerance;
     this.zoom = this.map.getZoom() - levelsOut;
     const screen = this.screen();
     const { x: width, y: height } = this.map
@@ -108,7 +113,8 @@ class Drawing {
     this.area = { x: screen.x - across, y: screen.y - down, width, height };
 
     const origin = { x: -this.area.x, y: -this.area.y };
-    const picture = { zoom: this.zoom, origin, area: grow({ x: 0, y: 0, width, height }, STROKE_REACH), tolerance };
+    const area = grow({ x: 0, y: 0, width, height }, STROKE_REACH);
+    const picture = { zoom: this.zoom, origin, area, spacing: 2 * tolerance };
     const outlines = this.lines.map(line => outline(visiblePoints(line, picture) as Point[], tolerance));
     for (const { element, lineIndexes } of this.paths) {
       element.setAttribute('d', lineIndexes.map(index => outlines[index]).join(''));
@@ -168,6 +174,7 @@ function createPath({ width = 0, attributes }: Figure): SVGElement {
 }
 
 function outline(points: Point[], tolerance: number): string {
+  if (points.length === 0) return '';
   const corners = LineUtil.simplify(points, tolerance).map(
     ({ x, y }) => `${Math.round(x * UNITS)} ${Math.round(y * UNITS)}`
   );

@@ -4,6 +4,7 @@ import type { Marker } from '@tjt/core/map/markers';
 import { DomEvent, type Map } from 'leaflet';
 import {
   memo,
+  startTransition,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -12,7 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { createPortal, flushSync } from 'react-dom';
+import { createPortal } from 'react-dom';
 import { useStore } from 'zustand';
 import { t } from '../../../constants/language';
 import { MOVING } from '../../../constants/platform-styles.web';
@@ -21,13 +22,12 @@ import { markerOrder, markerTestID, strokesOf } from '../look';
 import { PlaceLabel } from '../PlaceLabel';
 import { DOT_SIZE, DotSymbol, PlaceSymbol, USER_SIZE, UserSymbol } from '../symbols';
 import { drawFigures, STRETCH } from './drawing';
-import { cancelJob, queueJob } from './frame-queue';
-import { arePlacesHidden, PLACE_PANE } from './motion';
+import type { LeafletView } from './LeafletView';
 import { pin } from './pin';
 
 /** How far, in points, the drawn line may lie from the route. */
-const LINE_TOLERANCE = 0.25;
-const MARKERS_PER_FRAME = 3;
+const LINE_TOLERANCE = 0.4;
+const MARKERS_PER_STEP = 6;
 
 export function RouteLines({ map, lines }: { map: Map } & Pick<CanvasProps, 'lines'>): null {
   useLayoutEffect(() => {
@@ -51,31 +51,23 @@ interface PinnedProps {
 
 function Pinned({ map, point, order, children }: PinnedProps): ReactElement {
   const element = useRef<HTMLDivElement>(null);
-  const pane = order > markerOrder.dot ? 'markerPane' : PLACE_PANE;
-  useLayoutEffect(() => {
-    const place = (): LatLon | undefined => (pane === PLACE_PANE && arePlacesHidden(map) ? undefined : point);
-    return pin(map, element.current!, { place, snap: true }).release;
-  }, [map, point, pane]);
+  useLayoutEffect(() => pin(map, element.current!, { place: () => point, snap: true }).release, [map, point]);
   return createPortal(
     <div ref={element} className="leaflet-zoom-animated" style={{ ...PIN_STYLE, zIndex: order }}>
       {children}
     </div>,
-    map.getPane(pane)!
+    map.getPane('markerPane')!
   );
 }
 
-/** New markers come a few in each frame. All at once, they would hold up a move. */
-export function PlaceMarkers({ map, markers }: { map: Map } & Pick<CanvasProps, 'markers'>): ReactElement[] {
+/** New markers come a few at a time, while the map rests. All at once, they would take several frames. */
+export function PlaceMarkers({ view, markers }: { view: LeafletView } & Pick<CanvasProps, 'markers'>): ReactElement[] {
   const [shown, setShown] = useState<Marker[]>([]);
-  // A flight has not begun yet, and its frames are needed for the lines.
-  if (shown !== markers && arePlacesHidden(map)) setShown(markers);
   useEffect(() => {
     if (shown === markers) return;
-    const step = (): void => flushSync(() => setShown(stepTowards(shown, markers, MARKERS_PER_FRAME)));
-    queueJob(step);
-    return () => cancelJob(step);
-  }, [shown, markers]);
-  return shown.map(marker => <PlaceMarker key={marker.id} map={map} marker={marker} />);
+    return view.motion.atRest.add(() => startTransition(() => setShown(stepTowards(shown, markers, MARKERS_PER_STEP))));
+  }, [view, shown, markers]);
+  return shown.map(marker => <PlaceMarker key={marker.id} map={view.map} marker={marker} />);
 }
 
 const PlaceMarker = memo(function PlaceMarker({ map, marker }: { map: Map; marker: Marker }): ReactElement {

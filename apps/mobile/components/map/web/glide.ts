@@ -1,15 +1,8 @@
 import type { LatLon } from '@tjt/core/geo/distance';
 import type { LatLng, Map } from 'leaflet';
 import { STRETCH } from './drawing';
-import { cancelJob, queueJob } from './frame-queue';
-
-// How the preview's camera moves without missing frames. Placing every marker anew in each frame costs too much.
-
-/** The pane of the markers that a flight leaves behind: all but the dot and an open card. */
-export const PLACE_PANE = 'shadowPane';
 
 const GLIDE = { duration: 450, easing: 'cubic-bezier(0.25, 0, 0.2, 1)' };
-const FADE_IN = 'opacity 200ms';
 
 /** Whether the picture drawn for a view also covers the present one. */
 export function isNear(map: Map, centre: LatLng, zoom: number): boolean {
@@ -26,25 +19,4 @@ export function glide(map: Map, centre: LatLng, zoom: number): void {
   map.setView(centre, zoom, { animate: false });
   const { x, y } = before.subtract(map.latLngToContainerPoint(anchor).multiplyBy(scale));
   map.getPane('mapPane')!.animate({ translate: [`${x}px ${y}px`, '0 0'], scale: [scale, 1] }, GLIDE);
-}
-
-export function arePlacesHidden(map: Map): boolean {
-  return map.getPane(PLACE_PANE)!.style.opacity === '0';
-}
-
-export function hidePlaces(map: Map): void {
-  Object.assign(map.getPane(PLACE_PANE)!.style, { opacity: '0', transition: 'none' });
-}
-
-/** Once the lines have been drawn. */
-export function showPlacesAtRest(map: Map): void {
-  const show = (): void => {
-    Object.assign(map.getPane(PLACE_PANE)!.style, { opacity: '1', transition: FADE_IN });
-    // On this, each marker takes its place.
-    map.fire('zoom');
-  };
-  map.on('moveend', () => {
-    if (arePlacesHidden(map)) queueJob(show);
-  });
-  map.on('zoomstart unload', () => cancelJob(show));
 }
