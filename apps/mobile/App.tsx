@@ -10,10 +10,10 @@ import { ServicesProvider } from './context/ServicesProvider';
 import { useReloadOnLanguageChange } from './hooks/ui/useReloadOnLanguageChange';
 import { Home } from './screens/Home';
 import { StartProblemScreen } from './screens/StartProblemScreen';
-import { openAppServices } from './services/app-services';
+import { openFirstServices } from './services/app-services';
 import type { Services } from './services/services';
 
-export function App({ openServices = openAppServices }: { openServices?: () => Promise<Services> }): ReactElement {
+export function App({ openServices = openFirstServices }: { openServices?: () => Promise<Services> }): ReactElement {
   useReloadOnLanguageChange();
   return (
     <GestureHandlerRootView style={styles.root}>

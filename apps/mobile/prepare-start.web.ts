@@ -9,7 +9,7 @@ import { Animated, Pressable, Text } from 'react-native';
 import { JourneyMap } from './components/map/JourneyMap';
 import { measureText } from './components/map/measureText';
 import { LANGUAGE, t } from './constants/language';
-import { openAppServices } from './services/app-services';
+import { openFirstServices } from './services/app-services';
 import { Tabs } from './screens/Tabs';
 
 /** What the first screen needs. A module runs when it is first named (see metro.config.js). */
@@ -47,7 +47,7 @@ export function prepareStart(): void {
   document.documentElement.lang = LANGUAGE;
   ignoreClicksAfterDrags();
   // The first screen asks again, and shows what went wrong.
-  openAppServices().catch(() => {});
+  openFirstServices().catch(() => {});
   const takeStep = (index: number): void => {
     STEPS[index]();
     if (index + 1 < STEPS.length) setTimeout(takeStep, 0, index + 1);

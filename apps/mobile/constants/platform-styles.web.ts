@@ -6,3 +6,12 @@ export const CLIPPING = { overflow: 'clip' };
  * also leaves out sorting the whole page into layers in each frame. This one, from public/index.html, never starts.
  */
 export const MOVING = { willChange: 'transform', animation: 'pending-move 1s 9999999s' };
+
+/** It keeps a keyboard's focus out of the layer, and the browser from painting it, without restyling its parts. */
+export const UNSEEN = { contentVisibility: 'hidden' };
+
+/** A key then lays out the text area alone, and not every view round it. */
+export const TEXT_AREA = {
+  parent: { display: 'block' },
+  input: { display: 'block', width: '100%', contain: 'strict' },
+};

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '../components/crash/CrashBoundary';
 import { Notices } from '../components/ui/Notices';
+import { UNSEEN } from '../constants/platform-styles';
 import type { TabName } from '../context/navigation';
 import { useIsSheetOpen, useMapCover } from '../context/overlays';
 import { useSharedTicket } from '../hooks/adding/useSharedTicket';
@@ -9,6 +10,7 @@ import { useAlerts } from '../hooks/alerts/useAlerts';
 import { useGlances } from '../hooks/glances/useGlances';
 import { useStoredPunctuality } from '../hooks/punctuality/usePunctuality';
 import { useAutoRefresh } from '../hooks/sync/useAutoRefresh';
+import { useAllTrips } from '../hooks/trips/useAllTrips';
 import { useDamagedTrips } from '../hooks/trips/useDamagedTrips';
 import { useTwinMerging } from '../hooks/trips/useTwinMerging';
 import { useHasPainted } from '../hooks/ui/useHasPainted';
@@ -16,9 +18,10 @@ import { useTabBarHeight } from '../hooks/ui/useTabBarHeight';
 import { MapScreen } from './MapScreen';
 import { SheetHost } from './SheetHost';
 import { Tabs } from './Tabs';
+import { TripsScreen } from './TripsScreen';
 
 /**
- * The app's layers, from the bottom: the map, the tabs, a sheet and the notices.
+ * The app's layers, from the bottom: the map, Trips, the tab bar, a sheet and the notices.
  *
  * The map is outside the navigator, which hides and reorders its screens. That destroys a Google map on iOS, and
  * detaches it on Android. For the same reason its layer is never flattened, as it would be while not `aria-hidden`.
@@ -30,6 +33,7 @@ export function Home(): ReactElement {
   const isUnderSheet = useMapCover(cover => cover?.isFull === true);
   const tabBarHeight = useTabBarHeight();
   const hasPainted = useHasPainted();
+  const isReady = useAllTrips(hasPainted) && hasPainted;
   // At once, since a share that arrives while nothing listens is lost.
   useSharedTicket();
 
@@ -42,7 +46,7 @@ export function Home(): ReactElement {
       <View
         collapsable={false}
         aria-hidden={!isMapSeen || isMapDimmed}
-        style={[styles.map, { bottom: tabBarHeight }, isUnderTrips && OUT_OF_REACH_ON_WEB]}
+        style={[styles.screen, { bottom: tabBarHeight }, isUnderTrips && UNSEEN]}
       >
         <CrashBoundary>
           <MapScreen isSeen={isMapSeen} />
@@ -50,19 +54,22 @@ export function Home(): ReactElement {
       </View>
       <View
         collapsable={false}
-        aria-hidden={isSheetOpen}
-        style={[styles.tabs, tab === 'Trips' && hasMapSheet && styles.away]}
+        aria-hidden={!isUnderTrips || isSheetOpen}
+        style={[styles.screen, { bottom: tabBarHeight }, !isUnderTrips && styles.away]}
       >
+        <CrashBoundary>{isReady && <TripsScreen isSeen={isUnderTrips} />}</CrashBoundary>
+      </View>
+      <View collapsable={false} aria-hidden={isSheetOpen} style={[styles.tabBar, { height: tabBarHeight }]}>
         {hasPainted && <Tabs onChange={setTab} />}
       </View>
       <SheetHost />
       <Notices toastBottom={isUnderTrips && !isSheetOpen ? tabBarHeight : undefined} />
-      {hasPainted && <Upkeep />}
+      {isReady && <Upkeep />}
     </>
   );
 }
 
-/** What goes on beside the screens. The first map does not wait for it. */
+/** What goes on beside the screens. It needs all trips, and the first map does not wait for it. */
 function Upkeep(): null {
   useAutoRefresh();
   useGlances();
@@ -73,11 +80,8 @@ function Upkeep(): null {
   return null;
 }
 
-/** It keeps a keyboard's focus out of the covered map, without restyling its parts. Phones do not know this style. */
-const OUT_OF_REACH_ON_WEB = { contentVisibility: 'hidden' } as ViewStyle;
-
 const styles = StyleSheet.create({
-  map: { position: 'absolute', top: 0, left: 0, right: 0 },
-  tabs: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  away: { transform: [{ translateY: '100%' }] },
+  screen: { position: 'absolute', top: 0, left: 0, right: 0 },
+  away: { opacity: 0, pointerEvents: 'none', ...UNSEEN },
+  tabBar: { position: 'absolute', bottom: 0, left: 0, right: 0 },
 });

@@ -1,14 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CrashBoundary } from '../components/crash/CrashBoundary';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { t } from '../constants/language';
 import { colors, fontSize } from '../constants/theme';
 import { navigationRef, type TabName, type TabParams } from '../context/navigation';
 import { useTabBarHeight } from '../hooks/ui/useTabBarHeight';
-import { TripsScreen } from './TripsScreen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -25,7 +22,7 @@ const theme: Theme = {
   },
 };
 
-/** The tab bar and the Trips screen. On the Map tab it shrinks to its bar, and uncovers the map that lies below. */
+/** The tab bar. Its screens are layers of `Home`, since the navigator would hide and reorder them. */
 export function Tabs({ onChange }: { onChange(tab: TabName): void }): ReactElement {
   const height = useTabBarHeight();
   return (
@@ -36,10 +33,6 @@ export function Tabs({ onChange }: { onChange(tab: TabName): void }): ReactEleme
       onStateChange={state => state && onChange(state.routes[state.index].name as TabName)}
     >
       <Tab.Navigator
-        layout={({ state, children }) => (
-          <View style={state.routes[state.index].name === 'Map' ? { height } : styles.wholeScreen}>{children}</View>
-        )}
-        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
         screenOptions={({ route }) => ({
           headerShown: false,
           title: t(`shell.tabs.${route.name}`),
@@ -53,10 +46,8 @@ export function Tabs({ onChange }: { onChange(tab: TabName): void }): ReactEleme
         })}
       >
         <Tab.Screen name="Map">{() => null}</Tab.Screen>
-        <Tab.Screen name="Trips" component={TripsScreen} />
+        <Tab.Screen name="Trips">{() => null}</Tab.Screen>
       </Tab.Navigator>
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({ wholeScreen: { flex: 1 } });

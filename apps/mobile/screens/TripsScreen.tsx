@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { Journey } from '@tjt/core/model/journey';
 import { agendaAt } from '@tjt/core/status/agenda';
@@ -14,18 +13,30 @@ import { t } from '../constants/language';
 import { colors, space } from '../constants/theme';
 import { openSheet } from '../context/overlays';
 import { useJourneys } from '../hooks/trips/useJourneys';
+import { useIdleCount } from '../hooks/ui/useIdleCount';
 import { useNow } from '../hooks/ui/useNow';
 
 /** In points. */
 const DRAW_AHEAD = 250;
+/** More items than fit on a phone. */
+const SCREENFUL = 12;
 
 type Item = Journey | string;
 
 const section = (title: string, journeys: Journey[]): Item[] => (journeys.length > 0 ? [title, ...journeys] : []);
 const addTrip = (): void => openSheet({ kind: 'add' });
 
-export function TripsScreen(): ReactElement {
-  const now = useNow(useIsFocused());
+/** Before it is first seen, it is built row by row while the app is idle, so that it opens at once. */
+export function TripsScreen({ isSeen }: { isSeen: boolean }): ReactElement | null {
+  const [wasSeen, setWasSeen] = useState(isSeen);
+  if (isSeen && !wasSeen) setWasSeen(true);
+  const built = useIdleCount(wasSeen ? 0 : SCREENFUL);
+  const mostItems = wasSeen || built === SCREENFUL ? Infinity : built;
+  return mostItems > 0 ? <Trips isSeen={isSeen} mostItems={mostItems} /> : null;
+}
+
+function Trips({ isSeen, mostItems }: { isSeen: boolean; mostItems: number }): ReactElement {
+  const now = useNow(isSeen);
   const { upcoming, past } = agendaAt(useJourneys(), now);
   const items = [...section(t('shell.trips.upcoming'), upcoming), ...section(t('shell.trips.past'), past)];
   const top = useTopInset();
@@ -54,12 +65,12 @@ export function TripsScreen(): ReactElement {
         </EmptyState>
       ) : (
         <FlashList
-          data={items}
+          data={items.slice(0, mostItems)}
           renderItem={renderItem}
           keyExtractor={item => (typeof item === 'string' ? item : item.trip.id)}
           getItemType={item => typeof item}
           // The first screenful in one layout, and not in steps of two rows.
-          overrideProps={{ initialDrawBatchSize: 12 }}
+          overrideProps={{ initialDrawBatchSize: SCREENFUL }}
           // Rows below the screen are drawn ahead only for someone who scrolls.
           drawDistance={hasScrolled ? DRAW_AHEAD : 0}
           onScroll={() => setHasScrolled(true)}

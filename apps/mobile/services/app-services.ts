@@ -10,8 +10,15 @@ export class ServerAddressError extends Error {}
 
 let opening: Promise<Services> | undefined;
 
-/** The real services, opened once for the screens and for work in the background. A failure can be tried again. */
-export function openAppServices(): Promise<Services> {
+/** The real services, with every saved trip. */
+export async function openAppServices(): Promise<Services> {
+  const services = await openFirstServices();
+  await services.store.loadAll();
+  return services;
+}
+
+/** The same, as soon as the first map can be drawn. They are opened once; a failure can be tried again. */
+export function openFirstServices(): Promise<Services> {
   if (!IS_API_URL_USABLE) return Promise.reject(new ServerAddressError(`EXPO_PUBLIC_API_URL="${API_URL}"`));
   if (!opening) {
     opening = openDatabase().then(database =>

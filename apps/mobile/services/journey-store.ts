@@ -7,31 +7,30 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Database } from './storage/database';
 import { changedParts, deleteJourney, insertJourney, updateJourney } from './storage/journey-table';
-import type { StoredJourneys } from './storage/read-journeys';
+import { readAllJourneys, type NearJourneys } from './storage/read-journeys';
 
 export interface JourneyState {
   journeys: Journey[];
+  /** False at the start, while only the trips near today have been read. */
+  isComplete: boolean;
   /** The trip that the traveller picked for the map, in place of the next one. */
   selectedId: string | null;
 }
 
 /** The saved journeys. Changes run one at a time, and reach the screen only once they are in the database. */
 export class JourneyStore {
-  readonly state = createStore<JourneyState>(() => ({ journeys: [], selectedId: null }));
+  readonly state = createStore<JourneyState>(() => ({ journeys: [], isComplete: false, selectedId: null }));
   private readonly queue = pLimit(1);
   private readonly removalListeners: ((id: string) => void)[] = [];
   private readonly database: Database;
   private readonly clock: Clock;
   private journeys: Journey[];
-  /** Null once it has been done. */
-  private readDistant: StoredJourneys['readDistant'] | null;
 
-  constructor(database: Database, clock: Clock, { journeys, readDistant }: StoredJourneys) {
+  constructor(database: Database, clock: Clock, { journeys, isComplete }: NearJourneys) {
     this.database = database;
     this.clock = clock;
     this.journeys = journeys;
-    this.readDistant = readDistant;
-    this.publish();
+    this.state.setState({ journeys, isComplete });
   }
 
   get all(): Journey[] {
@@ -43,9 +42,9 @@ export class JourneyStore {
     if (this.state.getState().journeys !== this.journeys) this.state.setState({ journeys: this.journeys });
   }
 
-  /** The first map does not wait for the stops of distant trips. Whatever saves what it reads of a journey must. */
-  async loadAllStops(): Promise<void> {
-    if (this.readDistant) await this.inTurn(async () => {});
+  /** The first map does not wait for this. Whatever takes a missing trip for a deleted one must. */
+  loadAll(): Promise<void> {
+    return this.inTurn(async () => {});
   }
 
   find(id: string): Journey | undefined {
@@ -106,11 +105,9 @@ export class JourneyStore {
 
   private inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
     return this.queue(async () => {
-      const distant = await this.readDistant?.();
-      this.readDistant = null;
-      if (distant?.size) {
-        this.journeys = this.journeys.map(journey => distant.get(journey.trip.id) ?? journey);
-        this.publish();
+      if (!this.state.getState().isComplete) {
+        this.journeys = await readAllJourneys(this.database, this.clock(), this.journeys);
+        this.state.setState({ journeys: this.journeys, isComplete: true });
       }
       return change();
     });

@@ -35,6 +35,25 @@ test('answers without news reach the screens once, at the end of their round', a
   expect(store.state.getState().journeys.map(({ syncedAt }) => Date.parse(syncedAt!))).toEqual([now, now, now]);
 });
 
+test('a start reads the next and the last trip, and then all, in the order of saving', async () => {
+  const before = await testServices();
+  for (const days of [40, -60, 20, -30, 21]) await addDemoTrip(before, ON_TIME_TRAIN, addDays(DATE, days));
+
+  const { store } = await testServices({ database: before.database });
+  expect(store.state.getState()).toMatchObject({ isComplete: false, journeys: before.store.all.slice(2) });
+  const near = store.all;
+  await store.loadAll();
+  expect(store.state.getState()).toMatchObject({ isComplete: true, journeys: before.store.all });
+  expect(store.all[2]).toBe(near[0]);
+});
+
+test('a trip that has not been read yet is not saved twice', async () => {
+  const before = await testServices();
+  for (const days of [5, 40]) await addDemoTrip(before, ON_TIME_TRAIN, addDays(DATE, days));
+  const { store } = await testServices({ database: before.database });
+  expect(await store.add(await demoChoice(ON_TIME_TRAIN, addDays(DATE, 40)), 'manual')).toMatchObject({ isNew: false });
+});
+
 test('a distant trip keeps its stops over a restart, and fetches them again if they are damaged', async () => {
   const before = await testServices();
   const next = await addDemoTrip(before, ON_TIME_TRAIN, addDays(DATE, 5));
@@ -44,7 +63,7 @@ test('a distant trip keeps its stops over a restart, and fetches them again if t
 
   const { store, sync, clock } = await testServices({ database: before.database });
   expect(store.find(next)).toEqual(before.store.find(next));
-  await store.loadAllStops();
+  await store.loadAll();
   expect(store.find(whole)).toEqual(before.store.find(whole));
   expect(tripState(store.find(damaged)!, clock(), store.all)).toMatchObject({ status: 'scheduled', stops: [] });
   await sync.refresh(damaged);
@@ -60,7 +79,7 @@ test('a past trip that the timetable has dropped keeps its stops, however soon a
   await sync.refresh(id);
 
   const { store } = await testServices(later);
-  await store.loadAllStops();
+  await store.loadAll();
   expect(store.find(id)!.stopovers).toEqual(before.store.find(id)!.stopovers);
 });
 

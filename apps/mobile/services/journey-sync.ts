@@ -47,7 +47,6 @@ export class JourneySync {
   /** Refreshes what is due, today's trips first. Never rejects. */
   async refreshDue(): Promise<void> {
     const { api, clock, serverClock, store } = this.services;
-    store.loadAllStops().catch(error => logger.error('Could not read the stops of distant trips', error));
     const due = roundAt(store.all, clock());
     // With nothing to ask, the banner would outlast an outage, and a corrected clock its cause.
     if (due.length === 0 && (this.state.getState().isOffline || serverClock.offset !== 0)) {
@@ -95,7 +94,6 @@ export class JourneySync {
 
   private async fetchAndSave(id: string): Promise<void> {
     const { api, clock, store } = this.services;
-    await store.loadAllStops();
     const journey = store.find(id);
     if (!journey) return;
 

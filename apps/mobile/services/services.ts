@@ -12,7 +12,7 @@ import { NoteStore } from './note-store';
 import { RouteStore } from './route-store';
 import { ServerClock } from './server-clock';
 import type { Database } from './storage/database';
-import { readJourneys } from './storage/read-journeys';
+import { readNearJourneys } from './storage/read-journeys';
 
 /** What the app takes from the world. Tests give it stand-ins. */
 export interface Environment {
@@ -39,7 +39,7 @@ export async function createServices(phone: Environment): Promise<Services> {
   const serverClock = new ServerClock(phone.clock);
   const environment = { ...phone, serverClock, clock: serverClock.now, api: serverClock.listenTo(phone.api) };
 
-  const store = new JourneyStore(database, environment.clock, await readJourneys(database, environment.clock()));
+  const store = new JourneyStore(database, environment.clock, await readNearJourneys(database, environment.clock()));
   const routes = new RouteStore(database);
   store.onRemove(id => {
     Promise.all([routes.remove(id), notifier.dismiss(id)]).catch(error =>

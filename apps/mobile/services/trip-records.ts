@@ -14,7 +14,7 @@ export interface TripRecord {
 
 /** Null if there is no such trip. */
 export async function readRecord({ store, routes, notes }: Stores, id: string): Promise<TripRecord | null> {
-  const [note] = await Promise.all([notes.read(id), routes.load(id), store.loadAllStops()]);
+  const [note] = await Promise.all([notes.read(id), routes.load(id)]);
   const journey = store.find(id);
   return journey ? { journey, note, route: routes.get(id) ?? null } : null;
 }

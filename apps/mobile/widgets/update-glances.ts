@@ -18,7 +18,6 @@ export function updateGlances(services: Services): Promise<void> {
 }
 
 async function updateWidget(services: Services): Promise<void> {
-  await services.store.loadAllStops();
   const timeline = widgetTimeline(t, services.store.all, services.clock());
   // The first entry always starts now, which is no change.
   const text = JSON.stringify([timeline[0].content, timeline.slice(1)]);

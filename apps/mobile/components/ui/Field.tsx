@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TEXT_AREA } from '../../constants/platform-styles';
 import { colors, fontSize, MAX_FONT_SCALE, radius, space } from '../../constants/theme';
 import { scaledFontSize } from '../../utils/font-scale';
 import { ErrorText } from './ErrorText';
@@ -16,10 +17,11 @@ interface FieldProps extends Omit<TextInputProps, 'style'> {
 }
 
 export function Field({ label, error, isInvalid, accessory, style, ...input }: FieldProps): ReactElement {
+  const area = input.multiline && input.numberOfLines === undefined ? TEXT_AREA : null;
   return (
     <View style={[styles.field, style]}>
       <Hint aria-hidden>{label}</Hint>
-      <View style={[styles.box, (isInvalid ?? error !== undefined) && styles.invalid]}>
+      <View style={[styles.box, area?.parent, (isInvalid ?? error !== undefined) && styles.invalid]}>
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.grey}
@@ -27,7 +29,7 @@ export function Field({ label, error, isInvalid, accessory, style, ...input }: F
           autoCorrect={false}
           autoComplete="off"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && styles.multiline, area?.input]}
           {...input}
         />
         {accessory}

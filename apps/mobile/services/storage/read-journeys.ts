@@ -11,64 +11,53 @@ interface TripRow {
   id: string;
   trip: string;
   run_match: RunMatch;
-  /** Null for a distant trip. */
-  stopovers: string | null;
+  stopovers: string;
   reading: string | null;
   synced_at: string | null;
   demo: number;
 }
 
-export interface StoredJourneys {
-  /** Every journey that can be read. Distant ones, which the map does not start with, lack their stops. */
+export interface NearJourneys {
   journeys: Journey[];
-  /** Those journeys with their stops, by id. */
-  readDistant(): Promise<Map<string, Journey>>;
+  /** There are no others. */
+  isComplete: boolean;
 }
 
 /**
- * Stops are nine tenths of a row. They are read for trips that may be on their travel day, and for the next ones.
- * Unless materialized, `near` would be worked out again for each row.
+ * The trips that may be on their travel day, the next ones and the last. Unless materialized, `near` would be worked
+ * out again for each row.
  */
-const FIRST_READ = `
+const NEAR_TRIPS = `
   WITH plans AS MATERIALIZED (
-    SELECT rowid AS position, id, trip, run_match, reading, synced_at, demo,
-      iif(json_valid(trip), trip ->> 'boardingDate', NULL) AS day
+    SELECT rowid AS position, iif(json_valid(trip), trip ->> 'boardingDate', NULL) AS day
     FROM trips INDEXED BY trip_plans
   ), near AS MATERIALIZED (
-    SELECT date(today, '-${LONGEST_RUN_DAYS + 1} days') AS first_day,
+    SELECT coalesce((SELECT max(day) FROM plans WHERE day <= since), since) AS first_day,
       date(coalesce((SELECT min(day) FROM plans WHERE day > today), today), '+${LONGEST_RUN_DAYS} days') AS last_day
-    FROM (SELECT ? AS today)
+    FROM (SELECT today, date(today, '-${LONGEST_RUN_DAYS + 1} days') AS since FROM (SELECT ? AS today))
   )
-  SELECT id, trip, run_match, reading, synced_at, demo,
-    iif(day < first_day OR day > last_day, NULL, (SELECT stopovers FROM trips WHERE rowid = position)) AS stopovers
-  FROM near, plans ORDER BY position`;
+  SELECT *, (SELECT count(*) FROM plans) AS total FROM trips
+  WHERE rowid IN (SELECT position FROM near, plans WHERE day BETWEEN first_day AND last_day) ORDER BY rowid`;
 
-export async function readJourneys(database: Database, now: number): Promise<StoredJourneys> {
-  const journeys: Journey[] = [];
-  const distant = new Map<string, Omit<Journey, 'stopovers'>>();
-  for (const row of await database.getAllAsync<TripRow>(FIRST_READ, [berlinDate(now)])) {
-    const trip = parseStored<Trip>(row.trip);
-    if (trip?.id !== row.id) continue;
-    const reading = row.reading === null ? null : parseStored<ReadingFacts>(row.reading);
-    const stored = { trip, match: row.run_match, reading, syncedAt: row.synced_at, demo: row.demo === 1 };
-    const journey = withStops(stored, row.stopovers ?? '[]', now);
-    if (journey) journeys.push(journey);
-    if (journey && row.stopovers === null) distant.set(row.id, stored);
-  }
+/** What the first map needs, however many trips are saved. */
+export async function readNearJourneys(database: Database, now: number): Promise<NearJourneys> {
+  const rows = await database.getAllAsync<TripRow & { total: number }>(NEAR_TRIPS, [berlinDate(now)]);
+  return { journeys: rows.flatMap(row => journeyOf(row, now) ?? []), isComplete: rows.length === rows.at(0)?.total };
+}
 
-  async function readDistant(): Promise<Map<string, Journey>> {
-    const whole = new Map<string, Journey>();
-    if (distant.size === 0) return whole;
-    for (const row of await database.getAllAsync<{ id: string; stopovers: string }>(
-      'SELECT id, stopovers FROM trips'
-    )) {
-      const stored = distant.get(row.id);
-      const journey = stored && withStops(stored, row.stopovers, now);
-      if (journey) whole.set(row.id, journey);
-    }
-    return whole;
-  }
-  return { journeys, readDistant };
+/** Every journey that can be read, in the order of saving. Those that are `known` are not read again. */
+export async function readAllJourneys(database: Database, now: number, known: Journey[]): Promise<Journey[]> {
+  const byId = new Map(known.map(journey => [journey.trip.id, journey]));
+  const rows = await database.getAllAsync<TripRow>('SELECT * FROM trips ORDER BY rowid');
+  return rows.flatMap(row => byId.get(row.id) ?? journeyOf(row, now) ?? []);
+}
+
+function journeyOf(row: TripRow, now: number): Journey | null {
+  const trip = parseStored<Trip>(row.trip);
+  if (trip?.id !== row.id) return null;
+  const reading = row.reading === null ? null : parseStored<ReadingFacts>(row.reading);
+  const stored = { trip, match: row.run_match, reading, syncedAt: row.synced_at, demo: row.demo === 1 };
+  return withStops(stored, row.stopovers, now);
 }
 
 /** Far from the travel day the stops are parsed when they are first looked at, which for most trips is never. */
