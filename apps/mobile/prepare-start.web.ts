@@ -11,6 +11,7 @@ import { measureText } from './components/map/measureText';
 import { LANGUAGE, t } from './constants/language';
 import { openFirstServices } from './services/app-services';
 import { Tabs } from './screens/Tabs';
+import { ignoreClicksAfterDrags, ignoreKeysInTextAreas } from './utils/browser-events';
 
 /** What the first screen needs. A module runs when it is first named (see metro.config.js). */
 const STEPS: (() => unknown)[] = [
@@ -25,20 +26,6 @@ const STEPS: (() => unknown)[] = [
   () => [Tabs, BottomTabView, BottomTabBar],
 ];
 
-/** In points: a pointer that moved further was dragging. */
-const TAP_SLOP = 10;
-
-/** A browser reports the end of a drag as a click on whatever moved along under the pointer, such as a sheet. */
-function ignoreClicksAfterDrags(): void {
-  let start = { x: 0, y: 0 };
-  addEventListener('pointerdown', ({ x, y }) => (start = { x, y }), true);
-  const checkClick = (event: MouseEvent): void => {
-    const isByPointer = event.detail > 0;
-    if (isByPointer && Math.hypot(event.x - start.x, event.y - start.y) > TAP_SLOP) event.stopPropagation();
-  };
-  addEventListener('click', checkClick, true);
-}
-
 /**
  * In a browser the database takes a while to open, in a worker. Meanwhile this thread loads the first screen, in steps
  * short enough to pass on the worker's messages in between.
@@ -46,6 +33,7 @@ function ignoreClicksAfterDrags(): void {
 export function prepareStart(): void {
   document.documentElement.lang = LANGUAGE;
   ignoreClicksAfterDrags();
+  ignoreKeysInTextAreas();
   // The first screen asks again, and shows what went wrong.
   openFirstServices().catch(() => {});
   const takeStep = (index: number): void => {
