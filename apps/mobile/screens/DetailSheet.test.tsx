@@ -37,7 +37,7 @@ function serverWith(runs: Run[], { clock = Date.now, said = {} as Partial<Readin
 
 async function save({ store, sync }: Services, run: Run, from: number, to: number) {
   const planned = { ...run, stopovers: timetabledStops(run.stopovers) };
-  const { id } = await store.add(choiceOf({ run: planned, from, to }), 'manual');
+  const [{ id }] = await store.add([choiceOf({ run: planned, from, to })], 'manual');
   await sync.refresh(id);
   return id;
 }
@@ -155,7 +155,7 @@ test.each([
   const services = await phoneOn(serverWith([run]));
   const own = { plannedDeparture: toIso(at('12:34')), plannedArrival: toIso(at('14:10')) };
   const plan = { ...choiceOf({ run, from: 1, to: 3 }).plan, ...own };
-  await show(services, (await services.store.add({ plan, ride: null }, 'paste')).id);
+  await show(services, (await services.store.add([{ plan, ride: null }], 'paste'))[0].id);
   expect(screen.getByText('The timetable has 12:44 – 14:20. You saved 12:34 – 14:10.')).toBeTruthy();
 
   await press(answer);

@@ -26,19 +26,32 @@ test('a database from a newer version is refused and left alone', async () => {
 test('two quick saves of one trip keep one', async () => {
   const { store } = await testServices();
   const choice = await demoChoice(DELAYED_TRAIN);
-  const saved = await Promise.all([store.add(choice, 'manual'), store.add(choice, 'paste')]);
-  expect(saved.map(({ isNew }) => isNew)).toEqual([true, false]);
+  const saved = await Promise.all([store.add([choice], 'manual'), store.add([choice], 'paste')]);
+  expect(saved.flat().map(({ isNew }) => isNew)).toEqual([true, false]);
   expect(store.all).toHaveLength(1);
+});
+
+test("a ticket's trips reach the screens at once, and one that is on it twice is saved once", async () => {
+  const { store } = await testServices();
+  await store.loadAll();
+  const draw = jest.fn();
+  store.state.subscribe(draw);
+  const choices = await Promise.all([DELAYED_TRAIN, ON_TIME_TRAIN, DELAYED_TRAIN].map(train => demoChoice(train)));
+  const saved = await store.add(choices, 'pdf');
+  expect(saved.map(({ isNew }) => isNew)).toEqual([true, true, false]);
+  expect(draw.mock.calls.map(([{ journeys }]) => journeys.length)).toEqual([2]);
 });
 
 test('a save that fails is not shown as saved', async () => {
   const { store, database } = await testServices();
   await database.execAsync('PRAGMA query_only = ON');
-  await expect(store.add(await demoChoice(DELAYED_TRAIN), 'manual')).rejects.toMatchObject({ code: 'SQLITE_READONLY' });
+  await expect(store.add([await demoChoice(DELAYED_TRAIN)], 'manual')).rejects.toMatchObject({
+    code: 'SQLITE_READONLY',
+  });
   expect(store.all).toEqual([]);
 
   await database.execAsync('PRAGMA query_only = OFF');
-  await store.add(await demoChoice(DELAYED_TRAIN), 'manual');
+  await store.add([await demoChoice(DELAYED_TRAIN)], 'manual');
   expect(store.all).toHaveLength(1);
 });
 

@@ -1,4 +1,5 @@
-import { createJourney, isSameTrip, type TripChoice } from '@tjt/core/journey/create';
+import { createJourney, type TripChoice } from '@tjt/core/journey/create';
+import { findTwin } from '@tjt/core/journey/twins';
 import type { Journey, TripSource } from '@tjt/core/model/journey';
 import type { Clock } from '@tjt/core/time/clock';
 import { toIso } from '@tjt/core/time/instant';
@@ -60,22 +61,25 @@ export class JourneyStore {
     this.removalListeners.push(listener);
   }
 
-  /** Saves a trip, unless the same one is there already. */
-  add(choice: TripChoice, source: TripSource): Promise<{ id: string; isNew: boolean }> {
+  /** Saves each trip, unless the same one is there already. The screens get them all at once. */
+  add(choices: TripChoice[], source: TripSource): Promise<{ id: string; isNew: boolean }[]> {
     return this.inTurn(async () => {
-      const twin = this.all.find(({ trip }) => isSameTrip(trip, choice.plan));
-      if (twin) return { id: twin.trip.id, isNew: false };
-
-      const id = randomUUID();
-      const journey = createJourney(choice, { id, notify: false, source, createdAt: toIso(this.clock()) });
-      await this.insert(journey);
-      return { id, isNew: true };
-    });
+      const saved = [];
+      for (const choice of choices) {
+        const twin = findTwin(this.all, choice.plan);
+        const id = twin?.trip.id ?? randomUUID();
+        const details = { id, notify: false, source, createdAt: toIso(this.clock()) };
+        if (!twin) await this.insert(createJourney(choice, details));
+        saved.push({ id, isNew: !twin });
+      }
+      return saved;
+    }).finally(() => this.publish());
   }
 
   /** Puts a deleted journey back under its id. */
-  restore(journey: Journey): Promise<void> {
-    return this.inTurn(() => this.insert(journey));
+  async restore(journey: Journey): Promise<void> {
+    await this.inTurn(() => this.insert(journey));
+    this.publish();
   }
 
   /**
@@ -116,6 +120,5 @@ export class JourneyStore {
   private async insert(journey: Journey): Promise<void> {
     await insertJourney(this.database, journey);
     this.journeys = [...this.journeys, journey];
-    this.publish();
   }
 }

@@ -11,7 +11,7 @@ import { OTHER_DAYS_PER_ROUND } from './journey-sync';
 test("a round takes today's trips and some others, and the next round the rest", async () => {
   const { store, sync } = await testServices();
   for (let days = OTHER_DAYS_PER_ROUND + 3; days >= 0; days--) {
-    await store.add(await demoChoice(ON_TIME_TRAIN, addDays(DATE, days)), 'manual');
+    await store.add([await demoChoice(ON_TIME_TRAIN, addDays(DATE, days))], 'manual');
   }
   const waiting = () => store.all.filter(({ syncedAt }) => syncedAt === null).map(({ trip }) => trip.boardingDate);
 
@@ -51,7 +51,9 @@ test('a trip that has not been read yet is not saved twice', async () => {
   const before = await testServices();
   for (const days of [5, 40]) await addDemoTrip(before, ON_TIME_TRAIN, addDays(DATE, days));
   const { store } = await testServices({ database: before.database });
-  expect(await store.add(await demoChoice(ON_TIME_TRAIN, addDays(DATE, 40)), 'manual')).toMatchObject({ isNew: false });
+  expect(await store.add([await demoChoice(ON_TIME_TRAIN, addDays(DATE, 40))], 'manual')).toMatchObject([
+    { isNew: false },
+  ]);
 });
 
 test('a distant trip keeps its stops over a restart, and fetches them again if they are damaged', async () => {
@@ -132,7 +134,7 @@ test('only an unreachable server is offline; a source that is down still leaves 
 test('a full disk is logged and told as what it is', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   const { store, sync, database } = await testServices();
-  const { id } = await store.add(await demoChoice(DELAYED_TRAIN), 'manual');
+  const [{ id }] = await store.add([await demoChoice(DELAYED_TRAIN)], 'manual');
   await database.execAsync('PRAGMA query_only = ON');
   await sync.refresh(id);
   expect(sync.state.getState()).toEqual({ isOffline: false, hasFailed: true });

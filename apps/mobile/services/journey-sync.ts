@@ -53,12 +53,17 @@ export class JourneySync {
       await this.noteOutcome(() => api.getServerInfo());
     }
 
+    await this.refreshInTurn(due.map(({ trip }) => trip.id));
+  }
+
+  /** A few at a time, and no more once the server is out of reach. Never rejects. */
+  async refreshInTurn(ids: string[]): Promise<void> {
     let isReachable = true;
-    await this.limit.map(due, async ({ trip }) => {
-      if (isReachable) await this.join(trip.id);
+    await this.limit.map(ids, async id => {
+      if (isReachable) await this.join(id);
       isReachable &&= !this.state.getState().isOffline;
     });
-    store.publish();
+    this.services.store.publish();
   }
 
   /** Never rejects. */

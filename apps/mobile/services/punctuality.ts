@@ -1,3 +1,4 @@
+import { journeysByTrain } from '@tjt/core/journey/saved-index';
 import type { Punctuality } from '@tjt/core/model/punctuality';
 import { trainKey } from '@tjt/core/model/train';
 import { agendaAt } from '@tjt/core/status/agenda';
@@ -38,7 +39,7 @@ export function followSavedTrains(services: Services): () => void {
   }
 
   function onTrips(): void {
-    const keys = new Set(store.all.map(({ trip }) => trainKey(trip)));
+    const keys = new Set(journeysByTrain(store.all).keys());
     if (keys.size === saved?.size && [...saved].every(key => keys.has(key))) return;
     saved = keys;
     for (const key of asked) {

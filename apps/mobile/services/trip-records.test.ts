@@ -24,7 +24,10 @@ test('a deletion is undone with the note, the route and the alerts', async () =>
 test('a trip without a run takes the run, route, note and alerts of its twin', async () => {
   const { services, id, record, afterRestart } = await savedTrip();
   const { plan } = await demoChoice(DELAYED_TRAIN);
-  const twin = await services.store.add({ plan: { ...plan, destEva: null, destName: 'Bern' }, ride: null }, 'manual');
+  const [twin] = await services.store.add(
+    [{ plan: { ...plan, destEva: null, destName: 'Bern' }, ride: null }],
+    'manual'
+  );
   await services.notes.write(twin.id, 'Seat 41');
 
   await mergeRecords(services, twin.id, id);

@@ -43,7 +43,7 @@ export async function demoChoice({ trainType, trainNumber }: Train, date = DATE)
 
 /** Saves and refreshes a trip on a stand-in train, and returns its id. */
 export async function addDemoTrip({ store, sync }: Services, train: Train, date = DATE) {
-  const { id } = await store.add(await demoChoice(train, date), 'manual');
+  const [{ id }] = await store.add([await demoChoice(train, date)], 'manual');
   await sync.refresh(id);
   return id;
 }

@@ -3,8 +3,9 @@ import type { Run } from '../model/run.ts';
 import { trainKey } from '../model/train.ts';
 import { addDays, berlinDate, berlinTime } from '../time/berlin.ts';
 import { toTypedDate } from '../time/parse.ts';
-import { draftOf, lookupKey, type TrainOnDate, type TripDraft } from './draft.ts';
+import { draftOf, type TrainOnDate, type TripDraft } from './draft.ts';
 import { departureOf, findLeg, isSameRun, NO_RUN_ID, type Ride } from './leg.ts';
+import { journeysOn } from './saved-index.ts';
 
 /** A journey's ride as the phone last saw it. Null if its run or its stops are not known. */
 export function savedRide({ trip, match, stopovers, demo }: Journey): Ride | null {
@@ -19,9 +20,7 @@ export function savedRide({ trip, match, stopovers, demo }: Journey): Ride | nul
 
 /** The runs of a train on a date that saved trips hold. They serve while the server gives none. */
 export function savedRuns(journeys: readonly Journey[], train: TrainOnDate): Run[] {
-  const runs = journeys
-    .filter(({ trip }) => lookupKey(trip) === lookupKey(train))
-    .flatMap(journey => savedRide(journey)?.run ?? []);
+  const runs = journeysOn(journeys, train).flatMap(journey => savedRide(journey)?.run ?? []);
   return runs.filter((run, index) => runs.findIndex(other => isSameRun(other, run)) === index);
 }
 

@@ -1,6 +1,12 @@
-import type { Journey } from '../model/journey.ts';
+import type { Journey, TripPlan } from '../model/journey.ts';
 import { isSameTrip } from './create.ts';
 import { lookupKey } from './draft.ts';
+import { journeysOn } from './saved-index.ts';
+
+/** The saved journey that is the same trip as this one. */
+export function findTwin(saved: readonly Journey[], plan: TripPlan): Journey | undefined {
+  return journeysOn(saved, plan).find(({ trip }) => isSameTrip(trip, plan));
+}
 
 /** Two saved journeys that are the same trip, the earlier saved first. An edit or a late look-up can make them so. */
 export function findTwins(journeys: readonly Journey[]): [Journey, Journey] | null {

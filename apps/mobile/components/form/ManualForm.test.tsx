@@ -21,7 +21,7 @@ async function enterOtherTrain(lookupRun: () => Promise<(typeof otherRun)[]>) {
   jest
     .spyOn(services.api, 'lookupRun')
     .mockImplementation(async (_, number) => (number === '72' ? lookupRun() : [runOf()]));
-  const { id } = await services.store.add(choiceOf({ run: runOf(), from: 1, to: 3 }), 'manual');
+  const [{ id }] = await services.store.add([choiceOf({ run: runOf(), from: 1, to: 3 })], 'manual');
   await render(<App openServices={async () => services} />);
   await screen.findAllByText(/ICE 70/);
   await act(async () => openSheet({ kind: 'add', replaces: id }));

@@ -1,4 +1,3 @@
-import { isSameTrip } from '@tjt/core/journey/create';
 import { trainOf, type TripDraft } from '@tjt/core/journey/draft';
 import { outcomeOf, type FormOutcome } from '@tjt/core/journey/form-outcome';
 import {
@@ -9,6 +8,7 @@ import {
   withLookup,
   withWrittenStations,
 } from '@tjt/core/journey/trip-form';
+import { findTwin } from '@tjt/core/journey/twins';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../constants/language';
@@ -40,7 +40,7 @@ export function LegCard({ row, canBeLeftOut }: { row: FormRow; canBeLeftOut: boo
   const name = typedTrain(draft);
   const train = trainOf(draft);
   const outcome = outcomeOf(form, lookup.runs);
-  const isSaved = outcome.kind === 'ready' && journeys.some(({ trip }) => isSameTrip(trip, outcome.choice.plan));
+  const isSaved = outcome.kind === 'ready' && findTwin(journeys, outcome.choice.plan) !== undefined;
   const showsFields = form.isIncluded && (isOpen || Object.keys(form.errors).length > 0);
 
   const onChange = (changed: Partial<TripDraft>): void => {

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { journeysByTrain } from '@tjt/core/journey/saved-index';
 import type { Punctuality } from '@tjt/core/model/punctuality';
 import { trainKey, type Train } from '@tjt/core/model/train';
 import { MINUTE } from '@tjt/core/time/instant';
@@ -31,9 +32,9 @@ function useHasSettled(key: string): boolean {
 export function usePunctuality(train: Train): PunctualityLookup {
   const services = useServices();
   const key = trainKey(train);
-  const isSaved = useStore(services.store.state, ({ journeys }) => journeys.some(({ trip }) => trainKey(trip) === key));
+  const isSaved = useStore(services.store.state, ({ journeys }) => journeysByTrain(journeys).has(key));
   const hasDemoTrip = useStore(services.store.state, ({ journeys }) =>
-    journeys.some(({ trip, demo }) => demo && trainKey(trip) === key)
+    (journeysByTrain(journeys).get(key) ?? []).some(({ demo }) => demo)
   );
   const hasSettled = useHasSettled(key);
 

@@ -45,15 +45,15 @@ export function useTripActions(): TripActions {
   return {
     show,
     async add(choices, source, notify = false) {
-      const saved = await Promise.all(choices.map(choice => store.add(choice, source)));
+      const saved = await store.add(choices, source);
       for (const [index, choice] of choices.entries()) {
         const { id, isNew } = saved[index];
         // The trip that is there already may lack the time or the stops that were chosen now.
         if (!isNew) await store.update(id, twin => mergeTwins(twin, createJourney(choice, twin.trip)));
         const trip = store.find(id)?.trip;
         if (notify && trip && clock() < mirrorExpiry(trip)) await mirrors.setNotify(id, true);
-        void sync.refresh(id);
       }
+      void sync.refreshInTurn(saved.map(({ id }) => id));
       show(saved[0].id);
       haptics.success();
 
