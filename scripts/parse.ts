@@ -3,7 +3,7 @@ import { describeFailure, failure, type ImportSource } from '@tjt/core/import/fa
 import { isFailure, type ImportResult } from '@tjt/core/import/itinerary';
 import { MAX_FILE_BYTES } from '@tjt/core/import/limits';
 import { parsePaste } from '@tjt/core/import/paste/parse-paste';
-import { reportOf } from '@tjt/core/import/report';
+import { printedReport } from '@tjt/core/import/report';
 import { isPdf, readTicket } from '@tjt/core/import/ticket/read-ticket';
 import { translate } from '@tjt/core/text/translate';
 
@@ -27,7 +27,7 @@ const [file, ...others] = process.argv.slice(2);
 if (!file || others.length > 0 || file === '--help') stop(USAGE);
 
 const [result, source] = await importFile(file).catch((error: Error) => stop(`Cannot read ${file}: ${error.message}`));
-console.log(JSON.stringify(reportOf(result), null, 2));
+console.log(JSON.stringify(printedReport(result), null, 2));
 if (isFailure(result)) {
   const { title, explanation } = describeFailure(translate.en, result, source);
   console.error(`${title}. ${explanation}`);

@@ -28,7 +28,7 @@ import { WaitingRoom } from '../alerts/waiting-room.ts';
 import type { Log } from '../input/progress.ts';
 import type { TrainService } from '../service/train-service.ts';
 import { origin } from './errors.ts';
-import { languageOf } from './language.ts';
+import { requestedLanguage } from './language.ts';
 import { BEARER_ID } from './openapi.ts';
 
 // Thousands of phones can share a carrier's or a train's address, but each registers only once.
@@ -114,7 +114,7 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
     },
     async (request, reply) => {
       const [device, { tripId }, mirror] = [deviceOf(request), request.params, request.body];
-      const t = translate[languageOf(request)];
+      const t = translate[requestedLanguage(request)];
       if (daysBetween(berlinDate(clock()), mirror.boardingDate) > MAX_DAYS_AHEAD) {
         return reply.code(409).send({ error: t('alerts.tooFarAhead') });
       }
@@ -164,7 +164,7 @@ export const alertRoutes: FastifyPluginAsyncZod<AlertOptions> = async (app, { se
       if (wait > 0 && !subscriptions.hasWaiting(device)) await room.wait(device, wait * SECOND);
       // The last cycle can be minutes old, and the phone should hear only what is still true.
       if (subscriptions.hasWaiting(device)) subscriptions.recheckWaiting(device, collectionChecker(service, clock()));
-      const events = subscriptions.waitingEvents(translate[languageOf(request)], device);
+      const events = subscriptions.waitingEvents(translate[requestedLanguage(request)], device);
       return { events, tripIds: subscriptions.tripIds(device) };
     }
   );

@@ -3,6 +3,6 @@ import type { FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 
 /** By Accept-Language; English without it. */
-export function languageOf(request: FastifyRequest): Language {
+export function requestedLanguage(request: FastifyRequest): Language {
   return chooseLanguage(new Negotiator(request).languages());
 }

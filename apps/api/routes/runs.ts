@@ -7,7 +7,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { PackedShape } from '../service/shape-cache.ts';
 import type { TrainService } from '../service/train-service.ts';
-import { languageOf } from './language.ts';
+import { requestedLanguage } from './language.ts';
 import { jsonWithStopovers, packStopovers } from './stopovers-json.ts';
 
 const errors = { 400: errorReplySchema, 404: errorReplySchema, 503: errorReplySchema };
@@ -49,7 +49,7 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
     },
     async (request, reply) => {
       const { type, number, date } = request.query;
-      const runs = service.lookup({ trainType: type, trainNumber: number }, date, languageOf(request));
+      const runs = service.lookup({ trainType: type, trainNumber: number }, date, requestedLanguage(request));
       if (runs.length === 0) return reply.code(404).send({ error: 'This train does not run on that date' });
       return sendJson(reply, `{"demo":${runs[0].demo},"runs":[${runs.map(jsonWithStopovers).join()}]}`);
     }
@@ -65,7 +65,7 @@ export const runRoutes: FastifyPluginAsyncZod<{ service: TrainService; clock: Cl
       },
     },
     async (request, reply) => {
-      const reading = service.reading(request.params.id, languageOf(request));
+      const reading = service.reading(request.params.id, requestedLanguage(request));
       if (!reading) return reply.code(404).send(NO_SUCH_RUN);
       const { tag } = packStopovers(reading.stopovers);
       const answer = { ...reading, now: toIso(clock()) };

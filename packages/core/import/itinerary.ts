@@ -5,7 +5,7 @@ import { toIso } from '../time/instant.ts';
 import { toTypedDate } from '../time/parse.ts';
 import { failure, type ImportFailure } from './failure.ts';
 import { MAX_NAME_LENGTH, MAX_TRAINS } from './limits.ts';
-import { isLongDistance, isWalk, trainOf } from './product.ts';
+import { isLongDistance, isWalk, printedTrain } from './product.ts';
 
 /** One end of a leg as it is printed. What could not be read is empty or null. */
 export interface PrintedStop {
@@ -72,7 +72,7 @@ function instantOf({ date, time }: PrintedStop): string | null {
 }
 
 function printedPlan({ product, from, to }: PrintedLeg): TripPlan | null {
-  const train = trainOf(product);
+  const train = printedTrain(product);
   if (!train || !from.date || !from.time || !isName(from.station) || !isName(to.station)) return null;
   return {
     ...train,
@@ -88,7 +88,7 @@ function printedPlan({ product, from, to }: PrintedLeg): TripPlan | null {
 
 /** The form fields that a partly read leg fills. */
 export function foundIn({ product, from, to }: PrintedLeg): Partial<TripDraft> {
-  const train = trainOf(product);
+  const train = printedTrain(product);
   const station = (name: string): TripDraft['origin'] => ({ eva: null, name: isName(name) ? name : '' });
   return {
     ...(train && { type: train.trainType, number: train.trainNumber }),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { trainName } from '../model/train.ts';
-import { trainOf } from './product.ts';
+import { printedTrain } from './product.ts';
 
 test('a product names its long-distance train, or none', () => {
   const products = {
@@ -19,7 +19,7 @@ test('a product names its long-distance train, or none', () => {
     'ICE 0': null,
   };
   for (const [product, name] of Object.entries(products)) {
-    const train = trainOf(product);
+    const train = printedTrain(product);
     assert.equal(train && trainName(train), name, product);
   }
 });

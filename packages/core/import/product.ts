@@ -10,7 +10,7 @@ export function isBus(product: string): boolean {
 }
 
 /** The supported train that a printed product names. */
-export function trainOf(product: string): Train | null {
+export function printedTrain(product: string): Train | null {
   if (isBus(product)) return null;
   for (const name of product.split(NAME_BREAK)) {
     const [, type = '', number = '', bracketed] = TYPE_AND_NUMBER.exec(name.trim()) ?? [];

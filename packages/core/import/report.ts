@@ -13,7 +13,7 @@ export interface ReportedLeg {
 export type Report = { legs: ReportedLeg[] } | { error: 'unreadable' | 'unsupported-type' };
 
 /** A result as the `parse` command prints it. */
-export function reportOf(result: ImportResult): Report {
+export function printedReport(result: ImportResult): Report {
   if (isFailure(result)) return { error: result.cause === 'regional-only' ? 'unsupported-type' : 'unreadable' };
   return {
     legs: result.plans.map(plan => ({

@@ -1,4 +1,4 @@
-import { reportOf } from '@tjt/core/import/report';
+import { printedReport } from '@tjt/core/import/report';
 import { BOMBS } from '@tjt/core/import/testing/bombs';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -25,7 +25,7 @@ async function pickAndImport(content: Uint8Array) {
 test('a picked ticket is read and deleted, and pdf.js leaves JSON as it was', async () => {
   const { parse, stringify } = JSON;
   const { result, copy } = await pickAndImport(caseFile('ticket-old-return.pdf'));
-  expect(reportOf(result)).toEqual(JSON.parse(caseFile('ticket-old-return.expected.json').toString()));
+  expect(printedReport(result)).toEqual(JSON.parse(caseFile('ticket-old-return.expected.json').toString()));
   expect(getDocumentAsync).toHaveBeenCalledWith(expect.objectContaining({ type: 'application/pdf' }));
   expect(copy.exists).toBe(false);
   expect(JSON.parse).toBe(parse);

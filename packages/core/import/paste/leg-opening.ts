@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../limits.ts';
-import { isBus, isLongDistance, trainOf } from '../product.ts';
+import { isBus, isLongDistance, printedTrain } from '../product.ts';
 import { BARRIER, oneLine } from '../text.ts';
 
 const DIRECTION = /(?:^|\s)(?:nach|richtung|to|towards)\s/gi;
@@ -44,7 +44,7 @@ function openingAt(text: string, productEnd: number): LegOpening {
 
 function trainStart(text: string): number | null {
   const named = PRODUCT_AT_END.exec(text);
-  return named && trainOf(oneLine(named[0])) ? named.index : null;
+  return named && printedTrain(oneLine(named[0])) ? named.index : null;
 }
 
 /** Other products take any shape ("BRB RB54", "Fähre"), so a line of their own is the best guide to them. */

@@ -1,6 +1,6 @@
 import { placeKey } from '../../stations/names.ts';
 import { NO_STOP, type PrintedLeg } from '../itinerary.ts';
-import { isLongDistance, trainOf } from '../product.ts';
+import { isLongDistance, printedTrain } from '../product.ts';
 import { ARROW, BARRIER, oneLine } from '../text.ts';
 import { datesFrom, datesIn } from './dates.ts';
 import { legOpeningAtEnd, type LegOpening } from './leg-opening.ts';
@@ -71,7 +71,7 @@ function candidatesIn(text: string): Candidate[] {
 /** An arrival that no departure precedes is chat, unless a train stands before it: that must not be lost unseen. */
 function trainWithoutDeparture(arrival: TimeMark): Candidate[] {
   const { heading, rest } = headingIn(arrival.before);
-  const product = rest.split('\n').find(trainOf);
+  const product = rest.split('\n').find(printedTrain);
   if (!product) return [];
   const opening = { product, hasDirection: false, startsLine: true, length: 0 };
   return [{ heading, opening, origin: '', departure: { ...arrival, time: null }, arrival }];

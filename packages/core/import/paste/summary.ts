@@ -3,7 +3,7 @@ import { parseTypedTime } from '../../time/parse.ts';
 import { failure, type ImportFailure } from '../failure.ts';
 import { foundIn, NO_STOP, type PrintedLeg } from '../itinerary.ts';
 import { MAX_NAME_LENGTH } from '../limits.ts';
-import { trainOf } from '../product.ts';
+import { printedTrain } from '../product.ts';
 import { oneLine } from '../text.ts';
 import { datesFrom, datesIn } from './dates.ts';
 
@@ -39,7 +39,7 @@ export function summaryLegs(text: string): PrintedLeg[] | ImportFailure {
 
 /** A product ends with its number, and what follows on the line may be chat. */
 function identity(product: string): string {
-  const train = trainOf(product);
+  const train = printedTrain(product);
   return train ? trainKey(train) : (/^\D*\d+/.exec(product)?.[0] ?? product).toUpperCase();
 }
 

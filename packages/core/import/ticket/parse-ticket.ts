@@ -3,7 +3,7 @@ import { calendarDate, parseTypedDate, parseTypedTime } from '../../time/parse.t
 import { failure } from '../failure.ts';
 import { foundIn, itineraryOf, NO_STOP, type ImportResult, type PrintedLeg, type PrintedStop } from '../itinerary.ts';
 import { MAX_NAME_LENGTH } from '../limits.ts';
-import { isBus, isLongDistance, trainOf } from '../product.ts';
+import { isBus, isLongDistance, printedTrain } from '../product.ts';
 import { linesOf, type Line, type TextPiece } from './lines.ts';
 import { stationsOf } from './station-cell.ts';
 import { cellsOf, tablesIn, type Table } from './table.ts';
@@ -49,7 +49,7 @@ function productOf(cell: readonly Line[]): string {
   const product = withoutReservation(lines.join(' '));
   if (isLongDistance(product) || isBus(product)) return product;
   // A train's second name stands on a line of its own, which may come after the reservation's first.
-  return lines.map(withoutReservation).find(trainOf) ?? product;
+  return lines.map(withoutReservation).find(printedTrain) ?? product;
 }
 
 function withoutReservation(text: string): string {
