@@ -9,9 +9,9 @@ import { runAtOnce, runInTurns } from '../db/steps.ts';
 import { mergeRuns } from './merge-runs.ts';
 import { readNamedFeeds } from './named-feeds.ts';
 import { formatRunId, joinedFingerprint, parseRunId } from './run-id.ts';
-import { sectionsAround } from './sections.ts';
+import { ownSections, sectionsAround } from './sections.ts';
 import { tripReader } from './stored-trips.ts';
-import { type ThroughTrain, throughTrains } from './through-trains.ts';
+import { type Section, type ThroughTrain, throughTrains } from './through-trains.ts';
 import { TIMETABLE_FILE } from './timetable-file.ts';
 import type { ImportedTimetable } from './timetable.ts';
 
@@ -21,6 +21,10 @@ const CACHED_RUNS = 5000;
 function idOf({ trainType, trainNumber }: Train, { sections }: ThroughTrain): string {
   const fingerprint = joinedFingerprint(sections.map(section => section.trip.fingerprint));
   return formatRunId({ trainType, trainNumber, serviceDate: sections[0].serviceDate, fingerprint });
+}
+
+function alone(section: Section): ThroughTrain {
+  return { sections: [section], stopTimes: section.stopTimes };
 }
 
 function readTimetable(db: Database): ImportedTimetable {
@@ -57,12 +61,13 @@ function readTimetable(db: Database): ImportedTimetable {
       if (cached) return cached;
       const key = parseRunId(id);
       if (!key) return null;
-      const { own, others } = sectionsAround(trips, key, key.serviceDate);
-      // An id from before a section was joined to the next still names that section.
-      const alone = own.map(section => ({ sections: [section], stopTimes: section.stopTimes }));
-      const found = [...alone, ...throughTrains([...own, ...others])].find(
-        through => through.stopTimes.length >= 2 && idOf(key, through) === id
-      );
+      const isNamed = (through: ThroughTrain): boolean => through.stopTimes.length >= 2 && idOf(key, through) === id;
+      const searchAround = (): ThroughTrain | undefined => {
+        const { own, others } = sectionsAround(trips, key, key.serviceDate);
+        // An id from before a section was joined to the next still names that section.
+        return [...own.map(alone), ...throughTrains([...own, ...others])].find(isNamed);
+      };
+      const found = ownSections(trips, key, key.serviceDate).map(alone).find(isNamed) ?? searchAround();
       return found ? runOf(key, found) : null;
     },
     feeds: () => runAtOnce(readNamedFeeds(db, stations)),

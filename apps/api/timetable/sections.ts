@@ -26,6 +26,12 @@ function sectionsOn(day: number, trips: StoredTrip[]): Section[] {
     .map(trip => ({ trip, serviceDate, stopTimes: datedStopTimes(trip, serviceDate) }));
 }
 
+/** A train's own trips of one service date. Most runs are just one of them. */
+export function ownSections(reader: TripReader, train: Train, date: string): Section[] {
+  const day = dayNumber(date);
+  return day >= FIRST_DAY && day <= LAST_DAY ? sectionsOn(day, tripsOf(reader, train)) : [];
+}
+
 /** What a train's runs around a date may be made of: its own trips, and others that their vehicles work. */
 export function sectionsAround(reader: TripReader, train: Train, date: string): { own: Section[]; others: Section[] } {
   const listed = tripsOf(reader, train);
