@@ -185,8 +185,8 @@ test('a hand that catches the camera in flight keeps it, and the line stays unde
   assert.ok(zoom > fitted && zoom < 11, `${zoom}`);
 });
 
-test('a flight asked for just as another lands takes place, and brings the names back', async t => {
-  const { page } = await openApp(t);
+test('a flight asked for as another lands takes place, and names come back after one that was stopped', async t => {
+  const { page } = await openApp(t, { phone: { hasTouch: true } });
   await addTrip(page, ON_TIME_TRAIN);
   const leg = page.getByTestId('route-leg');
   const fitted = await restingBox(leg);
@@ -200,6 +200,13 @@ test('a flight asked for just as another lands takes place, and brings the names
     await page.clock.runFor(1000);
     assert.ok(distance(await boxOf(leg), fitted) < 2, `after ${flown} ms`);
   }
+
+  // A second finger stops a flight, and Leaflet does not say so.
+  await button(page, 'Follow the train').dispatchEvent('click');
+  await page.clock.runFor(300);
+  const touches = [100, 200].map(x => ({ identifier: x, clientX: x, clientY: 200 }));
+  await page.locator('[data-zoom]').dispatchEvent('touchstart', { touches });
+  await page.locator('[data-zoom]').dispatchEvent('touchend');
   await page.clock.resume();
   await eventually(() => assertNamesApart(page));
 });

@@ -10,7 +10,7 @@ import { useAlerts } from '../hooks/alerts/useAlerts';
 import { useGlances } from '../hooks/glances/useGlances';
 import { useStoredPunctuality } from '../hooks/punctuality/usePunctuality';
 import { useAutoRefresh } from '../hooks/sync/useAutoRefresh';
-import { useAllTrips } from '../hooks/trips/useAllTrips';
+import { useHasAllTrips } from '../hooks/trips/useAllTrips';
 import { useDamagedTrips } from '../hooks/trips/useDamagedTrips';
 import { useTwinMerging } from '../hooks/trips/useTwinMerging';
 import { useHasPainted } from '../hooks/ui/useHasPainted';
@@ -33,7 +33,7 @@ export function Home(): ReactElement {
   const isUnderSheet = useMapCover(cover => cover?.isFull === true);
   const tabBarHeight = useTabBarHeight();
   const hasPainted = useHasPainted();
-  const isReady = useAllTrips(hasPainted) && hasPainted;
+  const hasAllTrips = useHasAllTrips();
   // At once, since a share that arrives while nothing listens is lost.
   useSharedTicket();
 
@@ -57,14 +57,14 @@ export function Home(): ReactElement {
         aria-hidden={!isUnderTrips || isSheetOpen}
         style={[styles.screen, { bottom: tabBarHeight }, !isUnderTrips && styles.away]}
       >
-        <CrashBoundary>{isReady && <TripsScreen isSeen={isUnderTrips} />}</CrashBoundary>
+        <CrashBoundary>{hasPainted && <TripsScreen isSeen={isUnderTrips} />}</CrashBoundary>
       </View>
       <View collapsable={false} aria-hidden={isSheetOpen} style={[styles.tabBar, { height: tabBarHeight }]}>
         {hasPainted && <Tabs onChange={setTab} />}
       </View>
       <SheetHost />
       <Notices toastBottom={isUnderTrips && !isSheetOpen ? tabBarHeight : undefined} />
-      {isReady && <Upkeep />}
+      {hasPainted && hasAllTrips && <Upkeep />}
     </>
   );
 }

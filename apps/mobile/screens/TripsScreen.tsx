@@ -12,6 +12,7 @@ import { useTopInset } from '../components/ui/Notices';
 import { t } from '../constants/language';
 import { colors, space } from '../constants/theme';
 import { openSheet } from '../context/overlays';
+import { useHasAllTrips, useReadingAllTrips } from '../hooks/trips/useAllTrips';
 import { useJourneys } from '../hooks/trips/useJourneys';
 import { useIdleCount } from '../hooks/ui/useIdleCount';
 import { useNow } from '../hooks/ui/useNow';
@@ -28,11 +29,13 @@ const addTrip = (): void => openSheet({ kind: 'add' });
 
 /** Before it is first seen, it is built row by row while the app is idle, so that it opens at once. */
 export function TripsScreen({ isSeen }: { isSeen: boolean }): ReactElement | null {
+  useReadingAllTrips();
+  const hasAllTrips = useHasAllTrips();
   const [wasSeen, setWasSeen] = useState(isSeen);
   if (isSeen && !wasSeen) setWasSeen(true);
-  const built = useIdleCount(wasSeen ? 0 : SCREENFUL);
+  const built = useIdleCount(hasAllTrips && !wasSeen ? SCREENFUL : 0);
   const mostItems = wasSeen || built === SCREENFUL ? Infinity : built;
-  return mostItems > 0 ? <Trips isSeen={isSeen} mostItems={mostItems} /> : null;
+  return hasAllTrips && mostItems > 0 ? <Trips isSeen={isSeen} mostItems={mostItems} /> : null;
 }
 
 function Trips({ isSeen, mostItems }: { isSeen: boolean; mostItems: number }): ReactElement {

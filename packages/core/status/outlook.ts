@@ -6,7 +6,7 @@ import { asCancelled, plannedCall, withoutGreen, type Call } from './call.ts';
 import { lostStops, servedStretch } from './disruption.ts';
 import { remember } from './remember.ts';
 import { timetabledStops } from './stopovers.ts';
-import { expectedStops, holdAt, timelineOf, type ExpectedStop, type TimedStop } from './timeline.ts';
+import { expectedStops, stillHoldAt, timelineOf, type ExpectedStop, type TimedStop } from './timeline.ts';
 
 /** How a trip is expected to go: the part of its state that does not depend on the time. */
 export interface Outlook {
@@ -31,7 +31,7 @@ function runOutlookOf(stopovers: Stopover[], fetchedAt: string | null): RunOutlo
   const last = lastRunOutlooks.get(stopovers);
   if (last?.fetchedAt === fetchedAt) return last;
   const readAt = parseInstant(fetchedAt) ?? -Infinity;
-  const stops = last && holdAt(last.stops, readAt) ? last.stops : expectedStops(stopovers, readAt);
+  const stops = last && stillHoldAt(last.stops, readAt) ? last.stops : expectedStops(stopovers, readAt);
   const outlook = { stops, timeline: stops === last?.stops ? last.timeline : timelineOf(stops), fetchedAt };
   lastRunOutlooks.set(stopovers, outlook);
   return outlook;

@@ -70,7 +70,7 @@ export function expectedStops(stopovers: readonly Stopover[], readAt = -Infinity
 }
 
 /** Whether the same stopovers, read at another time, give the same stops. */
-export function holdAt(stops: readonly ExpectedStop[], readAt: number): boolean {
+export function stillHoldAt(stops: readonly ExpectedStop[], readAt: number): boolean {
   const holds = (call: Call): boolean => call.isConfirmed === isConfirmedAt(call, readAt);
   return stops.every(({ arrival, departure }) => holds(arrival) && holds(departure));
 }

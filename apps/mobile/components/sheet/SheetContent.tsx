@@ -2,7 +2,7 @@ import { createContext, use, type ReactNode } from 'react';
 
 export const SheetContentContext = createContext<ReactNode>(null);
 
-/** Given new children, the library's sheet is rendered again and sets up all its gestures. These pass it by. */
+/** Content comes by context, since new children would make the library's sheet set up all its gestures again. */
 export function SheetContent(): ReactNode {
   return use(SheetContentContext);
 }

@@ -1,14 +1,17 @@
 import { useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
+import { useJourneyState } from './useJourneys';
 
-/** Reads the trips that the first map did without, and says whether all are there. */
-export function useAllTrips(mayRead: boolean): boolean {
+export function useHasAllTrips(): boolean {
+  return useJourneyState(state => state.isComplete);
+}
+
+/** Reads the trips that the first map did without. A failure is shown by the nearest error boundary. */
+export function useReadingAllTrips(): void {
   const { store } = useServices();
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    if (mayRead) store.loadAll().catch(showBoundary);
-  }, [mayRead, store, showBoundary]);
-  return useStore(store.state, state => state.isComplete);
+    store.loadAll().catch(showBoundary);
+  }, [store, showBoundary]);
 }

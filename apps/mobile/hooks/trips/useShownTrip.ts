@@ -2,13 +2,12 @@ import { currentTrip } from '@tjt/core/status/current-trip';
 import { tripState, type TripState } from '@tjt/core/status/trip-state';
 import { MINUTE } from '@tjt/core/time/instant';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 import { useSheetTripId } from '../../context/overlays';
 import { useServices } from '../../context/ServicesContext';
 import { useHasPainted } from '../ui/useHasPainted';
 import { useIsForeground } from '../ui/useIsForeground';
 import { useStable } from '../ui/useStable';
-import { useJourneys } from './useJourneys';
+import { useJourneyState } from './useJourneys';
 
 const PICK_LIFETIME = 30 * MINUTE;
 
@@ -20,8 +19,7 @@ export interface ShownTrip {
 
 /** The trip on the map: that of the open sheet, else the one that was picked, else the current one. */
 export function useShownTrip(now: number): ShownTrip {
-  const journeys = useJourneys();
-  const selectedId = useStore(useServices().store.state, state => state.selectedId);
+  const { journeys, selectedId } = useJourneyState(state => state);
   const pickedId = useSheetTripId() ?? selectedId;
   const current = currentTrip(journeys, now);
   const picked = journeys.find(({ trip }) => trip.id === pickedId);

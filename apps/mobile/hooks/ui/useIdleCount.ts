@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-/** In milliseconds. While anything moves, the time until the next frame is shorter. */
+/** In milliseconds. A browser grants less while anything moves. On a phone the map has a thread of its own. */
 const LONG_IDLE = 25;
 
 /** Counts from 0 to `last`, one step whenever the app has nothing else to do. In Safari it stays at 0. */

@@ -13,7 +13,7 @@ export function useStable<Value>(value: Value): Value {
   return useKept(value, kept => (replaceEqualDeep(kept, value) === kept ? kept : value));
 }
 
-/** The same for each part of it. What has changed is a copy, of which core remembers nothing. */
+/** The same for each of its parts. Changed data comes as a copy, which misses any cache that goes by identity. */
 export function useStableParts<Value>(value: Value): Value {
   return useKept(value, replaceEqualDeep);
 }

@@ -95,6 +95,7 @@ export class MirrorSync {
 
   private async sendChanges(mayRegister = true): Promise<void> {
     const { push } = this.environment;
+    await this.store.loadAll();
     const unwanted = Object.keys(this.held).filter(tripId => !this.wanted(tripId));
     // Of a deleted trip, only its id stays on the phone until the server can be told.
     await this.markUnconfirmed(unwanted);

@@ -18,6 +18,11 @@ interface Listeners extends Pick<CanvasProps, 'onCameraChange' | 'onGesture'> {
   onFlight(): void;
 }
 
+/** As Leaflet decides it. */
+function isPanKey({ key, altKey, ctrlKey, metaKey, target, currentTarget }: KeyboardEvent): boolean {
+  return key.startsWith('Arrow') && target === currentTarget && !altKey && !ctrlKey && !metaKey;
+}
+
 /** A Leaflet map whose camera, like Google's with padding, is centred in the free area. */
 export class LeafletView implements CanvasHandle {
   readonly map: Map;
@@ -52,7 +57,7 @@ export class LeafletView implements CanvasHandle {
     });
     this.map.on('zoom', event => 'pinch' in event && listeners.onCameraChange(this.camera(), false));
     const options = { signal: this.disposal.signal, capture: true };
-    element.addEventListener('keydown', event => /^Arrow/.test(event.key) && this.motion.grab(), options);
+    element.addEventListener('keydown', event => isPanKey(event) && this.motion.grab(), options);
     this.captureDrags(element);
   }
 

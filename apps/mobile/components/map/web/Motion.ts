@@ -1,8 +1,11 @@
 import type { Map } from 'leaflet';
+import { FLIGHT_DURATION } from '../canvas';
 import { cancelJob, queueJob, RestQueue, type Job } from './frame-queue';
 
 /** A hand that is lifted for no longer, in milliseconds, is still moving the map. */
 const HAND_PAUSE = 150;
+/** Leaflet reports no end of a flight that a second finger or the wheel has stopped. */
+const LONGEST_MOVE = FLIGHT_DURATION + 300;
 
 interface MotionListeners {
   onGrab(): void;
@@ -12,21 +15,23 @@ interface MotionListeners {
 /** Knows who is moving a map, which Leaflet's events do not say, and when it has come to rest. */
 export class Motion {
   readonly atRest = new RestQueue();
+  private readonly map: Map;
   private readonly listeners: MotionListeners;
   private mover: 'hand' | 'app' | null = null;
   /** True while a move of the app's starts. */
   private isStarting = false;
   /** The steps that lead to such a move, until it has started. */
   private leadUp: Job[] = [];
-  private handTimer: ReturnType<typeof setTimeout> | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(map: Map, listeners: MotionListeners) {
+    this.map = map;
     this.listeners = listeners;
     map.on('dragstart zoomstart', () => !this.isStarting && this.grab());
     map.on('movestart', () => this.stir());
     map.on('moveend', () => {
-      clearTimeout(this.handTimer);
-      if (this.mover === 'hand') this.handTimer = setTimeout(queueJob, HAND_PAUSE, this.rest);
+      clearTimeout(this.timer);
+      if (this.mover === 'hand') this.timer = setTimeout(queueJob, HAND_PAUSE, this.rest);
       else if (this.leadUp.length === 0) queueJob(this.rest);
     });
     map.on('unload', () => this.handOver(null));
@@ -46,9 +51,10 @@ export class Motion {
     this.isStarting = true;
     move();
     this.isStarting = false;
+    this.timer = setTimeout(() => this.map.fire('moveend'), LONGEST_MOVE);
   }
 
-  /** Whatever asked for the move, each preparation and the move's start fill a frame of a slow phone. */
+  /** Runs each preparation, and then the move, in a frame of its own. Together they are too much for a slow phone. */
   steerInTurn(preparations: Job[], move: () => void): void {
     this.handOver('app');
     this.leadUp = [...preparations, () => this.steer(move)];
@@ -63,12 +69,13 @@ export class Motion {
   }
 
   private stir(): void {
-    clearTimeout(this.handTimer);
+    clearTimeout(this.timer);
     cancelJob(this.rest);
     this.atRest.hold();
   }
 
   private readonly rest = (): void => {
+    clearTimeout(this.timer);
     this.mover = null;
     this.listeners.onRest();
     this.atRest.release();
