@@ -22,6 +22,8 @@ test('About credits the loaded and the bundled data, also offline, and remembers
   await reportsSwitch(page).click();
 
   await reopen(page, () => context.setOffline(true));
+  // The banner moves the map's buttons down.
+  await visibleText(page, /^Offline/);
   await showsCredits();
   await visibleText(page, 'These are the sources that it last named');
   assert.equal(await reportsSwitch(page).isChecked(), false);

@@ -205,8 +205,8 @@ test('a flight asked for as another lands takes place, and names come back after
   await button(page, 'Follow the train').dispatchEvent('click');
   await page.clock.runFor(300);
   const touches = [100, 200].map(x => ({ identifier: x, clientX: x, clientY: 200 }));
-  await page.locator('[data-zoom]').dispatchEvent('touchstart', { touches });
-  await page.locator('[data-zoom]').dispatchEvent('touchend');
+  await page.locator('[data-zoom]').dispatchEvent('touchstart', { touches, changedTouches: touches });
+  await page.locator('[data-zoom]').dispatchEvent('touchend', { changedTouches: touches });
   await page.clock.resume();
   await eventually(() => assertNamesApart(page));
 });
