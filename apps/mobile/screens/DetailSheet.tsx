@@ -12,7 +12,7 @@ import { TripLine } from '../components/trip/TripLine';
 import { t } from '../constants/language';
 import { colors, space } from '../constants/theme';
 import { removeSheet } from '../context/overlays';
-import { useJourney } from '../hooks/trips/useJourneys';
+import { useJourney, useJourneys } from '../hooks/trips/useJourneys';
 import { useTripState } from '../hooks/trips/useTripState';
 import { useNow } from '../hooks/ui/useNow';
 import { usePunctuality } from '../hooks/punctuality/usePunctuality';
@@ -23,19 +23,20 @@ export function DetailSheet({ tripId }: { tripId: string }): ReactElement | null
   const isGone = journey === undefined;
   // In step with `useJourneys`.
   const shown = useDeferredValue(journey);
+  const saved = useJourneys();
 
   // A notification or a widget can still point at a deleted trip.
   useEffect(() => {
     if (isGone) removeSheet();
   }, [isGone]);
 
-  return shown && !isGone ? <TripDetail journey={shown} /> : null;
+  return shown && !isGone ? <TripDetail journey={shown} saved={saved} /> : null;
 }
 
-function TripDetail({ journey }: { journey: Journey }): ReactElement {
+function TripDetail({ journey, saved }: { journey: Journey; saved: Journey[] }): ReactElement {
   const { trip } = journey;
   const now = useNow();
-  const state = useTripState(journey, now);
+  const state = useTripState(journey, now, saved);
   const punctuality = usePunctuality(trip);
   const { isRefreshing, refresh: refreshTrip } = useRefresh(trip.id);
   const [isWritingNote, setIsWritingNote] = useState(false);

@@ -13,7 +13,7 @@ import { t } from '../constants/language';
 import { colors, space } from '../constants/theme';
 import { openSheet } from '../context/overlays';
 import { useHasAllTrips, useReadingAllTrips } from '../hooks/trips/useAllTrips';
-import { useJourneys } from '../hooks/trips/useJourneys';
+import { useJourneysWhile } from '../hooks/trips/useJourneys';
 import { useIdleCount } from '../hooks/ui/useIdleCount';
 import { useNow } from '../hooks/ui/useNow';
 
@@ -31,16 +31,23 @@ const addTrip = (): void => openSheet({ kind: 'add' });
 export function TripsScreen({ isSeen }: { isSeen: boolean }): ReactElement | null {
   useReadingAllTrips();
   const hasAllTrips = useHasAllTrips();
+  const journeys = useJourneysWhile(isSeen);
   const [wasSeen, setWasSeen] = useState(isSeen);
   if (isSeen && !wasSeen) setWasSeen(true);
   const built = useIdleCount(hasAllTrips && !wasSeen ? SCREENFUL : 0);
   const mostItems = wasSeen || built === SCREENFUL ? Infinity : built;
-  return hasAllTrips && mostItems > 0 ? <Trips isSeen={isSeen} mostItems={mostItems} /> : null;
+  return hasAllTrips && mostItems > 0 ? <Trips journeys={journeys} isSeen={isSeen} mostItems={mostItems} /> : null;
 }
 
-function Trips({ isSeen, mostItems }: { isSeen: boolean; mostItems: number }): ReactElement {
+interface TripsProps {
+  journeys: Journey[];
+  isSeen: boolean;
+  mostItems: number;
+}
+
+function Trips({ journeys, isSeen, mostItems }: TripsProps): ReactElement {
   const now = useNow(isSeen);
-  const { upcoming, past } = agendaAt(useJourneys(), now);
+  const { upcoming, past } = agendaAt(journeys, now);
   const items = [...section(t('shell.trips.upcoming'), upcoming), ...section(t('shell.trips.past'), past)];
   const top = useTopInset();
   const [hasScrolled, setHasScrolled] = useState(false);
@@ -51,7 +58,7 @@ function Trips({ isSeen, mostItems }: { isSeen: boolean; mostItems: number }): R
         {item}
       </AppText>
     ) : (
-      <TripRow journey={item} now={now} />
+      <TripRow journey={item} saved={journeys} now={now} />
     );
 
   return (

@@ -6,7 +6,7 @@ import { stopStates } from '@tjt/core/map/stop-states';
 import { isShownAt, positionAt, type Course } from '@tjt/core/position/course';
 import { pointAt } from '@tjt/core/position/path';
 import type { TripState } from '@tjt/core/status/trip-state';
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { startTransition, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { t } from '../../constants/language';
@@ -80,14 +80,10 @@ function SizedMap({
   const tripId = state?.journey.trip.id;
   const states = useStable(useMemo(() => stopStates(t, chain, tripId), [chain, tripId]));
   const train = useStable(state && course && trainPoint(course, state.now));
-  // A new viewport usually moves the camera too. Deferred, the names are placed once for both.
-  const { markers, select } = useMarkers({
-    scene,
-    states,
-    train,
-    camera: camera.seen,
-    viewport: useDeferredValue(viewport),
-  });
+  // A new viewport usually moves the camera too. In one transition with its report, the names are placed once for both.
+  const [seenViewport, setSeenViewport] = useState(viewport);
+  useLayoutEffect(() => startTransition(() => setSeenViewport(viewport)), [viewport]);
+  const { markers, select } = useMarkers({ scene, states, train, camera: camera.seen, viewport: seenViewport });
   useMovingDot(dot, course, camera.seen.zoom, active);
 
   return (

@@ -1,5 +1,13 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -77,7 +85,7 @@ export function MapSheet({ title, overline, summary, children }: MapSheetProps):
         // A push from higher up would easily carry it past its low height.
         canDragAway={isLow}
         animatedIndex={animatedIndex}
-        onRest={setRestIndex}
+        onRest={index => startTransition(() => setRestIndex(index))}
       >
         <View
           collapsable={false}

@@ -17,9 +17,9 @@ import { SwipeToDelete } from '../ui/SwipeToDelete';
 import { ChangeLine } from './ChangeLine';
 import { TripCard } from './TripCard';
 
-export function TripRow({ journey, now }: { journey: Journey; now: number }): ReactElement {
+export function TripRow({ journey, saved, now }: { journey: Journey; saved: Journey[]; now: number }): ReactElement {
   const trips = useTripActions();
-  const state = useTripState(journey, now);
+  const state = useTripState(journey, now, saved);
   const train = trainName(journey.trip);
   const { id } = journey.trip;
   const runNote = journey.match === 'found' ? null : liveDataNote(t, state);

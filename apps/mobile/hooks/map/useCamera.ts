@@ -4,6 +4,7 @@ import type { Scene } from '@tjt/core/map/scene';
 import type { Trip } from '@tjt/core/model/journey';
 import {
   startTransition,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -52,7 +53,8 @@ export function useCamera({ canvas, trip, scene, viewport, dot, userLocation, ac
     useMemo(() => (scene ? fitCamera(scene.focus, viewport) : homeCamera(viewport)), [scene, viewport])
   );
   const [seen, setSeen] = useState(fitted);
-  const aim = useAim();
+  // Deferred, since the tap or the drag that changes it fills its own frame.
+  const aim = useDeferredValue(useAim());
   const hasDot = useStore(dot, state => state !== null);
   const following = aim.at === 'train' && hasDot;
   // A followed train can lose its dot, as in a long tunnel. The leg is shown until the dot is back.

@@ -1,5 +1,5 @@
 import type { Journey } from '@tjt/core/model/journey';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../context/ServicesContext';
 import type { JourneyState } from '../../services/journey-store';
@@ -11,6 +11,15 @@ export function useJourneyState<Part>(select: (state: JourneyState) => Part): Pa
 
 export function useJourneys(): Journey[] {
   return useJourneyState(state => state.journeys);
+}
+
+/** While nobody sees the caller, it gets added and deleted trips, but no new readings. */
+export function useJourneysWhile(isSeen: boolean): Journey[] {
+  const journeys = useJourneys();
+  const [kept, keep] = useState(journeys);
+  const isOutdated = kept !== journeys && (isSeen || kept.length !== journeys.length);
+  if (isOutdated) keep(journeys);
+  return isOutdated ? journeys : kept;
 }
 
 export function useHasTrips(): boolean {

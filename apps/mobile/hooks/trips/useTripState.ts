@@ -5,8 +5,8 @@ import { useStable } from '../ui/useStable';
 import { useJourneys } from './useJourneys';
 
 /** A saved trip's state. It keeps its identity while only other trips change. */
-export function useTripState(journey: Journey, now: number): TripState {
-  return useStable(tripState(journey, now, useJourneys()));
+export function useTripState(journey: Journey, now: number, saved: Journey[]): TripState {
+  return useStable(tripState(journey, now, saved));
 }
 
 /** The trip with those that changes link it to, in the order of travel. */

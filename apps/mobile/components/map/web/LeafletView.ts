@@ -77,7 +77,7 @@ export class LeafletView implements CanvasHandle {
     const isThere = this.offsetOf(camera.center).distanceTo([0, 0]) < 1.5 && map.getZoom() === zoom;
     if (isThere) motion.steer(() => map.stop());
     else if (!animated) motion.steer(() => map.setView(centre, zoom, { animate: false }));
-    else if (isNear(map, centre, zoom)) motion.steerInTurn([], () => glide(map, centre, zoom));
+    else if (isNear(map, centre, zoom)) this.glideTo(centre, camera);
     else this.flyTo(centre, camera);
   }
 
@@ -95,6 +95,12 @@ export class LeafletView implements CanvasHandle {
   dispose(): void {
     this.disposal.abort();
     this.map.remove();
+  }
+
+  private glideTo(centre: LatLng, camera: Camera): void {
+    // At once, so that the names are not first placed for a new viewport with the old camera.
+    this.listeners.onCameraChange(camera, true);
+    this.motion.steerInTurn([], () => glide(this.map, centre, camera.zoom));
   }
 
   private flyTo(centre: LatLng, camera: Camera): void {

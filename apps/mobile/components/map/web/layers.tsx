@@ -27,7 +27,7 @@ import { pin } from './pin';
 
 /** How far, in points, the drawn line may lie from the route. */
 const LINE_TOLERANCE = 0.4;
-const MARKERS_PER_STEP = 6;
+const MARKERS_PER_STEP = 5;
 
 export function RouteLines({ map, lines }: { map: Map } & Pick<CanvasProps, 'lines'>): null {
   useLayoutEffect(() => {
