@@ -34,19 +34,35 @@ interface Quality {
   stretch: number;
 }
 
+/** A picture that has been worked out, but need not be on the screen yet. */
+interface Sketch {
+  zoom: number;
+  /** In points, from where latitude and longitude are 0. */
+  area: Box;
+  tolerance: number;
+  /** An SVG path for each line. */
+  outlines: string[];
+}
+
 /**
  * Draws figures, from the bottom up, into a pane until the returned function is called. Leaflet's own polylines project
  * every point anew at each zoom, and are all redrawn in the frame in which a move ends.
  */
 export function drawFigures(map: Map, pane: string, figures: Figure[], { tolerance, stretch }: Quality): () => void {
   const drawing = new Drawing(map, figures);
-  drawing.draw(tolerance);
+  let sketch = drawing.sketch(tolerance);
+  const show = (): void => drawing.show(sketch);
+  show();
   map.getPane(pane)!.append(drawing.svg);
 
   let isAtRest = true;
   let wanted = tolerance;
-  // A picture shrinks for one level before it is too small. One drawn for further out lasts longer.
-  const redraw = (): void => drawing.draw(wanted, !isAtRest && drawing.zoomedBy() < 0 ? stretch - 1 : 0);
+  const redraw = (): void => {
+    // A picture shrinks for one level before it is too small. One drawn for further out lasts longer.
+    sketch = drawing.sketch(wanted, !isAtRest && drawing.zoomedBy() < 0 ? stretch - 1 : 0);
+    if (isAtRest && drawing.covers(0)) queueJob(show);
+    else show();
+  };
   const events = {
     move: (event: LeafletEvent) => {
       isAtRest = false;
@@ -71,20 +87,17 @@ export function drawFigures(map: Map, pane: string, figures: Figure[], { toleran
   return () => {
     map.off(events);
     cancelJob(redraw);
+    cancelJob(show);
     drawing.svg.remove();
   };
 }
 
 class Drawing {
   readonly svg = SVG.create('svg');
-  /** Of the last picture. */
-  tolerance = 0;
   private readonly map: Map;
   private readonly lines: FlatLine[];
   private readonly paths: { element: SVGElement; lineIndexes: number[] }[];
-  /** What was drawn last: the zoom, and the area in points from where latitude and longitude are 0. */
-  private zoom = 0;
-  private area: Box = { x: 0, y: 0, width: 0, height: 0 };
+  private shown: Sketch = { zoom: 0, area: { x: 0, y: 0, width: 0, height: 0 }, tolerance: 0, outlines: [] };
   private transform = '';
 
   constructor(map: Map, figures: Figure[]) {
@@ -101,23 +114,31 @@ class Drawing {
     this.svg.append(...this.paths.map(path => path.element));
   }
 
-  draw(tolerance: number, levelsOut = 0): void {
-    this.tolerance = tolerance;
-    this.zoom = this.map.getZoom() - levelsOut;
-    const screen = this.screen();
+  get tolerance(): number {
+    return this.shown.tolerance;
+  }
+
+  sketch(tolerance: number, levelsOut = 0): Sketch {
+    const zoom = this.map.getZoom() - levelsOut;
+    const screen = this.screenAt(zoom);
     const { x: width, y: height } = this.map
       .getSize()
       .multiplyBy(1 + 2 * OVERDRAW)
       .round();
     const [across, down] = [Math.round((width - screen.width) / 2), Math.round((height - screen.height) / 2)];
-    this.area = { x: screen.x - across, y: screen.y - down, width, height };
+    const area = { x: screen.x - across, y: screen.y - down, width, height };
 
-    const origin = { x: -this.area.x, y: -this.area.y };
-    const area = grow({ x: 0, y: 0, width, height }, STROKE_REACH);
-    const picture = { zoom: this.zoom, origin, area, spacing: 2 * tolerance };
+    const origin = { x: -area.x, y: -area.y };
+    const picture = { zoom, origin, area: grow({ x: 0, y: 0, width, height }, STROKE_REACH), spacing: 2 * tolerance };
     const outlines = this.lines.map(line => outline(visiblePoints(line, picture) as Point[], tolerance));
+    return { zoom, area, tolerance, outlines };
+  }
+
+  show(sketch: Sketch): void {
+    this.shown = sketch;
+    const { width, height } = sketch.area;
     for (const { element, lineIndexes } of this.paths) {
-      element.setAttribute('d', lineIndexes.map(index => outlines[index]).join(''));
+      element.setAttribute('d', lineIndexes.map(index => sketch.outlines[index]).join(''));
     }
     this.svg.setAttribute('viewBox', `0 0 ${width * UNITS} ${height * UNITS}`);
     Object.assign(this.svg.style, { width: `${width}px`, height: `${height}px` });
@@ -126,11 +147,11 @@ class Drawing {
 
   /** By how many levels the map has been zoomed in since. */
   zoomedBy(): number {
-    return this.map.getZoom() - this.zoom;
+    return this.map.getZoom() - this.shown.zoom;
   }
 
   covers(margin: number): boolean {
-    return encloses(this.area, grow(this.screen(), margin));
+    return encloses(this.shown.area, grow(this.screenAt(this.shown.zoom), margin));
   }
 
   place(): void {
@@ -145,17 +166,18 @@ class Drawing {
   }
 
   private moveTo(origin: Point, zoom: number): void {
-    const scale = 2 ** (zoom - this.zoom);
+    const { area } = this.shown;
+    const scale = 2 ** (zoom - this.shown.zoom);
     // Rounded, so that a picture at rest lies on whole pixels and stays sharp.
-    const [x, y] = [origin.x + this.area.x * scale, origin.y + this.area.y * scale].map(value => value.toFixed(2));
+    const [x, y] = [origin.x + area.x * scale, origin.y + area.y * scale].map(value => value.toFixed(2));
     const transform = `translate(${x}px, ${y}px) scale(${scale})`;
     if (transform !== this.transform) this.svg.style.transform = transform;
     this.transform = transform;
   }
 
-  /** What the screen shows, in the terms of `area`. */
-  private screen(): Box {
-    const scale = 2 ** (this.zoom - this.map.getZoom());
+  /** What the screen shows, in the terms of a sketch's area. */
+  private screenAt(zoom: number): Box {
+    const scale = 2 ** (zoom - this.map.getZoom());
     const corner = this.map
       .containerPointToLayerPoint([0, 0])
       .round()
