@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { checkProperty } from '../../testing/property.ts';
 import { addDays } from '../../time/berlin.ts';
 import { toTypedDate } from '../../time/parse.ts';
-import { reportOf, type ReportedLeg } from '../report.ts';
+import { printedReport, type ReportedLeg } from '../report.ts';
 import { parsePaste } from './parse-paste.ts';
 
 const STATIONS = [
@@ -108,7 +108,11 @@ test('connections give exactly their trains, in any form and layout, with chat a
       const printed = shared.map(print);
       const text = layout([before, ...printed.map(({ text }) => text), after].join(gap));
       const legs = printed.flatMap(({ trips }) => trips);
-      assert.deepEqual(reportOf(parsePaste(text)), legs.length > 0 ? { legs } : { error: 'unsupported-type' }, text);
+      assert.deepEqual(
+        printedReport(parsePaste(text)),
+        legs.length > 0 ? { legs } : { error: 'unsupported-type' },
+        text
+      );
     }
   );
   return checkProperty(property, 1000);

@@ -5,7 +5,7 @@ import { checkProperty } from '../../testing/property.ts';
 import type { ImportFailure } from '../failure.ts';
 import { isFailure, type Itinerary } from '../itinerary.ts';
 import { MAX_CHARACTERS } from '../limits.ts';
-import { reportOf } from '../report.ts';
+import { printedReport } from '../report.ts';
 import { cases, caseText } from '../testing/cases.ts';
 import { parsePaste } from './parse-paste.ts';
 
@@ -31,9 +31,9 @@ const VARIANTS: Record<string, (text: string) => string> = {
 
 for (const { name, expected } of cases('.txt')) {
   test(name, () => {
-    assert.deepEqual(reportOf(parsePaste(caseText(name))), expected);
+    assert.deepEqual(printedReport(parsePaste(caseText(name))), expected);
     for (const [variant, change] of Object.entries(VARIANTS)) {
-      const report = reportOf(parsePaste(change(caseText(name))));
+      const report = printedReport(parsePaste(change(caseText(name))));
       assert.equal(JSON.stringify(report).toLowerCase(), JSON.stringify(expected).toLowerCase(), variant);
     }
   });

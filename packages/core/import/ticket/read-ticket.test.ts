@@ -8,7 +8,7 @@ import { checkProperty } from '../../testing/property.ts';
 import type { ImportFailure } from '../failure.ts';
 import { isFailure, type Itinerary } from '../itinerary.ts';
 import { MAX_FILE_BYTES, MAX_READING_TIME } from '../limits.ts';
-import { reportOf } from '../report.ts';
+import { printedReport } from '../report.ts';
 import { BOMBS, largeScan } from '../testing/bombs.ts';
 import { casePath, cases } from '../testing/cases.ts';
 import { heading, pdfOf, rowsOf, TITLES, type Text } from '../testing/pdf.ts';
@@ -20,7 +20,7 @@ const bytesOf = (name: string) => new Uint8Array(readFileSync(casePath(name)));
 const causeOf = async (bytes: Uint8Array, using = reader) => ((await readTicket(bytes, using)) as ImportFailure).cause;
 
 async function legsOn(...pages: Text[][]) {
-  const report = reportOf(await readTicket(pdfOf(pages), reader));
+  const report = printedReport(await readTicket(pdfOf(pages), reader));
   return 'legs' in report ? report.legs.map(leg => Object.values(leg).join('|')) : report;
 }
 
@@ -34,7 +34,7 @@ const ONE_LEG = 'ICE|598|2027-12-31|22:10|Köln Hbf|Ulm Hbf';
 for (const { name, expected } of cases('.pdf')) {
   test(name, async () => {
     const result = await readTicket(bytesOf(name), reader);
-    assert.deepEqual(reportOf(result), expected);
+    assert.deepEqual(printedReport(result), expected);
     assert.doesNotMatch(JSON.stringify(result), /Testfeld|Probemann|TEST0|0000000|Sitzpl/);
   });
 }
